@@ -1,0 +1,30 @@
+export type HashAlgorithm = 'md5' | 'sha256';
+
+/**
+ * Paths are absolute and have no URI scheme. A method that creates a file rejects when the
+ * target exists or its parent directory does not.
+ */
+export interface FileSystem {
+  /** Persistent and excluded from system backup. Its value can change between launches. */
+  readonly dataDirectory: string;
+  /** The system may empty it. Only files below it can be shared. */
+  readonly cacheDirectory: string;
+  /** Creates missing parents too, and succeeds when the directory exists. */
+  createDirectory(path: string): Promise<void>;
+  /** Returns the entry names, or an empty array when the directory is missing. */
+  listDirectory(path: string): Promise<string[]>;
+  /** Returns the size in bytes, or null when the file is missing. */
+  getFileSize(path: string): Promise<number | null>;
+  readText(path: string): Promise<string>;
+  writeText(path: string, text: string): Promise<void>;
+  /** Reads the whole file, or at most its first maxBytes. */
+  readBase64(path: string, maxBytes?: number): Promise<string>;
+  writeBase64(path: string, base64: string): Promise<void>;
+  copyFile(sourcePath: string, targetPath: string): Promise<void>;
+  moveFile(sourcePath: string, targetPath: string): Promise<void>;
+  /** Removes a file or a directory tree, and succeeds when path is missing. */
+  removePath(path: string): Promise<void>;
+  /** Returns the lower-case hexadecimal digest without loading the file into JavaScript. */
+  hashFile(path: string, algorithm: HashAlgorithm): Promise<string>;
+  getFreeBytes(): Promise<number>;
+}

@@ -1,0 +1,6 @@
+import type { ReportAdapters } from '../../reports';
+import type { PlatformAdapters } from '../../platform';
+
+export function createNativeReportAdapters(_platform: PlatformAdapters): ReportAdapters {
+  return {};
+}
