@@ -47,7 +47,7 @@ export interface Documents {
   shareText(text: string): Promise<void>;
 }
 
-/** The files in assets/fonts. */
+/** The logical name of a bundled font. FONT_MODULE_PATHS gives its file. */
 export type FontFileName =
   | 'NotoSans-Regular.ttf'
   | 'NotoSans-Bold.ttf'

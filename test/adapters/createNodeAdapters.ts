@@ -1,0 +1,38 @@
+import type { Adapters } from '../../src/adapters';
+import { createNodeBackupAdapters } from './backup';
+import { createFakeConnectivity } from './createFakeConnectivity';
+import { createFakeDevice } from './createFakeDevice';
+import { createFakeDocuments } from './createFakeDocuments';
+import { createMemoryStore } from './createMemoryStore';
+import { createNodeFileSystem } from './createNodeFileSystem';
+import { createNodeSqlDriver } from './createNodeSqlDriver';
+import { FakeDateTimeInput } from './FakeDateTimeInput';
+import { createNodeLocationAdapters } from './location';
+import { createNodeMapAdapters } from './map';
+import { createNodePhotoAdapters } from './photos';
+import { createNodeReportAdapters } from './reports';
+
+/** Adapters, with the members by which a test controls each fake. */
+export type NodeAdapters = ReturnType<typeof createNodeAdapters>;
+
+/** A second call with the same rootDirectory finds the same database and files. */
+export function createNodeAdapters(rootDirectory: string) {
+  const files = createNodeFileSystem(rootDirectory);
+  const platform = {
+    files,
+    sql: createNodeSqlDriver(files),
+    preferences: createMemoryStore(),
+    connectivity: createFakeConnectivity(),
+    documents: createFakeDocuments(files),
+    device: createFakeDevice(),
+    DateTimeInput: FakeDateTimeInput,
+  };
+  return {
+    ...platform,
+    ...createNodeLocationAdapters(platform),
+    ...createNodePhotoAdapters(platform),
+    ...createNodeMapAdapters(platform),
+    ...createNodeReportAdapters(platform),
+    ...createNodeBackupAdapters(platform),
+  } satisfies Adapters;
+}
