@@ -1,0 +1,145 @@
+:root {
+  --frame-margin: 0px;
+  --frame-width: 100%;
+  --frame-height: 100%;
+  --frame-radius: 0;
+}
+
+body {
+  margin: 0;
+  font:
+    14px/1.4 system-ui,
+    sans-serif;
+}
+
+body > header {
+  position: absolute;
+  clip-path: inset(50%);
+}
+
+/* React Native Web appends one div to the body for each Modal. Containment makes that div
+   the containing block of the modal's fixed elements, so they stay inside the frame. */
+#app,
+body > div {
+  position: fixed;
+  top: var(--frame-margin);
+  left: var(--frame-margin);
+  width: var(--frame-width);
+  height: var(--frame-height);
+  border-radius: var(--frame-radius);
+  contain: strict;
+}
+
+#app {
+  display: flex;
+  flex-direction: column;
+  background: #fff;
+}
+
+body > div {
+  pointer-events: none;
+}
+
+body > div > * {
+  pointer-events: auto;
+}
+
+.frame-message {
+  margin: auto;
+  padding: 24px;
+  font-size: 16px;
+  text-align: center;
+}
+
+.date-time-input {
+  position: relative;
+  display: flex;
+  flex-direction: column;
+}
+
+.date-time-input > input {
+  position: absolute;
+  inset: 0;
+  box-sizing: border-box;
+  width: 100%;
+  height: 100%;
+  opacity: 0;
+  cursor: pointer;
+}
+
+.date-time-input:has(:focus-visible) {
+  outline: 2px solid #166534;
+  border-radius: 12px;
+}
+
+#controls {
+  display: none;
+}
+
+@media (min-width: 481px) {
+  :root {
+    --frame-margin: 24px;
+    --frame-width: 390px;
+    --frame-height: min(844px, 100% - 48px);
+    --frame-radius: 20px;
+  }
+
+  body {
+    background: #e1e7ef;
+    color: #1d283a;
+  }
+
+  #app {
+    box-shadow: 0 0 0 8px #11141d;
+  }
+
+  #controls {
+    display: grid;
+    grid-template-columns: repeat(auto-fill, minmax(300px, 1fr));
+    align-content: start;
+    gap: 12px;
+    position: fixed;
+    inset: 0 0 0 calc(var(--frame-width) + 2 * var(--frame-margin));
+    padding: 16px;
+    overflow: auto;
+  }
+
+  #controls fieldset {
+    min-width: 0;
+    margin: 0;
+    border: 1px solid #cbd5e1;
+    border-radius: 12px;
+    background: #fff;
+  }
+
+  #controls legend {
+    font-weight: 700;
+  }
+
+  #controls label {
+    display: flex;
+    align-items: center;
+    justify-content: space-between;
+    gap: 12px;
+    min-height: 34px;
+  }
+
+  #controls :is(select, input[type='number']) {
+    box-sizing: border-box;
+    width: 55%;
+    height: 28px;
+    font: inherit;
+  }
+
+  #controls button {
+    margin: 4px 8px 4px 0;
+    padding: 6px 12px;
+    font: inherit;
+  }
+
+  #controls p {
+    margin: 4px 0;
+    color: #344256;
+    font-size: 12px;
+  }
+}
