@@ -21,7 +21,10 @@ export interface Connectivity {
   subscribe(listener: (state: ConnectionState) => void): Unsubscribe;
 }
 
-/** `path` is a temporary copy that the caller removes; it is null when copying failed. */
+/**
+ * `path` is a temporary copy, with a generated name and no extension, that the caller removes.
+ * It is null when copying failed.
+ */
 export interface PickedFile {
   fileName: string;
   path: string | null;
@@ -42,7 +45,10 @@ export interface Documents {
   }): Promise<PickedFile[]>;
   /** Opens the system's save dialog. Returns false on cancel. */
   saveFile(file: OutputFile): Promise<boolean>;
-  /** Opens the system's share sheet. Returns false on cancel. */
+  /**
+   * Opens the system's share sheet. Returns false on cancel. On Android the recipient may read
+   * the files after this resolves, so the caller leaves them in place.
+   */
   shareFiles(files: readonly OutputFile[]): Promise<boolean>;
   shareText(text: string): Promise<void>;
 }

@@ -27,7 +27,7 @@ export function startSqliteWorker() {
   return async function callWorker<Method extends keyof SqliteWorkerMethods>(
     method: Method,
     ...args: Parameters<SqliteWorkerMethods[Method]>
-  ) {
+  ): Promise<Awaited<ReturnType<SqliteWorkerMethods[Method]>>> {
     const requestId = ++lastRequestId;
     const { result, errorMessage } = await new Promise<WorkerResponse>(
       resolve => {

@@ -1,0 +1,21 @@
+import { format } from 'date-fns/format';
+import { parse } from 'date-fns/parse';
+import type { DateTimeInputProps } from '../platform';
+
+type Mode = DateTimeInputProps['mode'];
+
+const VALUE_FORMATS: Record<Mode, string> = {
+  date: 'yyyy-MM-dd',
+  time: 'HH:mm',
+};
+
+/** Returns the Date at which the picker opens: value, or the current time when it is unset. */
+export function parseInputValue(mode: Mode, value: string): Date {
+  return value === ''
+    ? new Date()
+    : parse(value, VALUE_FORMATS[mode], new Date());
+}
+
+export function formatInputValue(mode: Mode, date: Date): string {
+  return format(date, VALUE_FORMATS[mode]);
+}
