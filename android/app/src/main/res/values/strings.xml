@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">VanNondh</string>
+    <string name="app_name">Van Nondh</string>
 </resources>
