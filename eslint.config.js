@@ -34,7 +34,7 @@ module.exports = [
       'no-restricted-syntax': [
         'error',
         {
-          selector: `JSXAttribute :matches(JSXText, JSXAttribute[name.name=${USER_TEXT_PROP}] > Literal)[value=/[a-z]/i]`,
+          selector: `JSXAttribute JSXElement :matches(JSXText, JSXAttribute[name.name=${USER_TEXT_PROP}] > Literal)[value=/[a-z]/i]`,
           message: LITERAL_TEXT_MESSAGE,
         },
       ],
