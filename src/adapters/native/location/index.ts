@@ -1,6 +1,8 @@
 import type { LocationAdapters } from '../../location';
 import type { PlatformAdapters } from '../../platform';
 
-export function createNativeLocationAdapters(_platform: PlatformAdapters): LocationAdapters {
+export function createNativeLocationAdapters(
+  _platform: PlatformAdapters,
+): LocationAdapters {
   return {};
 }

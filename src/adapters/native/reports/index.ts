@@ -1,6 +1,8 @@
 import type { ReportAdapters } from '../../reports';
 import type { PlatformAdapters } from '../../platform';
 
-export function createNativeReportAdapters(_platform: PlatformAdapters): ReportAdapters {
+export function createNativeReportAdapters(
+  _platform: PlatformAdapters,
+): ReportAdapters {
   return {};
 }

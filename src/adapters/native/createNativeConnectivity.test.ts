@@ -1,0 +1,47 @@
+import NetInfo from '@react-native-community/netinfo';
+import { createNativeConnectivity } from './createNativeConnectivity';
+
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+
+it('turns off the reachability requests', () => {
+  createNativeConnectivity();
+  expect(NetInfo.configure.mock.lastCall[0].reachabilityShouldRun()).toBe(
+    false,
+  );
+});
+
+it.each([
+  [{ type: 'none', isConnected: false, details: null }, true, false],
+  [{ type: 'unknown', isConnected: null, details: null }, false, false],
+  [
+    {
+      type: 'wifi',
+      isConnected: true,
+      isInternetReachable: false,
+      details: {},
+    },
+    false,
+    false,
+  ],
+  [
+    {
+      type: 'wifi',
+      isConnected: true,
+      details: { isConnectionExpensive: true },
+    },
+    false,
+    true,
+  ],
+  [{ type: 'cellular', isConnected: true, details: {} }, false, true],
+])('converts %j', async (state, isOffline, isMetered) => {
+  const connectivity = createNativeConnectivity();
+  NetInfo.refresh.mockResolvedValue(state);
+  expect(await connectivity.getState()).toEqual({ isOffline, isMetered });
+
+  const listener = jest.fn();
+  connectivity.subscribe(listener);
+  NetInfo.addEventListener.mock.lastCall[0](state);
+  expect(listener).toHaveBeenCalledWith({ isOffline, isMetered });
+});
