@@ -1,0 +1,11 @@
+import type { TFunction } from 'i18next';
+import type { Language } from '../i18n/messages';
+import type { CoordinateFormat, GirthUnit } from './preferences';
+
+/** The settings that turn a stored value into text for users. */
+export interface FormatContext {
+  t: TFunction;
+  language: Language;
+  girthUnit: GirthUnit;
+  coordinateFormat: CoordinateFormat;
+}

@@ -1,0 +1,44 @@
+import { z } from 'zod';
+
+export const latitudeSchema = z.number().min(-90).max(90);
+export const longitudeSchema = z.number().min(-180).max(180);
+
+export const locationSchema = z.object({
+  lat: latitudeSchema,
+  lng: longitudeSchema,
+  accuracyM: z.number().min(0).nullable().default(null),
+  source: z.enum(['gps', 'map', 'manual']),
+});
+
+export type Location = z.infer<typeof locationSchema>;
+export type Coordinates = Pick<Location, 'lat' | 'lng'>;
+
+/** The state of one location field in a form. Drafts store it as JSON. */
+export interface LocationInput {
+  /** From GPS, the map, a photo or the saved record. Ignored while typedText is not blank. */
+  location: Location | null;
+  typedText: string;
+  /** True when the form took location from GPS without a tap. */
+  isAutomatic: boolean;
+  /** True after the user accepted an accuracy worse than POOR_ACCURACY_M. */
+  isAccuracyAccepted: boolean;
+}
+
+export const POOR_ACCURACY_M = 50;
+
+export function createLocationInput(location: Location | null): LocationInput {
+  return {
+    location,
+    typedText: '',
+    isAutomatic: false,
+    isAccuracyAccepted: false,
+  };
+}
+
+export function isPoorAccuracy(accuracyM: number | null): boolean {
+  return accuracyM !== null && accuracyM > POOR_ACCURACY_M;
+}
+
+export function isInGujarat({ lat, lng }: Coordinates): boolean {
+  return lat >= 20 && lat <= 24.8 && lng >= 68 && lng <= 74.6;
+}

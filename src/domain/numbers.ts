@@ -1,0 +1,3 @@
+export function roundNumber(value: number, decimalCount: number): number {
+  return Number(value.toFixed(decimalCount));
+}

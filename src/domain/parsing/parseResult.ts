@@ -1,0 +1,4 @@
+import type { ErrorCode } from '../errors';
+
+export type ParseResult<T> =
+  { ok: true; value: T } | { ok: false; errorCode: ErrorCode };

@@ -1,0 +1,92 @@
+import { z } from 'zod';
+import { locationSchema } from '../geo/location';
+import {
+  animalCountSchema,
+  createFieldIssue,
+  dateTimeSchema,
+  nullableTextSchema,
+  optionalTextSchema,
+  partialCountSchema,
+  requiredTextSchema,
+} from '../schemas';
+import { formatSpeciesName } from '../species/speciesCatalog';
+import type { RecordDefinition } from './definition';
+
+export const EVIDENCE_KINDS = [
+  'direct',
+  'pugmark',
+  'scat',
+  'call',
+  'camera_trap',
+  'other',
+] as const;
+
+const sightingSchema = z
+  .object({
+    observedAt: dateTimeSchema,
+    location: locationSchema,
+    species: requiredTextSchema,
+    count: animalCountSchema,
+    adults: partialCountSchema,
+    young: partialCountSchema,
+    evidence: z.enum(EVIDENCE_KINDS),
+    behaviour: optionalTextSchema,
+    notes: optionalTextSchema,
+    maleCount: partialCountSchema,
+    femaleCount: partialCountSchema,
+    identificationMarks: nullableTextSchema,
+  })
+  .refine(
+    ({ adults, young, count }) => (adults ?? 0) + (young ?? 0) <= count,
+    createFieldIssue('count', 'ageCountsExceedTotal'),
+  )
+  .refine(
+    ({ maleCount, femaleCount, count }) =>
+      (maleCount ?? 0) + (femaleCount ?? 0) <= count,
+    createFieldIssue('maleCount', 'sexCountsExceedTotal'),
+  );
+
+export type SightingFields = z.infer<typeof sightingSchema>;
+
+export const sightingDefinition: RecordDefinition<SightingFields> = {
+  schema: sightingSchema,
+  fields: [
+    {
+      name: 'species',
+      kind: 'species',
+      speciesKind: 'animal',
+      isRequired: true,
+    },
+    { name: 'count', kind: 'integer', isRequired: true },
+    {
+      name: 'evidence',
+      kind: 'chips',
+      options: EVIDENCE_KINDS,
+      isRequired: true,
+    },
+    { name: 'adults', kind: 'integer' },
+    { name: 'young', kind: 'integer' },
+    { name: 'behaviour', kind: 'text' },
+    {
+      name: 'observedAt',
+      kind: 'dateTime',
+      section: 'timeAndLocation',
+      isRequired: true,
+    },
+    {
+      name: 'location',
+      kind: 'location',
+      section: 'timeAndLocation',
+      isRequired: true,
+    },
+    { name: 'notes', kind: 'multiline', section: 'notes' },
+    { name: 'maleCount', kind: 'integer', section: 'more' },
+    { name: 'femaleCount', kind: 'integer', section: 'more' },
+    { name: 'identificationMarks', kind: 'text', section: 'more' },
+  ],
+  getDateTime: ({ observedAt }) => observedAt,
+  getSummary: ({ species, count, evidence }, { t, language }) => ({
+    title: `${formatSpeciesName(species, 'animal', language)} × ${count}`,
+    subtitle: t(`options.${evidence}`),
+  }),
+};

@@ -1,0 +1,5 @@
+import type * as en from '../en/map';
+
+export const map: typeof en.map = {};
+
+export const mapErrors: typeof en.mapErrors = {};

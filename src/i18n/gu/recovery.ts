@@ -1,0 +1,3 @@
+import type * as en from '../en/recovery';
+
+export const recovery: typeof en.recovery = {};

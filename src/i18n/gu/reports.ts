@@ -1,0 +1,5 @@
+import type * as en from '../en/reports';
+
+export const reports: typeof en.reports = {};
+
+export const reportErrors: typeof en.reportErrors = {};
