@@ -50,7 +50,8 @@ module.exports = [
             exclude: [
               't',
               'format\\w*',
-              'translate\\w*',
+              'render\\w*',
+              'get\\w*',
               'includes',
               'has',
               'watch',

@@ -1,0 +1,4 @@
+/** Home's card for the last backup. */
+export function BackupStatusCard() {
+  return null;
+}

@@ -1,0 +1,65 @@
+import { StyleSheet, View } from 'react-native';
+import { sizes, spacing } from '../../theme/tokens';
+import { createStyleHook } from '../../theme/usePalette';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
+import type { FieldProps } from './FieldFrame';
+
+/** The whole row is the switch: the system's Switch alone is smaller than the minimum touch target. */
+export function SwitchField({
+  name,
+  label,
+  hint,
+  value,
+  onChange,
+}: Omit<FieldProps<boolean>, 'error' | 'isRequired'>) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="switch"
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      style={styles.row}
+      testID={`field-${name}`}
+    >
+      <View style={styles.texts}>
+        <AppText>{label}</AppText>
+        {hint ? (
+          <AppText variant="small" color="mutedText">
+            {hint}
+          </AppText>
+        ) : null}
+      </View>
+      <View style={[styles.track, value && styles.activeTrack]}>
+        <View style={styles.thumb}>
+          {value && (
+            <Icon name="checkmark" color="accent" size={sizes.iconSmall} />
+          )}
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyleHook(colors =>
+  StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
+    texts: { flex: 1 },
+    track: {
+      width: sizes.touchTarget + spacing.xs,
+      padding: spacing.xs,
+      borderRadius: sizes.icon,
+      backgroundColor: colors.inputBorder,
+    },
+    activeTrack: { alignItems: 'flex-end', backgroundColor: colors.accent },
+    thumb: {
+      width: sizes.icon,
+      height: sizes.icon,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: sizes.icon / 2,
+      backgroundColor: colors.background,
+    },
+  }),
+);

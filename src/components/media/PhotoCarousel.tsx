@@ -1,0 +1,5 @@
+import type { Photo } from '../../domain/photo';
+
+export function PhotoCarousel(_props: { photos: Photo[] }) {
+  return null;
+}

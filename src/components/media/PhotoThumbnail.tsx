@@ -1,0 +1,3 @@
+export function PhotoThumbnail(_props: { photoId: string; size: number }) {
+  return null;
+}

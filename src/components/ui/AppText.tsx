@@ -1,0 +1,26 @@
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import type { ColorName } from '../../theme/palettes';
+import { typography } from '../../theme/tokens';
+import { usePalette } from '../../theme/usePalette';
+
+interface AppTextProps extends TextProps {
+  variant?: keyof typeof typography;
+  color?: ColorName;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  style,
+  ...textProps
+}: AppTextProps) {
+  const colors = usePalette();
+  return (
+    <Text
+      {...textProps}
+      style={[styles[variant], { color: colors[color] }, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create(typography);

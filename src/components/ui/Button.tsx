@@ -1,0 +1,87 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { radius, sizes, spacing } from '../../theme/tokens';
+import { createStyleHook, usePalette } from '../../theme/usePalette';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable, type TouchableProps } from './Touchable';
+
+const LABEL_COLORS = {
+  primary: 'onAccent',
+  secondary: 'accent',
+  danger: 'onAccent',
+  plain: 'accent',
+} as const;
+
+export interface ButtonProps extends Pick<
+  TouchableProps,
+  'style' | 'testID' | 'accessibilityLabel'
+> {
+  label: string;
+  onPress(): void;
+  variant?: keyof typeof LABEL_COLORS;
+  icon?: IconName;
+  isDisabled?: boolean;
+  /** Shows a spinner and ignores presses. */
+  isBusy?: boolean;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isDisabled,
+  isBusy,
+  style,
+  ...touchableProps
+}: ButtonProps) {
+  const styles = useStyles();
+  const colors = usePalette();
+  const color = LABEL_COLORS[variant];
+  return (
+    <Touchable
+      {...touchableProps}
+      onPress={() => onPress()}
+      disabled={isDisabled || isBusy}
+      style={[styles.button, styles[variant], style]}
+    >
+      {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
+      {!isBusy && icon && (
+        <Icon name={icon} color={color} size={sizes.iconSmall} />
+      )}
+      <AppText variant="bodyStrong" color={color} style={styles.label}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/** A Button for the footer of a Screen or Sheet, where buttons share the width and wrap. */
+export function FooterButton(props: Omit<ButtonProps, 'style'>) {
+  return <Button {...props} style={useStyles().footerButton} />;
+}
+
+const useStyles = createStyleHook(colors =>
+  StyleSheet.create({
+    button: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: spacing.sm,
+      maxWidth: '100%',
+      paddingHorizontal: spacing.gap,
+      paddingVertical: spacing.xs,
+      borderRadius: radius.md,
+    },
+    primary: { backgroundColor: colors.accent },
+    secondary: {
+      borderWidth: sizes.border,
+      borderColor: colors.accent,
+      backgroundColor: colors.background,
+    },
+    danger: { backgroundColor: colors.danger },
+    plain: {},
+    label: { flexShrink: 1, textAlign: 'center' },
+    footerButton: { flexGrow: 1, minHeight: sizes.footerButton },
+  }),
+);

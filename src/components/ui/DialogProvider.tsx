@@ -1,0 +1,137 @@
+import {
+  useCallback,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import {
+  DialogContext,
+  type DialogAnswer,
+  type DialogRequest,
+  type ShowDialog,
+} from '../../context/DialogContext';
+import { useAdapters } from '../../context/ServicesContext';
+import { radius, sizes, spacing } from '../../theme/tokens';
+import { createStyleHook } from '../../theme/usePalette';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { ScrollBody } from './Screen';
+
+const MAX_DIALOG_WIDTH = 420;
+
+interface OpenDialog extends DialogRequest {
+  sendAnswer(answer: DialogAnswer): void;
+}
+
+function Dialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  alternativeLabel,
+  isDestructive,
+  sendAnswer,
+}: OpenDialog) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { device } = useAdapters();
+  useEffect(
+    () =>
+      device.subscribeToBackButton(() => {
+        sendAnswer('cancel');
+        return true;
+      }),
+    [device, sendAnswer],
+  );
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.scrim]}>
+      <View
+        role="alertdialog"
+        aria-modal
+        aria-label={title}
+        style={styles.dialog}
+        testID="dialog"
+      >
+        <ScrollBody>
+          <AppText role="heading" variant="title">
+            {title}
+          </AppText>
+          <AppText color="secondaryText">{message}</AppText>
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'danger' : 'primary'}
+            onPress={() => sendAnswer('confirm')}
+            testID="dialog-confirm"
+          />
+          {alternativeLabel !== undefined && (
+            <Button
+              label={alternativeLabel}
+              variant="secondary"
+              onPress={() => sendAnswer('alternative')}
+              testID="dialog-alternative"
+            />
+          )}
+          <Button
+            label={cancelLabel ?? t('common.cancel')}
+            variant="secondary"
+            onPress={() => sendAnswer('cancel')}
+            testID="dialog-cancel"
+          />
+        </ScrollBody>
+      </View>
+    </View>
+  );
+}
+
+/** Shows requested dialogs one at a time. It is not a native modal, which iOS cannot present in quick succession. */
+export function DialogProvider({ children }: PropsWithChildren) {
+  const styles = useStyles();
+  const [queue, setQueue] = useState<OpenDialog[]>([]);
+  const showDialog = useCallback<ShowDialog>(
+    request =>
+      new Promise(resolve => {
+        const dialog: OpenDialog = {
+          ...request,
+          sendAnswer(answer) {
+            setQueue(dialogs => dialogs.filter(other => other !== dialog));
+            resolve(answer);
+          },
+        };
+        Keyboard.dismiss();
+        setQueue(dialogs => [...dialogs, dialog]);
+      }),
+    [],
+  );
+  const [currentDialog] = queue;
+  return (
+    <DialogContext value={showDialog}>
+      <View style={styles.content} aria-hidden={currentDialog !== undefined}>
+        {children}
+      </View>
+      {currentDialog && <Dialog {...currentDialog} />}
+    </DialogContext>
+  );
+}
+
+const useStyles = createStyleHook(colors =>
+  StyleSheet.create({
+    content: { flex: 1, backgroundColor: colors.background },
+    scrim: {
+      alignItems: 'center',
+      justifyContent: 'center',
+      padding: spacing.md,
+      backgroundColor: colors.scrim,
+    },
+    dialog: {
+      width: '100%',
+      maxWidth: MAX_DIALOG_WIDTH,
+      maxHeight: '85%',
+      borderRadius: radius.lg,
+      borderWidth: sizes.border,
+      borderColor: colors.cardBorder,
+      backgroundColor: colors.surface,
+    },
+  }),
+);

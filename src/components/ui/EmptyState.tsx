@@ -1,0 +1,38 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { sizes, spacing } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+
+interface EmptyStateProps {
+  icon: IconName;
+  message: string;
+}
+
+/** children is the button for the next step. */
+export function EmptyState({
+  icon,
+  message,
+  children,
+}: PropsWithChildren<EmptyStateProps>) {
+  return (
+    <View style={styles.container}>
+      <Icon name={icon} color="mutedText" size={sizes.iconLarge} />
+      <AppText color="secondaryText" style={styles.message}>
+        {message}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    padding: spacing.lg,
+  },
+  message: { textAlign: 'center' },
+});

@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { describeError } from '../../hooks/useNotices';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+
+export function ErrorState({
+  error,
+  onRetry,
+}: {
+  error: unknown;
+  onRetry(): void;
+}) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState icon="alert-circle-outline" message={describeError(error, t)}>
+      <Button
+        label={t('common.retry')}
+        onPress={onRetry}
+        testID="error-retry"
+      />
+    </EmptyState>
+  );
+}

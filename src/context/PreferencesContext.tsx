@@ -1,0 +1,60 @@
+import { useQuery } from '@tanstack/react-query';
+import { useMemo, type PropsWithChildren } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { StatusBar, useColorScheme } from 'react-native';
+import type { FormatContext } from '../domain/formatContext';
+import type { Preferences } from '../domain/preferences';
+import { createI18n } from '../i18n/createI18n';
+import { getLanguageForLocale } from '../i18n/messages';
+import { loadPreferences } from '../repositories/preferencesRepository';
+import { PaletteNameContext } from '../theme/usePalette';
+import { createRequiredContext } from './createRequiredContext';
+import { useAdapters } from './ServicesContext';
+
+const [PreferencesContext, usePreferences] =
+  createRequiredContext<Preferences>('PreferencesContext');
+const [FormattingContext, useFormatContext] =
+  createRequiredContext<FormatContext>('FormattingContext');
+export { useFormatContext, usePreferences };
+
+function AppliedPreferences({
+  preferences,
+  children,
+}: PropsWithChildren<{ preferences: Preferences }>) {
+  const { device } = useAdapters();
+  const { colorScheme, girthUnit, coordinateFormat } = preferences;
+  const isSystemDark = useColorScheme() === 'dark';
+  const isDark =
+    colorScheme === 'system' ? isSystemDark : colorScheme === 'dark';
+  const language =
+    preferences.language ?? getLanguageForLocale(device.getLocale());
+  const i18n = useMemo(() => createI18n(language), [language]);
+  const formatContext = useMemo(
+    () => ({ t: i18n.t, language, girthUnit, coordinateFormat }),
+    [i18n, language, girthUnit, coordinateFormat],
+  );
+  return (
+    <PreferencesContext value={preferences}>
+      <FormattingContext value={formatContext}>
+        <PaletteNameContext value={isDark ? 'dark' : 'light'}>
+          <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+          <I18nextProvider i18n={i18n}>{children}</I18nextProvider>
+        </PaletteNameContext>
+      </FormattingContext>
+    </PreferencesContext>
+  );
+}
+
+/** Loads the preferences and provides the language, palette and formats that they select. */
+export function PreferencesProvider({ children }: PropsWithChildren) {
+  const adapters = useAdapters();
+  const { data: preferences } = useQuery({
+    queryKey: ['preferences'],
+    queryFn: () => loadPreferences(adapters.preferences),
+  });
+  return preferences ? (
+    <AppliedPreferences preferences={preferences}>
+      {children}
+    </AppliedPreferences>
+  ) : null;
+}

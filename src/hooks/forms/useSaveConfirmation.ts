@@ -1,0 +1,94 @@
+import { useDialog, type DialogRequest } from '../../context/DialogContext';
+import { useFormatContext } from '../../context/PreferencesContext';
+import type { FormatContext } from '../../domain/formatContext';
+import type { SaveWarning } from '../../domain/forms/saveWarnings';
+import { formatCoordinates } from '../../domain/geo/formatCoordinates';
+import { isInGujarat, type Location } from '../../domain/geo/location';
+import {
+  formatFieldLabel,
+  formatFieldValue,
+} from '../../domain/records/formatRecord';
+import type { FieldRecord } from '../../domain/records/record';
+import { formatGirth } from '../../domain/records/tree';
+
+interface Correction {
+  label: string;
+  changes: Record<string, Location | null>;
+}
+
+function describeWarning(
+  warning: SaveWarning,
+  record: FieldRecord,
+  context: FormatContext,
+): DialogRequest {
+  const { t } = context;
+  const values =
+    warning.code === 'implausibleGirth'
+      ? {
+          girth: formatGirth(warning.girthCm, context),
+          heightM: warning.heightM,
+        }
+      : {
+          label: formatFieldLabel(warning.field.name, context),
+          value: formatFieldValue(record, warning.field, context),
+          accuracyM:
+            warning.code === 'poorAccuracy'
+              ? Math.round(warning.location.accuracyM ?? 0)
+              : undefined,
+        };
+  return {
+    title: t(`saveWarnings.${warning.code}Title`),
+    message: t(`saveWarnings.${warning.code}`, { replace: values }),
+    confirmLabel: t('saveWarnings.saveAnyway'),
+    cancelLabel: t('saveWarnings.goBack'),
+  };
+}
+
+function findCorrection(
+  warning: SaveWarning,
+  { t, coordinateFormat }: FormatContext,
+): Correction | null {
+  if (warning.code === 'automaticLocation' && !warning.field.isRequired) {
+    return {
+      label: t('saveWarnings.removeLocation'),
+      changes: { [warning.field.name]: null },
+    };
+  }
+  if (warning.code !== 'outsideGujarat') {
+    return null;
+  }
+  const { field, location } = warning;
+  const swappedLocation = { ...location, lat: location.lng, lng: location.lat };
+  const label = t('saveWarnings.swapCoordinates', {
+    value: formatCoordinates(swappedLocation, coordinateFormat),
+  });
+  return isInGujarat(swappedLocation)
+    ? { label, changes: { [field.name]: swappedLocation } }
+    : null;
+}
+
+/** Returns a function that asks about each warning, and resolves to the record to save, or null. */
+export function useSaveConfirmation() {
+  const showDialog = useDialog();
+  const context = useFormatContext();
+  return async function confirmWarnings(
+    record: FieldRecord,
+    warnings: readonly SaveWarning[],
+  ): Promise<FieldRecord | null> {
+    let confirmedRecord = record;
+    for (const warning of warnings) {
+      const correction = findCorrection(warning, context);
+      const answer = await showDialog({
+        ...describeWarning(warning, record, context),
+        alternativeLabel: correction?.label,
+      });
+      if (answer === 'cancel') {
+        return null;
+      }
+      if (answer === 'alternative') {
+        confirmedRecord = { ...confirmedRecord, ...correction?.changes };
+      }
+    }
+    return confirmedRecord;
+  };
+}

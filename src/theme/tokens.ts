@@ -1,0 +1,46 @@
+export const spacing = {
+  xs: 4,
+  sm: 8,
+  gap: 12,
+  md: 16,
+  lg: 24,
+  xl: 32,
+  xxl: 48,
+} as const;
+
+export const radius = {
+  xs: 4,
+  sm: 8,
+  tile: 10,
+  md: 12,
+  lg: 16,
+  sheet: 20,
+  pill: 22,
+} as const;
+
+export const sizes = {
+  border: 1,
+  accentEdge: 4,
+  iconSmall: 18,
+  icon: 24,
+  iconLarge: 48,
+  touchTarget: 48,
+  footerButton: 56,
+  thumbnail: 56,
+} as const;
+
+/** Line heights are about 1.45 times the size, so Gujarati vowel signs are not clipped. */
+export const typography = {
+  caption: { fontSize: 12, lineHeight: 18 },
+  label: { fontSize: 13, lineHeight: 19, fontWeight: '700' },
+  small: { fontSize: 14, lineHeight: 21 },
+  smallStrong: { fontSize: 14, lineHeight: 21, fontWeight: '600' },
+  body: { fontSize: 16, lineHeight: 24 },
+  bodyStrong: { fontSize: 16, lineHeight: 24, fontWeight: '600' },
+  header: { fontSize: 17, lineHeight: 25, fontWeight: '600' },
+  title: { fontSize: 20, lineHeight: 29, fontWeight: '700' },
+  count: { fontSize: 28, lineHeight: 36, fontWeight: '700' },
+} as const;
+
+export const PRESSED_OPACITY = 0.6;
+export const DISABLED_OPACITY = 0.45;
