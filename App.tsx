@@ -1,45 +1,34 @@
-/**
- * Sample React Native App
- * https://github.com/facebook/react-native
- *
- * @format
- */
-
-import { NewAppScreen } from '@react-native/new-app-screen';
-import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
+  initialWindowMetrics,
   SafeAreaProvider,
-  useSafeAreaInsets,
 } from 'react-native-safe-area-context';
+import type { Adapters } from './src/adapters';
+import { DialogProvider } from './src/components/ui/DialogProvider';
+import { NoticeHost } from './src/components/ui/NoticeHost';
+import { createQueryClient } from './src/context/createQueryClient';
+import { PreferencesProvider } from './src/context/PreferencesContext';
+import { AdaptersContext } from './src/context/ServicesContext';
+import { AppStartup } from './src/navigation/AppStartup';
 
-function App() {
-  const isDarkMode = useColorScheme() === 'dark';
-
+export function App({ adapters }: { adapters: Adapters }) {
+  const [queryClient] = useState(createQueryClient);
   return (
-    <SafeAreaProvider>
-      <StatusBar barStyle={isDarkMode ? 'light-content' : 'dark-content'} />
-      <AppContent />
-    </SafeAreaProvider>
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <AdaptersContext value={adapters}>
+          <QueryClientProvider client={queryClient}>
+            <PreferencesProvider>
+              <DialogProvider>
+                <AppStartup />
+              </DialogProvider>
+              <NoticeHost />
+            </PreferencesProvider>
+          </QueryClientProvider>
+        </AdaptersContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
   );
 }
-
-function AppContent() {
-  const safeAreaInsets = useSafeAreaInsets();
-
-  return (
-    <View style={styles.container}>
-      <NewAppScreen
-        templateFileName="App.tsx"
-        safeAreaInsets={safeAreaInsets}
-      />
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  container: {
-    flex: 1,
-  },
-});
-
-export default App;

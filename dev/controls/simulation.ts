@@ -56,11 +56,17 @@ const DEFAULT_STATE: SimulationState = {
 const CHANGE_EVENT = 'simulationchange';
 
 export function getSimulation(): SimulationState {
-  return { ...DEFAULT_STATE, ...JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '{}') };
+  return {
+    ...DEFAULT_STATE,
+    ...JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '{}'),
+  };
 }
 
 export function updateSimulation(changes: Partial<SimulationState>): void {
-  localStorage.setItem(STORAGE_KEY, JSON.stringify({ ...getSimulation(), ...changes }));
+  localStorage.setItem(
+    STORAGE_KEY,
+    JSON.stringify({ ...getSimulation(), ...changes }),
+  );
   window.dispatchEvent(new Event(CHANGE_EVENT));
 }
 

@@ -1,6 +1,8 @@
 import type { LocationAdapters } from '../../../src/adapters/location';
 import type { PlatformAdapters } from '../../../src/adapters/platform';
 
-export async function createBrowserLocationAdapters(_platform: PlatformAdapters): Promise<LocationAdapters> {
+export async function createBrowserLocationAdapters(
+  _platform: PlatformAdapters,
+): Promise<LocationAdapters> {
   return {};
 }

@@ -1,6 +1,8 @@
 import type { PhotoAdapters } from '../../../src/adapters/photos';
 import type { PlatformAdapters } from '../../../src/adapters/platform';
 
-export async function createBrowserPhotoAdapters(_platform: PlatformAdapters): Promise<PhotoAdapters> {
+export async function createBrowserPhotoAdapters(
+  _platform: PlatformAdapters,
+): Promise<PhotoAdapters> {
   return {};
 }

@@ -1,6 +1,8 @@
 import type { MapAdapters } from '../../../src/adapters/map';
 import type { PlatformAdapters } from '../../../src/adapters/platform';
 
-export function createNodeMapAdapters(_platform: PlatformAdapters): MapAdapters {
+export function createNodeMapAdapters(
+  _platform: PlatformAdapters,
+): MapAdapters {
   return {};
 }

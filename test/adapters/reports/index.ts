@@ -1,6 +1,8 @@
 import type { ReportAdapters } from '../../../src/adapters/reports';
 import type { PlatformAdapters } from '../../../src/adapters/platform';
 
-export function createNodeReportAdapters(_platform: PlatformAdapters): ReportAdapters {
+export function createNodeReportAdapters(
+  _platform: PlatformAdapters,
+): ReportAdapters {
   return {};
 }

@@ -1,0 +1,4 @@
+/** The backup and restore rows of Settings. */
+export function BackupSection() {
+  return null;
+}

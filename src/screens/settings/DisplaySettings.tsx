@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { PickerField } from '../../components/forms/PickerField';
+import { SegmentedField } from '../../components/forms/SegmentedField';
+import { LanguageField } from '../../components/profile/LanguageField';
+import { AppText } from '../../components/ui/AppText';
+import { Card } from '../../components/ui/Card';
+import { usePreferences } from '../../context/PreferencesContext';
+import { formatCoordinates } from '../../domain/geo/formatCoordinates';
+import {
+  COLOR_SCHEMES,
+  COORDINATE_FORMATS,
+  GIRTH_UNITS,
+  type Preferences,
+} from '../../domain/preferences';
+import { usePreferenceUpdater } from '../../hooks/usePreferenceUpdater';
+
+const EXAMPLE_COORDINATES = { lat: 21.1243, lng: 70.8242 };
+
+type ChoiceName = Exclude<keyof Preferences, 'language'>;
+
+export function DisplaySettings() {
+  const { t } = useTranslation();
+  const preferences = usePreferences();
+  const updatePreferences = usePreferenceUpdater();
+
+  function getFieldProps(
+    name: ChoiceName,
+    values: readonly Preferences[ChoiceName][],
+  ) {
+    return {
+      name,
+      label: t(`settings.${name}`),
+      options: values.map(value => ({ value, label: t(`settings.${value}`) })),
+      value: preferences[name],
+      onChange: (value: Preferences[ChoiceName]) =>
+        updatePreferences({ [name]: value }),
+    };
+  }
+
+  return (
+    <>
+      <AppText role="heading" variant="bodyStrong">
+        {t('settings.display')}
+      </AppText>
+      <Card>
+        <LanguageField />
+        <SegmentedField {...getFieldProps('colorScheme', COLOR_SCHEMES)} />
+        <PickerField {...getFieldProps('girthUnit', GIRTH_UNITS)} />
+        <PickerField
+          {...getFieldProps('coordinateFormat', COORDINATE_FORMATS)}
+          hint={formatCoordinates(
+            EXAMPLE_COORDINATES,
+            preferences.coordinateFormat,
+          )}
+        />
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import {
+  addRecord,
+  expect,
+  fillFields,
+  getControl,
+  openFreshApp,
+  openHome,
+  PROFILE_INPUTS,
+  tapControls,
+  test,
+} from './support/app';
+
+test.use({ viewport: { width: 320, height: 568 } });
+
+test(
+  'the first launch shows a scrolling popup whose Save waits for valid fields',
+  { tag: '@acceptance-1' },
+  async ({ page }) => {
+    await openFreshApp(page);
+    const scroll = getControl(page, 'profile-scroll');
+    expect(
+      await scroll.evaluate(
+        element => element.scrollHeight > element.clientHeight,
+      ),
+    ).toBe(true);
+    await page.keyboard.press('Escape');
+    for (const [name, value] of Object.entries(PROFILE_INPUTS)) {
+      await expect(getControl(page, 'profile-save')).toBeDisabled();
+      await fillFields(page, { [name]: value });
+    }
+    expect(await scroll.evaluate(element => element.scrollTop)).toBeGreaterThan(
+      0,
+    );
+    await tapControls(page, 'profile-save');
+    await expect(getControl(page, 'profile-summary')).toContainText(
+      'Test Forester',
+    );
+    await page.reload();
+    await expect(getControl(page, 'count-tree')).toHaveText('0');
+  },
+);
+
+test('a beat guard can reach Beat and Save with large text', async ({
+  page,
+}) => {
+  await openFreshApp(page, { fontScale: 1.5 });
+  await fillFields(page, { ...PROFILE_INPUTS, designation: 'BeatGuard' });
+  await expect(getControl(page, 'profile-missing')).toHaveText(
+    'Still needed: Beat',
+  );
+  await getControl(page, 'field-beat').focus();
+  await expect(getControl(page, 'field-beat')).toBeInViewport({ ratio: 0.9 });
+  await page.keyboard.type('Dedakadi');
+  await expect(getControl(page, 'profile-save')).toBeInViewport({ ratio: 1 });
+  await tapControls(page, 'profile-save');
+  await expect(getControl(page, 'profile-summary')).toContainText('Dedakadi');
+});
+
+test('a changed posting asks for its reason once records exist', async ({
+  page,
+}) => {
+  await openHome(page);
+  await addRecord(page, 'tree');
+  await tapControls(page, 'open-settings', 'open-profile');
+  await fillFields(page, { range: 'Jamvala' });
+  await tapControls(page, 'profile-save');
+  await expect(getControl(page, 'profile-save')).toBeDisabled();
+  await fillFields(page, {
+    postingChange: 'transfer',
+    effectiveFrom: '2026-06-01',
+  });
+  await tapControls(page, 'profile-save');
+  await expect(getControl(page, 'profile-save')).toBeHidden();
+  await expect(getControl(page, 'profile-summary')).toContainText('Jamvala');
+});
