@@ -11,6 +11,7 @@ export const coreErrors = {
     'The records could not be opened. Nothing has been deleted. Try again, or restart the phone.',
   databaseTooNew:
     'These records were saved by a newer Van Nondh. They are safe. Update the app to open them.',
+  cancelled: 'Stopped. Nothing was changed.',
   required: 'This is required.',
   notANumber: 'Type only a number, such as 12 or 12.5.',
   notAnInteger: 'Type a whole number, such as 3.',
