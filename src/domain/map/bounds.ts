@@ -1,0 +1,21 @@
+import type { Coordinates } from '../geo/location';
+
+/** A rectangle in degrees, with west <= east. */
+export interface Bounds {
+  west: number;
+  south: number;
+  east: number;
+  north: number;
+}
+
+/** points must not be empty. */
+export function calculateBounds(points: readonly Coordinates[]): Bounds {
+  const bounds = { west: 180, south: 90, east: -180, north: -90 };
+  for (const { lat, lng } of points) {
+    bounds.west = Math.min(bounds.west, lng);
+    bounds.south = Math.min(bounds.south, lat);
+    bounds.east = Math.max(bounds.east, lng);
+    bounds.north = Math.max(bounds.north, lat);
+  }
+  return bounds;
+}
