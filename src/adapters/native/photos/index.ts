@@ -1,8 +1,9 @@
 import type { PhotoAdapters } from '../../photos';
 import type { PlatformAdapters } from '../../platform';
+import { createNativeImageResizer } from './createNativeImageResizer';
 
-export function createNativePhotoAdapters(
-  _platform: PlatformAdapters,
-): PhotoAdapters {
-  return {};
+export function createNativePhotoAdapters({
+  files,
+}: PlatformAdapters): PhotoAdapters {
+  return { imageResizer: createNativeImageResizer(files) };
 }
