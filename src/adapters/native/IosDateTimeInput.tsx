@@ -1,22 +1,27 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState } from 'react';
+import { useContext, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Modal, StyleSheet, View } from 'react-native';
+import { radius, sizes, spacing } from '../../theme/tokens';
 import {
-  Modal,
-  PlatformColor,
-  Pressable,
-  StyleSheet,
-  View,
-} from 'react-native';
+  createStyleHook,
+  PaletteNameContext,
+  usePalette,
+} from '../../theme/usePalette';
 import type { DateTimeInputProps } from '../platform';
 import { DateTimeButton } from './DateTimeButton';
 import { formatInputValue, parseInputValue } from './dateTimeValues';
 
-/** iOS has no picker dialog, so this shows the wheel in a sheet. Closing it takes the value. */
+/** iOS has no picker dialog, so this shows the wheel in a sheet. */
 export function IosDateTimeInput(props: DateTimeInputProps) {
-  const { mode, value, onChange, accessibilityLabel, testID } = props;
+  const { mode, value, onChange, testID } = props;
+  const { t } = useTranslation();
+  const paletteName = useContext(PaletteNameContext);
+  const { accent } = usePalette();
+  const styles = useStyles();
   const [selectedDate, setSelectedDate] = useState<Date | null>(null);
 
-  function closeSheet(date: Date) {
+  function confirmDate(date: Date) {
     setSelectedDate(null);
     onChange(formatInputValue(mode, date));
   }
@@ -29,20 +34,31 @@ export function IosDateTimeInput(props: DateTimeInputProps) {
       />
       {selectedDate && (
         <Modal transparent animationType="fade">
-          <Pressable
-            accessibilityRole="button"
-            accessibilityLabel={accessibilityLabel}
-            style={styles.scrim}
-            onPress={() => closeSheet(selectedDate)}
-          />
-          <View style={styles.sheet}>
-            <DateTimePicker
-              display="spinner"
-              mode={mode}
-              value={selectedDate}
-              testID={`${testID}-picker`}
-              onValueChange={(_event, date) => setSelectedDate(date)}
-            />
+          <View style={styles.scrim}>
+            <View style={styles.sheet}>
+              <View style={styles.toolbar}>
+                <Button
+                  title={t('common.cancel')}
+                  color={accent}
+                  testID={`${testID}-cancel`}
+                  onPress={() => setSelectedDate(null)}
+                />
+                <Button
+                  title={t('common.done')}
+                  color={accent}
+                  testID={`${testID}-confirm`}
+                  onPress={() => confirmDate(selectedDate)}
+                />
+              </View>
+              <DateTimePicker
+                display="spinner"
+                mode={mode}
+                value={selectedDate}
+                themeVariant={paletteName}
+                testID={`${testID}-picker`}
+                onValueChange={(_event, date) => setSelectedDate(date)}
+              />
+            </View>
           </View>
         </Modal>
       )}
@@ -50,11 +66,27 @@ export function IosDateTimeInput(props: DateTimeInputProps) {
   );
 }
 
-const styles = StyleSheet.create({
-  scrim: { flex: 1, backgroundColor: 'rgba(0, 0, 0, 0.5)' },
-  sheet: {
-    alignItems: 'center',
-    paddingBottom: 32,
-    backgroundColor: PlatformColor('systemBackground'),
-  },
-});
+const useStyles = createStyleHook(colors =>
+  StyleSheet.create({
+    scrim: {
+      flex: 1,
+      justifyContent: 'flex-end',
+      backgroundColor: colors.scrim,
+    },
+    sheet: {
+      alignItems: 'center',
+      padding: spacing.sm,
+      paddingBottom: spacing.xl,
+      borderTopLeftRadius: radius.sheet,
+      borderTopRightRadius: radius.sheet,
+      backgroundColor: colors.background,
+    },
+    toolbar: {
+      alignSelf: 'stretch',
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      minHeight: sizes.touchTarget,
+    },
+  }),
+);
