@@ -2,8 +2,6 @@ import type { BrowserAdapters } from '../adapters/createBrowserAdapters';
 import { loadSampleData } from '../sampleData/loadSampleData';
 import { getSimulation, updateSimulation } from './simulation';
 
-const DEFAULT_SEED = 1;
-
 export interface DevControls {
   adapters: BrowserAdapters;
   updateSimulation: typeof updateSimulation;
@@ -53,7 +51,7 @@ export function createDevControls(
     adapters,
     updateSimulation,
     wipeApp: () => runWithAppStopped('Wiping the app…', removeAppData),
-    loadSampleData: (recordCount, seed = DEFAULT_SEED) =>
+    loadSampleData: (recordCount, seed) =>
       runWithAppStopped('Writing sample data…', () =>
         loadSampleData(adapters, recordCount, seed),
       ),
