@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { roundNumber } from '../numbers';
 
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);
@@ -8,6 +9,8 @@ export const locationSchema = z.object({
   lng: longitudeSchema,
   accuracyM: z.number().min(0).nullable().default(null),
   source: z.enum(['gps', 'map', 'manual']),
+  /** Present only when a mock location provider supplied the position. */
+  isMocked: z.boolean().optional(),
 });
 
 export type Location = z.infer<typeof locationSchema>;
@@ -33,6 +36,11 @@ export function createLocationInput(location: Location | null): LocationInput {
     isAutomatic: false,
     isAccuracyAccepted: false,
   };
+}
+
+/** Rounds to about 1 cm. Adding 0 turns -0 into 0. */
+export function roundCoordinates({ lat, lng }: Coordinates): Coordinates {
+  return { lat: roundNumber(lat, 7) + 0, lng: roundNumber(lng, 7) + 0 };
 }
 
 export function isPoorAccuracy(accuracyM: number | null): boolean {

@@ -47,6 +47,12 @@ export const locationErrors = {
     'Type latitude and longitude, such as 21.1243, 70.8242.',
   coordinatesIncomplete:
     'Both latitude and longitude are needed, such as 21.1243, 70.8242.',
+  coordinatesTruncated:
+    'One number has no digits after the decimal point. Type it in full.',
+  coordinatesMistyped:
+    'A number has a letter or an extra sign in it. Check each digit.',
+  coordinatesDash:
+    'The dash could be a minus sign. Remove it, or write N or S and E or W.',
   coordinatesAmbiguous:
     'These numbers can be read in more than one way. Write them as 21.1243, 70.8242 or as N 21 07.458 E 70 49.452.',
   coordinatesTwoPoints:

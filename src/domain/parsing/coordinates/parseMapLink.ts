@@ -1,0 +1,62 @@
+import { parseCoordinateText } from './parseCoordinateText';
+import { createFailure, mergeResults, type PointResult } from './pointResult';
+
+export const LINK_PATTERN =
+  /\b(?:[a-z]{2,20}:\/\/|geo:(?=[-\d])|google\.navigation:|(?:[a-z]{1,20}\.){1,3}(?:com|org|net|in|gl|co|ly|apple)[/?])\S+/gi;
+
+const SHORT_LINK_PATTERN =
+  /\b(goo\.gl|g\.co|share\.google|maps\.apple\/p|osm\.org\/go|bit\.ly|tinyurl\.com)\//;
+
+/** Where links hold a marked point, most specific first. The groups of a match are joined. */
+const MARKER_PATTERNS = [
+  /!3d(-?[\d.]+)!4d(-?[\d.]+)/g,
+  /[?&](?:q|query|coordinate|pin|markers?|destination|daddr|origin|saddr)=([^&#(]+)/g,
+  /[?&]m?((?:lat|lon|lng)[a-z]*=[^&#]+)(?:&[^&#]*)*?&m?((?:lat|lon|lng)[a-z]*=[^&#]+)/g,
+  /\/maps\/(?:place|search)\/([^/?@]+)/g,
+  /maps\.apple\.com\/.*?\bll=([^&#]+)/g,
+];
+
+const VIEW_CENTER_PATTERNS = [
+  /^geo:(?!0,0(?:\?|$))(-?[\d.]+),(-?[\d.]+)/g,
+  /\/@(-?[\d.]+),(-?[\d.]+)/g,
+  /#map=[\d.]+\/(-?[\d.]+)\/(-?[\d.]+)/g,
+  /[?&](?:ll|center|cp)=(-?[\d.]+)[,~](-?[\d.]+)/g,
+];
+
+/** A named place or a search result can be kilometres from the centre of the view. */
+const NAMED_TARGET_PATTERN =
+  /\/(place|search|dir|directions|node|way|relation)\b|[?&](q|query|cid|daddr)=/;
+/** The path of a route lists its stops. */
+const ROUTE_PATTERN = /\/maps\/dir\/[^?]/;
+
+function decodeLink(link: string): string | null {
+  try {
+    return decodeURIComponent(link.replace(/\+/g, ' '));
+  } catch {
+    return null;
+  }
+}
+
+/** Reads a geo: URI, or a link of Google Maps, Apple Maps, OpenStreetMap and similar maps. */
+export function parseMapLink(link: string): PointResult {
+  const text = decodeLink(link)?.toLowerCase();
+  if (text === undefined || ROUTE_PATTERN.test(text)) {
+    return createFailure('coordinatesLinkWithoutPoint');
+  }
+  const patterns = NAMED_TARGET_PATTERN.test(text)
+    ? MARKER_PATTERNS
+    : [...MARKER_PATTERNS, ...VIEW_CENTER_PATTERNS];
+  for (const pattern of patterns) {
+    const points = Array.from(text.matchAll(pattern), ([, ...groups]) =>
+      parseCoordinateText(groups.join(', ')),
+    ).filter(result => result.ok);
+    if (points.length > 0) {
+      return mergeResults(points);
+    }
+  }
+  return createFailure(
+    SHORT_LINK_PATTERN.test(text)
+      ? 'coordinatesShortLink'
+      : 'coordinatesLinkWithoutPoint',
+  );
+}
