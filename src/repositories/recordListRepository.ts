@@ -1,23 +1,21 @@
 import type { SqlExecutor } from '../database/database';
-import type { OptionValue } from '../domain/records/definition';
+import { toComparisonKey } from '../domain/parsing/normalizeText';
 import {
   RECORD_TYPES,
   type FieldRecord,
   type RecordType,
 } from '../domain/records/record';
+import type { RecordSelection } from '../domain/reports/recordSelection';
 import { splitIntoTerms } from '../domain/search/searchTerms';
 import type { DateRange } from '../domain/time/dateRange';
+import { listCompartmentSpellings } from './compartmentRepository';
 import { createWordCondition, type SqlCondition } from './searchCondition';
 
 /** Bounds the size of the SQL expression when a whole paragraph is pasted into search. */
 const MAX_SEARCH_WORD_COUNT = 12;
 
-export interface RecordFilter {
-  /** Undefined selects all types; searchText then has no effect. */
-  type?: RecordType;
-  dateRange?: DateRange;
-  statuses?: readonly OptionValue[];
-  compartment?: string;
+/** Without a type it selects all types, and searchText then has no effect. */
+export interface RecordFilter extends Partial<RecordSelection> {
   searchText?: string;
 }
 
@@ -65,6 +63,31 @@ function joinConditions(conditions: readonly SqlCondition[]): SqlCondition {
   };
 }
 
+/** SQLite cannot normalise text, so the spellings that match are chosen here. */
+async function createCompartmentCondition(
+  sql: SqlExecutor,
+  compartment: string,
+  dateRange: DateRange | undefined,
+): Promise<SqlCondition> {
+  const key = toComparisonKey(compartment);
+  const spellings = await listCompartmentSpellings(sql, dateRange);
+  return createInCondition(
+    "data ->> 'compartment'",
+    spellings.filter(spelling => toComparisonKey(spelling) === key),
+  );
+}
+
+function createCarryOverCondition({
+  startDate,
+  endDate,
+}: DateRange): SqlCondition {
+  return {
+    expression: `local_date < ? AND (status = 'in_care' OR (data ->> 'action' = 'treated_released'
+      AND substr(data ->> 'releasedAt', 1, 10) BETWEEN ? AND ?))`,
+    parameters: [startDate, startDate, endDate],
+  };
+}
+
 async function listFilterConditions(
   sql: SqlExecutor,
   filter: RecordFilter,
@@ -81,10 +104,15 @@ async function listFilterConditions(
     conditions.push(createInCondition('status', statuses));
   }
   if (compartment !== undefined) {
-    conditions.push({
-      expression: "data ->> 'compartment' = ?",
-      parameters: [compartment],
-    });
+    conditions.push(
+      await createCompartmentCondition(sql, compartment, dateRange),
+    );
+  }
+  if (filter.recordId !== undefined) {
+    conditions.push(createInCondition('id', [filter.recordId]));
+  }
+  if (filter.carryOverRange) {
+    conditions.push(createCarryOverCondition(filter.carryOverRange));
   }
   if (type && searchText) {
     for (const word of splitIntoTerms(searchText).slice(
@@ -97,10 +125,9 @@ async function listFilterConditions(
   return conditions;
 }
 
-/** Loads one page by keyset, so a page deep in a list costs the same as the first. */
-export async function loadRecordPage(
+async function selectPage(
   sql: SqlExecutor,
-  filter: RecordFilter,
+  filterConditions: readonly SqlCondition[],
   { limit, after, order }: PageRequest,
 ): Promise<RecordListItem[]> {
   const [comparison, direction] =
@@ -114,7 +141,7 @@ export async function loadRecordPage(
           },
         ]
       : []),
-    ...(await listFilterConditions(sql, filter)),
+    ...filterConditions,
   ]);
   const rows = await sql.execute<RecordListRow>(
     `SELECT data, local_date, local_time, row_id,
@@ -128,6 +155,33 @@ export async function loadRecordPage(
     firstPhotoId: row.first_photo_id,
     cursor: [row.local_date, row.local_time, row.row_id],
   }));
+}
+
+/** Loads one page by keyset, so a page deep in a list costs the same as the first. */
+export async function loadRecordPage(
+  sql: SqlExecutor,
+  filter: RecordFilter,
+  request: PageRequest,
+): Promise<RecordListItem[]> {
+  return selectPage(sql, await listFilterConditions(sql, filter), request);
+}
+
+/** Returns a function whose each call loads the next matching records, oldest first. */
+export async function openRecordReader(
+  sql: SqlExecutor,
+  filter: RecordFilter,
+): Promise<(limit: number) => Promise<FieldRecord[]>> {
+  const conditions = await listFilterConditions(sql, filter);
+  let after: RecordCursor | undefined;
+  return async function readRecords(limit) {
+    const items = await selectPage(sql, conditions, {
+      limit,
+      after,
+      order: 'oldestFirst',
+    });
+    after = items.at(-1)?.cursor ?? after;
+    return items.map(({ record }) => record);
+  };
 }
 
 export async function countMatchingRecords(
