@@ -1,8 +1,22 @@
-import type { ReportAdapters } from '../../reports';
+import BlobUtil from 'react-native-blob-util';
 import type { PlatformAdapters } from '../../platform';
+import type { PdfPrinter, ReportAdapters } from '../../reports';
+import { createNativePdfPrinter } from './createNativePdfPrinter';
 
-export function createNativeReportAdapters(
-  _platform: PlatformAdapters,
-): ReportAdapters {
-  return {};
+export function createNativeReportAdapters({
+  files,
+}: PlatformAdapters): ReportAdapters {
+  // Created on first use, so that start-up evaluates no report code.
+  let printer: PdfPrinter | undefined;
+  return {
+    pdfPrinter: {
+      printPdf: (html, targetPath) =>
+        (printer ??= createNativePdfPrinter(files)).printPdf(html, targetPath),
+    },
+    fileAppender: {
+      async appendToFile(path, content, encoding) {
+        await BlobUtil.fs.appendFile(path, content, encoding);
+      },
+    },
+  };
 }
