@@ -1,0 +1,82 @@
+import { roundNumber } from '../numbers';
+import type { FieldDefinition, FieldName } from '../records/definition';
+import { formatFieldValue } from '../records/formatRecord';
+import {
+  getDefinition,
+  getFieldValue,
+  type FieldRecord,
+  type RecordType,
+} from '../records/record';
+import { LEAVE_VALUES } from '../records/tourDiary';
+import { calculateDiameterCm, convertGirthToUnit } from '../records/tree';
+import type { ReportContext } from './reportRequest';
+
+/** Kinds with few distinct values, each of which costs a translation or a catalog look-up. */
+const CACHED_KINDS: readonly FieldDefinition['kind'][] = [
+  'species',
+  'picker',
+  'chips',
+  'boolean',
+];
+
+/** Returns computeResult with its results cached by getKey. */
+export function cacheResults<Input, Result>(
+  computeResult: (input: Input) => Result,
+  getKey: (input: Input) => unknown = input => input,
+): (input: Input) => Result {
+  const results = new Map<unknown, Result>();
+  return input => {
+    const key = getKey(input);
+    if (!results.has(key)) {
+      results.set(key, computeResult(input));
+    }
+    return results.get(key) as Result;
+  };
+}
+
+export function isFieldReported(
+  { kind }: { kind: string },
+  { omitsCoordinates }: ReportContext,
+): boolean {
+  return !(omitsCoordinates && kind === 'location');
+}
+
+/** A leave day stores times and a mode only because a tour requires them. */
+export function isPlaceholderField(
+  record: FieldRecord,
+  name: FieldName,
+): boolean {
+  return record.type === 'tourDiary' && record.isLeave && name in LEAVE_VALUES;
+}
+
+export function listReportedFields(type: RecordType, context: ReportContext) {
+  return getDefinition(type).fields.filter(field =>
+    isFieldReported(field, context),
+  );
+}
+
+export function createFieldFormatter(
+  field: FieldDefinition,
+  context: ReportContext,
+): (record: FieldRecord) => string {
+  const formatValue = (record: FieldRecord) =>
+    formatFieldValue(record, field, context);
+  return CACHED_KINDS.includes(field.kind)
+    ? cacheResults(formatValue, record => getFieldValue(record, field.name))
+    : formatValue;
+}
+
+export function formatDiameterHeading({ t, girthUnit }: ReportContext): string {
+  return `${t('fields.diameter')} (${t(`units.${girthUnit}`)})`;
+}
+
+/** Returns the diameter of a stem of girthCm, to 1 mm, in the girth unit. */
+export function calculateReportedDiameter(
+  girthCm: number,
+  { girthUnit }: ReportContext,
+): number {
+  return convertGirthToUnit(
+    roundNumber(calculateDiameterCm(girthCm), 1),
+    girthUnit,
+  );
+}
