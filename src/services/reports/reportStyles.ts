@@ -1,0 +1,69 @@
+import type { Device } from '../../adapters/platform';
+
+/** This family also covers Latin text and the rupee sign. */
+const FONT_FACES = [
+  { fileName: 'NotoSansGujarati-Regular.ttf', weight: 400 },
+  { fileName: 'NotoSansGujarati-Bold.ttf', weight: 700 },
+] as const;
+
+// Black and grey only, for office printers and photocopies. Tables and inline blocks lay out the
+// pages, because an old Android WebView cannot break a flex or grid container across them.
+const PAGE_STYLES = `
+@page { margin: 12mm 10mm 10mm 14mm; }
+* { box-sizing: border-box; }
+html { -webkit-print-color-adjust: exact; -webkit-text-size-adjust: none; }
+body { margin: 0; font: 8.5pt/1.4 Report, sans-serif; color: #000; overflow-wrap: break-word; }
+h1, h2, p, figure { margin: 0; }
+table { width: 100%; table-layout: fixed; border-spacing: 0; }
+td, th { padding: 0; text-align: left; vertical-align: top; }
+.page > tbody > tr > td { padding-right: 1px; }
+.footer { padding-top: 4mm; text-align: center; font-size: 7.5pt; color: #444; }
+
+.header { border-bottom: 1.5pt solid #000; }
+.header td { padding-bottom: 1.5mm; vertical-align: bottom; font-size: 9.5pt; }
+.header .subtitles { width: 42%; text-align: right; }
+.subtitles p:first-child { font-weight: 700; }
+h1 { font-size: 16pt; line-height: 1.35; }
+section { margin-top: 3mm; }
+.compact { page-break-inside: avoid; }
+h2 { padding: 2mm 0 1mm; font-size: 10.5pt; page-break-after: avoid; }
+.note { padding-bottom: 1.5mm; font-size: 8pt; color: #333; page-break-after: avoid; }
+
+.facts { border: 0.5pt solid #777; padding: 1mm 0; }
+.facts td { padding: 0.7mm 1mm 0.7mm 2mm; font-size: 9.5pt; font-weight: 700; }
+.facts p { font-size: 7.5pt; font-weight: 400; color: #444; }
+
+.grid th, .grid td { padding: 0.9mm 1.2mm; border: solid #777; border-width: 0 0.5pt 0.5pt 0; white-space: pre-line; }
+.grid tr > :first-child { border-left-width: 0.5pt; }
+.grid th { border-top-width: 0.5pt; background: #e8e8e8; font-size: 8pt; vertical-align: middle; }
+.grid thead, .grid tbody, .grid tr { page-break-inside: avoid; }
+.grid p { font-size: 8pt; color: #333; }
+.grid .number { text-align: right; }
+.grid .narrative { font-weight: 700; }
+.grid .narrative p { font-weight: 400; color: #000; }
+.grid .with-remarks td { border-bottom-color: #ccc; }
+.grid .with-remarks td:first-child { border-bottom-width: 0; }
+.grid .remarks { font-size: 8pt; }
+.grid .total { page-break-before: avoid; font-weight: 700; background: #f3f3f3; }
+
+.photos { page-break-inside: avoid; }
+.photos td { padding: 1mm 1mm 2mm; text-align: center; }
+.photos img { display: block; margin: 0 auto 1mm; max-width: 100%; max-height: 118mm; }
+.unreadable { margin-bottom: 1mm; padding: 18mm 4mm; border: 0.5pt dashed #777; }
+
+.signatures { page-break-inside: avoid; page-break-before: avoid; }
+.signatures td { padding: 16mm 8mm 0 0; }
+.signatures div { padding-top: 1mm; border-top: 0.5pt solid #000; font-weight: 700; }
+.signatures p { padding-top: 1.2mm; font-weight: 400; }
+`;
+
+/** Returns the CSS of every report, with the bundled fonts inlined. */
+export async function loadReportStyles(device: Device): Promise<string> {
+  const fontRules = await Promise.all(
+    FONT_FACES.map(
+      async ({ fileName, weight }) =>
+        `@font-face { font-family: Report; font-weight: ${weight}; font-display: swap; src: url(data:font/ttf;base64,${await device.readFontBase64(fileName)}); }`,
+    ),
+  );
+  return fontRules.join('') + PAGE_STYLES;
+}
