@@ -1,0 +1,76 @@
+import { useDeferredValue, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { RecordCard } from '../../components/records/RecordCard';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { QueryState } from '../../components/ui/QueryState';
+import { SearchBox } from '../../components/ui/SearchBox';
+import { Sheet } from '../../components/ui/Sheet';
+import type { FieldRecord } from '../../domain/records/record';
+import type { RecordSelection } from '../../domain/reports/recordSelection';
+import { useRecordPages } from '../../hooks/useRecordPages';
+import { RECORD_ICONS } from '../../theme/recordIcons';
+import { spacing } from '../../theme/tokens';
+
+interface RecordPickerSheetProps {
+  selection: RecordSelection;
+  onPick(record: FieldRecord): void;
+  onClose(): void;
+}
+
+export function RecordPickerSheet({
+  selection,
+  onPick,
+  onClose,
+}: RecordPickerSheetProps) {
+  const { t } = useTranslation();
+  const [typedText, setTypedText] = useState('');
+  const searchText = useDeferredValue(typedText);
+  const pagesQuery = useRecordPages({ ...selection, searchText });
+  return (
+    <Sheet title={t('reports.chooseRecordTitle')} onClose={onClose}>
+      <View style={styles.search}>
+        <SearchBox
+          value={typedText}
+          onChange={setTypedText}
+          testID="record-search"
+        />
+      </View>
+      <QueryState query={pagesQuery}>
+        {items => (
+          // FlashList needs a parent of fixed height, and a sheet takes the height of its content.
+          <FlatList
+            data={items}
+            keyExtractor={({ record }) => record.id}
+            renderItem={({ item: { record, firstPhotoId } }) => (
+              <RecordCard
+                record={record}
+                firstPhotoId={firstPhotoId}
+                onPress={onPick}
+              />
+            )}
+            onEndReached={() =>
+              pagesQuery.hasNextPage &&
+              pagesQuery.fetchNextPage({ cancelRefetch: false })
+            }
+            ListEmptyComponent={
+              <EmptyState
+                icon={RECORD_ICONS[selection.type]}
+                message={t(
+                  searchText ? 'records.noMatches' : 'errors.reportEmpty',
+                )}
+              />
+            }
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.list}
+          />
+        )}
+      </QueryState>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.md, paddingVertical: spacing.gap },
+  list: { gap: spacing.sm, padding: spacing.md, paddingTop: 0 },
+});

@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+import { FieldFrame } from '../../components/forms/FieldFrame';
+import { PickerField } from '../../components/forms/PickerField';
+import { Chip, WrapRow } from '../../components/ui/Chip';
+import type { OptionValue } from '../../domain/records/definition';
+import { getDefinition } from '../../domain/records/record';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { listCompartments } from '../../repositories/compartmentRepository';
+import type { ReportFormProps } from './reportFormProps';
+
+export function CompartmentFilter({ form, onChange }: ReportFormProps) {
+  const { t } = useTranslation();
+  const { compartment = '', dateRange } = form;
+  const { data: names = [] } = useDatabaseQuery(
+    'compartments',
+    listCompartments,
+    dateRange,
+  );
+  // The chosen compartment stays listed in a period in which it has no tree.
+  const values = [...new Set(['', ...names, compartment])];
+  return (
+    <PickerField
+      name="compartment"
+      label={t('fields.compartment')}
+      options={values.map(value => ({
+        value,
+        label: value || t('reports.allCompartments'),
+      }))}
+      value={compartment}
+      onChange={value => onChange({ compartment: value || undefined })}
+    />
+  );
+}
+
+/** Renders nothing for a record type without a status. */
+export function StatusFilter({ form, onChange }: ReportFormProps) {
+  const { t } = useTranslation();
+  const options = getDefinition(form.type).status?.options ?? [];
+  const { statuses = [] } = form;
+  if (options.length === 0) {
+    return null;
+  }
+
+  function toggleStatus(status: OptionValue) {
+    const newStatuses = options.filter(
+      option => statuses.includes(option) !== (option === status),
+    );
+    onChange({ statuses: newStatuses.length > 0 ? newStatuses : undefined });
+  }
+
+  return (
+    <FieldFrame name="status" label={t('fields.status')}>
+      <WrapRow role="group" aria-label={t('fields.status')}>
+        <Chip
+          label={t('reports.allStatuses')}
+          selectionRole="checkbox"
+          isSelected={statuses.length === 0}
+          onPress={() => onChange({ statuses: undefined })}
+          testID="field-status-all"
+        />
+        {options.map(status => (
+          <Chip
+            key={status}
+            label={t(`options.${status}`)}
+            selectionRole="checkbox"
+            isSelected={statuses.includes(status)}
+            onPress={() => toggleStatus(status)}
+            testID={`field-status-${status}`}
+          />
+        ))}
+      </WrapRow>
+    </FieldFrame>
+  );
+}
