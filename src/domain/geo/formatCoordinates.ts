@@ -30,11 +30,11 @@ function formatSeconds(magnitudeDeg: number): string {
   return `${Math.floor(totalSeconds / 3600)}°${minutes}'${seconds}"`;
 }
 
-/** Returns latitude and longitude as separate texts. decimalMinutes follows Garmin's layout. */
-export function formatCoordinateParts(
+/** A line can break only between the two angles. decimalMinutes follows Garmin's layout. */
+export function formatCoordinates(
   { lat, lng }: Coordinates,
   format: CoordinateFormat,
-): [latitude: string, longitude: string] {
+): string {
   function formatAngle(angleDeg: number, hemisphere: string): string {
     switch (format) {
       case 'decimalDegrees':
@@ -45,17 +45,10 @@ export function formatCoordinateParts(
         return formatSeconds(Math.abs(angleDeg)) + hemisphere;
     }
   }
-  return [
-    formatAngle(lat, lat < 0 ? 'S' : 'N'),
-    formatAngle(lng, lng < 0 ? 'W' : 'E'),
-  ];
-}
-
-export function formatCoordinates(
-  coordinates: Coordinates,
-  format: CoordinateFormat,
-): string {
-  return formatCoordinateParts(coordinates, format).join(
-    format === 'decimalDegrees' ? ', ' : ' ',
+  const separator = format === 'decimalDegrees' ? ', ' : ' ';
+  return (
+    formatAngle(lat, lat < 0 ? 'S' : 'N') +
+    separator +
+    formatAngle(lng, lng < 0 ? 'W' : 'E')
   );
 }

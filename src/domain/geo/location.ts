@@ -47,6 +47,10 @@ export function isPoorAccuracy(accuracyM: number | null): boolean {
   return accuracyM !== null && accuracyM > POOR_ACCURACY_M;
 }
 
+export function isUnreliableLocation(location: Location): boolean {
+  return Boolean(location.isMocked) || isPoorAccuracy(location.accuracyM);
+}
+
 export function isInGujarat({ lat, lng }: Coordinates): boolean {
   return lat >= 20 && lat <= 24.8 && lng >= 68 && lng <= 74.6;
 }

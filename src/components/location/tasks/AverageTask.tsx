@@ -1,0 +1,76 @@
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { averageFixes } from '../../../domain/geo/averageFixes';
+import type { GpsFix } from '../../../domain/geo/gpsFix';
+import {
+  canBeSamePoint,
+  isMoreAccurate,
+} from '../../../domain/geo/gpsLocation';
+import type { Location } from '../../../domain/geo/location';
+import { useGpsTask } from '../../../hooks/location/useGpsTask';
+import type { LocationActions } from '../../../hooks/location/useLocationActions';
+import { useIsAppInForeground } from '../../../hooks/useIsScreenActive';
+import { useNotices } from '../../../hooks/useNotices';
+import { Button } from '../../ui/Button';
+import { ProgressBar } from '../../ui/ProgressBar';
+
+const SAMPLE_COUNT = 20;
+
+/** Replaces location with the average of SAMPLE_COUNT fixes, unless that is worse or elsewhere. */
+export function AverageTask({
+  location,
+  actions,
+}: {
+  location: Location;
+  actions: LocationActions;
+}) {
+  const { stopTask, refineLocation } = actions;
+  const { t } = useTranslation();
+  const { showNotice } = useNotices();
+  const isForeground = useIsAppInForeground();
+  const fixesRef = useRef(new Set<GpsFix>());
+  const [fixCount, setFixCount] = useState(0);
+
+  function applyAverage() {
+    const average = averageFixes([...fixesRef.current]);
+    stopTask();
+    if (!average || isMoreAccurate(location, average)) {
+      showNotice(t('location.notImproved'));
+    } else if (canBeSamePoint(location, average)) {
+      refineLocation(average);
+      showNotice(t('location.improved'));
+    } else {
+      showNotice(t('location.fixElsewhere'));
+    }
+  }
+
+  function addFix(fix: GpsFix) {
+    const { size } = fixesRef.current.add(fix);
+    setFixCount(size);
+    if (size === SAMPLE_COUNT) {
+      applyAverage();
+    }
+  }
+
+  useGpsTask(addFix, applyAverage);
+  useEffect(() => {
+    if (!isForeground) {
+      stopTask();
+    }
+  }, [isForeground, stopTask]);
+
+  return (
+    <>
+      <ProgressBar
+        label={t('location.averaging', { fixCount, totalCount: SAMPLE_COUNT })}
+        fraction={fixCount / SAMPLE_COUNT}
+      />
+      <Button
+        variant="plain"
+        label={t('common.cancel')}
+        onPress={stopTask}
+        testID="gps-task-cancel"
+      />
+    </>
+  );
+}

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { useGpsTask } from '../../../hooks/location/useGpsTask';
+import type { LocationActions } from '../../../hooks/location/useLocationActions';
+import { useNotices } from '../../../hooks/useNotices';
+import { Button } from '../../ui/Button';
+import { TaskStatus } from './TaskStatus';
+
+/** Takes the next fix, after "Use current GPS" found none. */
+export function FirstFixTask({ actions }: { actions: LocationActions }) {
+  const { t } = useTranslation();
+  const { showNotice } = useNotices();
+  useGpsTask(actions.takeFix, () => {
+    actions.stopTask();
+    showNotice(t('location.noFix'));
+  });
+  return (
+    <TaskStatus message={t('location.locating')}>
+      <Button
+        variant="plain"
+        label={t('common.cancel')}
+        onPress={actions.stopTask}
+        testID="gps-task-cancel"
+      />
+    </TaskStatus>
+  );
+}

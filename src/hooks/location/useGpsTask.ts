@@ -1,0 +1,22 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import type { GpsFix } from '../../domain/geo/gpsFix';
+import { createDeadline } from '../../services/location/createDeadline';
+import { useKeepAwake } from '../useKeepAwake';
+import { useFixListener } from './useFixListener';
+
+const TASK_TIMEOUT_MS = 120000;
+
+/** Feeds fixes to a task that the user started, with the screen kept on, until unmount or timeout. */
+export function useGpsTask(
+  onFix: (fix: GpsFix) => void,
+  onTimeout: () => void,
+): void {
+  const [hasExpired] = useState(() => createDeadline(TASK_TIMEOUT_MS));
+  const reportTimeout = useEffectEvent(onTimeout);
+  useKeepAwake(true);
+  useFixListener(true, fix => (hasExpired() ? onTimeout() : onFix(fix)));
+  useEffect(() => {
+    const timer = setTimeout(() => reportTimeout(), TASK_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, []);
+}
