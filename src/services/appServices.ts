@@ -3,6 +3,8 @@ import type { Database } from '../database/database';
 import { openDatabase } from '../database/openDatabase';
 import { toAppError } from '../domain/errors';
 import { createDraftWriter, type DraftWriter } from './drafts/draftWriter';
+import { applyPendingPreferences } from './storage/applyPendingPreferences';
+import { observeDatabaseDamage } from './storage/observeDatabaseDamage';
 import { openPhotoStore, type PhotoStore } from './storage/photoStore';
 import { prepareStorageSweep } from './storage/sweepStorage';
 
@@ -16,13 +18,20 @@ export interface AppServices {
   sweepStorage(): Promise<void>;
 }
 
+/** onDatabaseDamage is called whenever a statement finds the database file corrupt. */
 export async function openAppServices(
   adapters: Adapters,
+  onDatabaseDamage?: () => void,
 ): Promise<AppServices> {
   let database: Database | undefined;
   try {
     await adapters.files.createDirectory(adapters.files.dataDirectory);
-    database = await openDatabase(adapters.sql);
+    database = await openDatabase(
+      onDatabaseDamage
+        ? observeDatabaseDamage(adapters.sql, onDatabaseDamage)
+        : adapters.sql,
+    );
+    await applyPendingPreferences(database, adapters.preferences);
     const photoStore = await openPhotoStore(database, adapters.files);
     return {
       adapters,

@@ -1,3 +1,141 @@
-export const backup = {};
+export const backup = {
+  title: 'Backup',
+  restoreTitle: 'Restore a backup',
+  restoreIntroduction:
+    'Bring back your profile, records and photos from a backup that you made earlier.',
+  backUpToDrive: 'Back up to Google Drive',
+  backUpToFile: 'Back up to a file',
+  restoreFromDrive: 'Restore from Google Drive',
+  restoreFromFile: 'Restore from a file',
+  restoreFromDriveHint: 'Use the account that made the backup',
+  restoreFromFileHint: 'Needs no internet',
+  lastBackup: 'Last backup: {{time}}',
+  never: 'Not yet',
+  drive: 'Google Drive',
+  file: 'File',
+  upToDate: 'All records are backed up',
+  nothingToBackUp: 'No records to back up yet',
+  changedCount_one: '{{count}} record changed since the last backup',
+  changedCount_other: '{{count}} records changed since the last backup',
+  unprotectedCount_one: '{{count}} record is only on this phone',
+  unprotectedCount_other: '{{count}} records are only on this phone',
+  overdue: 'Back up now',
+  signedIn: 'Signed in to Google Drive',
+  signOut: 'Sign out',
+  signedOut: 'Signed out. Your backup stays on Google Drive.',
+  pendingNotice: 'The backup of {{time}} has not reached Google Drive yet.',
+  continue: 'Continue',
+  discard: 'Discard',
+  keepWorking: 'Keep working',
+  keepOpen: 'Keep the app open until this finishes.',
+  stopping: 'Stopping',
 
-export const backupErrors = {};
+  recordCount_one: '{{count}} record',
+  recordCount_other: '{{count}} records',
+  contents: '{{records}} and {{photos}}',
+  megabytes: '{{size}} MB',
+  gigabytes: '{{size}} GB',
+  transferred: '{{transferred}} of {{total}}',
+  damagedPhotos_one: '{{count}} photo is missing or damaged, in:',
+  damagedPhotos_other: '{{count}} photos are missing or damaged, in:',
+  draftOwner: 'Unsaved: {{summary}}',
+  moreOwners: 'and {{ownerCount}} more',
+
+  preparing: 'Getting ready',
+  connecting: 'Connecting to Google Drive',
+  checking: 'Checking photos',
+  packing: 'Making the file',
+  uploading: 'Sending to Google Drive',
+  downloading: 'Getting the backup from Google Drive',
+  unpacking: 'Opening the backup',
+  restoring: 'Bringing back records',
+
+  uploadedNotice: 'Backup complete',
+  savedNotice: 'Backup file made',
+  restoredNotice: 'Backup restored',
+  uploadedMessage: 'Your Google Drive now has {{contents}}, as of {{time}}.',
+  savedMessage: 'The file has {{contents}}. Keep a copy away from this phone.',
+  restoredMessage:
+    'This phone now has {{contents}} from the backup of {{time}}.',
+
+  mobileDataTitle: 'Use mobile data?',
+  mobileDataMessage:
+    'You are not on Wi-Fi. This will use up to about {{size}}.',
+  pendingUploadTitle: 'Continue the unfinished backup?',
+  pendingUploadMessage:
+    'The backup of {{time}} ({{contents}}) can go on from where it stopped. It does not have your later changes.',
+  startNew: 'Make a new backup',
+  foreignArchiveTitle: 'Drive already has a backup',
+  foreignArchiveMessage:
+    'It is from {{time}} and has {{contents}}. It may hold records that are not on this phone.',
+  restoreIt: 'Restore that backup',
+  replaceIt: 'Replace that backup',
+  replaceArchiveTitle: 'Replace the backup on Drive?',
+  replaceArchiveMessage:
+    'The backup of {{time}}, with {{contents}}, will be deleted for good.\n\nDrive will then have only what is on this phone: {{localContents}}.',
+  damagedPhotosTitle: 'Some photos are damaged',
+  damagedLocalPhotosMessage:
+    'Everything else will be backed up. The earlier backup on Drive may still have good copies.',
+  keepEarlier: 'Back up and keep the earlier one',
+  replaceEarlier: 'Back up and replace the earlier one',
+  damagedArchivePhotosMessage:
+    'All records and the other photos can be restored.',
+  restoreAnyway: 'Restore the rest',
+  confirmRestoreTitle: 'Restore this backup?',
+  archiveDescription: 'The backup of {{time}} has {{contents}} ({{size}}).',
+  replacesLocalData:
+    'It will replace everything on this phone: your profile, unsaved entries, {{localContents}}. This cannot be undone.',
+  replacesNoRecords:
+    'This phone has no saved records. The backup’s profile and settings will replace anything entered here.',
+  replacesUnreadableData:
+    'The files that could not be opened will stay on this phone.',
+  restore: 'Restore',
+  showEarlier: 'Show the earlier backup',
+  fileReady: 'The file is ready',
+  fileWarning:
+    'A copy kept on this phone is lost with the phone. Put it on a memory card or pen drive, or send it to yourself. Anyone who has the file can read your records.',
+};
+
+export const backupErrors = {
+  backupFailed:
+    'The backup did not finish. Your records and your earlier backup are safe. Try again.',
+  restoreFailed:
+    'The backup could not be restored. Nothing on this phone was changed. Try again.',
+  backupNeedsStorage:
+    'Not enough phone storage. Nothing was changed. Free {{megabytes}} MB by deleting some videos or apps, then try again.',
+  recoveryExportFailed:
+    'The files could not be exported. They are still on this phone. Try again.',
+  driveNotConfigured:
+    'Google Drive is not set up in this version of the app. Use a backup file.',
+  driveOffline:
+    'No internet. Your records are safe on this phone. Try again when you have signal.',
+  driveUnreachable:
+    'No internet connection to Google Drive. Nothing was lost. Try again when the signal is better, and it will go on from where it stopped.',
+  driveTimeout:
+    'Google Drive took too long to answer. Nothing was lost. Try again, and it will go on from where it stopped.',
+  driveBusy:
+    'Google Drive is busy. Nothing was lost. Try again in a few minutes.',
+  driveRefused:
+    'Google Drive did not allow access. Nothing was changed. Try again to sign in, and allow Van Nondh to keep its backup there.',
+  driveSignInFailed:
+    'Could not sign in to Google. Check the signal and the phone’s date and time, then try again.',
+  driveRejectedRequest:
+    'Google Drive did not accept the request. Nothing was lost. Try again later.',
+  driveFull:
+    'Your Google Drive is full. Your records and your earlier backup are safe. Free some space in Drive, or back up to a file.',
+  driveHasNoBackup:
+    'No backup was found on this Google Drive. If you used another account, sign out and try that one.',
+  driveTransferCorrupted:
+    'The backup was damaged on the way, so it was not used. Nothing was changed. Try again.',
+  archiveUnreadable:
+    'The file could not be read. Check that it is on this phone and that there is enough free storage, then try again.',
+  archiveNotRecognized:
+    'This file is not a Van Nondh backup. Nothing was changed. Choose a file whose name starts with van-nondh-backup.',
+  archiveDamaged:
+    'This backup is damaged or incomplete. Nothing on this phone was changed. Try another copy.',
+  archiveTooLarge:
+    'This backup is too large: the limit is 200,000 records or 20 GB. Nothing was changed.',
+  archiveUnexpectedEntry:
+    'This backup holds a file that does not belong in it ({{entryPath}}). Nothing was changed. Use the backup just as the app made it.',
+  archiveTooNew: 'Update the app to restore this backup',
+};

@@ -4,9 +4,13 @@ import type { FileSystem } from '../../adapters/files';
 /** The one entry of the temporary directory that start-up keeps: a transfer that can continue. */
 export const RESUMABLE_DIRECTORY_NAME = 'resumable';
 
+export function getStoreRoot(files: FileSystem): string {
+  return `${files.dataDirectory}/stores`;
+}
+
 /** Returns the directory whose `photos/` holds the photo files of storeId. */
 export function getStoreDirectory(files: FileSystem, storeId: string): string {
-  return `${files.dataDirectory}/stores/${storeId}`;
+  return `${getStoreRoot(files)}/${storeId}`;
 }
 
 export function getThumbnailDirectory(
@@ -29,6 +33,14 @@ export async function createTemporaryDirectory(
   return directory;
 }
 
+/** Removes a path that a later clean-up also covers. Never rejects, so it hides no result. */
+export async function discardPath(
+  files: FileSystem,
+  path: string,
+): Promise<void> {
+  await files.removePath(path).catch(() => undefined);
+}
+
 /** Runs action with an empty directory, and removes the directory afterwards. */
 export async function runInTemporaryDirectory<Result>(
   files: FileSystem,
@@ -38,7 +50,6 @@ export async function runInTemporaryDirectory<Result>(
   try {
     return await action(directory);
   } finally {
-    // A failed removal must not hide the result; the next start-up removes the directory.
-    await files.removePath(directory).catch(() => undefined);
+    await discardPath(files, directory);
   }
 }

@@ -12,6 +12,8 @@ import {
   RESUMABLE_DIRECTORY_NAME,
 } from './directories';
 import type { PhotoStore } from './photoStore';
+import { removeArchiveRows } from './removeArchiveRows';
+import { listAbandonedTransfers } from './resumableTransfers';
 
 /**
  * Lists what earlier launches left behind, and returns a function that deletes it. The list is
@@ -23,6 +25,9 @@ export async function prepareStorageSweep(
   photoStore: PhotoStore,
 ): Promise<() => Promise<void>> {
   const temporaryNames = await files.listDirectory(getTemporaryRoot(files));
+  const abandonedTransfers = temporaryNames.includes(RESUMABLE_DIRECTORY_NAME)
+    ? await listAbandonedTransfers(database, files)
+    : [];
   const stagedStoreIds = await listStoreIds(database, 'staged');
   const retiredStoreIds = await listStoreIds(database, 'retired');
 
@@ -40,7 +45,16 @@ export async function prepareStorageSweep(
     )) {
       await files.removePath(`${getTemporaryRoot(files)}/${name}`);
     }
+    for (const directory of abandonedTransfers) {
+      await files.removePath(directory);
+    }
     await deleteStores(stagedStoreIds);
+    await photoStore.runExclusive(() =>
+      removeArchiveRows(
+        files,
+        getStoreDirectory(files, photoStore.getStoreId()),
+      ),
+    );
     const { allIds, earlierIds } = await photoStore.listPhotoIds();
     await photoStore.deleteUnreferencedPhotos(earlierIds);
     if (

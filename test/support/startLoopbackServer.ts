@@ -1,0 +1,15 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+
+/** Serves handleRequest on a free port of 127.0.0.1. */
+export async function startLoopbackServer(handleRequest) {
+  const server = createServer(handleRequest).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  return {
+    origin: `http://127.0.0.1:${server.address().port}`,
+    async stopServer() {
+      server.close().closeAllConnections();
+      await once(server, 'close');
+    },
+  };
+}
