@@ -23,7 +23,7 @@ export interface DriveArchive {
   summary: ArchiveSummary;
 }
 
-const countSchema = z.coerce.number().catch(0);
+const countSchema = z.coerce.number().catch(0).default(0);
 
 const driveFileSchema = z.object({
   id: z.string(),

@@ -46,3 +46,11 @@ export function createResponseError({ status, body }: HttpResponse): AppError {
 export function isNotFound(error: unknown): boolean {
   return error instanceof AppError && error.values.status === 404;
 }
+
+export function isRateLimited(error: unknown): boolean {
+  return (
+    error instanceof AppError &&
+    error.code === 'driveBusy' &&
+    (error.values.status === 403 || error.values.status === 429)
+  );
+}

@@ -6,6 +6,7 @@ import {
   type DriveArchive,
 } from './driveArchives';
 import type { DriveClient } from './driveClient';
+import { isRateLimited } from './driveErrors';
 
 const RESUME_INCOMPLETE_STATUS = 308;
 /** Each new session sends the whole file again, on a connection that the user may pay for. */
@@ -92,8 +93,16 @@ async function sendRemainingChunks(
   /** Resolves only when the upload has advanced, so only failures without progress use up retries. */
   async function advanceUpload(): Promise<HttpResponse> {
     const startOffset = isOffsetKnown ? storedBytes : null;
-    isOffsetKnown = false;
-    const response = await sendChunk(drive, options, sessionUrl, startOffset);
+    const response = await sendChunk(
+      drive,
+      options,
+      sessionUrl,
+      startOffset,
+    ).catch(error => {
+      // After any other failure, Drive may have stored a part of the chunk.
+      isOffsetKnown &&= isRateLimited(error);
+      throw error;
+    });
     const earlierBytes = storedBytes;
     storedBytes = readStoredBytes(response);
     isOffsetKnown = true;

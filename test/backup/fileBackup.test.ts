@@ -1,0 +1,160 @@
+import { existsSync, readdirSync, rmSync, truncateSync } from 'node:fs';
+import { loadBackupStatus } from '../../src/repositories/backupRepository';
+import { backUpToFile } from '../../src/usecases/backUpToFile';
+import { deleteRecord } from '../../src/usecases/deleteRecord';
+import { saveRecord } from '../../src/usecases/saveRecord';
+import {
+  createTestArchive,
+  createTestTask,
+  populateUserData,
+  readUserData,
+  restoreTestArchive,
+} from '../support/backupFixtures';
+import { openTestServices } from '../support/openTestServices';
+import { saveTestRecord } from '../support/recordFixtures';
+import { readZipEntries, writeTestFile } from './archiveFiles';
+
+let services, documents, tree, photos;
+
+beforeEach(async () => {
+  services = await openTestServices();
+  documents = services.adapters.documents;
+  ({ tree, photos } = await populateUserData(services));
+});
+
+it('saves an archive in the documented layout, without a network', async () => {
+  services.adapters.connectivity.setState({ isOffline: true });
+  await backUpToFile(services, createTestTask());
+  const [{ fileName, content, path }] = documents.savedFiles;
+  const entries = readZipEntries(writeTestFile(content));
+
+  expect(fileName).toMatch(/^van-nondh-backup-\d{4}-\d\d-\d\d-\d{4}\.zip$/);
+  expect(entries['manifest.json']).toMatchObject({
+    application: 'van-nondh',
+    schemaVersion: 1,
+    rowCounts: {
+      profiles: 1,
+      postings: 2,
+      trees: 1,
+      photos: 2,
+      drafts: 1,
+      mapOverlays: 1,
+      preferences: 1,
+      backupMeta: 1,
+    },
+  });
+  expect(entries['data/trees-0001.json']).toEqual([
+    { ...tree, type: undefined },
+  ]);
+  expect(entries['data/photos-0001.json']).toEqual(
+    photos.map(photo => ({
+      ...photo,
+      recordId: tree.id,
+      recordType: 'tree',
+      fileUri: `photos/${photo.id}.jpg`,
+    })),
+  );
+  expect(existsSync(path)).toBe(false);
+  expect(
+    readdirSync(
+      `${services.rootDirectory}/data/stores/${services.photoStore.getStoreId()}`,
+    ),
+  ).toEqual(['photos']);
+});
+
+it('leaves a shared file in place for its recipient', async () => {
+  await backUpToFile(services, createTestTask({ deliverFile: 'alternative' }));
+  expect(existsSync(documents.sharedFiles[0].path)).toBe(true);
+});
+
+it('offers the same file again after a dismissed save dialog, and records no backup', async () => {
+  documents.isCancelling = true;
+  const task = createTestTask({ deliverFile: ['confirm', 'cancel'] });
+  await expect(backUpToFile(services, task)).rejects.toMatchObject({
+    code: 'cancelled',
+  });
+  expect(task.questions).toHaveLength(2);
+  expect((await loadBackupStatus(services.database)).lastBackups).toEqual([]);
+});
+
+it('counts the records that were added or edited since the backup', async () => {
+  const getChangedCount = async () =>
+    (await loadBackupStatus(services.database)).changedRecordCount;
+  expect(await getChangedCount()).toBe(5);
+  await backUpToFile(services, createTestTask());
+  expect(await getChangedCount()).toBe(0);
+  await saveTestRecord(services, 'sighting');
+  await saveRecord(services, {
+    id: tree.id,
+    type: 'tree',
+    fields: { heightM: 21 },
+  });
+  await saveRecord(services, {
+    id: tree.id,
+    type: 'tree',
+    fields: { heightM: 22 },
+  });
+  expect(await getChangedCount()).toBe(2);
+});
+
+it('names the record of a truncated or missing photo, and still backs up', async () => {
+  truncateSync(services.photoStore.getPhotoPath(photos[0].id), 10);
+  rmSync(services.photoStore.getPhotoPath(photos[1].id));
+  const { damagedPhotos } = await backUpToFile(services, createTestTask());
+  expect(damagedPhotos).toEqual({ photoCount: 2, owners: [tree] });
+  expect(documents.savedFiles).toHaveLength(1);
+});
+
+it('keeps the photos of a record that is deleted during the backup', async () => {
+  const expectedData = await readUserData(services);
+  const { createArchive } = services.adapters.zip;
+  let deletion;
+  services.adapters.zip.createArchive = async (...parameters) => {
+    deletion = deleteRecord(services, tree.id);
+    await new Promise(resolve => setTimeout(resolve, 0));
+    return createArchive(...parameters);
+  };
+  const target = await openTestServices();
+  await restoreTestArchive(target, await createTestArchive(services));
+  await deletion;
+  expect(await readUserData(target)).toEqual(expectedData);
+});
+
+it.each([
+  [
+    'the phone lacks space',
+    'backupNeedsStorage',
+    () =>
+      jest
+        .spyOn(services.adapters.files, 'getFreeBytes')
+        .mockResolvedValue(1000),
+  ],
+  [
+    'the photos exceed 20 GB',
+    'archiveTooLarge',
+    () =>
+      services.database.execute('UPDATE photos SET size_bytes = 11000000000'),
+  ],
+  [
+    'a row would fail a restore',
+    'databaseDamaged',
+    () =>
+      services.database.execute(
+        "UPDATE records SET data = json_remove(data, '$.girthCm')",
+      ),
+  ],
+  [
+    'the zip library drops entries',
+    'backupFailed',
+    () =>
+      jest
+        .spyOn(services.adapters.zip, 'listEntries')
+        .mockResolvedValue([{ path: 'manifest.json', sizeBytes: 1 }]),
+  ],
+])('delivers no file when %s', async (_condition, code, arrangeCondition) => {
+  await arrangeCondition();
+  await expect(backUpToFile(services, createTestTask())).rejects.toMatchObject({
+    code,
+  });
+  expect(documents.savedFiles).toEqual([]);
+});

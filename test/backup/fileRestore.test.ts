@@ -1,0 +1,319 @@
+import { createHash } from 'node:crypto';
+import { readdirSync, readFileSync } from 'node:fs';
+import {
+  createTestArchive,
+  createTestTask,
+  populateUserData,
+  readUserData,
+  restoreTestArchive,
+} from '../support/backupFixtures';
+import {
+  openTestServices,
+  restartTestServices,
+} from '../support/openTestServices';
+import {
+  addTestPhoto,
+  buildTestDraft,
+  saveTestRecord,
+  TEST_DATE_TIME,
+  VALID_FIELDS,
+} from '../support/recordFixtures';
+import { readZipEntries, writeTestFile, writeZipEntries } from './archiveFiles';
+
+const MANIFEST = 'manifest.json';
+const TREES = 'data/trees-0001.json';
+const PHOTOS = 'data/photos-0001.json';
+const DRAFTS = 'data/drafts-0001.json';
+
+let source, target, archivePath, tree, photos, localData;
+
+beforeEach(async () => {
+  source = await openTestServices();
+  ({ tree, photos } = await populateUserData(source));
+  archivePath = await createTestArchive(source);
+  target = await openTestServices();
+  for (const type of ['tree', 'sighting', 'rescue']) {
+    await saveTestRecord(target, type, { notes: 'local' }, [
+      await addTestPhoto(target),
+    ]);
+  }
+  localData = await readUserData(target);
+});
+
+const listStores = () => readdirSync(`${target.rootDirectory}/data/stores`);
+
+async function expectRejection(path, code, task) {
+  await expect(restoreTestArchive(target, path, task)).rejects.toMatchObject({
+    code,
+  });
+  expect(await readUserData(target)).toEqual(localData);
+  expect(listStores()).toHaveLength(1);
+}
+
+function modifyArchive(modifyEntries) {
+  const entries = readZipEntries(archivePath);
+  modifyEntries(entries);
+  return writeZipEntries(entries);
+}
+
+function corruptPhotoEntry() {
+  const bytes = readFileSync(archivePath);
+  bytes[
+    bytes.indexOf(readFileSync(source.photoStore.getPhotoPath(photos[0].id)))
+  ]++;
+  return writeTestFile(bytes);
+}
+
+it('asks with both contents, replaces everything, and frees the old store at the next launch', async () => {
+  const task = createTestTask();
+  target.draftWriter.scheduleWrite(buildTestDraft('tree'), () => undefined);
+  await restoreTestArchive(target, archivePath, task);
+  await target.draftWriter.flushWrites();
+
+  expect(task.questions).toMatchObject([
+    {
+      kind: 'restore',
+      archive: { recordCount: 5, photoCount: 2 },
+      local: { recordCount: 3, photoCount: 3 },
+    },
+  ]);
+  expect(await readUserData(target)).toEqual(await readUserData(source));
+  await restartTestServices(target);
+  expect(listStores()).toEqual([target.photoStore.getStoreId()]);
+});
+
+it('restores a minimal archive that another program wrote', async () => {
+  const photoBytes = Buffer.from('photo');
+  const photoRows = ['z', 'a'].map(id => ({
+    id,
+    recordId: 'tree-1',
+    recordType: 'tree',
+    fileUri: `photos/${id}.jpg`,
+    takenAt: TEST_DATE_TIME,
+    sizeBytes: photoBytes.length,
+    sha256: createHash('sha256').update(photoBytes).digest('hex'),
+  }));
+  const times = {
+    createdAt: TEST_DATE_TIME,
+    updatedAt: '2026-03-10T04:00:00.000Z',
+  };
+  const location = { lat: 21, lng: 70, source: 'map' };
+  const posting = {
+    designation: 'DCF',
+    circle: 'Junagadh',
+    division: 'Gir West',
+  };
+  const path = writeZipEntries({
+    'photos/': new Uint8Array(),
+    'photos/a.jpg': photoBytes,
+    'photos/z.jpg': photoBytes,
+    'photos/unreferenced.jpg': photoBytes,
+    'data/photos-0002.json': [photoRows[1]],
+    [PHOTOS]: [photoRows[0]],
+    [TREES]: [{ ...VALID_FIELDS.tree, ...times, location, id: 'tree-1' }],
+    'data/profiles-0001.json': [
+      {
+        ...posting,
+        ...times,
+        id: 'p',
+        name: 'Tester',
+        staffId: '1',
+        confirmedStaff: true,
+      },
+    ],
+    'data/': new Uint8Array(),
+    [MANIFEST]: {
+      application: 'van-nondh',
+      schemaVersion: 1,
+      ...times,
+      rowCounts: { profiles: 1, trees: 1, photos: 2 },
+    },
+  });
+  await restoreTestArchive(target, path);
+  expect(await readUserData(target)).toMatchObject({
+    records: [
+      {
+        id: 'tree-1',
+        notes: '',
+        crownDiameterM: null,
+        location: { accuracyM: null },
+      },
+    ],
+    postings: [{ ...posting, effectiveFrom: null }],
+    photos: [{ id: 'z' }, { id: 'a' }],
+    fileHashes: photoRows.map(({ sha256 }) => sha256),
+    preferences: localData.preferences,
+  });
+});
+
+it('keeps the unknown properties of a draft', async () => {
+  await restoreTestArchive(
+    target,
+    modifyArchive(entries => (entries[DRAFTS][0].futureProperty = [1])),
+  );
+  expect((await readUserData(target)).drafts[0].futureProperty).toEqual([1]);
+});
+
+it('changes nothing when the user declines', () =>
+  expectRejection(
+    archivePath,
+    'cancelled',
+    createTestTask({ restore: 'cancel' }),
+  ));
+
+it.each(['unpacking', 'checking', 'restoring'])(
+  'changes nothing when cancelled while %s',
+  phase => {
+    const task = createTestTask();
+    task.onProgress = progress => progress.phase === phase && task.cancelTask();
+    return expectRejection(archivePath, 'cancelled', task);
+  },
+);
+
+it('keeps three local records and their photos when the archive is cut in half', () => {
+  const bytes = readFileSync(archivePath);
+  return expectRejection(
+    writeTestFile(bytes.subarray(0, bytes.length / 2)),
+    'archiveDamaged',
+  );
+});
+
+it.each(['%PDF-1.7', ''])('rejects a file with the content "%s"', content =>
+  expectRejection(writeTestFile(content), 'archiveNotRecognized'),
+);
+
+it('reports a file that the picker could not copy', () =>
+  expectRejection(`${archivePath}.missing`, 'archiveUnreadable'));
+
+it('checks the free space before unpacking', () => {
+  target.adapters.files.getFreeBytes = async () => 1000;
+  return expectRejection(archivePath, 'backupNeedsStorage');
+});
+
+it.each([
+  ['no manifest', 'archiveNotRecognized', entries => delete entries[MANIFEST]],
+  [
+    'another application',
+    'archiveNotRecognized',
+    entries => (entries[MANIFEST].application = 'other'),
+  ],
+  [
+    'a newer version and layout',
+    'archiveTooNew',
+    entries =>
+      Object.assign(entries, {
+        [MANIFEST]: { application: 'van-nondh', schemaVersion: 2 },
+        'audio/a.m4a': 1,
+      }),
+  ],
+  [
+    '200,001 trees',
+    'archiveTooLarge',
+    entries => (entries[MANIFEST].rowCounts.trees = 200_001),
+  ],
+  [
+    'an entry above its root',
+    'archiveUnexpectedEntry',
+    entries => (entries['photos/../../a.jpg'] = 1),
+  ],
+  [
+    'an absolute entry',
+    'archiveUnexpectedEntry',
+    entries => (entries['/photos/a.jpg'] = 1),
+  ],
+  [
+    'an unknown table',
+    'archiveUnexpectedEntry',
+    entries => (entries['data/nests-0001.json'] = []),
+  ],
+  ['a missing data file', 'archiveDamaged', entries => delete entries[DRAFTS]],
+  [
+    'uncounted rows',
+    'archiveDamaged',
+    entries => delete entries[MANIFEST].rowCounts.sightings,
+  ],
+  [
+    'malformed JSON',
+    'archiveDamaged',
+    entries => (entries[TREES] = Buffer.from('[{')),
+  ],
+  [
+    'a value out of range',
+    'archiveDamaged',
+    entries => (entries[TREES][0].girthCm = 2001),
+  ],
+  [
+    'a repeated record id',
+    'archiveDamaged',
+    entries => (entries['data/rescues-0001.json'][0].id = tree.id),
+  ],
+  [
+    'a repeated photo id',
+    'archiveDamaged',
+    entries => (entries[PHOTOS][1] = entries[PHOTOS][0]),
+  ],
+  [
+    'a photo without a record',
+    'archiveDamaged',
+    entries => (entries[PHOTOS][0].recordId = 'other'),
+  ],
+  [
+    'a photo of the wrong type',
+    'archiveDamaged',
+    entries => (entries[PHOTOS][0].recordType = 'rescue'),
+  ],
+  [
+    'a malformed draft',
+    'archiveDamaged',
+    entries => (entries[DRAFTS][0].values.species = 5),
+  ],
+])('rejects an archive with %s', (_defect, code, modifyEntries) =>
+  expectRejection(modifyArchive(modifyEntries), code),
+);
+
+describe.each([
+  ['a wrong CRC', corruptPhotoEntry],
+  [
+    'no entry',
+    () =>
+      modifyArchive(entries => delete entries[`photos/${photos[0].id}.jpg`]),
+  ],
+  [
+    'other bytes',
+    () =>
+      modifyArchive(entries => entries[`photos/${photos[0].id}.jpg`].fill(0)),
+  ],
+])('a photo with %s', (_defect, createDamagedArchive) => {
+  it('is named, and all else is restored after a confirmation', async () => {
+    const path = createDamagedArchive();
+    await expectRejection(
+      path,
+      'cancelled',
+      createTestTask({ damagedArchivePhotos: 'cancel' }),
+    );
+    const task = createTestTask();
+    await restoreTestArchive(target, path, task);
+
+    expect(task.questions[1].damagedPhotos).toEqual({
+      photoCount: 1,
+      owners: [tree],
+    });
+    const [actualData, expectedData] = await Promise.all(
+      [target, source].map(readUserData),
+    );
+    expect(actualData.fileHashes.shift()).not.toBe(
+      expectedData.fileHashes.shift(),
+    );
+    expect(actualData).toEqual(expectedData);
+  });
+
+  it('is taken from the phone when its own copy is intact', async () => {
+    const expectedData = await readUserData(source);
+    const { damagedPhotos } = await restoreTestArchive(
+      source,
+      createDamagedArchive(),
+    );
+    expect(damagedPhotos.photoCount).toBe(0);
+    expect(await readUserData(source)).toEqual(expectedData);
+  });
+});
