@@ -11,6 +11,8 @@ const CONNECTION_PRAGMAS = [
   'synchronous = FULL',
   'foreign_keys = ON',
   'temp_store = MEMORY',
+  // 16 MB holds the search index of 50,000 records, which a restore writes in random order.
+  'cache_size = -16000',
 ];
 
 async function prepareDatabase(database: Database): Promise<void> {

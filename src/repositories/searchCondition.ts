@@ -3,6 +3,7 @@ import type { SqlExecutor } from '../database/database';
 import type { RecordType } from '../domain/records/record';
 import {
   listBigrams,
+  listTranspositions,
   selectSimilarTerms,
   type SearchTerm,
 } from '../domain/search/similarTerms';
@@ -23,13 +24,26 @@ async function findSimilarTermIds(
   type: RecordType,
   word: string,
 ): Promise<number[]> {
+  const bigrams = listBigrams(word);
+  if (bigrams.length === 0) {
+    return [];
+  }
   const shortlist = await sql.execute<SearchTerm>(
     `SELECT id, term FROM (
-      SELECT term_id, count(*) AS shared_count FROM term_bigrams
+      SELECT term_id FROM term_bigrams
       WHERE type = ? AND bigram IN (SELECT value FROM json_each(?))
-      GROUP BY term_id ORDER BY shared_count DESC LIMIT ?
-    ) JOIN search_terms ON id = term_id ORDER BY shared_count DESC`,
-    [type, JSON.stringify(listBigrams(word)), SHORTLIST_LENGTH],
+      GROUP BY term_id ORDER BY count(*) DESC, abs(term_length - ?) LIMIT ?
+    ) JOIN search_terms ON id = term_id
+    UNION
+    SELECT id, term FROM search_terms WHERE type = ? AND term IN (SELECT value FROM json_each(?))`,
+    [
+      type,
+      JSON.stringify(bigrams),
+      word.length,
+      SHORTLIST_LENGTH,
+      type,
+      JSON.stringify(listTranspositions(word)),
+    ],
   );
   return selectSimilarTerms(word, shortlist).map(({ id }) => id);
 }

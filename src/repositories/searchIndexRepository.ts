@@ -14,10 +14,12 @@ async function insertTerms(
   );
   if (newTerms.length > 0) {
     await sql.execute(
-      `INSERT INTO term_bigrams (term_id, type, bigram)
-      SELECT term.key, ?, bigram.value FROM json_each(?) AS term, json_each(term.value) AS bigram`,
+      `INSERT INTO term_bigrams (term_id, type, bigram, term_length)
+      SELECT search_terms.id, search_terms.type, bigram.value, length(term)
+      FROM json_each(?) AS entry
+      CROSS JOIN search_terms ON search_terms.id = entry.key
+      CROSS JOIN json_each(entry.value) AS bigram`,
       [
-        type,
         JSON.stringify(
           Object.fromEntries(
             newTerms.map(({ id, term }) => [id, listBigrams(term)]),

@@ -24,10 +24,42 @@ export function listBigrams(term: string): string[] {
   ];
 }
 
+/** Returns word with each pair of neighbouring letters swapped. Such a typo shares few bigrams with a short word. */
+export function listTranspositions(word: string): string[] {
+  return Array.from(
+    { length: word.length - 1 },
+    (_, index) =>
+      word.slice(0, index) +
+      word.charAt(index + 1) +
+      word.charAt(index) +
+      word.slice(index + 2),
+  );
+}
+
+function isOneEditApart(word: string, term: string): boolean {
+  const index = Array.from({ length: word.length + 1 }).findIndex(
+    (_, letterIndex) => word[letterIndex] !== term[letterIndex],
+  );
+  const [wordTail, termTail] = [word.slice(index + 1), term.slice(index + 1)];
+  return (
+    wordTail === termTail ||
+    wordTail === term.slice(index) ||
+    termTail === word.slice(index)
+  );
+}
+
+/** Prefers terms that are one typing mistake from word, because fuse.js also admits looser matches. */
 export function selectSimilarTerms(
   word: string,
   candidates: readonly SearchTerm[],
 ): SearchTerm[] {
+  const transpositions = listTranspositions(word);
+  const closestTerms = candidates.filter(
+    ({ term }) => transpositions.includes(term) || isOneEditApart(word, term),
+  );
+  if (closestTerms.length > 0) {
+    return closestTerms;
+  }
   return new Fuse(candidates, {
     keys: ['term'],
     threshold: FUZZY_THRESHOLD,

@@ -22,7 +22,8 @@ export const SEARCH_SCHEMA = [
     term_id INTEGER NOT NULL REFERENCES search_terms (id) ON DELETE CASCADE,
     type TEXT NOT NULL,
     bigram TEXT NOT NULL,
+    term_length INTEGER NOT NULL,
     PRIMARY KEY (term_id, bigram)
   ) STRICT, WITHOUT ROWID`,
-  'CREATE INDEX term_bigrams_by_bigram ON term_bigrams (type, bigram)',
+  'CREATE INDEX term_bigrams_by_bigram ON term_bigrams (type, bigram, term_length)',
 ];
