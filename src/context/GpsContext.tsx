@@ -1,5 +1,8 @@
 import { useEffect, useMemo, type PropsWithChildren } from 'react';
-import { useIsAppInForeground } from '../hooks/useIsScreenActive';
+import {
+  isAppInForeground,
+  subscribeToAppState,
+} from '../hooks/useIsScreenActive';
 import {
   createGpsTracker,
   type GpsTracker,
@@ -15,10 +18,15 @@ export { useGpsTracker };
 export function GpsProvider({ children }: PropsWithChildren) {
   const { gps } = useAdapters();
   const tracker = useMemo(() => createGpsTracker(gps), [gps]);
-  const isForeground = useIsAppInForeground();
+  // Not derived from a render, which can batch a departure and a return into no change.
   useEffect(() => {
-    tracker.setForeground(isForeground);
-    return () => tracker.setForeground(false);
-  }, [tracker, isForeground]);
+    const updateTracker = () => tracker.setForeground(isAppInForeground());
+    const unsubscribe = subscribeToAppState(updateTracker);
+    updateTracker();
+    return () => {
+      unsubscribe();
+      tracker.setForeground(false);
+    };
+  }, [tracker]);
   return <GpsContext value={tracker}>{children}</GpsContext>;
 }

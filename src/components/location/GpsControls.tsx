@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { canBeSamePoint } from '../../domain/geo/gpsLocation';
 import { isPoorAccuracy, type Location } from '../../domain/geo/location';
 import type { LocationActions } from '../../hooks/location/useLocationActions';
 import { useGpsSelector } from '../../hooks/useGps';
-import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
+import { WrapRow } from '../ui/Chip';
 import { AverageTask } from './tasks/AverageTask';
 import { BetterFixTask } from './tasks/BetterFixTask';
 import { FirstFixTask } from './tasks/FirstFixTask';
@@ -24,8 +25,9 @@ export function GpsControls({
   actions,
 }: GpsControlsProps) {
   const { t } = useTranslation();
-  const isAtLocation = useGpsSelector(({ fix }) =>
-    Boolean(fix && location && canBeSamePoint(location, fix)),
+  // Null without a fix. Elsewhere, as in an edit at home, GPS cannot improve the location.
+  const isAtLocation = useGpsSelector(
+    ({ fix }) => fix && location && canBeSamePoint(location, fix),
   );
   if (actions.taskName === 'firstFix') {
     return <FirstFixTask actions={actions} />;
@@ -41,6 +43,7 @@ export function GpsControls({
       variant="secondary"
       label={t('location.accept')}
       onPress={actions.acceptAccuracy}
+      style={styles.choice}
       testID={`${name}-accept`}
     />
   );
@@ -51,24 +54,22 @@ export function GpsControls({
       </BetterFixTask>
     );
   }
-  // Elsewhere, as when a saved record is edited at home, GPS cannot improve this location.
-  if (!isAtLocation) {
-    return null;
+  if (isPoorAccuracy(location.accuracyM) && !isAccuracyAccepted) {
+    return (
+      <WrapRow>
+        {isAtLocation !== false && (
+          <Button
+            label={t('location.wait')}
+            onPress={() => actions.startTask('betterFix')}
+            style={styles.choice}
+            testID={`${name}-wait`}
+          />
+        )}
+        {acceptButton}
+      </WrapRow>
+    );
   }
-  return isPoorAccuracy(location.accuracyM) && !isAccuracyAccepted ? (
-    <Banner
-      tone="warning"
-      message={t('location.poorAccuracyPrompt')}
-      testID={`${name}-poor-accuracy`}
-    >
-      <Button
-        label={t('location.wait')}
-        onPress={() => actions.startTask('betterFix')}
-        testID={`${name}-wait`}
-      />
-      {acceptButton}
-    </Banner>
-  ) : (
+  return isAtLocation ? (
     <Button
       variant="plain"
       icon="contract-outline"
@@ -76,5 +77,7 @@ export function GpsControls({
       onPress={() => actions.startTask('average')}
       testID={`${name}-improve`}
     />
-  );
+  ) : null;
 }
+
+const styles = StyleSheet.create({ choice: { flexGrow: 1 } });

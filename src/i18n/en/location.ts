@@ -19,7 +19,7 @@ export const location = {
   typedPlaceholder: 'Latitude, longitude or map link',
   understood: 'Understood as',
   outsideGujarat: 'This point is outside Gujarat.',
-  swap: 'Swap latitude and longitude',
+  swap: 'Swap the two numbers',
   gpsSource: 'GPS',
   mapSource: 'Picked on the map',
   manualSource: 'Entered manually',
@@ -29,7 +29,6 @@ export const location = {
   unknownAccuracy: 'accuracy unknown',
   liveAccuracy: 'GPS now: {{accuracy}}',
   distanceFromFix: 'You are {{distance}} from this location.',
-  poorAccuracyPrompt: 'Wait for a better fix, or accept this one.',
   fixElsewhere: 'GPS now shows another spot. Tap “Use current GPS” to take it.',
   wait: 'Wait',
   accept: 'Accept',
@@ -56,9 +55,9 @@ export const locationErrors = {
   coordinatesDash:
     'The dash could be a minus sign. Remove it, or write N or S and E or W.',
   coordinatesAmbiguous:
-    'These numbers can be read in more than one way. Write them as 21.1243, 70.8242 or as N 21 07.458 E 70 49.452.',
+    'These numbers can be read in more than one way. Write them as 21.1243, 70.8242 or as N21\u00A007.458 E70\u00A049.452.',
   coordinatesTwoPoints:
-    'A number has two decimal points. Put a space after the degrees, such as N 21 07.458 E 70 49.452.',
+    'A number has two decimal points. Put a space after the degrees, such as N21\u00A007.458 E70\u00A049.452.',
   coordinatesMultiple: 'This text has more than one location. Keep only one.',
   coordinatesHemisphere:
     'The directions do not agree. Give one N or S and one E or W, with no minus sign.',

@@ -11,8 +11,7 @@ import { useGpsTask } from '../../../hooks/location/useGpsTask';
 import type { LocationActions } from '../../../hooks/location/useLocationActions';
 import { useIsAppInForeground } from '../../../hooks/useIsScreenActive';
 import { useNotices } from '../../../hooks/useNotices';
-import { Button } from '../../ui/Button';
-import { ProgressBar } from '../../ui/ProgressBar';
+import { TaskStatus } from './TaskStatus';
 
 const SAMPLE_COUNT = 20;
 
@@ -60,17 +59,10 @@ export function AverageTask({
   }, [isForeground, stopTask]);
 
   return (
-    <>
-      <ProgressBar
-        label={t('location.averaging', { fixCount, totalCount: SAMPLE_COUNT })}
-        fraction={fixCount / SAMPLE_COUNT}
-      />
-      <Button
-        variant="plain"
-        label={t('common.cancel')}
-        onPress={stopTask}
-        testID="gps-task-cancel"
-      />
-    </>
+    <TaskStatus
+      message={t('location.averaging', { fixCount, totalCount: SAMPLE_COUNT })}
+      fraction={fixCount / SAMPLE_COUNT}
+      onCancel={stopTask}
+    />
   );
 }

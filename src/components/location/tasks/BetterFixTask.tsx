@@ -35,5 +35,10 @@ export function BetterFixTask({
   }
 
   useGpsTask(handleFix, actions.stopTask);
-  return <TaskStatus message={t('location.waiting')}>{children}</TaskStatus>;
+  return (
+    <>
+      <TaskStatus message={t('location.waiting')} onCancel={actions.stopTask} />
+      {children}
+    </>
+  );
 }

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { useGpsTask } from '../../../hooks/location/useGpsTask';
 import type { LocationActions } from '../../../hooks/location/useLocationActions';
 import { useNotices } from '../../../hooks/useNotices';
-import { Button } from '../../ui/Button';
 import { TaskStatus } from './TaskStatus';
 
 /** Takes the next fix, after "Use current GPS" found none. */
@@ -14,13 +13,6 @@ export function FirstFixTask({ actions }: { actions: LocationActions }) {
     showNotice(t('location.noFix'));
   });
   return (
-    <TaskStatus message={t('location.locating')}>
-      <Button
-        variant="plain"
-        label={t('common.cancel')}
-        onPress={actions.stopTask}
-        testID="gps-task-cancel"
-      />
-    </TaskStatus>
+    <TaskStatus message={t('location.locating')} onCancel={actions.stopTask} />
   );
 }
