@@ -22,7 +22,8 @@ export interface RecordInput {
   photos?: readonly Photo[];
 }
 
-function buildRecord(
+/** Returns savedRecord with the input's fields applied, validated and with its derived values. */
+export function buildRecord(
   { id, type, fields, photos = [] }: RecordInput,
   savedRecord: FieldRecord | null,
 ): FieldRecord {

@@ -1,3 +1,4 @@
+import { v4 as createUuid } from 'uuid';
 import { createLocationInput } from '../geo/location';
 import type { Photo } from '../photo';
 import type { GirthUnit } from '../preferences';
@@ -15,6 +16,7 @@ import {
 } from '../records/record';
 import { convertGirthToUnit } from '../records/tree';
 import { getLocalDate, getLocalTime, toDateTime } from '../time/dateTime';
+import type { Tally } from './tally';
 
 /** Unsaved form input. */
 export interface Draft {
@@ -27,6 +29,8 @@ export interface Draft {
   photos: Photo[];
   /** When the form was first opened. */
   createdAt: string;
+  /** The tally that this tree continues, so that it survives a restart. */
+  tally?: Tally;
 }
 
 function toFieldInput(
@@ -74,6 +78,23 @@ export function createInitialValues(type: RecordType, now: Date): FormValues {
       toFieldInput(field, getInitialValue(field, dateTime), 'cm'),
     ]),
   );
+}
+
+/** Returns the draft of a new record, opened now, with prefilledValues over the initial ones. */
+export function createBlankDraft(
+  recordType: RecordType,
+  girthUnit: GirthUnit,
+  prefilledValues: FormValues = {},
+): Draft {
+  const now = new Date();
+  return {
+    recordId: createUuid(),
+    recordType,
+    values: { ...createInitialValues(recordType, now), ...prefilledValues },
+    girthUnit,
+    photos: [],
+    createdAt: toDateTime(now),
+  };
 }
 
 export function convertRecordToValues(

@@ -9,6 +9,17 @@ export type OptionValue = keyof Messages['options'];
 export type FormSectionName =
   'details' | 'timeAndLocation' | 'outcome' | 'notes' | 'more';
 
+/** Fields of one category offer each other's earlier values. The table history_fields lists them too. */
+export type HistoryCategory =
+  | 'tree'
+  | 'animal'
+  | 'predator'
+  | 'place'
+  | 'purpose'
+  | 'village'
+  | 'compartment'
+  | 'careCentre';
+
 type FieldKind =
   | {
       kind:
@@ -36,6 +47,7 @@ export type FieldDefinition<Name = FieldName> = FieldKind & {
   /** Defaults to `details`. */
   section?: FormSectionName;
   isRequired?: boolean;
+  historyCategory?: HistoryCategory;
 };
 
 /** What the user has entered in one field: numbers, dates and options are still text. */

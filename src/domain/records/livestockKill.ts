@@ -55,7 +55,12 @@ export const livestockKillDefinition: RecordDefinition<LivestockKillFields> = {
   schema: livestockKillSchema,
   fields: [
     { name: 'ownerName', kind: 'text', isRequired: true },
-    { name: 'village', kind: 'text', isRequired: true },
+    {
+      name: 'village',
+      kind: 'text',
+      historyCategory: 'village',
+      isRequired: true,
+    },
     {
       name: 'livestockType',
       kind: 'picker',
@@ -63,7 +68,12 @@ export const livestockKillDefinition: RecordDefinition<LivestockKillFields> = {
       isRequired: true,
     },
     { name: 'number', kind: 'integer', isRequired: true },
-    { name: 'suspectedPredator', kind: 'species', speciesKind: 'animal' },
+    {
+      name: 'suspectedPredator',
+      kind: 'species',
+      speciesKind: 'animal',
+      historyCategory: 'predator',
+    },
     {
       name: 'observedAt',
       kind: 'dateTime',

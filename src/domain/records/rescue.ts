@@ -76,6 +76,12 @@ const rescueSchema = z
 export type RescueFields = z.infer<typeof rescueSchema>;
 export type RescueStatus = RescueFields['status'];
 
+/** The statuses of a rescue that still needs work. */
+export const ACTIVE_RESCUE_STATUSES: readonly RescueStatus[] = [
+  'open',
+  'in_care',
+];
+
 /** `status` is the saved status; `closed` closes the rescue, and `open` reopens it. */
 export function deriveRescueStatus({
   action,
@@ -104,6 +110,7 @@ export const rescueDefinition: RecordDefinition<RescueFields> = {
       name: 'species',
       kind: 'species',
       speciesKind: 'animal',
+      historyCategory: 'animal',
       isRequired: true,
     },
     {
@@ -136,7 +143,12 @@ export const rescueDefinition: RecordDefinition<RescueFields> = {
     { name: 'notes', kind: 'multiline', section: 'notes' },
     { name: 'animalCount', kind: 'integer', section: 'more' },
     { name: 'informantName', kind: 'text', section: 'more' },
-    { name: 'careCentre', kind: 'text', section: 'more' },
+    {
+      name: 'careCentre',
+      kind: 'text',
+      historyCategory: 'careCentre',
+      section: 'more',
+    },
     { name: 'shiftedAt', kind: 'dateTime', section: 'more' },
     { name: 'identificationMarks', kind: 'text', section: 'more' },
   ],

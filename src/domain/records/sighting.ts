@@ -55,6 +55,7 @@ export const sightingDefinition: RecordDefinition<SightingFields> = {
       name: 'species',
       kind: 'species',
       speciesKind: 'animal',
+      historyCategory: 'animal',
       isRequired: true,
     },
     { name: 'count', kind: 'integer', isRequired: true },

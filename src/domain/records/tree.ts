@@ -73,7 +73,13 @@ export function isGirthImplausible({
 export const treeDefinition: RecordDefinition<TreeFields> = {
   schema: treeSchema,
   fields: [
-    { name: 'species', kind: 'species', speciesKind: 'tree', isRequired: true },
+    {
+      name: 'species',
+      kind: 'species',
+      speciesKind: 'tree',
+      historyCategory: 'tree',
+      isRequired: true,
+    },
     { name: 'girthCm', kind: 'girth', isRequired: true },
     { name: 'heightM', kind: 'decimal', isRequired: true },
     {
@@ -83,7 +89,7 @@ export const treeDefinition: RecordDefinition<TreeFields> = {
       isRequired: true,
     },
     { name: 'crownDiameterM', kind: 'decimal' },
-    { name: 'compartment', kind: 'text' },
+    { name: 'compartment', kind: 'text', historyCategory: 'compartment' },
     { name: 'treeNumber', kind: 'text' },
     {
       name: 'observedAt',

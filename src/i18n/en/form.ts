@@ -13,6 +13,10 @@ export const form = {
   discardMessage:
     'Unsaved details and their photos will be removed. Saved records stay as they are.',
   keep: 'Keep',
+  next: 'Next',
+  suggestions: 'Suggestions: {{label}}',
+  speciesPlaceholder: 'Type any name',
+  recognisedSpecies: 'Counted as {{name}}',
 };
 
 export const drafts = {
@@ -29,6 +33,11 @@ export const drafts = {
 export const saveWarnings = {
   saveAnyway: 'Yes, save',
   goBack: 'Go back and change',
+  duplicateTreeNumberTitle: 'Use this tree number again?',
+  duplicateTreeNumber:
+    'Compartment {{compartment}} already has a tree numbered {{treeNumber}}.',
+  duplicateTreeNumberOnDate:
+    'Another tree of the same day is already numbered {{treeNumber}}.',
   futureDateTitle: 'Is this date right?',
   futureDate: '{{label}} is {{value}}, which is in the future.',
   implausibleGirthTitle: 'Are girth and height right?',

@@ -15,6 +15,10 @@ export const form: typeof en.form = {
   discardMessage:
     'સાચવ્યા વગરની વિગત અને તેના ફોટા નીકળી જશે. સાચવેલી નોંધો જેમ છે તેમ રહેશે.',
   keep: 'રહેવા દો',
+  next: 'આગળ',
+  suggestions: 'સૂચનો: {{label}}',
+  speciesPlaceholder: 'કોઈ પણ નામ લખો',
+  recognisedSpecies: '{{name}} તરીકે ગણાશે',
 };
 
 export const drafts: typeof en.drafts = {
@@ -31,6 +35,10 @@ export const drafts: typeof en.drafts = {
 export const saveWarnings: typeof en.saveWarnings = {
   saveAnyway: 'હા, સાચવો',
   goBack: 'પાછા જઈને સુધારો',
+  duplicateTreeNumberTitle: 'આ વૃક્ષ નંબર ફરી વાપરવો છે?',
+  duplicateTreeNumber:
+    'કમ્પાર્ટમેન્ટ {{compartment}} માં {{treeNumber}} નંબરનું વૃક્ષ પહેલેથી નોંધાયેલું છે.',
+  duplicateTreeNumberOnDate: 'આ જ દિવસે {{treeNumber}} નંબરનું વૃક્ષ પહેલેથી નોંધાયેલું છે.',
   futureDateTitle: 'આ તારીખ બરાબર છે?',
   futureDate: '{{label}}: {{value}}. આ સમય હજી આવ્યો નથી.',
   implausibleGirthTitle: 'ઘેરાવો અને ઊંચાઈ બરાબર છે?',

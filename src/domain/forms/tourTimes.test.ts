@@ -1,0 +1,35 @@
+import { createInitialValues } from './draft';
+import {
+  canStartTour,
+  createTourEndValues,
+  createTourStartValues,
+  isTourRunning,
+} from './tourTimes';
+
+const startValues = createTourStartValues(new Date(2026, 2, 31, 22, 5));
+
+it('starts a tour now, with no end time', () => {
+  expect(startValues).toEqual({
+    date: '2026-03-31',
+    startTime: '22:05',
+    endTime: '',
+    endsNextDay: false,
+  });
+  expect(isTourRunning(startValues)).toBe(true);
+});
+
+it.each([
+  [new Date(2026, 2, 31, 23, 30), { endTime: '23:30', endsNextDay: false }],
+  [new Date(2026, 3, 1, 4, 0), { endTime: '04:00', endsNextDay: true }],
+  [new Date(2026, 3, 1, 23, 0), { endTime: '23:00', endsNextDay: true }],
+  [new Date(2026, 3, 2, 4, 0), null],
+  [new Date(2026, 2, 30, 23, 0), null],
+])('ends the tour at %p as %p', (now, expectedValues) => {
+  expect(createTourEndValues(startValues, now)).toEqual(expectedValues);
+});
+
+it('offers to start a tour only while no time was entered', () => {
+  const values = createInitialValues('tourDiary', new Date(2026, 2, 31, 18, 0));
+  expect(canStartTour(values)).toBe(true);
+  expect(canStartTour({ ...values, startTime: '08:00' })).toBe(false);
+});

@@ -1,0 +1,89 @@
+import { toComparisonKey } from '../parsing/normalizeText';
+import { listBigrams, selectSimilarTerms } from '../search/similarTerms';
+import { deduplicateSuggestions, type Suggestion } from './suggestion';
+
+/** As many rows as fit between a field and the keyboard. */
+const MAX_MATCH_COUNT = 5;
+/** Shorter text is similar to almost every name, and longer text is a sentence. */
+const MIN_FUZZY_LENGTH = 3;
+const MAX_FUZZY_LENGTH = 32;
+/** fuse.js scores only this many aliases on a keystroke. */
+const SHORTLIST_LENGTH = 20;
+
+function filterByAlias(
+  candidates: readonly Suggestion[],
+  isMatch: (aliasKey: string) => boolean,
+): Suggestion[] {
+  return candidates.filter(({ aliasKeys }) => aliasKeys.some(isMatch));
+}
+
+/** Returns whole names first, then names that start with query, then names with such a word. */
+function listPrefixMatches(query: string, candidates: readonly Suggestion[]) {
+  const matches = filterByAlias(candidates, key => key.includes(query));
+  return [
+    ...filterByAlias(matches, key => key === query),
+    ...filterByAlias(matches, key => key.startsWith(query)),
+    ...filterByAlias(
+      matches,
+      key => key.includes(` ${query}`) || key.includes(`-${query}`),
+    ),
+  ];
+}
+
+/** fuse.js counts two swapped letters as two edits, which is too many for a short name. */
+function listTranspositions(query: string): string[] {
+  return Array.from(
+    { length: query.length - 1 },
+    (_, index) =>
+      query.slice(0, index) +
+      query.charAt(index + 1) +
+      query.charAt(index) +
+      query.slice(index + 2),
+  );
+}
+
+function listFuzzyMatches(query: string, candidates: readonly Suggestion[]) {
+  if (query.length < MIN_FUZZY_LENGTH || query.length > MAX_FUZZY_LENGTH) {
+    return [];
+  }
+  const bigrams = listBigrams(query);
+  const shortlist = candidates
+    .flatMap(({ aliasKeys }, id) =>
+      aliasKeys.map(term => {
+        const paddedTerm = ` ${term} `;
+        const shared = bigrams.filter(bigram => paddedTerm.includes(bigram));
+        return { id, term, sharedCount: shared.length };
+      }),
+    )
+    .filter(({ sharedCount }) => sharedCount > 1)
+    .sort(
+      (first, second) =>
+        second.sharedCount - first.sharedCount ||
+        first.term.length - second.term.length,
+    )
+    .slice(0, SHORTLIST_LENGTH);
+  const transpositions = new Set(listTranspositions(query));
+  return [
+    ...filterByAlias(candidates, key =>
+      [key, ...key.split(' ')].some(word => transpositions.has(word)),
+    ),
+    ...selectSimilarTerms(query, shortlist).flatMap(
+      ({ id }) => candidates[id] ?? [],
+    ),
+  ];
+}
+
+/** Returns the best matches of text, or similar names when none matches. Ties keep their order. */
+export function searchSuggestions(
+  text: string,
+  candidates: readonly Suggestion[],
+): Suggestion[] {
+  const query = toComparisonKey(text);
+  if (query === '') {
+    return [];
+  }
+  const matches = listPrefixMatches(query, candidates);
+  return deduplicateSuggestions(
+    matches.length > 0 ? matches : listFuzzyMatches(query, candidates),
+  ).slice(0, MAX_MATCH_COUNT);
+}
