@@ -12,8 +12,13 @@ export function useDrafts() {
   return useDatabaseQuery(DRAFTS_QUERY_NAME, listDrafts);
 }
 
-/** Returns a function that asks the user, discards the draft, and resolves to whether it did. */
-export function useDraftDiscarder() {
+/**
+ * Returns a function that asks the user, discards the draft, and resolves to whether it did.
+ * An open form passes runDiscard to stop its autosave around the deletion.
+ */
+export function useDraftDiscarder(
+  runDiscard = (discard: () => Promise<void>) => discard(),
+) {
   const { t } = useTranslation();
   const showDialog = useDialog();
   const { showError } = useNotices();
@@ -32,7 +37,7 @@ export function useDraftDiscarder() {
       return false;
     }
     try {
-      await mutateAsync(recordId);
+      await runDiscard(() => mutateAsync(recordId));
       return true;
     } catch (error) {
       showError(error);

@@ -13,7 +13,12 @@ export type RouteParameters = {
   Drafts: { recordType?: RecordType } | undefined;
   RecordList: { recordType: RecordType; statuses?: readonly OptionValue[] };
   /** With recordId, the form opens that draft or else that saved record. */
-  RecordForm: { recordType: RecordType; recordId?: string };
+  RecordForm: {
+    recordType: RecordType;
+    recordId?: string;
+    /** `release` asks for a rescue's release; `correction` returns to the tally after Save. */
+    mode?: 'release' | 'correction';
+  };
   RecordDetail: { recordId: string };
   Camera: { resultId: string };
   PhotoViewer: { photos: Photo[]; initialIndex: number };

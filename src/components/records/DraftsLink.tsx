@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { summarizeDraft } from '../../domain/forms/summarizeDraft';
+import { isTourRunning } from '../../domain/forms/tourTimes';
 import type { RecordType } from '../../domain/records/record';
 import { useDrafts } from '../../hooks/useDrafts';
 import { LinkRow } from '../ui/LinkRow';
@@ -14,6 +15,8 @@ export function DraftsLink({ recordType }: { recordType?: RecordType }) {
       draft => !recordType || draft.recordType === recordType,
     ) ?? [];
   const onlyDraft = drafts.length === 1 ? drafts[0] : undefined;
+  const featuredDraft =
+    onlyDraft ?? drafts.find(({ values }) => isTourRunning(values));
   if (drafts.length === 0) {
     return null;
   }
@@ -22,7 +25,7 @@ export function DraftsLink({ recordType }: { recordType?: RecordType }) {
       icon="create-outline"
       iconColor="warning"
       title={t('drafts.count', { count: drafts.length })}
-      subtitle={onlyDraft && summarizeDraft(onlyDraft, t)}
+      subtitle={featuredDraft && summarizeDraft(featuredDraft, t)}
       onPress={() =>
         onlyDraft
           ? navigation.navigate('RecordForm', {

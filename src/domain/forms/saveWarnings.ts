@@ -21,6 +21,7 @@ const MAX_AUTOMATIC_LOCATION_DELAY_MS = 60 * MS_PER_MINUTE;
 /** A valid value that is probably a mistake, so Save asks for a confirmation. */
 export type SaveWarning =
   | { code: 'futureDate'; field: FieldDefinition }
+  | { code: 'duplicateTreeNumber'; tree: FieldRecord<'tree'> }
   | { code: 'implausibleGirth'; girthCm: number; heightM: number }
   | {
       code: 'poorAccuracy' | 'automaticLocation' | 'outsideGujarat';
@@ -38,7 +39,11 @@ interface SaveAttempt {
   now: Date;
 }
 
-function getEndTimeMs(record: FieldRecord): number {
+/** Returns the last moment at which the user was at the location in field. */
+function getEndTimeMs(record: FieldRecord, field: FieldDefinition): number {
+  if (record.type === 'rescue' && field.name === 'releaseLocation') {
+    return Date.parse(record.releasedAt ?? record.rescuedAt);
+  }
   const durationMinutes =
     record.type === 'tourDiary' ? calculateTourMinutes(record) : 0;
   return (
@@ -57,7 +62,7 @@ function listLocationWarnings(
     !savedRecord ||
     JSON.stringify(getFieldValue(savedRecord, field.name)) !==
       JSON.stringify(location);
-  const delayMs = openedAt.getTime() - getEndTimeMs(record);
+  const delayMs = openedAt.getTime() - getEndTimeMs(record, field);
   const conditions = [
     [
       'automaticLocation',

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import { getDefinition } from '../records/record';
 import type { Draft } from './draft';
+import { isTourRunning } from './tourTimes';
 
 const MAX_SUMMARY_TEXT_LENGTH = 40;
 
@@ -13,7 +14,9 @@ export function summarizeDraft(
     ({ name, kind }) => (kind === 'text' || kind === 'species') && values[name],
   );
   return [
-    t(`recordNames.${recordType}`),
+    isTourRunning(values)
+      ? t('tour.running', { time: values.startTime })
+      : t(`recordNames.${recordType}`),
     firstField &&
       String(values[firstField.name]).slice(0, MAX_SUMMARY_TEXT_LENGTH),
     photos.length > 0 && t('drafts.photoCount', { count: photos.length }),

@@ -1,5 +1,9 @@
 import { toComparisonKey } from '../parsing/normalizeText';
-import { listBigrams, selectSimilarTerms } from '../search/similarTerms';
+import {
+  listBigrams,
+  listTranspositions,
+  selectSimilarTerms,
+} from '../search/similarTerms';
 import { deduplicateSuggestions, type Suggestion } from './suggestion';
 
 /** As many rows as fit between a field and the keyboard. */
@@ -28,18 +32,6 @@ function listPrefixMatches(query: string, candidates: readonly Suggestion[]) {
       key => key.includes(` ${query}`) || key.includes(`-${query}`),
     ),
   ];
-}
-
-/** fuse.js counts two swapped letters as two edits, which is too many for a short name. */
-function listTranspositions(query: string): string[] {
-  return Array.from(
-    { length: query.length - 1 },
-    (_, index) =>
-      query.slice(0, index) +
-      query.charAt(index + 1) +
-      query.charAt(index) +
-      query.slice(index + 2),
-  );
 }
 
 function listFuzzyMatches(query: string, candidates: readonly Suggestion[]) {

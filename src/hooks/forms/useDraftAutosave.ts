@@ -13,13 +13,13 @@ export function useDraftAutosave(getDraft: () => Draft) {
   const queryClient = useQueryClient();
   const { t } = useTranslation();
   const { showNotice, showError } = useNotices();
-  const stateRef = useRef<'untouched' | 'changed' | 'finished'>('untouched');
+  const state = useRef({ isChanged: false, isStopped: false }).current;
 
   const flushDraft = () => draftWriter.flushWrites().catch(showError);
   const flushInBackground = useEffectEvent(flushDraft);
 
   const flushOnLeave = useEffectEvent(async () => {
-    if (stateRef.current !== 'changed') {
+    if (!state.isChanged || state.isStopped) {
       return;
     }
     try {
@@ -41,20 +41,33 @@ export function useDraftAutosave(getDraft: () => Draft) {
     };
   }, []);
 
+  function scheduleWrite() {
+    if (state.isChanged && !state.isStopped) {
+      draftWriter.scheduleWrite(getDraft(), showError);
+    }
+  }
+
   return {
     flushDraft,
+    hasUserChange: () => state.isChanged,
     /** A change that the user did not make, such as a GPS fix, does not start a draft. */
     recordChange(isByUser: boolean) {
-      if (isByUser && stateRef.current === 'untouched') {
-        stateRef.current = 'changed';
-      }
-      if (stateRef.current === 'changed') {
-        draftWriter.scheduleWrite(getDraft(), showError);
-      }
+      state.isChanged ||= isByUser;
+      scheduleWrite();
     },
-    /** Call after the form was saved or discarded. */
-    stopAutosave() {
-      stateRef.current = 'finished';
+    /**
+     * Runs the save or discard that ends the form. Autosave stops first, because a GPS fix that
+     * arrives meanwhile would write the draft again. It resumes if action rejects.
+     */
+    async runAndStop<Result>(action: () => Promise<Result>): Promise<Result> {
+      state.isStopped = true;
+      try {
+        return await action();
+      } catch (error) {
+        state.isStopped = false;
+        scheduleWrite();
+        throw error;
+      }
     },
   };
 }

@@ -1,25 +1,53 @@
 import { useRef } from 'react';
-import type { ScrollView, View } from 'react-native';
+import type {
+  LayoutChangeEvent,
+  NativeScrollEvent,
+  NativeSyntheticEvent,
+  ScrollView,
+  View,
+} from 'react-native';
+import { spacing } from '../../theme/tokens';
 
-/** Scrolls a form to one of its fields. contentRef wraps all fields inside the scroll view. */
+const SCROLL_EVENT_INTERVAL_MS = 100;
+
+/** Scrolls a form to one of its fields. contentRef wraps all content of the scroll view. */
 export function useFieldScroller() {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const fieldViews = useRef(new Map<string, View | null>()).current;
+  const viewport = useRef({ top: 0, height: 0 }).current;
+
+  function scrollIfHidden(top: number, height: number) {
+    const bottom = top + height + spacing.lg;
+    if (top < viewport.top || bottom > viewport.top + viewport.height) {
+      scrollRef.current?.scrollTo({ y: top, animated: false });
+    }
+  }
+
   return {
-    scrollRef,
     contentRef,
+    scrollProps: {
+      ref: scrollRef,
+      scrollEventThrottle: SCROLL_EVENT_INTERVAL_MS,
+      onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+        viewport.top = nativeEvent.contentOffset.y;
+      },
+      onLayout({ nativeEvent }: LayoutChangeEvent) {
+        viewport.height = nativeEvent.layout.height;
+      },
+    },
     registerField: (name: string) => (view: View | null) => {
       fieldViews.set(name, view);
     },
-    scrollToField(name: string) {
-      // Waits a frame, because an error can expand the section that holds the field.
+    /** Scrolls the field to the top unless all of it is in view. */
+    revealField(name: string) {
+      // Waits a frame, because an error or a list of suggestions can change the layout.
       requestAnimationFrame(() => {
         if (contentRef.current) {
           fieldViews
             .get(name)
-            ?.measureLayout(contentRef.current, (_x, y) =>
-              scrollRef.current?.scrollTo({ y, animated: false }),
+            ?.measureLayout(contentRef.current, (_left, top, _width, height) =>
+              scrollIfHidden(top, height),
             );
         }
       });

@@ -4,7 +4,8 @@ import { useForm } from 'react-hook-form';
 import { useFormatContext } from '../../context/PreferencesContext';
 import { describeIssue } from '../../domain/forms/describeIssue';
 import { createFormSchema } from '../../domain/forms/formSchema';
-import { listSaveWarnings } from '../../domain/forms/saveWarnings';
+import { RELEASE_FIELDS } from '../../domain/forms/release';
+import { resetTimeAndLocation } from '../../domain/forms/tally';
 import type { Photo } from '../../domain/photo';
 import type {
   FieldInput,
@@ -13,8 +14,6 @@ import type {
 } from '../../domain/records/definition';
 import {
   getDefinition,
-  getFieldValue,
-  parseRecord,
   type FieldRecord,
   type RecordFields,
 } from '../../domain/records/record';
@@ -22,14 +21,26 @@ import { saveRecord } from '../../usecases/saveRecord';
 import { useAction } from '../useAction';
 import { useDraftDiscarder } from '../useDrafts';
 import { useDraftAutosave } from './useDraftAutosave';
+import { useFieldReview } from './useFieldReview';
 import type { FormSource } from './useFormSource';
-import { useSaveConfirmation } from './useSaveConfirmation';
 
 export type RecordFormState = ReturnType<typeof useRecordForm>;
 
+/** The location that each kind of form takes from GPS without a tap. */
+const AUTOMATIC_LOCATIONS: Partial<Record<FormSource['kind'], FieldName>> = {
+  blank: 'location',
+  nextTree: 'location',
+  release: 'releaseLocation',
+};
+
+function isAutomaticInput(input: FieldInput): boolean {
+  return typeof input === 'object' && input.isAutomatic && !input.typedText;
+}
+
 /** Holds a form's values and photos, keeps its draft, and saves or discards it. */
-export function useRecordForm({ draft, savedRecord, isBlank }: FormSource) {
-  const { recordId: id, recordType: type, girthUnit, createdAt } = draft;
+export function useRecordForm(source: FormSource) {
+  const { kind, draft } = source;
+  const { recordId: id, recordType: type, girthUnit } = draft;
   const formatContext = { ...useFormatContext(), girthUnit };
   const schema = useMemo(
     () => createFormSchema(type, girthUnit),
@@ -42,6 +53,9 @@ export function useRecordForm({ draft, savedRecord, isBlank }: FormSource) {
     }),
   });
   const [photos, setPhotos] = useState(draft.photos);
+  const [hasDraft, setHasDraft] = useState(kind === 'resumedDraft');
+  const [locationResetCount, setLocationResetCount] = useState(0);
+  const [saveError, setSaveError] = useState<unknown>(null);
   // Several photos can arrive before the next render.
   const photosRef = useRef(photos);
   const isSubmittingRef = useRef(false);
@@ -52,12 +66,29 @@ export function useRecordForm({ draft, savedRecord, isBlank }: FormSource) {
     photos: photosRef.current,
   }));
   const saveAction = useAction(saveRecord);
-  const confirmWarnings = useSaveConfirmation();
-  const confirmAndDiscardDraft = useDraftDiscarder();
+  const reviewFields = useFieldReview(source);
+  const confirmAndDiscardDraft = useDraftDiscarder(autosave.runAndStop);
+
+  /** A tally's next form opens at the previous tree; its first input is made at the new one. */
+  function startDraft(changedName?: FieldName) {
+    if (kind === 'nextTree' && !autosave.hasUserChange()) {
+      const values = resetTimeAndLocation(form.getValues(), new Date());
+      form.setValue('observedAt', values.observedAt);
+      if (changedName !== 'location') {
+        form.setValue('location', values.location);
+        setLocationResetCount(count => count + 1);
+      }
+    }
+    setHasDraft(true);
+  }
 
   function changeField(name: FieldName, input: FieldInput) {
+    const isByUser = !isAutomaticInput(input);
+    if (isByUser) {
+      startDraft(name);
+    }
     form.setValue(name, input);
-    autosave.recordChange(!(typeof input === 'object' && input.isAutomatic));
+    autosave.recordChange(isByUser);
     if (hasSubmittedRef.current) {
       // A rule can span fields, so a change to one can clear the error of another.
       form.trigger();
@@ -65,86 +96,73 @@ export function useRecordForm({ draft, savedRecord, isBlank }: FormSource) {
   }
 
   function changePhotos(newPhotos: Photo[]) {
+    startDraft();
     photosRef.current = newPhotos;
     setPhotos(newPhotos);
     autosave.recordChange(true);
     autosave.flushDraft();
   }
 
-  async function confirmAndSave(
-    parsedFields: RecordFields,
+  async function submitForm(
     onSaved: (record: FieldRecord) => void,
+    onInvalid: (fieldNames: string[]) => void,
   ) {
-    const record = parseRecord(type, {
-      ...parsedFields,
-      id,
-      createdAt,
-      updatedAt: createdAt,
-    });
-    const attempt = {
-      record,
-      savedRecord,
-      values: form.getValues(),
-      openedAt: new Date(createdAt),
-      now: new Date(),
-    };
-    const confirmedRecord = await confirmWarnings(
-      record,
-      listSaveWarnings(attempt),
-    );
-    if (!confirmedRecord) {
+    if (isSubmittingRef.current) {
       return;
     }
-    // Only the form's own fields: a value that it does not show, such as a rescue's status, is kept.
-    const fields = Object.fromEntries(
-      getDefinition(type).fields.map(({ name }) => [
-        name,
-        getFieldValue(confirmedRecord, name),
-      ]),
-    );
-    // The form shows the failure through saveError.
-    const newRecord = await saveAction
-      .mutateAsync({ id, type, fields, photos: photosRef.current })
-      .catch(() => null);
-    if (newRecord) {
-      autosave.stopAutosave();
-      onSaved(newRecord);
+    isSubmittingRef.current = true;
+    hasSubmittedRef.current = true;
+    setSaveError(null);
+    let record: FieldRecord | undefined;
+    await form
+      .handleSubmit(
+        async parsedFields => {
+          const fields = await reviewFields(parsedFields, form.getValues());
+          if (fields) {
+            const input = { id, type, fields, photos: photosRef.current };
+            record = await autosave.runAndStop(() =>
+              saveAction.mutateAsync(input),
+            );
+          }
+        },
+        errors => onInvalid(Object.keys(errors)),
+      )()
+      .catch(setSaveError);
+    if (record) {
+      onSaved(record);
+    } else {
+      isSubmittingRef.current = false;
     }
   }
 
   return {
     control: form.control,
+    getValues: () => form.getValues(),
     recordType: type,
+    fields: kind === 'release' ? RELEASE_FIELDS : getDefinition(type).fields,
     formatContext,
-    isBlank,
+    automaticLocationName: AUTOMATIC_LOCATIONS[kind],
+    /** The key of the location field, which takes a fix only for a while after it mounts. */
+    locationResetCount,
+    isNextTree: kind === 'nextTree',
+    hasDraft,
     photos,
     isSaving: saveAction.isPending || saveAction.isSuccess,
-    saveError: saveAction.error,
+    saveError,
     changeField,
+    /** Applies values that one tap produced, and writes the draft at once. */
+    changeFields(values: FormValues) {
+      for (const [name, input] of Object.entries(values)) {
+        changeField(name as FieldName, input);
+      }
+      autosave.flushDraft();
+    },
     addPhoto: (photo: Photo) => changePhotos([...photosRef.current, photo]),
     removePhoto: (photoId: string) =>
       changePhotos(photosRef.current.filter(photo => photo.id !== photoId)),
-    async submitForm(
-      onSaved: (record: FieldRecord) => void,
-      onInvalid: (fieldNames: string[]) => void,
-    ) {
-      if (isSubmittingRef.current) {
-        return;
-      }
-      isSubmittingRef.current = true;
-      hasSubmittedRef.current = true;
-      try {
-        await form.handleSubmit(
-          fields => confirmAndSave(fields, onSaved),
-          errors => onInvalid(Object.keys(errors)),
-        )();
-      } finally {
-        isSubmittingRef.current = false;
-      }
-    },
+    submitForm,
     async discardForm(onDiscarded: () => void) {
       if (await confirmAndDiscardDraft(id)) {
-        autosave.stopAutosave();
         onDiscarded();
       }
     },

@@ -1,4 +1,4 @@
-import { useDialog, type DialogRequest } from '../../context/DialogContext';
+import { useDialog } from '../../context/DialogContext';
 import { useFormatContext } from '../../context/PreferencesContext';
 import type { FormatContext } from '../../domain/formatContext';
 import type { SaveWarning } from '../../domain/forms/saveWarnings';
@@ -20,28 +20,31 @@ function describeWarning(
   warning: SaveWarning,
   record: FieldRecord,
   context: FormatContext,
-): DialogRequest {
+): string {
   const { t } = context;
-  const values =
-    warning.code === 'implausibleGirth'
-      ? {
-          girth: formatGirth(warning.girthCm, context),
-          heightM: warning.heightM,
-        }
-      : {
-          label: formatFieldLabel(warning.field.name, context),
-          value: formatFieldValue(record, warning.field, context),
-          accuracyM:
-            warning.code === 'poorAccuracy'
-              ? Math.round(warning.location.accuracyM ?? 0)
-              : undefined,
-        };
-  return {
-    title: t(`saveWarnings.${warning.code}Title`),
-    message: t(`saveWarnings.${warning.code}`, { replace: values }),
-    confirmLabel: t('saveWarnings.saveAnyway'),
-    cancelLabel: t('saveWarnings.goBack'),
-  };
+  switch (warning.code) {
+    case 'duplicateTreeNumber': {
+      const { treeNumber, compartment } = warning.tree;
+      return compartment
+        ? t('saveWarnings.duplicateTreeNumber', { treeNumber, compartment })
+        : t('saveWarnings.duplicateTreeNumberOnDate', { treeNumber });
+    }
+    case 'implausibleGirth':
+      return t('saveWarnings.implausibleGirth', {
+        girth: formatGirth(warning.girthCm, context),
+        heightM: warning.heightM,
+      });
+    case 'poorAccuracy':
+      return t('saveWarnings.poorAccuracy', {
+        label: formatFieldLabel(warning.field.name, context),
+        accuracyM: Math.round(warning.location.accuracyM ?? 0),
+      });
+    default:
+      return t(`saveWarnings.${warning.code}`, {
+        label: formatFieldLabel(warning.field.name, context),
+        value: formatFieldValue(record, warning.field, context),
+      });
+  }
 }
 
 function findCorrection(
@@ -71,6 +74,7 @@ function findCorrection(
 export function useSaveConfirmation() {
   const showDialog = useDialog();
   const context = useFormatContext();
+  const { t } = context;
   return async function confirmWarnings(
     record: FieldRecord,
     warnings: readonly SaveWarning[],
@@ -79,7 +83,10 @@ export function useSaveConfirmation() {
     for (const warning of warnings) {
       const correction = findCorrection(warning, context);
       const answer = await showDialog({
-        ...describeWarning(warning, record, context),
+        title: t(`saveWarnings.${warning.code}Title`),
+        message: describeWarning(warning, record, context),
+        confirmLabel: t('saveWarnings.saveAnyway'),
+        cancelLabel: t('saveWarnings.goBack'),
         alternativeLabel: correction?.label,
       });
       if (answer === 'cancel') {

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BackupStatusCard } from '../../components/backup/BackupStatusCard';
 import { ProfileSummary } from '../../components/profile/ProfileSummary';
-import { DraftsLink } from '../../components/records/DraftsLink';
 import { AppText } from '../../components/ui/AppText';
 import { TouchableCard } from '../../components/ui/Card';
 import { Icon } from '../../components/ui/Icon';
@@ -12,6 +11,7 @@ import { RECORD_TYPES } from '../../domain/records/record';
 import { useRecordCounts } from '../../hooks/useRecordCounts';
 import type { RouteProps } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens';
+import { FollowUpLinks } from './FollowUpLinks';
 import { RecentRecords } from './RecentRecords';
 import { RecordTile } from './RecordTile';
 
@@ -57,7 +57,7 @@ export function HomeScreen({ navigation }: RouteProps<'Home'>) {
             </TouchableCard>
           ))}
         </View>
-        <DraftsLink />
+        <FollowUpLinks />
         <BackupStatusCard />
         <RecentRecords />
       </ScrollBody>

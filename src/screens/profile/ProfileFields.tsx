@@ -1,23 +1,22 @@
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { MoreDetailsSection } from '../../components/forms/FormSection';
-import { PickerField } from '../../components/forms/PickerField';
 import { SwitchField } from '../../components/forms/SwitchField';
-import { TextField } from '../../components/forms/TextField';
 import { AppText } from '../../components/ui/AppText';
 import type { ProfileTextFieldName } from '../../domain/forms/profileForm';
-import {
-  DESIGNATIONS,
-  isBeatRequired,
-  isRangeRequired,
-} from '../../domain/profile';
+import { isBeatRequired, isRangeRequired } from '../../domain/profile';
+import type { FieldNavigation } from '../../hooks/forms/useFieldNavigation';
 import type { ProfileFormState } from '../../hooks/forms/useProfileForm';
+import { ProfileField } from './ProfileField';
 
-export function ProfileFields({
-  form: { control, values, invalidFieldNames },
-}: {
+interface ProfileFieldsProps {
   form: ProfileFormState;
-}) {
+  fieldNavigation: FieldNavigation;
+}
+
+export function ProfileFields({ form, fieldNavigation }: ProfileFieldsProps) {
+  const { control, values, invalidFieldNames } = form;
   const { t } = useTranslation();
   const missingLabels = invalidFieldNames.map(name =>
     t(
@@ -29,32 +28,14 @@ export function ProfileFields({
 
   function renderField(name: ProfileTextFieldName, isRequired: boolean) {
     return (
-      <Controller
-        control={control}
-        name={name}
-        render={({ field: { value, onChange }, fieldState }) => {
-          const props = {
-            name,
-            value,
-            onChange,
-            isRequired,
-            label: t(`profile.${name}`),
-            error: fieldState.error?.message,
-          };
-          return name === 'designation' ? (
-            <PickerField
-              {...props}
-              hasEmptyOption
-              options={DESIGNATIONS.map(option => ({
-                value: option,
-                label: t(`designations.${option}`),
-              }))}
-            />
-          ) : (
-            <TextField {...props} autoCapitalize="words" />
-          );
-        }}
-      />
+      <View ref={fieldNavigation.registerField(name)} collapsable={false}>
+        <ProfileField
+          name={name}
+          isRequired={isRequired}
+          form={form}
+          fieldNavigation={fieldNavigation}
+        />
+      </View>
     );
   }
 

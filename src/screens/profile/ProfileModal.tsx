@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { LanguageField } from '../../components/profile/LanguageField';
 import { AppText } from '../../components/ui/AppText';
@@ -11,9 +11,11 @@ import { ScrollBody } from '../../components/ui/Screen';
 import { SheetPanel } from '../../components/ui/Sheet';
 import { useDialog } from '../../context/DialogContext';
 import { toLocalDate } from '../../domain/time/dateTime';
+import { useFieldNavigation } from '../../hooks/forms/useFieldNavigation';
 import { useProfileForm } from '../../hooks/forms/useProfileForm';
 import { useAction } from '../../hooks/useAction';
 import { useNotices } from '../../hooks/useNotices';
+import { spacing } from '../../theme/tokens';
 import { saveProfile } from '../../usecases/saveProfile';
 import { PostingChangeFields, type PostingChange } from './PostingChangeFields';
 import { ProfileFields } from './ProfileFields';
@@ -33,6 +35,7 @@ export function ProfileModal({
   const showDialog = useDialog();
   const { showNotice } = useNotices();
   const form = useProfileForm();
+  const fieldNavigation = useFieldNavigation();
   const saveAction = useAction(saveProfile);
   const [postingChange, setPostingChange] = useState<PostingChange | null>(
     null,
@@ -105,21 +108,25 @@ export function ProfileModal({
         onClose={onClose && goBack}
         footer={footer}
       >
-        <ScrollBody testID="profile-scroll">
+        <ScrollBody {...fieldNavigation.scrollProps} testID="profile-scroll">
           {postingChange ? (
             <PostingChangeFields
               value={postingChange}
               onChange={setPostingChange}
             />
           ) : (
-            <>
+            <View
+              ref={fieldNavigation.contentRef}
+              collapsable={false}
+              style={styles.content}
+            >
               <LanguageField />
               {children}
               <AppText variant="small" color="mutedText">
                 {t('profile.introduction')}
               </AppText>
-              <ProfileFields form={form} />
-            </>
+              <ProfileFields form={form} fieldNavigation={fieldNavigation} />
+            </View>
           )}
         </ScrollBody>
       </SheetPanel>
@@ -127,4 +134,7 @@ export function ProfileModal({
   );
 }
 
-const styles = StyleSheet.create({ modal: { margin: 0 } });
+const styles = StyleSheet.create({
+  modal: { margin: 0 },
+  content: { gap: spacing.gap },
+});

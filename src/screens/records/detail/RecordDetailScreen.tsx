@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FooterButton } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
@@ -12,6 +13,7 @@ import type { RouteProps } from '../../../navigation/routes';
 import { loadRecordWithPhotos } from '../../../repositories/recordRepository';
 import { deleteRecord } from '../../../usecases/deleteRecord';
 import { RecordDetails } from './RecordDetails';
+import { ShareTextSheet } from './ShareTextSheet';
 
 export function RecordDetailScreen({
   route,
@@ -27,6 +29,7 @@ export function RecordDetailScreen({
     recordId,
   );
   const deleteAction = useAction(deleteRecord);
+  const [isSharing, setIsSharing] = useState(false);
   const recordType = recordQuery.data?.record.type;
 
   async function confirmAndDeleteRecord() {
@@ -52,13 +55,22 @@ export function RecordDetailScreen({
       title={recordType ? t(`recordNames.${recordType}`) : t('common.appName')}
       headerAction={
         recordType && (
-          <IconButton
-            icon="trash-outline"
-            color="danger"
-            accessibilityLabel={t('common.delete')}
-            onPress={confirmAndDeleteRecord}
-            testID="record-delete"
-          />
+          <>
+            <IconButton
+              icon="share-social-outline"
+              color="accent"
+              accessibilityLabel={t('shareText.title')}
+              onPress={() => setIsSharing(true)}
+              testID="record-share-text"
+            />
+            <IconButton
+              icon="trash-outline"
+              color="danger"
+              accessibilityLabel={t('common.delete')}
+              onPress={confirmAndDeleteRecord}
+              testID="record-delete"
+            />
+          </>
         )
       }
       footer={
@@ -87,7 +99,7 @@ export function RecordDetailScreen({
       <QueryState query={recordQuery}>
         {data =>
           data ? (
-            <RecordDetails {...data} />
+            <RecordDetails key={recordId} {...data} />
           ) : (
             <EmptyState
               icon="document-outline"
@@ -96,6 +108,12 @@ export function RecordDetailScreen({
           )
         }
       </QueryState>
+      {isSharing && recordQuery.data && (
+        <ShareTextSheet
+          record={recordQuery.data.record}
+          onClose={() => setIsSharing(false)}
+        />
+      )}
     </Screen>
   );
 }

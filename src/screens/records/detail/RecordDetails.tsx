@@ -10,14 +10,16 @@ import { ScrollBody } from '../../../components/ui/Screen';
 import { ValueRow } from '../../../components/ui/ValueRow';
 import { useFormatContext } from '../../../context/PreferencesContext';
 import {
-  formatRecordFields,
   formatRecordTime,
   summarizeRecord,
 } from '../../../domain/records/formatRecord';
+import { listRelevantFields } from '../../../domain/records/listRelevantFields';
 import { getFieldValue } from '../../../domain/records/record';
 import { formatDateTime } from '../../../domain/time/formatDate';
 import { useDrafts } from '../../../hooks/useDrafts';
 import type { RecordWithPhotos } from '../../../repositories/recordRepository';
+import { KillActions } from './KillActions';
+import { RescueActions } from './RescueActions';
 
 export function RecordDetails({ record, photos }: RecordWithPhotos) {
   const formatContext = useFormatContext();
@@ -25,7 +27,7 @@ export function RecordDetails({ record, photos }: RecordWithPhotos) {
   const hasDraft = useDrafts().data?.some(
     ({ recordId }) => recordId === record.id,
   );
-  const fields = formatRecordFields(record, formatContext);
+  const fields = listRelevantFields(record, formatContext);
   return (
     <ScrollBody testID="record-detail">
       {hasDraft && (
@@ -44,6 +46,8 @@ export function RecordDetails({ record, photos }: RecordWithPhotos) {
         </AppText>
         <StatusBadge record={record} />
       </View>
+      {record.type === 'rescue' && <RescueActions rescue={record} />}
+      {record.type === 'livestockKill' && <KillActions kill={record} />}
       {photos.length > 0 && <PhotoCarousel photos={photos} />}
       <Card>
         {fields

@@ -1,4 +1,3 @@
-import type { Ref } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,11 +6,13 @@ import {
   MoreDetailsSection,
 } from '../../../components/forms/FormSection';
 import { PhotoField } from '../../../components/media/PhotoField';
+import { findNextField } from '../../../domain/forms/fieldOrder';
 import type {
   FormSectionName,
   FormValues,
 } from '../../../domain/records/definition';
 import { getDefinition } from '../../../domain/records/record';
+import type { FieldNavigation } from '../../../hooks/forms/useFieldNavigation';
 import type { RecordFormState } from '../../../hooks/forms/useRecordForm';
 import { RecordField } from './RecordField';
 
@@ -24,13 +25,13 @@ const NUMBERED_SECTIONS = [
 
 interface FormSectionsProps {
   form: RecordFormState;
-  registerField(name: string): Ref<View>;
+  fieldNavigation: FieldNavigation;
 }
 
-export function FormSections({ form, registerField }: FormSectionsProps) {
+export function FormSections({ form, fieldNavigation }: FormSectionsProps) {
   const { t } = useTranslation();
-  const { control } = form;
-  const { fields, getFixedInputs } = getDefinition(form.recordType);
+  const { control, fields } = form;
+  const { getFixedInputs } = getDefinition(form.recordType);
   const moreFieldNames = fields
     .filter(({ section }) => section === 'more')
     .map(({ name }) => name);
@@ -45,20 +46,24 @@ export function FormSections({ form, registerField }: FormSectionsProps) {
   });
 
   function renderFields(sectionName: FormSectionName) {
-    return fields
-      .filter(
-        ({ name, section = 'details' }) =>
-          section === sectionName && !hiddenNames.includes(name),
-      )
-      .map(field => (
-        <View
-          key={field.name}
-          ref={registerField(field.name)}
-          collapsable={false}
-        >
-          <RecordField field={field} form={form} />
-        </View>
-      ));
+    const sectionFields = fields.filter(
+      ({ name, section = 'details' }) =>
+        section === sectionName && !hiddenNames.includes(name),
+    );
+    return sectionFields.map(field => (
+      <View
+        key={field.name}
+        ref={fieldNavigation.registerField(field.name)}
+        collapsable={false}
+      >
+        <RecordField
+          field={field}
+          nextField={findNextField(sectionFields, field)}
+          form={form}
+          fieldNavigation={fieldNavigation}
+        />
+      </View>
+    ));
   }
 
   const sections = NUMBERED_SECTIONS.map(name => ({

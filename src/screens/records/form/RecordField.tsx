@@ -6,29 +6,20 @@ import {
 } from '../../../components/forms/DateFields';
 import { PickerField } from '../../../components/forms/PickerField';
 import { SwitchField } from '../../../components/forms/SwitchField';
-import { TextField } from '../../../components/forms/TextField';
 import { LocationField } from '../../../components/location/LocationField';
 import type { Coordinates } from '../../../domain/geo/location';
 import type { Photo } from '../../../domain/photo';
-import type {
-  FieldDefinition,
-  FieldInput,
-} from '../../../domain/records/definition';
+import type { FieldInput } from '../../../domain/records/definition';
 import { formatFieldLabel } from '../../../domain/records/formatRecord';
-import type { RecordFormState } from '../../../hooks/forms/useRecordForm';
-import { GirthField } from './GirthField';
-
-interface RecordFieldProps {
-  field: FieldDefinition;
-  form: RecordFormState;
-}
+import { TypedField, type RecordFieldProps } from './TypedField';
 
 function hasCoordinates(photo: Photo): photo is Photo & Coordinates {
   return photo.lat !== null && photo.lng !== null;
 }
 
 /** Renders the control for the kind of field. */
-export function RecordField({ field, form }: RecordFieldProps) {
+export function RecordField(recordFieldProps: RecordFieldProps) {
+  const { field, form } = recordFieldProps;
   const { name, isRequired } = field;
   const { formatContext } = form;
   const controller = useController({ control: form.control, name });
@@ -42,15 +33,14 @@ export function RecordField({ field, form }: RecordFieldProps) {
   };
 
   if (typeof value === 'object') {
-    const isMainLocation = name === 'location';
-    const photoCoordinates = isMainLocation
-      ? form.photos.find(hasCoordinates)
-      : undefined;
+    const photoCoordinates =
+      name === 'location' ? form.photos.find(hasCoordinates) : undefined;
     return (
       <LocationField
+        key={form.locationResetCount}
         {...props}
         value={value}
-        canFillAutomatically={isMainLocation && form.isBlank}
+        canFillAutomatically={name === form.automaticLocationName}
         photoCoordinates={photoCoordinates}
       />
     );
@@ -81,21 +71,7 @@ export function RecordField({ field, form }: RecordFieldProps) {
       return <DateOrTimeField {...props} value={value} mode={field.kind} />;
     case 'dateTime':
       return <DateTimeField {...props} value={value} />;
-    case 'girth':
-      return (
-        <GirthField {...props} value={value} formatContext={formatContext} />
-      );
-    case 'decimal':
-      return <TextField {...props} value={value} inputMode="decimal" />;
-    case 'integer':
-      return <TextField {...props} value={value} inputMode="numeric" />;
     default:
-      return (
-        <TextField
-          {...props}
-          value={value}
-          multiline={field.kind === 'multiline'}
-        />
-      );
+      return <TypedField {...recordFieldProps} {...props} value={value} />;
   }
 }

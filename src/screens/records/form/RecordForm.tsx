@@ -1,76 +1,126 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ErrorBanner } from '../../../components/ui/Banner';
-import { FooterButton } from '../../../components/ui/Button';
+import { Banner } from '../../../components/ui/Banner';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Screen, ScrollBody } from '../../../components/ui/Screen';
-import {
-  getDefinition,
-  type FieldRecord,
-} from '../../../domain/records/record';
-import { useFieldScroller } from '../../../hooks/forms/useFieldScroller';
+import type { FormValues } from '../../../domain/records/definition';
+import type { FieldRecord } from '../../../domain/records/record';
+import { useFieldNavigation } from '../../../hooks/forms/useFieldNavigation';
 import type { FormSource } from '../../../hooks/forms/useFormSource';
 import { useRecordForm } from '../../../hooks/forms/useRecordForm';
 import { useNotices } from '../../../hooks/useNotices';
 import type { RouteProps } from '../../../navigation/routes';
 import { spacing } from '../../../theme/tokens';
+import { FormFooter } from './FormFooter';
 import { FormSections } from './FormSections';
+import { TallyPanel } from './TallyPanel';
+import { TourControls } from './TourControls';
 
-interface RecordFormProps extends Pick<RouteProps<'RecordForm'>, 'navigation'> {
+export interface RecordFormProps extends RouteProps<'RecordForm'> {
   source: FormSource;
+  /** Adds "Save and add next", which calls this in place of opening Detail. */
+  onAddNext?(record: FieldRecord, values: FormValues): void;
 }
 
-export function RecordForm({ source, navigation }: RecordFormProps) {
+export function RecordForm({
+  source,
+  route,
+  navigation,
+  onAddNext,
+}: RecordFormProps) {
   const { t } = useTranslation();
   const { showNotice } = useNotices();
   const form = useRecordForm(source);
-  const { scrollRef, contentRef, registerField, scrollToField } =
-    useFieldScroller();
-  const recordName = t(`recordNames.${form.recordType}`);
+  const fieldNavigation = useFieldNavigation();
+  const { mode } = route.params;
+  const { recordType, tally } = source.draft;
 
-  function showDetail(record: FieldRecord) {
-    showNotice(t('records.saved'));
-    navigation.popTo('RecordDetail', { recordId: record.id });
+  function getTitle(): string {
+    const recordName = t(`recordNames.${recordType}`);
+    if (source.kind === 'release') {
+      return t('followUp.releaseTitle');
+    }
+    if (tally) {
+      return t('tally.title');
+    }
+    return source.savedRecord
+      ? t('form.editTitle', { recordName })
+      : recordName;
   }
 
-  function showFirstError(fieldNames: string[]) {
-    const firstField = getDefinition(form.recordType).fields.find(({ name }) =>
-      fieldNames.includes(name),
-    );
-    scrollToField(firstField?.name ?? '');
+  function closeSavedForm(record: FieldRecord) {
+    showNotice(t('records.saved'));
+    // The user can go back during a slow write.
+    if (!navigation.isFocused()) {
+      return;
+    }
+    if (mode === 'correction') {
+      navigation.goBack();
+    } else {
+      navigation.popTo('RecordDetail', { recordId: record.id });
+    }
+  }
+
+  function submitForm(onSaved: (record: FieldRecord) => void) {
+    form.submitForm(onSaved, invalidNames => {
+      const field = form.fields.find(({ name }) => invalidNames.includes(name));
+      fieldNavigation.revealField(field?.name ?? '');
+    });
+  }
+
+  function openCorrection(recordId: string) {
+    navigation.push('RecordForm', { recordType, recordId, mode: 'correction' });
   }
 
   return (
     <Screen
-      title={
-        source.savedRecord ? t('form.editTitle', { recordName }) : recordName
-      }
+      title={getTitle()}
       headerAction={
-        <IconButton
-          icon="trash-outline"
-          color="mutedText"
-          accessibilityLabel={t('form.discard')}
-          onPress={() => form.discardForm(navigation.goBack)}
-          testID="record-discard"
-        />
+        form.hasDraft && (
+          <IconButton
+            icon="trash-outline"
+            color="mutedText"
+            accessibilityLabel={t('form.discard')}
+            disabled={form.isSaving}
+            onPress={() => form.discardForm(navigation.goBack)}
+            testID="record-discard"
+          />
+        )
       }
       footer={
-        <>
-          {form.saveError && <ErrorBanner error={form.saveError} />}
-          <FooterButton
-            label={t('common.save')}
-            icon="checkmark"
-            isBusy={form.isSaving}
-            onPress={() => form.submitForm(showDetail, showFirstError)}
-            testID="record-save"
-          />
-        </>
+        <FormFooter
+          form={form}
+          isInTally={tally !== undefined}
+          onSave={() => submitForm(closeSavedForm)}
+          onSaveAndAddNext={
+            onAddNext &&
+            (() => submitForm(record => onAddNext(record, form.getValues())))
+          }
+          onFinishTally={navigation.goBack}
+        />
       }
       testID="record-form"
     >
-      <ScrollBody ref={scrollRef}>
-        <View ref={contentRef} collapsable={false} style={styles.content}>
-          <FormSections form={form} registerField={registerField} />
+      <ScrollBody {...fieldNavigation.scrollProps}>
+        <View
+          ref={fieldNavigation.contentRef}
+          collapsable={false}
+          style={styles.content}
+        >
+          {tally && (
+            <TallyPanel tally={tally} form={form} onCorrect={openCorrection} />
+          )}
+          {recordType === 'tourDiary' && !source.savedRecord && (
+            <TourControls form={form} />
+          )}
+          {mode === 'release' && source.kind === 'resumedDraft' && (
+            <Banner
+              tone="warning"
+              message={t('followUp.releaseWithEdit')}
+              testID="release-with-edit"
+            />
+          )}
+          <FormSections form={form} fieldNavigation={fieldNavigation} />
         </View>
       </ScrollBody>
     </Screen>

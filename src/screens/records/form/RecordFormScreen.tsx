@@ -5,25 +5,20 @@ import { Screen } from '../../../components/ui/Screen';
 import { useFormSource } from '../../../hooks/forms/useFormSource';
 import type { RouteProps } from '../../../navigation/routes';
 import { RecordForm } from './RecordForm';
+import { TreeTally } from './TreeTally';
 
-export function RecordFormScreen({
-  route,
-  navigation,
-}: RouteProps<'RecordForm'>) {
+export function RecordFormScreen(routeProps: RouteProps<'RecordForm'>) {
   const { t } = useTranslation();
-  const { recordType, recordId } = route.params;
-  const sourceQuery = useFormSource(recordType, recordId);
-  if (sourceQuery.data) {
-    return (
-      <RecordForm
-        key={sourceQuery.data.draft.recordId}
-        source={sourceQuery.data}
-        navigation={navigation}
-      />
-    );
+  const { params } = routeProps.route;
+  const sourceQuery = useFormSource(params);
+  const source = sourceQuery.data;
+  if (source) {
+    const isNewTree = params.recordType === 'tree' && !source.savedRecord;
+    const Form = isNewTree ? TreeTally : RecordForm;
+    return <Form key={source.draft.recordId} {...routeProps} source={source} />;
   }
   return (
-    <Screen title={t(`recordNames.${recordType}`)}>
+    <Screen title={t(`recordNames.${params.recordType}`)}>
       <QueryState query={sourceQuery}>
         {() => (
           <EmptyState icon="document-outline" message={t('records.notFound')} />
