@@ -9,7 +9,11 @@ import type {
   TableBlock,
   TableCell,
 } from './reportDocument';
-import { isFieldReported, isPlaceholderField } from './reportFields';
+import {
+  groupRupeeDigits,
+  isFieldReported,
+  isPlaceholderField,
+} from './reportFields';
 import type { ReportContext } from './reportRequest';
 import {
   buildProfileBlock,
@@ -59,7 +63,10 @@ function buildFieldTable(
         cells: [
           String(index + 1),
           label,
-          [text, formatLocationSource(record, name, context)],
+          [
+            groupRupeeDigits(name, text),
+            formatLocationSource(record, name, context),
+          ],
         ],
       })),
   };

@@ -11,6 +11,8 @@ import { LEAVE_VALUES } from '../records/tourDiary';
 import { calculateDiameterCm, convertGirthToUnit } from '../records/tree';
 import type { ReportContext } from './reportRequest';
 
+const RUPEE_FORMAT = new Intl.NumberFormat('en-IN');
+
 /** Kinds with few distinct values, each of which costs a translation or a catalog look-up. */
 const CACHED_KINDS: readonly FieldDefinition['kind'][] = [
   'species',
@@ -55,12 +57,21 @@ export function listReportedFields(type: RecordType, context: ReportContext) {
   );
 }
 
+export function formatRupees(amountInr: number): string {
+  return RUPEE_FORMAT.format(amountInr);
+}
+
+/** Returns the text of field name, with Indian digit grouping when it is an amount of money. */
+export function groupRupeeDigits(name: FieldName, text: string): string {
+  return text && name.endsWith('Inr') ? formatRupees(Number(text)) : text;
+}
+
 export function createFieldFormatter(
   field: FieldDefinition,
   context: ReportContext,
 ): (record: FieldRecord) => string {
   const formatValue = (record: FieldRecord) =>
-    formatFieldValue(record, field, context);
+    groupRupeeDigits(field.name, formatFieldValue(record, field, context));
   return CACHED_KINDS.includes(field.kind)
     ? cacheResults(formatValue, record => getFieldValue(record, field.name))
     : formatValue;

@@ -99,7 +99,11 @@ export function createSpeciesGrouper(
       formatSpeciesName(name, kind, language) || t('reports.notRecorded');
     return {
       key: getSpeciesKey(name, kind),
-      label: [label, findSpecies(name, kind)?.scientificName ?? ''],
+      // Local tree names vary between districts, so foresters confirm them by the botanical name.
+      label:
+        kind === 'tree'
+          ? [label, findSpecies(name, kind)?.scientificName ?? '']
+          : label,
       // An unrecorded name sorts last.
       sortKey: name ? `0${label}` : '1',
     };

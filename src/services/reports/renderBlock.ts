@@ -72,7 +72,11 @@ export function renderBlock(block: ReportBlock): string {
       );
     }
     case 'facts':
-      return renderSection(block, renderFacts(block), 'compact');
+      return renderSection(
+        block,
+        renderFacts(block),
+        block.title ? 'compact keep-with-next' : 'compact',
+      );
     case 'photos':
       return renderSection(block, renderPhotos(block));
     case 'signatures':

@@ -6,6 +6,10 @@ const FONT_FACES = [
   { fileName: 'NotoSansGujarati-Bold.ttf', weight: 700 },
 ] as const;
 
+/** At one font size, Gujarati letters are shorter than Latin ones and have finer strokes. */
+const GUJARATI_DESCRIPTORS =
+  'unicode-range: U+0A80-0AFF, U+200C-200D; size-adjust: 115%;';
+
 // Black and grey only, for office printers and photocopies. Tables and inline blocks lay out the
 // pages, because an old Android WebView cannot break a flex or grid container across them.
 const PAGE_STYLES = `
@@ -20,12 +24,13 @@ td, th { padding: 0; text-align: left; vertical-align: top; }
 .footer { padding-top: 4mm; text-align: center; font-size: 7.5pt; color: #444; }
 
 .header { border-bottom: 1.5pt solid #000; }
-.header td { padding-bottom: 1.5mm; vertical-align: bottom; font-size: 9.5pt; }
+.header td { padding: 1mm 0 1.5mm; vertical-align: bottom; font-size: 9.5pt; }
 .header .subtitles { width: 42%; text-align: right; }
 .subtitles p:first-child { font-weight: 700; }
 h1 { font-size: 16pt; line-height: 1.35; }
 section { margin-top: 3mm; }
 .compact { page-break-inside: avoid; }
+.keep-with-next { page-break-after: avoid; }
 h2 { padding: 2mm 0 1mm; font-size: 10.5pt; page-break-after: avoid; }
 .note { padding-bottom: 1.5mm; font-size: 8pt; color: #333; page-break-after: avoid; }
 
@@ -48,7 +53,7 @@ h2 { padding: 2mm 0 1mm; font-size: 10.5pt; page-break-after: avoid; }
 
 .photos { page-break-inside: avoid; }
 .photos td { padding: 1mm 1mm 2mm; text-align: center; }
-.photos img { display: block; margin: 0 auto 1mm; max-width: 100%; max-height: 118mm; }
+.photos img { display: block; margin: 0 auto 1mm; max-width: 100%; max-height: 100mm; }
 .unreadable { margin-bottom: 1mm; padding: 18mm 4mm; border: 0.5pt dashed #777; }
 
 .signatures { page-break-inside: avoid; page-break-before: avoid; }
@@ -59,11 +64,11 @@ h2 { padding: 2mm 0 1mm; font-size: 10.5pt; page-break-after: avoid; }
 
 /** Returns the CSS of every report, with the bundled fonts inlined. */
 export async function loadReportStyles(device: Device): Promise<string> {
-  const fontRules = await Promise.all(
-    FONT_FACES.map(
-      async ({ fileName, weight }) =>
-        `@font-face { font-family: Report; font-weight: ${weight}; font-display: swap; src: url(data:font/ttf;base64,${await device.readFontBase64(fileName)}); }`,
-    ),
-  );
-  return fontRules.join('') + PAGE_STYLES;
+  let fontRules = '';
+  for (const { fileName, weight } of FONT_FACES) {
+    const fontBase64 = await device.readFontBase64(fileName);
+    const descriptors = `font-family: Report; font-weight: ${weight}; font-display: swap; src: url(data:font/ttf;base64,${fontBase64});`;
+    fontRules += `@font-face { ${descriptors} } @font-face { ${descriptors} ${GUJARATI_DESCRIPTORS} }`;
+  }
+  return fontRules + PAGE_STYLES;
 }

@@ -4,6 +4,7 @@ import {
   PENDING_COMPENSATION_STATUSES,
 } from '../../records/livestockKill';
 import type { FieldRecord } from '../../records/record';
+import { formatRupees } from '../reportFields';
 import type { PeriodSelection, ReportContext } from '../reportRequest';
 import {
   createOptionGrouper,
@@ -14,12 +15,6 @@ import { createColumnFactory } from './columnFactory';
 import type { Register, RegisterTotals } from './register';
 
 type LivestockKill = FieldRecord<'livestockKill'>;
-
-const RUPEE_FORMAT = new Intl.NumberFormat('en-IN');
-
-function formatRupees(amountInr: number | null): string {
-  return amountInr === null ? '' : RUPEE_FORMAT.format(amountInr);
-}
 
 function createKillTotals(
   context: ReportContext,
@@ -114,13 +109,7 @@ export function createLivestockKillRegister(
         ...caseColumns,
         statusColumn,
         createColumn(['claimNumber'], { widthPercent: 15 }),
-        {
-          ...createColumn(['claimAmountInr'], {
-            widthPercent: 12,
-            style: 'number',
-          }),
-          formatCell: ({ claimAmountInr }) => formatRupees(claimAmountInr),
-        },
+        createColumn(['claimAmountInr'], { widthPercent: 12, style: 'number' }),
       ],
     },
   };
