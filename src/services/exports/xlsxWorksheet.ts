@@ -15,6 +15,7 @@ import {
 /** Day 0 of Excel's 1900 date system. */
 const EPOCH_DATE = '1899-12-30';
 const EPOCH_MS = Date.parse(EPOCH_DATE);
+const SERIAL_DATE_SCALE = 1e10;
 const COLUMN_LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
 /** In characters. */
@@ -37,7 +38,9 @@ function getColumnName(columnIndex: number): string {
 /** A cell has no time zone, so the local time is read as UTC and stays as it was entered. */
 function toSerialDate(localDate: string, localTime: string): number {
   const timeMs = Date.parse(`${localDate}T${localTime}:00Z`);
-  return (timeMs - EPOCH_MS) / millisecondsInDay;
+  const dayCount = (timeMs - EPOCH_MS) / millisecondsInDay;
+  // Rounded up, or a reader that truncates would show 00:15 as 00:14:59.999.
+  return Math.ceil(dayCount * SERIAL_DATE_SCALE) / SERIAL_DATE_SCALE;
 }
 
 function toCellNumber(text: string, style: CellStyleName): number | string {

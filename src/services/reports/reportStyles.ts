@@ -53,7 +53,7 @@ h2 { padding: 2mm 0 1mm; font-size: 10.5pt; page-break-after: avoid; }
 
 .photos { page-break-inside: avoid; }
 .photos td { padding: 1mm 1mm 2mm; text-align: center; }
-.photos img { display: block; margin: 0 auto 1mm; max-width: 100%; max-height: 100mm; }
+.photos img { display: block; margin: 0 auto 1mm; max-width: 100%; max-height: 114mm; }
 .unreadable { margin-bottom: 1mm; padding: 18mm 4mm; border: 0.5pt dashed #777; }
 
 .signatures { page-break-inside: avoid; page-break-before: avoid; }
