@@ -60,7 +60,20 @@ export const CONTROL_DEFINITIONS: {
   cameraMode: {
     group: 'Camera',
     label: 'Image source',
-    options: { browser: 'Webcam', testScene: 'Test scene' },
+    options: {
+      browser: 'Webcam',
+      testScene: 'Test scene',
+      unavailable: 'In use by another app',
+    },
+  },
+  cameraOrientation: {
+    group: 'Camera',
+    label: 'Phone orientation',
+    options: {
+      portrait: 'Upright',
+      landscapeLeft: 'Turned left',
+      landscapeRight: 'Turned right',
+    },
   },
   cameraPermission: {
     group: 'Camera',

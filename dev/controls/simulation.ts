@@ -10,7 +10,9 @@ export interface SimulationState {
   locationPermission: 'granted' | 'approximate' | 'denied' | 'blocked';
   cameraPermission: 'granted' | 'denied' | 'blocked';
   /** `browser` uses the webcam, and the test scene when there is none. */
-  cameraMode: 'browser' | 'testScene';
+  cameraMode: 'browser' | 'testScene' | 'unavailable';
+  /** How the phone is held. The app's own layout is locked to portrait. */
+  cameraOrientation: 'portrait' | 'landscapeLeft' | 'landscapeRight';
   isAirplaneMode: boolean;
   isMobileData: boolean;
   tileMode: 'working' | 'slow' | 'unreachable' | 'noKey';
@@ -44,6 +46,7 @@ const DEFAULT_STATE: SimulationState = {
   locationPermission: 'granted',
   cameraPermission: 'granted',
   cameraMode: 'browser',
+  cameraOrientation: 'portrait',
   isAirplaneMode: false,
   isMobileData: false,
   tileMode: 'working',

@@ -8,8 +8,14 @@ export interface Rect extends Size {
   y: number;
 }
 
-export function swapDimensions({ width, height }: Size): Size {
-  return { width: height, height: width };
+/** rotationDegrees is a multiple of 90. */
+export function rotateSize(
+  { width, height }: Size,
+  rotationDegrees: number,
+): Size {
+  return rotationDegrees % 180 === 0
+    ? { width, height }
+    : { width: height, height: width };
 }
 
 /** Returns size in whole pixels, scaled down so that its long edge is at most maxEdgePx. */

@@ -1,10 +1,20 @@
 import type { PhotoAdapters } from '../../../src/adapters/photos';
 import type { PlatformAdapters } from '../../../src/adapters/platform';
+import { createDocumentImagePicker } from '../../../src/adapters/createDocumentImagePicker';
 import { renderJpeg } from '../../../src/services/photos/renderJpeg';
+import { convertPathToUri } from '../../../src/adapters/paths';
+import { createFakeCamera } from './createFakeCamera';
 import { loadNodeSkia } from './loadNodeSkia';
 
-export function createNodePhotoAdapters({ files }: PlatformAdapters) {
+/** Both pickers return `documents.pickedPaths`. */
+export function createNodePhotoAdapters({
+  files,
+  documents,
+}: PlatformAdapters) {
+  const pickImages = createDocumentImagePicker(documents);
   return {
+    camera: createFakeCamera(files),
+    gallery: { pickFromGallery: pickImages, pickFromFiles: pickImages },
     imageResizer: {
       async resizeImage({ sourcePath, targetPath, ...options }) {
         const sourceBase64 = await files.readBase64(sourcePath);
@@ -14,5 +24,7 @@ export function createNodePhotoAdapters({ files }: PlatformAdapters) {
         );
       },
     },
+    loadSkia: loadNodeSkia,
+    getImageUri: async path => convertPathToUri(path),
   } satisfies PhotoAdapters;
 }

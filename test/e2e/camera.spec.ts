@@ -1,0 +1,189 @@
+import {
+  calculateMeanDifference,
+  calculatePixelShare,
+  decodeImage,
+} from '../support/testImages';
+import {
+  expect,
+  fillNewRecord,
+  getControl,
+  openHome,
+  PROFILE_INPUTS,
+  saveForm,
+  tapControls,
+  test,
+  updateSimulation,
+} from './support/app';
+import {
+  listPhotoPaths,
+  openCamera,
+  pressShutter,
+  readAppFile,
+  takePhoto,
+} from './support/photos';
+
+/** Maps a point of the upright photo to the portrait screen, both as fractions of the size. */
+const SCREEN_MAPPINGS = {
+  portrait: (x, y) => [x, y],
+  landscapeLeft: (x, y) => [1 - y, x],
+  landscapeRight: (x, y) => [y, 1 - x],
+};
+
+const isWhite = pixel => pixel.every(value => value > 235);
+const isBlack = pixel => pixel.every(value => value < 12);
+const isDark = pixel => pixel.every(value => value < 100);
+const isMarker = pixel => Math.max(...pixel) > 235 && Math.min(...pixel) < 20;
+
+async function openTreeForm(page, simulation = {}) {
+  await openHome(page, simulation);
+  await fillNewRecord(page, 'tree');
+}
+
+for (const [cameraOrientation, mapToScreen] of Object.entries(
+  SCREEN_MAPPINGS,
+)) {
+  test(
+    `the saved ${cameraOrientation} photo is the preview with the stamp and without the bar`,
+    { tag: '@acceptance-5' },
+    async ({ page, context }) => {
+      await openTreeForm(page, { cameraOrientation });
+      await context.setOffline(true);
+      await openCamera(page);
+      await expect(getControl(page, 'camera-stamp')).toHaveText(
+        new RegExp(
+          `21.124300, 70.824200\\s+Accuracy: ±6 m\\s+\\d+ \\w+ \\d{4}, \\d\\d:\\d\\d:\\d\\d\\s+${PROFILE_INPUTS.name}`,
+        ),
+      );
+      const screenshot = await getControl(page, 'camera-preview').screenshot({
+        style: '[data-testid=header-back], [data-testid=notice] { opacity: 0 }',
+      });
+      await pressShutter(page);
+
+      const [path] = await listPhotoPaths(page);
+      const photo = await decodeImage(await readAppFile(page, path));
+      const screen = await decodeImage(screenshot);
+      const preview = {
+        getPixel: (x, y) => screen.getPixel(...mapToScreen(x, y)),
+      };
+      const shortEdge = Math.round((1600 * screen.width) / screen.height);
+      expect([photo.width, photo.height]).toEqual(
+        cameraOrientation === 'portrait'
+          ? [shortEdge, 1600]
+          : [1600, shortEdge],
+      );
+
+      const sceneRows = [0, 0.68];
+      expect(calculateMeanDifference(photo, preview, sceneRows)).toBeLessThan(
+        2,
+      );
+      const markerShare = calculatePixelShare(photo, sceneRows, isMarker);
+      const alignedMarkerShare = calculatePixelShare(
+        photo,
+        sceneRows,
+        (pixel, x, y) => isMarker(pixel) && isMarker(preview.getPixel(x, y)),
+      );
+      expect(markerShare).toBeGreaterThan(0.005);
+      expect(alignedMarkerShare / markerShare).toBeGreaterThan(0.9);
+
+      // The scene is light there, so dark pixels are the band and white ones are its text.
+      const stampRows = [0.86, 1];
+      expect(calculatePixelShare(photo, stampRows, isDark)).toBeGreaterThan(
+        0.8,
+      );
+      expect(calculatePixelShare(photo, stampRows, isWhite)).toBeGreaterThan(
+        0.02,
+      );
+      // The bar is black; the band is translucent.
+      expect(calculatePixelShare(photo, [0, 1], isBlack)).toBeLessThan(0.0001);
+    },
+  );
+}
+
+test('a photo gets the fix at the shutter, and none once that fix is old', async ({
+  page,
+}) => {
+  await page.clock.install();
+  await openTreeForm(page, { gpsAccuracyM: 4 });
+  await openCamera(page);
+  const stamp = getControl(page, 'camera-stamp');
+  await expect(stamp).toContainText('±4 m');
+  await updateSimulation(page, { gpsMode: 'noFix' });
+  await page.clock.fastForward('05:00');
+  await expect(stamp).toContainText('No GPS fix');
+  await expect(getControl(page, 'gps-banner')).toBeVisible();
+  await pressShutter(page);
+
+  await openCamera(page);
+  await updateSimulation(page, {
+    gpsMode: 'simulated',
+    gpsLat: 21.12836,
+    gpsAccuracyM: 15,
+  });
+  await expect(stamp).toContainText(/21.128360, 70.824200\s+Accuracy: ±15 m/);
+  await pressShutter(page);
+
+  await saveForm(page);
+  await expect(getControl(page, 'photo-caption')).toContainText(
+    'No GPS location',
+  );
+  await tapControls(page, 'photo-next');
+  await expect(getControl(page, 'photo-caption')).toContainText(
+    '21.128360, 70.824200',
+  );
+});
+
+test('a draft keeps its values and photo when the app is killed with the camera open', async ({
+  page,
+}) => {
+  await openTreeForm(page);
+  await takePhoto(page);
+  await openCamera(page);
+  await page.reload();
+
+  await expect(getControl(page, 'count-tree')).toHaveText('0');
+  await tapControls(page, 'open-drafts', 'draft-row');
+  await expect(getControl(page, 'field-species')).toHaveValue('Teak');
+  await expect(getControl(page, 'field-girthCm')).toHaveValue('314');
+  await expect(
+    getControl(page, 'photo-thumbnail').locator('img'),
+  ).toBeAttached();
+  expect(await listPhotoPaths(page)).toHaveLength(1);
+});
+
+test('with 10 MB free the shutter names storage, and the form and its files are unchanged', async ({
+  page,
+}) => {
+  await openTreeForm(page, { storageMode: 'low' });
+  await openCamera(page);
+  await tapControls(page, 'camera-shutter');
+  await expect(getControl(page, 'error-banner')).toContainText(
+    'storage is full',
+  );
+  expect(await listPhotoPaths(page)).toEqual([]);
+
+  await updateSimulation(page, { storageMode: 'normal' });
+  await pressShutter(page);
+  await expect(getControl(page, 'field-girthCm')).toHaveValue('314');
+  expect(await listPhotoPaths(page)).toHaveLength(1);
+});
+
+test('a busy camera and a revoked permission each offer a next step', async ({
+  page,
+}) => {
+  await openTreeForm(page, { cameraMode: 'unavailable' });
+  await tapControls(page, 'photo-camera');
+  await expect(getControl(page, 'camera-retry')).toBeVisible();
+  await expect(getControl(page, 'camera-shutter')).toBeDisabled();
+
+  await updateSimulation(page, {
+    cameraMode: 'testScene',
+    cameraPermission: 'blocked',
+  });
+  await expect(getControl(page, 'camera-shutter')).toBeHidden();
+  await tapControls(page, 'header-back');
+  await expect(getControl(page, 'photo-gallery')).toBeVisible();
+  await expect(getControl(page, 'photo-camera')).toBeHidden();
+
+  await tapControls(page, 'camera-allow');
+  await takePhoto(page);
+});
