@@ -1,7 +1,9 @@
 import type { SqlExecutor } from '../database/database';
+import { calculateBounds } from '../domain/map/bounds';
 import {
-  calculateOverlayBounds,
+  listVertices,
   type MapOverlay,
+  type MapOverlayChanges,
   type MapOverlaySummary,
 } from '../domain/map/mapOverlay';
 import { selectJsonRows } from './selectJsonRows';
@@ -33,11 +35,12 @@ export async function loadMapOverlay(
 export async function writeMapOverlay(
   sql: SqlExecutor,
   { geoJson, ...details }: MapOverlay,
-): Promise<void> {
+): Promise<MapOverlaySummary> {
+  const vertices = listVertices(geoJson);
   const summary: MapOverlaySummary = {
     ...details,
-    bounds: calculateOverlayBounds(geoJson),
-    featureCount: geoJson.features.length,
+    bounds: calculateBounds(vertices),
+    vertexCount: vertices.length,
   };
   await sql.execute('INSERT INTO map_overlays (id, data) VALUES (?, ?)', [
     details.id,
@@ -47,12 +50,13 @@ export async function writeMapOverlay(
     'INSERT INTO map_overlay_geometries (overlay_id, geo_json) VALUES (?, ?)',
     [details.id, JSON.stringify(geoJson)],
   );
+  return summary;
 }
 
 export async function updateMapOverlayRow(
   sql: SqlExecutor,
   overlayId: string,
-  changes: Partial<Pick<MapOverlay, 'name' | 'isVisible'>>,
+  changes: MapOverlayChanges,
 ): Promise<void> {
   await sql.execute(
     'UPDATE map_overlays SET data = json_patch(data, ?) WHERE id = ?',

@@ -19,3 +19,31 @@ export function calculateBounds(points: readonly Coordinates[]): Bounds {
   }
   return bounds;
 }
+
+/** boundsList must not be empty. */
+export function mergeBounds(boundsList: readonly Bounds[]): Bounds {
+  return calculateBounds(
+    boundsList.flatMap(({ west, south, east, north }) => [
+      { lat: south, lng: west },
+      { lat: north, lng: east },
+    ]),
+  );
+}
+
+export function isInBounds({ lat, lng }: Coordinates, bounds: Bounds): boolean {
+  return (
+    lat >= bounds.south &&
+    lat <= bounds.north &&
+    lng >= bounds.west &&
+    lng <= bounds.east
+  );
+}
+
+export function hasIntersection(first: Bounds, second: Bounds): boolean {
+  return (
+    first.west <= second.east &&
+    second.west <= first.east &&
+    first.south <= second.north &&
+    second.south <= first.north
+  );
+}

@@ -1,7 +1,11 @@
 import { z } from 'zod';
-import { latitudeSchema, longitudeSchema } from '../geo/location';
+import {
+  latitudeSchema,
+  longitudeSchema,
+  type Coordinates,
+} from '../geo/location';
 import { dateTimeSchema, idSchema, requiredTextSchema } from '../schemas';
-import { calculateBounds, type Bounds } from './bounds';
+import type { Bounds } from './bounds';
 
 const positionSchema = z.tuple([longitudeSchema, latitudeSchema]);
 
@@ -45,8 +49,10 @@ export type OverlayPosition = z.infer<typeof positionSchema>;
 
 export interface MapOverlaySummary extends Omit<MapOverlay, 'geoJson'> {
   bounds: Bounds;
-  featureCount: number;
+  vertexCount: number;
 }
+
+export type MapOverlayChanges = Partial<Pick<MapOverlay, 'name' | 'isVisible'>>;
 
 function listPositions(geometry: OverlayGeometry): OverlayPosition[] {
   switch (geometry.type) {
@@ -59,12 +65,12 @@ function listPositions(geometry: OverlayGeometry): OverlayPosition[] {
   }
 }
 
-export function calculateOverlayBounds({
-  features,
-}: OverlayCollection): Bounds {
-  return calculateBounds(
-    features
-      .flatMap(({ geometry }) => listPositions(geometry))
-      .map(position => ({ lng: position[0], lat: position[1] })),
-  );
+export function convertPosition(position: OverlayPosition): Coordinates {
+  return { lng: position[0], lat: position[1] };
+}
+
+export function listVertices({ features }: OverlayCollection): Coordinates[] {
+  return features
+    .flatMap(({ geometry }) => listPositions(geometry))
+    .map(convertPosition);
 }
