@@ -1,0 +1,87 @@
+import { Fragment, memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { usePreferences } from '../../context/PreferencesContext';
+import { createGraticule } from '../../domain/map/graticule';
+import {
+  createProjection,
+  expandViewport,
+  type Viewport,
+} from '../../domain/map/viewport';
+import { sizes, spacing } from '../../theme/tokens';
+import { createStyleHook } from '../../theme/usePalette';
+import { MapText } from './MapText';
+
+const LINE_OPACITY = 0.3;
+
+interface GridLayerProps {
+  viewport: Viewport;
+  /** The size of the parent, as a multiple of viewport. Defaults to that of expandViewport. */
+  layerScale?: number;
+}
+
+/** Fills its parent with parallels and meridians, labelled at the left and bottom of viewport. */
+export const GridLayer = memo(function GridLayerContent({
+  viewport,
+  layerScale,
+}: GridLayerProps) {
+  const styles = useStyles();
+  const layerViewport = expandViewport(viewport, layerScale);
+  const { toPoint } = createProjection(layerViewport);
+  const { parallels, meridians } = createGraticule(
+    layerViewport,
+    usePreferences().coordinateFormat,
+  );
+  const left = (layerViewport.width - viewport.width) / 2 + spacing.xs;
+  const bottom = (layerViewport.height - viewport.height) / 2;
+  return (
+    <View
+      aria-hidden
+      style={[StyleSheet.absoluteFill, styles.layer]}
+      testID="map-grid"
+    >
+      {parallels.map(({ degrees, label }) => {
+        const top = toPoint({ lat: degrees, lng: 0 }).y;
+        const isAboveMeridianLabels =
+          top < layerViewport.height - bottom - spacing.xl;
+        return (
+          <Fragment key={label}>
+            <View style={[styles.line, styles.parallel, { top }]} />
+            {isAboveMeridianLabels && (
+              <MapText color="mutedText" style={[styles.label, { top, left }]}>
+                {label}
+              </MapText>
+            )}
+          </Fragment>
+        );
+      })}
+      {meridians.map(({ degrees, label }) => {
+        const { x } = toPoint({ lat: 0, lng: degrees });
+        return (
+          <Fragment key={label}>
+            <View style={[styles.line, styles.meridian, { left: x }]} />
+            <MapText
+              color="mutedText"
+              style={[styles.label, { left: x + spacing.xs, bottom }]}
+            >
+              {label}
+            </MapText>
+          </Fragment>
+        );
+      })}
+    </View>
+  );
+});
+
+const useStyles = createStyleHook(colors =>
+  StyleSheet.create({
+    layer: { pointerEvents: 'none' },
+    line: {
+      position: 'absolute',
+      opacity: LINE_OPACITY,
+      backgroundColor: colors.inputBorder,
+    },
+    parallel: { width: '100%', height: sizes.border },
+    meridian: { width: sizes.border, height: '100%' },
+    label: { position: 'absolute' },
+  }),
+);

@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { sizes } from '../../theme/tokens';
+import { usePalette } from '../../theme/usePalette';
+
+/** Four arms and a centre dot. */
+const CROSSHAIR_PATH = 'M24 4v11M24 33v11M4 24h11M33 24h11M24 24h0.01';
+
+export function Crosshair() {
+  const colors = usePalette();
+  return (
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.container]}>
+      <Svg
+        width={sizes.iconLarge}
+        height={sizes.iconLarge}
+        viewBox="0 0 48 48"
+        testID="map-crosshair"
+      >
+        <Path
+          d={CROSSHAIR_PATH}
+          stroke={colors.background}
+          strokeWidth={5}
+          strokeLinecap="round"
+        />
+        <Path
+          d={CROSSHAIR_PATH}
+          stroke={colors.text}
+          strokeWidth={2.5}
+          strokeLinecap="round"
+        />
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import { FooterButton } from '../../../components/ui/Button';
+import { Chip, WrapRow } from '../../../components/ui/Chip';
+import { ScrollBody } from '../../../components/ui/Screen';
+import { Sheet } from '../../../components/ui/Sheet';
+import { RECORD_TYPES, type RecordType } from '../../../domain/records/record';
+import { RECORD_ICONS } from '../../../theme/recordIcons';
+
+interface FilterSheetProps {
+  recordTypes: readonly RecordType[];
+  onChange(recordTypes: readonly RecordType[]): void;
+  onClose(): void;
+}
+
+export function FilterSheet({
+  recordTypes,
+  onChange,
+  onClose,
+}: FilterSheetProps) {
+  const { t } = useTranslation();
+  // While all types are shown no type is selected, so one tap narrows the map to one type.
+  const selectedTypes =
+    recordTypes.length < RECORD_TYPES.length ? recordTypes : [];
+
+  function toggleType(toggledType: RecordType) {
+    const newTypes = RECORD_TYPES.filter(
+      type => selectedTypes.includes(type) !== (type === toggledType),
+    );
+    onChange(newTypes.length > 0 ? newTypes : RECORD_TYPES);
+  }
+
+  return (
+    <Sheet
+      title={t('map.filter')}
+      onClose={onClose}
+      footer={
+        <FooterButton
+          label={t('common.done')}
+          onPress={onClose}
+          testID="map-filter-done"
+        />
+      }
+    >
+      <ScrollBody>
+        <WrapRow>
+          <Chip
+            label={t('map.allRecords')}
+            selectionRole="checkbox"
+            isSelected={selectedTypes.length === 0}
+            onPress={() => onChange(RECORD_TYPES)}
+            icon="apps-outline"
+            testID="map-filter-all"
+          />
+          {RECORD_TYPES.map(type => (
+            <Chip
+              key={type}
+              label={t(`recordTypes.${type}`)}
+              icon={RECORD_ICONS[type]}
+              color={type}
+              selectionRole="checkbox"
+              isSelected={selectedTypes.includes(type)}
+              onPress={() => toggleType(type)}
+              testID={`map-filter-${type}`}
+            />
+          ))}
+        </WrapRow>
+      </ScrollBody>
+    </Sheet>
+  );
+}
