@@ -1,7 +1,14 @@
 import { parseCoordinateText } from './coordinates/parseCoordinateText';
 import { LINK_PATTERN, parseMapLink } from './coordinates/parseMapLink';
-import { mergeResults, type PointResult } from './coordinates/pointResult';
+import {
+  createFailure,
+  mergeResults,
+  type PointResult,
+} from './coordinates/pointResult';
 import { normalizeText } from './normalizeText';
+
+/** A message preview ends in an ellipsis. Below four decimals the lost digits exceed 11 m. */
+const ELIDED_NUMBER_PATTERN = /\d\.\d{1,3}(…|\.{3})/;
 
 /**
  * Reads the one point in typed or pasted text: decimal degrees, degrees and minutes, degrees,
@@ -10,7 +17,10 @@ import { normalizeText } from './normalizeText';
 export function parseCoordinates(text: string): PointResult {
   const normalizedText = normalizeText(text);
   if (normalizedText === '') {
-    return { ok: false, errorCode: 'required' };
+    return createFailure('required');
+  }
+  if (ELIDED_NUMBER_PATTERN.test(normalizedText)) {
+    return createFailure('coordinatesTruncated');
   }
   const results = [
     ...(normalizedText.match(LINK_PATTERN) ?? []).map(parseMapLink),

@@ -49,7 +49,7 @@ export const locationErrors = {
   coordinatesIncomplete:
     'Both latitude and longitude are needed, such as 21.1243, 70.8242.',
   coordinatesTruncated:
-    'One number has no digits after the decimal point. Type it in full.',
+    'A number is cut short. Give all its digits after the decimal point.',
   coordinatesMistyped:
     'A number has a letter or an extra sign in it. Check each digit.',
   coordinatesDash:

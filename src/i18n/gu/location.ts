@@ -46,7 +46,7 @@ export const location: typeof en.location = {
 export const locationErrors: typeof en.locationErrors = {
   coordinatesUnreadable: 'અક્ષાંશ અને રેખાંશ લખો, જેમ કે 21.1243, 70.8242.',
   coordinatesIncomplete: 'અક્ષાંશ અને રેખાંશ બંને જોઈએ, જેમ કે 21.1243, 70.8242.',
-  coordinatesTruncated: 'એક આંકડામાં દશાંશ ચિહ્ન પછીના અંક નથી. તે પૂરો લખો.',
+  coordinatesTruncated: 'એક આંકડો અધૂરો છે. દશાંશ ચિહ્ન પછીના બધા અંક લખો.',
   coordinatesMistyped: 'આંકડામાં અક્ષર કે વધારાની નિશાની છે. દરેક અંક તપાસો.',
   coordinatesDash:
     'લીટી (-) ઓછાની નિશાની પણ હોઈ શકે. તે કાઢી નાખો, અથવા N કે S અને E કે W લખો.',

@@ -27,7 +27,7 @@ const SYMBOL_REPLACEMENTS: readonly Replacement[] = [
 const UNRELATED_NUMBER_PATTERNS = [
   /\b(?:[0-3]?\d\/[0-3]?\d\/(?:20)?\d\d|[0-3]?\d[-.][01]?\d[-.]20\d\d|20\d\d-\d\d-\d\d)(?:,?[ t][0-2]?\d(?::[0-5]\d){1,2})?\b(?!\.\d)/g,
   /\b[01]?\d(?::[0-5]\d){1,2} ?[ap]m\b/g,
-  /(?:±|\+\/?-) ?\d+(?:\.\d+)?/g,
+  /(?:±|\+\/?-|\b(?:alt|altitude|elevation|accuracy):?) ?\d+(?:\.\d+)?/g,
   /[,(] ?\d+(?:\.\d)? ?(?:m|ft)\b/g,
 ];
 

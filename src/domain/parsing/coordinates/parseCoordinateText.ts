@@ -1,6 +1,6 @@
-import { isInGujarat } from '../../geo/location';
 import { normalizeCoordinateText } from './normalizeCoordinateText';
 import { parseCoordinatePair } from './parseCoordinatePair';
+import { parseSentencePhrase } from './parseSentencePhrase';
 import { createFailure, mergeResults, type PointResult } from './pointResult';
 import { tokenizeCoordinates } from './tokenizeCoordinates';
 import { hasLongFraction, isMarker, isNumber, type Token } from './tokens';
@@ -38,22 +38,6 @@ function splitPhrases(tokens: readonly Token[]): Token[][] {
     }
   }
   return phrases.filter(candidate => candidate.some(isNumber));
-}
-
-/** A single direction word belongs to the sentence, as in "Gir West 21.1243, 70.8242". */
-function parseSentencePhrase(phrase: readonly Token[]): PointResult {
-  const [marker, ...otherMarkers] = phrase.filter(isMarker);
-  if (
-    marker?.kind === 'hemisphere' &&
-    !marker.isSingleLetter &&
-    otherMarkers.every(({ kind }) => kind === 'label')
-  ) {
-    const result = parseCoordinatePair(phrase.filter(item => item !== marker));
-    if (result.ok && isInGujarat(result.value)) {
-      return result;
-    }
-  }
-  return parseCoordinatePair(phrase);
 }
 
 /** Reads coordinates that stand alone or inside a sentence. text must hold no link. */

@@ -2,7 +2,7 @@ import { parseCoordinateText } from './parseCoordinateText';
 import { createFailure, mergeResults, type PointResult } from './pointResult';
 
 export const LINK_PATTERN =
-  /\b(?:[a-z]{2,20}:\/\/|geo:(?=[-\d])|google\.navigation:|(?:[a-z]{1,20}\.){1,3}(?:com|org|net|in|gl|co|ly|apple)[/?])\S+/gi;
+  /\b(?:[a-z]{2,20}:\/\/|geo:(?=[-\d])|google\.navigation:|(?:[a-z]{1,20}\.){1,3}(?:com|org|net|in|gl|co|ly|apple)[/?])(?:\d, (?=-?\d+\.)|\S)+/gi;
 
 const SHORT_LINK_PATTERN =
   /\b(goo\.gl|g\.co|share\.google|maps\.apple\/p|osm\.org\/go|bit\.ly|tinyurl\.com)\//;
@@ -11,13 +11,13 @@ const SHORT_LINK_PATTERN =
 const MARKER_PATTERNS = [
   /!3d(-?[\d.]+)!4d(-?[\d.]+)/g,
   /[?&](?:q|query|coordinate|pin|markers?|destination|daddr|origin|saddr)=([^&#(]+)/g,
-  /[?&]m?((?:lat|lon|lng)[a-z]*=[^&#]+)(?:&[^&#]*)*?&m?((?:lat|lon|lng)[a-z]*=[^&#]+)/g,
+  /[?&]m?((?:lat|lon|lng)[a-z]*=[^&#]+)(?:&[^&#]*){0,5}?&m?((?:lat|lon|lng)[a-z]*=[^&#]+)/g,
   /\/maps\/(?:place|search)\/([^/?@]+)/g,
   /maps\.apple\.com\/.*?\bll=([^&#]+)/g,
 ];
 
 const VIEW_CENTER_PATTERNS = [
-  /^geo:(?!0,0(?:\?|$))(-?[\d.]+),(-?[\d.]+)/g,
+  /^geo:(?!0,0(?:\?|$))(-?[\d.]+), ?(-?[\w.]+)/g,
   /\/@(-?[\d.]+),(-?[\d.]+)/g,
   /#map=[\d.]+\/(-?[\d.]+)\/(-?[\d.]+)/g,
   /[?&](?:ll|center|cp)=(-?[\d.]+)[,~](-?[\d.]+)/g,
