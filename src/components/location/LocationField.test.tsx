@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { createReading } from '../../../test/support/createReading';
 import { renderLocationField } from '../../../test/support/renderLocationField';
 
@@ -132,6 +133,17 @@ describe('actions', () => {
     expect(screen.queryByTestId('gps-task')).toBeNull();
   });
 
+  it('does not refine an averaged location automatically', async () => {
+    const field = await renderLocationField();
+    field.emitFix(0, 8);
+    pressControl('location-improve');
+    for (let index = 1; index < 20; index += 1) {
+      field.emitFix(0, 8);
+    }
+    field.emitFix(6, 7);
+    expectLocation(field, 0, 8);
+  });
+
   it('shows the distance instead of Improve accuracy once the user has left', async () => {
     const field = await renderLocationField();
     field.emitFix(0, 4);
@@ -160,6 +172,23 @@ describe('actions', () => {
     });
     expect(screen.queryByTestId('location-use-photo')).toBeNull();
   });
+});
+
+it('stops the watch in the background, and shows a denial made meanwhile', async () => {
+  AppState.addEventListener.mockClear();
+  const { gps } = await renderLocationField();
+  const changeAppState = state =>
+    act(async () => {
+      AppState.currentState = state;
+      AppState.addEventListener.mock.calls.forEach(([, listener]) =>
+        listener(state),
+      );
+    });
+  await changeAppState('background');
+  expect(gps.activeWatch).toBeNull();
+  gps.permission = 'denied';
+  await changeAppState('active');
+  expect(screen.getByText('Allow location')).toBeVisible();
 });
 
 it('updates the live accuracy without re-rendering the rest of the field', async () => {

@@ -85,6 +85,9 @@ export function useLocationActions(
     },
     /** Keeps isAutomatic: a better measurement does not confirm that the event happened here. */
     refineLocation: (location: Location) => onChange({ ...input, location }),
+    /** An average is the user's own measurement, so no later fix replaces it. */
+    takeAverage: (location: Location) =>
+      changeInput({ ...input, location, isAutomatic: false }),
     acceptAccuracy: () => changeInput({ ...input, isAccuracyAccepted: true }),
     openMap: (center: Coordinates | null) =>
       navigation.navigate('Map', {

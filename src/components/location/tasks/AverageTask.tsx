@@ -11,7 +11,7 @@ import { useGpsTask } from '../../../hooks/location/useGpsTask';
 import type { LocationActions } from '../../../hooks/location/useLocationActions';
 import { useIsAppInForeground } from '../../../hooks/useIsScreenActive';
 import { useNotices } from '../../../hooks/useNotices';
-import { TaskStatus } from './TaskStatus';
+import { GpsProgress } from './GpsProgress';
 
 const SAMPLE_COUNT = 20;
 
@@ -23,7 +23,7 @@ export function AverageTask({
   location: Location;
   actions: LocationActions;
 }) {
-  const { stopTask, refineLocation } = actions;
+  const { stopTask, takeAverage } = actions;
   const { t } = useTranslation();
   const { showNotice } = useNotices();
   const isForeground = useIsAppInForeground();
@@ -36,7 +36,7 @@ export function AverageTask({
     if (!average || isMoreAccurate(location, average)) {
       showNotice(t('location.notImproved'));
     } else if (canBeSamePoint(location, average)) {
-      refineLocation(average);
+      takeAverage(average);
       showNotice(t('location.improved'));
     } else {
       showNotice(t('location.fixElsewhere'));
@@ -59,7 +59,7 @@ export function AverageTask({
   }, [isForeground, stopTask]);
 
   return (
-    <TaskStatus
+    <GpsProgress
       message={t('location.averaging', { fixCount, totalCount: SAMPLE_COUNT })}
       fraction={fixCount / SAMPLE_COUNT}
       onCancel={stopTask}

@@ -9,7 +9,7 @@ import { isPoorAccuracy, type Location } from '../../../domain/geo/location';
 import { useGpsTask } from '../../../hooks/location/useGpsTask';
 import type { LocationActions } from '../../../hooks/location/useLocationActions';
 import { useNotices } from '../../../hooks/useNotices';
-import { TaskStatus } from './TaskStatus';
+import { GpsProgress } from './GpsProgress';
 
 /** Refines location, after Wait, until its accuracy is no longer poor. */
 export function BetterFixTask({
@@ -37,7 +37,10 @@ export function BetterFixTask({
   useGpsTask(handleFix, actions.stopTask);
   return (
     <>
-      <TaskStatus message={t('location.waiting')} onCancel={actions.stopTask} />
+      <GpsProgress
+        message={t('location.waiting')}
+        onCancel={actions.stopTask}
+      />
       {children}
     </>
   );

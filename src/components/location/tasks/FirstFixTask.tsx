@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useGpsTask } from '../../../hooks/location/useGpsTask';
 import type { LocationActions } from '../../../hooks/location/useLocationActions';
 import { useNotices } from '../../../hooks/useNotices';
-import { TaskStatus } from './TaskStatus';
+import { GpsProgress } from './GpsProgress';
 
 /** Takes the next fix, after "Use current GPS" found none. */
 export function FirstFixTask({ actions }: { actions: LocationActions }) {
@@ -13,6 +13,6 @@ export function FirstFixTask({ actions }: { actions: LocationActions }) {
     showNotice(t('location.noFix'));
   });
   return (
-    <TaskStatus message={t('location.locating')} onCancel={actions.stopTask} />
+    <GpsProgress message={t('location.locating')} onCancel={actions.stopTask} />
   );
 }

@@ -6,14 +6,14 @@ import { AppText } from '../../ui/AppText';
 import { IconButton } from '../../ui/IconButton';
 import { ProgressBar } from '../../ui/ProgressBar';
 
-interface TaskStatusProps {
+interface GpsProgressProps {
   message: string;
   /** From 0 to 1; without it a spinner is shown. */
   fraction?: number;
   onCancel(): void;
 }
 
-export function TaskStatus({ message, fraction, onCancel }: TaskStatusProps) {
+export function GpsProgress({ message, fraction, onCancel }: GpsProgressProps) {
   const { t } = useTranslation();
   const colors = usePalette();
   return (
