@@ -1,59 +1,62 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackupTaskProvider } from '../components/backup/BackupTaskProvider';
 import { LoadingState } from '../components/ui/LoadingState';
 import { Screen } from '../components/ui/Screen';
+import { useDialog } from '../context/DialogContext';
 import { GpsProvider } from '../context/GpsContext';
+import { RecoveryContext } from '../context/RecoveryContext';
 import { ScreenResultProvider } from '../context/ScreenResultContext';
-import { ServicesContext, useAdapters } from '../context/ServicesContext';
+import { ServicesContext } from '../context/ServicesContext';
 import { RecoveryScreen } from '../screens/recovery/RecoveryScreen';
-import { openAppServices, type AppServices } from '../services/appServices';
 import { AppNavigator } from './AppNavigator';
-
-/** Lets Home and the user's first tap use the database before the sweep does. */
-const SWEEP_DELAY_MS = 3000;
+import { useStartupState } from './useStartupState';
 
 /** Opens the database, and then shows the app or the recovery screen. */
 export function AppStartup() {
-  const adapters = useAdapters();
-  const [result, setResult] = useState<{
-    services?: AppServices;
-    error?: unknown;
-  } | null>(null);
+  const { t } = useTranslation();
+  const showDialog = useDialog();
+  const { state, reopenDatabase, openRecovery } = useStartupState();
 
-  useEffect(() => {
-    if (result === null) {
-      openAppServices(adapters).then(
-        services => setResult({ services }),
-        error => setResult({ error }),
-      );
-      return;
-    }
-    // A failed sweep only leaves unused files, and the next launch repeats it.
-    const timer = setTimeout(
-      () => result.services?.sweepStorage().catch(() => undefined),
-      SWEEP_DELAY_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [adapters, result]);
-
-  if (result === null) {
-    return (
-      <Screen>
-        <LoadingState />
-      </Screen>
-    );
-  }
-  if (!result.services) {
-    return (
-      <RecoveryScreen error={result.error} onRetry={() => setResult(null)} />
-    );
-  }
-  return (
-    <ServicesContext value={result.services}>
-      <GpsProvider>
-        <ScreenResultProvider>
-          <AppNavigator />
-        </ScreenResultProvider>
-      </GpsProvider>
-    </ServicesContext>
+  // Recovery is offered and not forced: the readable records can still be shown and printed.
+  const offerRecovery = useEffectEvent(() =>
+    showDialog({
+      title: t('recovery.title'),
+      message: t('recovery.damageMessage'),
+      confirmLabel: t('recovery.openRecovery'),
+      cancelLabel: t('recovery.later'),
+    }),
   );
+  useEffect(() => {
+    if (openRecovery) {
+      offerRecovery().then(answer => answer === 'confirm' && openRecovery());
+    }
+  }, [openRecovery]);
+
+  function renderContent() {
+    switch (state.status) {
+      case 'open':
+        return (
+          <ServicesContext value={state.services}>
+            <RecoveryContext value={openRecovery}>
+              <GpsProvider>
+                <ScreenResultProvider>
+                  <AppNavigator />
+                </ScreenResultProvider>
+              </GpsProvider>
+            </RecoveryContext>
+          </ServicesContext>
+        );
+      case 'failed':
+        return <RecoveryScreen error={state.error} onRetry={reopenDatabase} />;
+      default:
+        return (
+          <Screen>
+            <LoadingState />
+          </Screen>
+        );
+    }
+  }
+
+  return <BackupTaskProvider>{renderContent()}</BackupTaskProvider>;
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { describeError } from '../../hooks/useNotices';
+import { OpenRecoveryButton } from '../backup/OpenRecoveryButton';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 
@@ -18,6 +19,7 @@ export function ErrorState({
         onPress={onRetry}
         testID="error-retry"
       />
+      <OpenRecoveryButton />
     </EmptyState>
   );
 }

@@ -10,6 +10,8 @@ export const backup = {
   restoreFromDriveHint: 'Use the account that made the backup',
   restoreFromFileHint: 'Needs no internet',
   lastBackup: 'Last backup: {{time}}',
+  lastBackupTitle: 'Last backup',
+  unavailable: 'Not available in this version of the app',
   never: 'Not yet',
   drive: 'Google Drive',
   file: 'File',

@@ -12,6 +12,8 @@ export const backup: typeof en.backup = {
   restoreFromDriveHint: 'બેકઅપ લીધો હોય તે જ એકાઉન્ટ વાપરો',
   restoreFromFileHint: 'ઇન્ટરનેટની જરૂર નથી',
   lastBackup: 'છેલ્લો બેકઅપ: {{time}}',
+  lastBackupTitle: 'છેલ્લો બેકઅપ',
+  unavailable: 'એપની આ આવૃત્તિમાં આ સુવિધા નથી',
   never: 'હજી લીધો નથી',
   drive: 'ગૂગલ ડ્રાઇવ',
   file: 'ફાઇલ',

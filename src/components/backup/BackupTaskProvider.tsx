@@ -1,0 +1,29 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BackupTaskContext } from '../../context/BackupTaskContext';
+import { useRunningTask } from '../../hooks/backup/useRunningTask';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
+import { BackupTaskPanel } from './BackupTaskPanel';
+
+export function BackupTaskProvider({ children }: PropsWithChildren) {
+  const { runningTask, ...runner } = useRunningTask();
+  useKeepAwake(runningTask !== null);
+  const progress = runningTask?.progress ?? null;
+  const isDialogOpen =
+    runningTask?.prompt && runningTask.prompt.question.kind !== 'deliverFile';
+  const isPanelOpen =
+    runningTask !== null &&
+    progress !== null &&
+    !runningTask.isInBackground &&
+    !isDialogOpen;
+  return (
+    <BackupTaskContext value={{ ...runner, progress }}>
+      <View style={styles.content} aria-hidden={isPanelOpen}>
+        {children}
+      </View>
+      {isPanelOpen && <BackupTaskPanel {...runningTask} progress={progress} />}
+    </BackupTaskContext>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flex: 1 } });

@@ -1,0 +1,64 @@
+import { BackupProgressBar } from '../../components/backup/BackupProgressBar';
+import { Banner } from '../../components/ui/Banner';
+import { Button } from '../../components/ui/Button';
+import { TouchableCard } from '../../components/ui/Card';
+import { useBackupTaskRunner } from '../../context/BackupTaskContext';
+import { useFormatContext } from '../../context/PreferencesContext';
+import { useServices } from '../../context/ServicesContext';
+import type { ArchiveSummary } from '../../domain/backup/backupTask';
+import { describeArchive } from '../../domain/backup/describeBackup';
+import { useAction } from '../../hooks/useAction';
+import { useNotices } from '../../hooks/useNotices';
+import { discardPendingUpload } from '../../services/backup/pendingUpload';
+import { backUpToDrive } from '../../usecases/backUpToDrive';
+
+/** The progress of a running upload, or the offer to continue an unfinished one. */
+export function UploadStatus({
+  pendingArchive,
+}: {
+  pendingArchive: ArchiveSummary | null;
+}) {
+  const context = useFormatContext();
+  const { t } = context;
+  const services = useServices();
+  const { showError } = useNotices();
+  const { progress, outcome, startTask } = useBackupTaskRunner();
+  const discardAction = useAction<void, void>(discardPendingUpload);
+  const continueUpload = () =>
+    startTask('backup-drive', task =>
+      backUpToDrive(services, task, { isContinuing: true }),
+    );
+
+  if (progress?.phase === 'uploading') {
+    return (
+      <TouchableCard onPress={continueUpload} testID="backup-running">
+        <BackupProgressBar {...progress} />
+      </TouchableCard>
+    );
+  }
+  // After a failure, the error's own button continues the upload.
+  if (!pendingArchive || outcome?.name === 'backup-drive') {
+    return null;
+  }
+  return (
+    <Banner
+      tone="warning"
+      message={t(
+        'backup.pendingNotice',
+        describeArchive(pendingArchive, context),
+      )}
+    >
+      <Button
+        label={t('backup.continue')}
+        onPress={continueUpload}
+        testID="backup-continue"
+      />
+      <Button
+        label={t('backup.discard')}
+        variant="secondary"
+        onPress={() => discardAction.mutate(undefined, { onError: showError })}
+        testID="backup-discard"
+      />
+    </Banner>
+  );
+}
