@@ -17,6 +17,8 @@ import { createContractTest } from './createContractTest';
 import { defineHttpContract } from './httpContract';
 import { defineZipContract } from './zipContract';
 
+jest.mock('react-native-config', () => ({}));
+jest.mock('react-native-keychain', () => ({}));
 jest.mock(
   'react-native-fs',
   () => require('../libraries/fakeFileLibraries').fakeReactNativeFs,

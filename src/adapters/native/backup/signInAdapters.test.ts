@@ -10,11 +10,14 @@ jest.mock('react-native-app-auth', () => ({
   authorize: jest.fn(),
   refresh: jest.fn(),
 }));
-jest.mock('react-native-keychain', () => ({
-  ...jest.requireActual('react-native-keychain'),
-  getGenericPassword: jest.fn(),
-  setGenericPassword: jest.fn(),
-}));
+jest.mock('react-native-keychain', () => {
+  require('react-native').NativeModules.RNKeychainManager = {};
+  return {
+    ...jest.requireActual('react-native-keychain'),
+    getGenericPassword: jest.fn(),
+    setGenericPassword: jest.fn(),
+  };
+});
 
 const DRIVE_SCOPE = 'https://www.googleapis.com/auth/drive.appdata';
 const TOKENS = { accessToken: 'access', refreshToken: 'refresh' };
