@@ -71,6 +71,13 @@ export const fakeBlobUtil = {
         throw new Error('write failed: ENOSPC (No space left on device)');
       }
     },
+    appendFile: (path, content, encoding) =>
+      fs.appendFileSync(
+        path,
+        encoding === 'uri'
+          ? fs.readFileSync(content)
+          : Buffer.from(content, encoding),
+      ),
     slice: (sourcePath, targetPath, start, end) =>
       fs.writeFileSync(
         targetPath,
