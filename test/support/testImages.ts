@@ -88,12 +88,12 @@ export function getQuadrantColors({ getPixel }) {
   );
 }
 
-function averageOverRows([top, bottom], getValue) {
+function averageOverRegion({ top = 0, bottom = 1, right = 1 }, getValue) {
   let sum = 0;
   for (let row = 0.5; row < SAMPLES_PER_AXIS; row++) {
     for (let column = 0.5; column < SAMPLES_PER_AXIS; column++) {
       sum += getValue(
-        column / SAMPLES_PER_AXIS,
+        (right * column) / SAMPLES_PER_AXIS,
         top + ((bottom - top) * row) / SAMPLES_PER_AXIS,
       );
     }
@@ -101,16 +101,16 @@ function averageOverRows([top, bottom], getValue) {
   return sum / SAMPLES_PER_AXIS ** 2;
 }
 
-/** Returns the fraction of pixels that isMatch accepts in rows, [top, bottom] as fractions. */
-export function calculatePixelShare(image, rows, isMatch) {
-  return averageOverRows(rows, (x, y) =>
+/** Returns the fraction of pixels that isMatch accepts in region, whose edges are fractions. */
+export function calculatePixelShare(image, region, isMatch) {
+  return averageOverRegion(region, (x, y) =>
     Number(isMatch(image.getPixel(x, y), x, y)),
   );
 }
 
-/** Returns the mean difference of a colour channel, from 0 to 255, between two images in rows. */
-export function calculateMeanDifference(image, otherImage, rows) {
-  return averageOverRows(rows, (x, y) => {
+/** Returns the mean difference of a colour channel, from 0 to 255, between two images in region. */
+export function calculateMeanDifference(image, otherImage, region) {
+  return averageOverRegion(region, (x, y) => {
     const otherPixel = otherImage.getPixel(x, y);
     return image
       .getPixel(x, y)

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { usePhotoUri, type PhotoVariant } from '../../hooks/photos/usePhotoUri';
@@ -22,12 +21,11 @@ export function PhotoImage({
   accessibilityLabel,
 }: PhotoImageProps) {
   const { t } = useTranslation();
-  const uri = usePhotoUri(photoId, variant);
-  const [failedUri, setFailedUri] = useState<string | null>(null);
+  const { uri, handleDecodeError } = usePhotoUri(photoId, variant);
   if (uri === undefined) {
     return null;
   }
-  if (uri === null || uri === failedUri) {
+  if (uri === null) {
     return (
       <View
         accessible
@@ -58,7 +56,7 @@ export function PhotoImage({
       fadeDuration={0}
       accessible={Boolean(accessibilityLabel)}
       accessibilityLabel={accessibilityLabel}
-      onError={() => setFailedUri(uri)}
+      onError={handleDecodeError}
       style={StyleSheet.absoluteFill}
     />
   );

@@ -1,4 +1,5 @@
 import type { FormatContext } from '../formatContext';
+import { formatAccuracy } from '../geo/describeLocation';
 import { formatCoordinates } from '../geo/formatCoordinates';
 import type { GpsFix } from '../geo/gpsFix';
 import type { PhotoOrigin } from '../photo';
@@ -6,6 +7,7 @@ import { getLocalDate, toDateTime } from '../time/dateTime';
 import { formatDate } from '../time/formatDate';
 import type { Size } from './imageSize';
 
+const NO_BREAK_SPACE = '\u00A0';
 const MAX_CLOCK_DIFFERENCE_MS = 5 * 60 * 1000;
 /** Gives 12.8 px in a preview 320 px wide. */
 const FONT_SIZE_RATIO = 0.04;
@@ -30,7 +32,7 @@ interface StampInput {
   staffName: string;
   /** Date.now() */
   clockTimeMs: number;
-  /** performance.now() */
+  /** On the clock of fix.receivedAtMs. */
   monotonicTimeMs: number;
 }
 
@@ -43,12 +45,10 @@ function formatFixLines(
   }
   return [
     ...(fix.isMocked ? [t('photos.stampMockLocation')] : []),
-    t('photos.stampCoordinates', {
+    t('photos.stampFix', {
       coordinates: formatCoordinates(fix, coordinateFormat),
+      accuracy: formatAccuracy(fix.accuracyM, t).replace(/ /g, NO_BREAK_SPACE),
     }),
-    fix.accuracyM === null
-      ? t('photos.stampUnknownAccuracy')
-      : t('photos.stampAccuracy', { accuracyM: Math.ceil(fix.accuracyM) }),
   ];
 }
 

@@ -1,25 +1,42 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useServices } from '../../context/ServicesContext';
 import { ensureThumbnail } from '../../services/photos/ensureThumbnail';
 import { findIntactPhotoPath } from '../../services/photos/findIntactPhotoPath';
 
 export type PhotoVariant = 'thumbnail' | 'original';
 
-/** Returns undefined while loading, and null when the photo is missing or damaged. */
-export function usePhotoUri(
-  photoId: string,
-  variant: PhotoVariant,
-): string | null | undefined {
+/** `uri` is undefined while loading, and null when the photo is missing or damaged. */
+export function usePhotoUri(photoId: string, variant: PhotoVariant) {
   const services = useServices();
+  const { adapters, photoStore } = services;
+  const queryClient = useQueryClient();
+  const queryKey = ['photoUri', variant, photoId];
+  const getUri = (path: string | null) => path && adapters.getImageUri(path);
   const { data, isError } = useQuery({
-    queryKey: ['photoUri', variant, photoId],
+    queryKey,
     // signal is aborted when a list row is recycled for another photo.
-    queryFn: async ({ signal }) => {
-      const path = await (variant === 'thumbnail'
-        ? ensureThumbnail(services, photoId, signal)
-        : findIntactPhotoPath(services, photoId));
-      return path && services.adapters.getImageUri(path);
-    },
+    queryFn: async ({ signal }) =>
+      getUri(
+        await (variant === 'thumbnail'
+          ? ensureThumbnail(services, photoId, signal)
+          : findIntactPhotoPath(services, photoId)),
+      ),
   });
-  return isError ? null : data;
+
+  /** Drops the thumbnail, which the next load makes again, and returns the photo's own URI. */
+  async function loadFallbackUri() {
+    await adapters.files.removePath(photoStore.getThumbnailPath(photoId));
+    return getUri(await findIntactPhotoPath(services, photoId));
+  }
+
+  return {
+    uri: isError ? null : data,
+    async handleDecodeError() {
+      const fallbackUri = await loadFallbackUri().catch(() => null);
+      queryClient.setQueryData(
+        queryKey,
+        fallbackUri === data ? null : fallbackUri,
+      );
+    },
+  };
 }

@@ -1,6 +1,7 @@
 import { useGpsTracker } from '../../context/GpsContext';
 import { useFormatContext } from '../../context/PreferencesContext';
 import { createStamp, type Stamp } from '../../domain/images/stamp';
+import { getMonotonicTimeMs } from '../../services/location/getMonotonicTimeMs';
 import { useProfile } from '../useProfile';
 
 /** Returns a function that creates the stamp for the moment of its call. */
@@ -14,7 +15,7 @@ export function useStampFactory(): () => Stamp {
         fix: getCurrentFix(),
         staffName,
         clockTimeMs: Date.now(),
-        monotonicTimeMs: performance.now(),
+        monotonicTimeMs: getMonotonicTimeMs(),
       },
       formatContext,
     );

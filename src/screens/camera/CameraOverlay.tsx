@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useReducer, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GpsBanner } from '../../components/location/GpsBanner';
 import { OverlayButton } from '../../components/media/OverlayButton';
 import { Banner } from '../../components/ui/Banner';
@@ -12,18 +11,18 @@ import { useStampFactory } from '../../hooks/photos/useStampFactory';
 import { useGps } from '../../hooks/useGps';
 import { spacing } from '../../theme/tokens';
 import { LiveStamp } from './LiveStamp';
+import { UprightLayer } from './UprightLayer';
 
 const CLOCK_INTERVAL_MS = 1000;
 
 interface CameraOverlayProps {
-  /** Null hides the stamp. */
-  previewSize: Size | null;
+  previewSize: Size;
   rotationDegrees: number;
   /** Takes the place of the GPS notices. */
   errorBanner: ReactNode;
 }
 
-/** The live stamp, the close button and the notices over the preview. It keeps GPS running. */
+/** The live stamp, the close button and the notices over the preview. */
 export function CameraOverlay({
   previewSize,
   rotationDegrees,
@@ -31,9 +30,9 @@ export function CameraOverlay({
 }: CameraOverlayProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { top } = useSafeAreaInsets();
   const { status, fix } = useGps();
-  const stamp = useStampFactory()();
+  const createCurrentStamp = useStampFactory();
+  const stamp = createCurrentStamp();
   const [, advanceClock] = useReducer((tickCount: number) => tickCount + 1, 0);
   useEffect(() => {
     const timer = setInterval(advanceClock, CLOCK_INTERVAL_MS);
@@ -49,15 +48,8 @@ export function CameraOverlay({
   ].filter(Boolean);
 
   return (
-    <>
-      {previewSize && (
-        <LiveStamp
-          text={stamp.text}
-          previewSize={previewSize}
-          rotationDegrees={rotationDegrees}
-        />
-      )}
-      <View style={[styles.topRow, { paddingTop: top + spacing.sm }]}>
+    <UprightLayer parentSize={previewSize} rotationDegrees={rotationDegrees}>
+      <View style={styles.topRow}>
         <OverlayButton
           icon="close"
           accessibilityLabel={t('common.close')}
@@ -80,17 +72,18 @@ export function CameraOverlay({
           )}
         </ScrollView>
       </View>
-    </>
+      <LiveStamp text={stamp.text} previewSize={previewSize} />
+    </UprightLayer>
   );
 }
 
 const styles = StyleSheet.create({
   topRow: {
     flexDirection: 'row',
-    maxHeight: '100%',
+    flexShrink: 1,
     gap: spacing.xs,
+    padding: spacing.sm,
     paddingLeft: spacing.xs,
-    paddingRight: spacing.sm,
     pointerEvents: 'box-none',
   },
   closeButton: { alignSelf: 'flex-start' },

@@ -1,5 +1,5 @@
 import { StyleSheet, Text, View } from 'react-native';
-import { rotateSize, type Size } from '../../domain/images/imageSize';
+import type { Size } from '../../domain/images/imageSize';
 import {
   calculateStampMetrics,
   STAMP_COLORS,
@@ -7,50 +7,37 @@ import {
   STAMP_MAX_LINE_COUNT,
 } from '../../domain/images/stamp';
 
-interface LiveStampProps {
-  text: string;
-  previewSize: Size;
-  rotationDegrees: number;
-}
-
-/** Shows the stamp where the saved photo will have it: along the edge that is held lowest. */
+/** The stamp in the proportions that the saved photo will have, whatever the phone's font size. */
 export function LiveStamp({
   text,
   previewSize,
-  rotationDegrees,
-}: LiveStampProps) {
-  const uprightSize = rotateSize(previewSize, rotationDegrees);
-  const { fontSize, padding } = calculateStampMetrics(uprightSize);
-  const placement = {
-    ...uprightSize,
-    left: (previewSize.width - uprightSize.width) / 2,
-    top: (previewSize.height - uprightSize.height) / 2,
-    transform: [{ rotate: `${rotationDegrees}deg` }],
-  };
+}: {
+  text: string;
+  previewSize: Size;
+}) {
+  const { fontSize, padding } = calculateStampMetrics(previewSize);
   return (
-    <View style={[styles.frame, placement]}>
-      <View style={[styles.band, { padding }]} testID="camera-stamp">
-        <Text
-          allowFontScaling={false}
-          numberOfLines={STAMP_MAX_LINE_COUNT}
-          style={[
-            styles.text,
-            { fontSize, lineHeight: fontSize * STAMP_LINE_HEIGHT_RATIO },
-          ]}
-        >
-          {text}
-        </Text>
-      </View>
+    <View style={[styles.band, { padding }]} testID="camera-stamp">
+      <Text
+        allowFontScaling={false}
+        numberOfLines={STAMP_MAX_LINE_COUNT}
+        style={[
+          styles.text,
+          { fontSize, lineHeight: fontSize * STAMP_LINE_HEIGHT_RATIO },
+        ]}
+      >
+        {text}
+      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: {
-    position: 'absolute',
-    justifyContent: 'flex-end',
+  band: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    backgroundColor: STAMP_COLORS.band,
     pointerEvents: 'none',
   },
-  band: { backgroundColor: STAMP_COLORS.band },
   text: { color: STAMP_COLORS.text, fontWeight: '700' },
 });

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner, ErrorBanner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { useAdapters } from '../../context/ServicesContext';
@@ -21,6 +22,7 @@ export function Viewfinder({ onPhoto, onRestart }: ViewfinderProps) {
   const { t } = useTranslation();
   const CameraPreview = useAdapters().camera.getPreviewComponent();
   const [previewSize, handleLayout] = useViewSize();
+  const { top } = useSafeAreaInsets();
   const session = useCameraSession();
   const { takePhoto, isCapturing, error } = usePhotoCapture(onPhoto);
 
@@ -45,18 +47,20 @@ export function Viewfinder({ onPhoto, onRestart }: ViewfinderProps) {
   }
 
   return (
-    <View style={styles.screen} testID="camera">
+    <View style={[styles.screen, { paddingTop: top }]} testID="camera">
       <View
         onLayout={handleLayout}
         style={styles.preview}
         testID="camera-preview"
       >
         <CameraPreview {...session.previewProps} />
-        <CameraOverlay
-          previewSize={previewSize}
-          rotationDegrees={session.rotationDegrees}
-          errorBanner={renderError()}
-        />
+        {previewSize && (
+          <CameraOverlay
+            previewSize={previewSize}
+            rotationDegrees={session.rotationDegrees}
+            errorBanner={renderError()}
+          />
+        )}
       </View>
       <CameraBar
         session={session}

@@ -40,7 +40,7 @@ export function ZoomablePhoto({
   isZoomed,
   onZoomedChange,
 }: ZoomablePhotoProps) {
-  const uri = usePhotoUri(photoId, 'original');
+  const { uri } = usePhotoUri(photoId, 'original');
   const [imageSize, setImageSize] = useState(viewSize);
   const zoomRef = useRef(INITIAL_ZOOM);
   const [scale] = useState(() => new Animated.Value(INITIAL_ZOOM.scale));

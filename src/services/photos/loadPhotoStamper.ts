@@ -12,7 +12,7 @@ import {
   STAMP_LINE_HEIGHT_RATIO,
   STAMP_MAX_LINE_COUNT,
 } from '../../domain/images/stamp';
-import { renderJpeg } from './renderJpeg';
+import { renderJpeg, requireResult } from './renderJpeg';
 
 /** In fallback order. The Gujarati font has no `±` or Devanagari. */
 const FONT_FILE_NAMES: FontFileName[] = [
@@ -40,10 +40,10 @@ export async function loadPhotoStamper({
     const typeface = skia.Typeface.MakeFreeTypeFaceFromData(
       skia.Data.fromBase64(await device.readFontBase64(fileName)),
     );
-    if (!typeface) {
-      throw new Error(`Skia could not decode the font ${fileName}`);
-    }
-    fontProvider.registerFont(typeface, fileName);
+    fontProvider.registerFont(
+      requireResult(typeface, `decode ${fileName}`),
+      fileName,
+    );
   }
   const bandPaint = skia.Paint();
   bandPaint.setColor(skia.Color(STAMP_COLORS.band));
@@ -64,9 +64,11 @@ export async function loadPhotoStamper({
       .addText(stampText)
       .build();
     paragraph.layout(imageSize.width - 2 * padding);
+    // The band hides no more of the scene than its text needs.
+    const width = Math.ceil(paragraph.getLongestLine() + 2 * padding);
     const height = Math.ceil(paragraph.getHeight() + 2 * padding);
     const y = imageSize.height - height;
-    canvas.drawRect({ x: 0, y, width: imageSize.width, height }, bandPaint);
+    canvas.drawRect({ x: 0, y, width, height }, bandPaint);
     paragraph.paint(canvas, padding, y + padding);
     paragraph.dispose();
   }

@@ -3,8 +3,8 @@ import type {
   ImageFormat,
   MipmapMode,
   SkCanvas,
-  Skia,
 } from '@shopify/react-native-skia';
+import type { SkiaApi } from '../../adapters/photos';
 import {
   limitLongEdge,
   type Rect,
@@ -24,38 +24,46 @@ interface JpegOptions {
   drawOverlay?(canvas: SkCanvas, outputSize: Size): void;
 }
 
+/** Skia reports a failure by returning null. */
+export function requireResult<Result>(
+  result: Result | null,
+  operation: string,
+): Result {
+  if (!result) {
+    throw new Error(`Skia could not ${operation}`);
+  }
+  return result;
+}
+
 /** Decodes sourceBase64, applies its EXIF orientation, and returns a JPEG without EXIF as base64. */
 export function renderJpeg(
-  skia: typeof Skia,
+  skia: SkiaApi,
   sourceBase64: string,
   { maxEdgePx, quality, getCropRect, drawOverlay }: JpegOptions,
 ): string {
   // The garbage collector does not see the megabytes that each of these holds.
   const resources: { dispose(): void }[] = [];
   function trackResource<Resource extends { dispose(): void }>(
-    resource: Resource | null,
-    operation: string,
+    resource: Resource,
   ): Resource {
-    if (!resource) {
-      throw new Error(`Skia's ${operation} returned null`);
-    }
     resources.unshift(resource);
     return resource;
   }
 
   try {
-    const data = trackResource(skia.Data.fromBase64(sourceBase64), 'Data');
+    const data = trackResource(skia.Data.fromBase64(sourceBase64));
     const image = trackResource(
-      skia.Image.MakeImageFromEncoded(data),
-      'MakeImageFromEncoded',
+      requireResult(skia.Image.MakeImageFromEncoded(data), 'decode the image'),
     );
     const imageSize = { width: image.width(), height: image.height() };
     const crop = getCropRect?.(imageSize) ?? { x: 0, y: 0, ...imageSize };
     const outputSize = limitLongEdge(crop, maxEdgePx);
     // A CPU surface: a GPU one is tied to a thread and can be lost in the background.
     const surface = trackResource(
-      skia.Surface.Make(outputSize.width, outputSize.height),
-      'Surface.Make',
+      requireResult(
+        skia.Surface.Make(outputSize.width, outputSize.height),
+        'allocate a surface',
+      ),
     );
     const canvas = surface.getCanvas();
     canvas.clear(skia.Color('white'));
@@ -67,10 +75,11 @@ export function renderJpeg(
       NO_MIPMAP,
     );
     drawOverlay?.(canvas, outputSize);
-    return trackResource(
-      surface.makeImageSnapshot(),
-      'makeImageSnapshot',
-    ).encodeToBase64(JPEG_FORMAT, quality);
+    const snapshot = trackResource(surface.makeImageSnapshot());
+    return requireResult(
+      snapshot.encodeToBase64(JPEG_FORMAT, quality),
+      'encode the JPEG',
+    );
   } finally {
     resources.forEach(resource => resource.dispose());
   }

@@ -1,8 +1,8 @@
-import type { Skia } from '@shopify/react-native-skia';
+import type { SkiaApi } from '../../../src/adapters/photos';
 
-let skiaPromise: Promise<typeof Skia> | undefined;
+let skiaPromise: Promise<SkiaApi> | undefined;
 
-async function initializeSkia(): Promise<typeof Skia> {
+async function initializeSkia(): Promise<SkiaApi> {
   const initializeCanvasKit = require('canvaskit-wasm/bin/full/canvaskit');
   const {
     JsiSkApi,
@@ -11,6 +11,6 @@ async function initializeSkia(): Promise<typeof Skia> {
 }
 
 /** Returns Skia's own API over CanvasKit, which is compiled on the first call. */
-export function loadNodeSkia(): Promise<typeof Skia> {
+export function loadNodeSkia(): Promise<SkiaApi> {
   return (skiaPromise ??= initializeSkia());
 }
