@@ -9,8 +9,8 @@ import { getLocalDate } from '../domain/time/dateTime';
 import { selectJsonRows } from './selectJsonRows';
 
 const LAST_TREE_COUNT = 5;
-const HAS_SAME_NUMBER = `${COMPARTMENT_KEY} = ${createKeyExpression('?1')}
-  AND ${TREE_NUMBER_KEY} = ${createKeyExpression('?2')}`;
+const HAS_SAME_NUMBER = `${COMPARTMENT_KEY} = ${createKeyExpression('?')}
+  AND ${TREE_NUMBER_KEY} = ${createKeyExpression('?')}`;
 
 /**
  * Returns true when saving tree would newly repeat a number in its compartment. Numbering
@@ -25,14 +25,16 @@ export async function isTreeNumberDuplicate(
   }
   const rows = await sql.execute(
     `SELECT 1 FROM records INDEXED BY trees_by_number
-    WHERE type = 'tree' AND ${HAS_SAME_NUMBER} ${compartment ? '' : 'AND local_date = ?4'}
-      AND NOT EXISTS (SELECT 1 FROM records WHERE id = ?3 AND ${HAS_SAME_NUMBER})
+    WHERE type = 'tree' AND ${HAS_SAME_NUMBER} ${compartment ? '' : 'AND local_date = ?'}
+      AND NOT EXISTS (SELECT 1 FROM records WHERE id = ? AND ${HAS_SAME_NUMBER})
     LIMIT 1`,
     [
       compartment,
       treeNumber,
-      id,
       ...(compartment ? [] : [getLocalDate(observedAt)]),
+      id,
+      compartment,
+      treeNumber,
     ],
   );
   return rows.length > 0;

@@ -1,19 +1,18 @@
-/** Gujarati and Devanagari digits become ASCII; spaces and zero-width characters are removed. */
-const KEY_REPLACEMENTS = [
-  ...[...'૦૧૨૩૪૫૬૭૮૯०१२३४५६७८९'].map((digit, index) => [digit, index % 10]),
-  ...[...' \u00A0\u200B\u200C\u200D\u200E\uFEFF'].map(blank => [blank, '']),
-];
+const INDIC_DIGITS = [...'૦૧૨૩૪૫૬૭૮૯०१२३४५६७८९'];
+const INVISIBLE_CHARACTERS = '\u00A0\u200B\u200C\u200D\u200E\u200F\uFEFF';
 
 /**
- * Returns SQL that is equal for two spellings of one tree number or compartment. A query uses
- * the index trees_by_number only when it repeats the indexed expressions exactly.
+ * Returns SQL that is equal for spellings of a tree number or compartment that differ in case,
+ * spacing or digit script. A query uses trees_by_number only if it repeats these expressions.
+ * Nest no more calls: SQLite before 3.46, as in many desktop tools, could not open the file.
  */
 export function createKeyExpression(textExpression: string): string {
-  return KEY_REPLACEMENTS.reduce(
-    (expression, [character, replacement]) =>
-      `replace(${expression}, '${character}', '${replacement}')`,
-    `lower(coalesce(${textExpression}, ''))`,
+  const withAsciiDigits = INDIC_DIGITS.reduce(
+    (expression, digit, index) =>
+      `replace(${expression}, '${digit}', '${index % 10}')`,
+    `replace(ifnull(${textExpression}, ''), ' ', '')`,
   );
+  return `lower(trim(${withAsciiDigits}, '${INVISIBLE_CHARACTERS}'))`;
 }
 
 export const COMPARTMENT_KEY = createKeyExpression("data ->> 'compartment'");
