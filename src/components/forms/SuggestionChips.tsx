@@ -28,6 +28,7 @@ export function SuggestionChips({
       aria-label={t('form.suggestions', { label })}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
       contentContainerStyle={styles.row}
     >
       {suggestions.map(suggestion => (
@@ -45,6 +46,12 @@ export function SuggestionChips({
 }
 
 const styles = StyleSheet.create({
-  row: { gap: spacing.sm, paddingTop: spacing.xs },
+  // Runs to the edge of the section card, where a cut chip shows that the line scrolls.
+  scroller: { marginHorizontal: -spacing.gap },
+  row: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gap,
+    paddingTop: spacing.xs,
+  },
   chip: { flexDirection: 'row', maxWidth: MAX_CHIP_WIDTH },
 });

@@ -2,7 +2,6 @@ import { createLocationInput, isPoorAccuracy } from '../geo/location';
 import { normalizeText } from '../parsing/normalizeText';
 import type { FormValues } from '../records/definition';
 import type { FieldRecord } from '../records/record';
-import { toDateTime } from '../time/dateTime';
 
 /** A run of trees entered with "Save and add next". */
 export interface Tally {
@@ -55,19 +54,5 @@ export function createNextTreeValues(
     compartment: compartment ?? '',
     treeNumber: incrementTreeNumber(treeNumber ?? ''),
     location: { ...createLocationInput(null), isAccuracyAccepted },
-  };
-}
-
-/** Returns the time now and an empty location, for the form to fill from the current fix. */
-export function resetTimeAndLocation(
-  values: FormValues,
-  now: Date,
-): Required<Pick<FormValues, 'observedAt' | 'location'>> {
-  return {
-    observedAt: toDateTime(now),
-    location: {
-      ...createLocationInput(null),
-      isAccuracyAccepted: hasAcceptedAccuracy(values),
-    },
   };
 }

@@ -48,7 +48,10 @@ export function useFieldReview({ draft, savedRecord }: FormSource) {
         values,
         openedAt: new Date(createdAt),
         now: new Date(),
-      }),
+      }).filter(
+        ({ code }) =>
+          code !== 'poorAccuracy' || !draft.tally?.isAccuracyAccepted,
+      ),
     ]);
     // Only the form's own fields: a value that it does not hold, such as a rescue's status, is kept.
     return (

@@ -5,7 +5,6 @@ import { useFormatContext } from '../../context/PreferencesContext';
 import { describeIssue } from '../../domain/forms/describeIssue';
 import { createFormSchema } from '../../domain/forms/formSchema';
 import { RELEASE_FIELDS } from '../../domain/forms/release';
-import { resetTimeAndLocation } from '../../domain/forms/tally';
 import type { Photo } from '../../domain/photo';
 import type {
   FieldInput,
@@ -23,6 +22,7 @@ import { useDraftDiscarder } from '../useDrafts';
 import { useDraftAutosave } from './useDraftAutosave';
 import { useFieldReview } from './useFieldReview';
 import type { FormSource } from './useFormSource';
+import { useNextTreeRefresh } from './useNextTreeRefresh';
 
 export type RecordFormState = ReturnType<typeof useRecordForm>;
 
@@ -32,10 +32,6 @@ const AUTOMATIC_LOCATIONS: Partial<Record<FormSource['kind'], FieldName>> = {
   nextTree: 'location',
   release: 'releaseLocation',
 };
-
-function isAutomaticInput(input: FieldInput): boolean {
-  return typeof input === 'object' && input.isAutomatic && !input.typedText;
-}
 
 /** Holds a form's values and photos, keeps its draft, and saves or discards it. */
 export function useRecordForm(source: FormSource) {
@@ -54,7 +50,6 @@ export function useRecordForm(source: FormSource) {
   });
   const [photos, setPhotos] = useState(draft.photos);
   const [hasDraft, setHasDraft] = useState(kind === 'resumedDraft');
-  const [locationResetCount, setLocationResetCount] = useState(0);
   const [saveError, setSaveError] = useState<unknown>(null);
   // Several photos can arrive before the next render.
   const photosRef = useRef(photos);
@@ -65,27 +60,25 @@ export function useRecordForm(source: FormSource) {
     values: form.getValues(),
     photos: photosRef.current,
   }));
+  const isNextTree = kind === 'nextTree';
+  const nextTree = useNextTreeRefresh(form, isNextTree);
   const saveAction = useAction(saveRecord);
   const reviewFields = useFieldReview(source);
   const confirmAndDiscardDraft = useDraftDiscarder(autosave.runAndStop);
 
-  /** A tally's next form opens at the previous tree; its first input is made at the new one. */
-  function startDraft(changedName?: FieldName) {
-    if (kind === 'nextTree' && !autosave.hasUserChange()) {
-      const values = resetTimeAndLocation(form.getValues(), new Date());
-      form.setValue('observedAt', values.observedAt);
-      if (changedName !== 'location') {
-        form.setValue('location', values.location);
-        setLocationResetCount(count => count + 1);
-      }
-    }
+  function startDraft() {
+    nextTree.refreshStaleValues();
     setHasDraft(true);
   }
 
   function changeField(name: FieldName, input: FieldInput) {
-    const isByUser = !isAutomaticInput(input);
+    const isLocation = typeof input === 'object';
+    const isByUser = !(isLocation && input.isAutomatic);
+    if (isLocation) {
+      nextTree.recordLocationChange(input);
+    }
     if (isByUser) {
-      startDraft(name);
+      startDraft();
     }
     form.setValue(name, input);
     autosave.recordChange(isByUser);
@@ -142,9 +135,8 @@ export function useRecordForm(source: FormSource) {
     fields: kind === 'release' ? RELEASE_FIELDS : getDefinition(type).fields,
     formatContext,
     automaticLocationName: AUTOMATIC_LOCATIONS[kind],
-    /** The key of the location field, which takes a fix only for a while after it mounts. */
-    locationResetCount,
-    isNextTree: kind === 'nextTree',
+    locationKey: nextTree.locationKey,
+    isNextTree,
     hasDraft,
     photos,
     isSaving: saveAction.isPending || saveAction.isSuccess,

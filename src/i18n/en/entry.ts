@@ -1,10 +1,10 @@
 export const tally = {
-  title: 'Tree tally',
+  lastTrees: 'Last trees. Tap one to correct it.',
   saveAndAddNext: 'Save and add next',
   finish: 'Finish',
   count_one: '{{count}} tree saved',
   count_other: '{{count}} trees saved',
-  currentNumber: 'Now: #{{treeNumber}}',
+  currentNumber: 'Now measuring tree #{{treeNumber}}',
   measurements: '{{girth}} · {{heightM}} m',
 };
 

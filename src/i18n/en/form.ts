@@ -2,6 +2,7 @@ export const form = {
   editTitle: 'Edit: {{recordName}}',
   details: 'Details',
   timeAndLocation: 'When and where',
+  where: 'Where',
   outcome: 'Outcome',
   notes: 'Photos and notes',
   photos: 'Photos',

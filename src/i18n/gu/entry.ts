@@ -1,12 +1,12 @@
 import type * as en from '../en/entry';
 
 export const tally: typeof en.tally = {
-  title: 'વૃક્ષ ગણતરી',
+  lastTrees: 'છેલ્લાં વૃક્ષો. સુધારવા દબાવો.',
   saveAndAddNext: 'સાચવી બીજું ઉમેરો',
   finish: 'પૂરું કરો',
   count_one: '{{count}} વૃક્ષ સચવાયું',
   count_other: '{{count}} વૃક્ષ સચવાયાં',
-  currentNumber: 'હવે: #{{treeNumber}}',
+  currentNumber: 'હવે વૃક્ષ #{{treeNumber}} માપો',
   measurements: '{{girth}} · {{heightM}} મી.',
 };
 

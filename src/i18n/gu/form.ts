@@ -4,6 +4,7 @@ export const form: typeof en.form = {
   editTitle: 'સુધારો: {{recordName}}',
   details: 'વિગત',
   timeAndLocation: 'ક્યારે અને ક્યાં',
+  where: 'ક્યાં',
   outcome: 'પરિણામ',
   notes: 'ફોટા અને નોંધ',
   photos: 'ફોટા',

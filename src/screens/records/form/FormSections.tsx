@@ -66,6 +66,13 @@ export function FormSections({ form, fieldNavigation }: FormSectionsProps) {
     ));
   }
 
+  function getTitle(name: FormSectionName, fieldCount: number): string {
+    if (name === 'timeAndLocation' && fieldCount === 1) {
+      return t('form.where');
+    }
+    return t(fieldCount > 0 ? `form.${name}` : 'form.photos');
+  }
+
   const sections = NUMBERED_SECTIONS.map(name => ({
     name,
     content: renderFields(name),
@@ -76,7 +83,7 @@ export function FormSections({ form, fieldNavigation }: FormSectionsProps) {
         <FormSection
           key={name}
           sectionNumber={index + 1}
-          title={t(content.length > 0 ? `form.${name}` : 'form.photos')}
+          title={getTitle(name, content.length)}
         >
           {name === 'notes' && (
             <PhotoField

@@ -37,7 +37,7 @@ export function RecordField(recordFieldProps: RecordFieldProps) {
       name === 'location' ? form.photos.find(hasCoordinates) : undefined;
     return (
       <LocationField
-        key={form.locationResetCount}
+        key={form.locationKey}
         {...props}
         value={value}
         canFillAutomatically={name === form.automaticLocationName}

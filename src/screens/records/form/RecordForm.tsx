@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Banner } from '../../../components/ui/Banner';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Screen, ScrollBody } from '../../../components/ui/Screen';
@@ -18,12 +18,15 @@ import { TourControls } from './TourControls';
 
 export interface RecordFormProps extends RouteProps<'RecordForm'> {
   source: FormSource;
+  /** Replaces the name of the record type. */
+  title?: string;
   /** Adds "Save and add next", which calls this in place of opening Detail. */
   onAddNext?(record: FieldRecord, values: FormValues): void;
 }
 
 export function RecordForm({
   source,
+  title,
   route,
   navigation,
   onAddNext,
@@ -39,9 +42,6 @@ export function RecordForm({
     const recordName = t(`recordNames.${recordType}`);
     if (source.kind === 'release') {
       return t('followUp.releaseTitle');
-    }
-    if (tally) {
-      return t('tally.title');
     }
     return source.savedRecord
       ? t('form.editTitle', { recordName })
@@ -69,12 +69,13 @@ export function RecordForm({
   }
 
   function openCorrection(recordId: string) {
+    Keyboard.dismiss();
     navigation.push('RecordForm', { recordType, recordId, mode: 'correction' });
   }
 
   return (
     <Screen
-      title={getTitle()}
+      title={title ?? getTitle()}
       headerAction={
         form.hasDraft && (
           <IconButton
@@ -107,9 +108,7 @@ export function RecordForm({
           collapsable={false}
           style={styles.content}
         >
-          {tally && (
-            <TallyPanel tally={tally} form={form} onCorrect={openCorrection} />
-          )}
+          {tally && <TallyPanel tally={tally} onCorrect={openCorrection} />}
           {recordType === 'tourDiary' && !source.savedRecord && (
             <TourControls form={form} />
           )}

@@ -1,34 +1,25 @@
-import { useWatch } from 'react-hook-form';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
 import { TouchableCard } from '../../../components/ui/Card';
-import { WrapRow } from '../../../components/ui/Chip';
 import { Icon } from '../../../components/ui/Icon';
+import { useFormatContext } from '../../../context/PreferencesContext';
 import type { Tally } from '../../../domain/forms/tally';
 import { summarizeRecord } from '../../../domain/records/formatRecord';
 import type { FieldRecord } from '../../../domain/records/record';
 import { formatGirth } from '../../../domain/records/tree';
-import type { RecordFormState } from '../../../hooks/forms/useRecordForm';
-import { useDatabaseQuery } from '../../../hooks/useDatabaseQuery';
-import { loadTallyProgress } from '../../../repositories/tallyRepository';
+import { useTallyProgress } from '../../../hooks/forms/useTallyProgress';
 import { sizes, spacing } from '../../../theme/tokens';
 
 interface TallyPanelProps {
   tally: Tally;
-  form: RecordFormState;
   onCorrect(recordId: string): void;
 }
 
-/** The running count, the number of the tree in hand, and the last few trees. */
-export function TallyPanel({ tally, form, onCorrect }: TallyPanelProps) {
-  const { control, formatContext } = form;
+/** The last few trees of a tally, newest first. */
+export function TallyPanel({ tally, onCorrect }: TallyPanelProps) {
+  const formatContext = useFormatContext();
   const { t } = formatContext;
-  const treeNumber = useWatch({ control, name: 'treeNumber' });
-  const { data: progress } = useDatabaseQuery(
-    'tallyProgress',
-    loadTallyProgress,
-    tally.recordIds,
-  );
+  const { lastTrees } = useTallyProgress(tally);
 
   function renderTree(tree: FieldRecord<'tree'>) {
     return (
@@ -57,23 +48,9 @@ export function TallyPanel({ tally, form, onCorrect }: TallyPanelProps) {
 
   return (
     <View style={styles.panel}>
-      <WrapRow style={styles.heading}>
-        <AppText
-          aria-live="polite"
-          variant="bodyStrong"
-          color="accent"
-          testID="tally-count"
-        >
-          {t('tally.count', {
-            count: progress?.treeCount ?? tally.recordIds.length,
-          })}
-        </AppText>
-        {treeNumber ? (
-          <AppText variant="smallStrong" color="secondaryText">
-            {t('tally.currentNumber', { treeNumber })}
-          </AppText>
-        ) : null}
-      </WrapRow>
+      <AppText variant="small" color="mutedText">
+        {t('tally.lastTrees')}
+      </AppText>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -81,7 +58,7 @@ export function TallyPanel({ tally, form, onCorrect }: TallyPanelProps) {
         style={styles.scroller}
         contentContainerStyle={styles.trees}
       >
-        {progress?.lastTrees.map(renderTree)}
+        {lastTrees.map(renderTree)}
       </ScrollView>
     </View>
   );
@@ -89,7 +66,6 @@ export function TallyPanel({ tally, form, onCorrect }: TallyPanelProps) {
 
 const styles = StyleSheet.create({
   panel: { gap: spacing.xs },
-  heading: { alignItems: 'center', justifyContent: 'space-between', rowGap: 0 },
   scroller: { marginHorizontal: -spacing.md },
   trees: {
     minHeight: sizes.thumbnail,

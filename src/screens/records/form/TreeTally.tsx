@@ -1,8 +1,11 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { createBlankDraft } from '../../../domain/forms/draft';
 import { createNextTreeValues, extendTally } from '../../../domain/forms/tally';
 import type { FormValues } from '../../../domain/records/definition';
 import type { FieldRecord } from '../../../domain/records/record';
+import { useTallyProgress } from '../../../hooks/forms/useTallyProgress';
 import { useGpsSelector } from '../../../hooks/useGps';
 import { useKeepAwake } from '../../../hooks/useKeepAwake';
 import { RecordForm, type RecordFormProps } from './RecordForm';
@@ -12,8 +15,10 @@ export function TreeTally({
   source: firstSource,
   ...routeProps
 }: RecordFormProps) {
+  const { t } = useTranslation();
   const [source, setSource] = useState(firstSource);
   const { draft } = source;
+  const { treeCount } = useTallyProgress(draft.tally);
   useKeepAwake(draft.tally !== undefined);
   // Holds the GPS watch, which would otherwise restart between two forms.
   useGpsSelector(() => null);
@@ -32,11 +37,17 @@ export function TreeTally({
   }
 
   return (
-    <RecordForm
-      key={draft.recordId}
-      {...routeProps}
-      source={source}
-      onAddNext={openNextTree}
-    />
+    // The next form can mount under an open keyboard, which its own Screen would never be told of.
+    <KeyboardAvoidingView behavior="padding" style={styles.container}>
+      <RecordForm
+        key={draft.recordId}
+        {...routeProps}
+        source={source}
+        title={draft.tally && t('tally.count', { count: treeCount })}
+        onAddNext={openNextTree}
+      />
+    </KeyboardAvoidingView>
   );
 }
+
+const styles = StyleSheet.create({ container: { flex: 1 } });

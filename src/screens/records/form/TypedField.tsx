@@ -58,13 +58,7 @@ export function TypedField({
   }
   switch (field.kind) {
     case 'girth':
-      return (
-        <GirthField
-          {...props}
-          autoFocus={form.isNextTree}
-          formatContext={form.formatContext}
-        />
-      );
+      return <GirthField {...props} form={form} />;
     case 'decimal':
       return <TextField {...props} inputMode="decimal" />;
     case 'integer':
