@@ -6,6 +6,12 @@ import {
   truncateSync,
   writeFileSync,
 } from 'node:fs';
+import { SAMPLE_PROFILE } from '../../../dev/sampleData/insertSampleRecords';
+import {
+  createTestArchive,
+  readUserData,
+  restoreTestArchive,
+} from '../../../test/support/backupFixtures';
 import {
   createRootDirectory,
   openTestServices,
@@ -18,6 +24,7 @@ import {
 import { createTestImage, decodeImage } from '../../../test/support/testImages';
 import { writeDraft } from '../../repositories/draftRepository';
 import { deleteRecord } from '../../usecases/deleteRecord';
+import { saveProfile } from '../../usecases/saveProfile';
 import { sharePhoto } from '../../usecases/sharePhoto';
 import { ensureThumbnail } from './ensureThumbnail';
 
@@ -122,7 +129,8 @@ it('leaves no thumbnail when its record is deleted at the same time', async () =
   );
 });
 
-it('finds a photo after the documents directory has moved', async () => {
+it('shows and backs up a photo after the documents directory has moved', async () => {
+  await saveProfile(services, { details: SAMPLE_PROFILE });
   const { photo } = await savePhoto();
   await services.database.close();
   const newRootDirectory = createRootDirectory();
@@ -132,4 +140,13 @@ it('finds a photo after the documents directory has moved', async () => {
   const path = await ensureThumbnail(movedServices, photo.id);
   expect(path).toContain(newRootDirectory);
   expect(await decodeImage(readFileSync(path))).toMatchObject({ height: 360 });
+
+  const otherServices = await openTestServices();
+  await restoreTestArchive(
+    otherServices,
+    await createTestArchive(movedServices),
+  );
+  expect((await readUserData(otherServices)).fileHashes).toEqual([
+    photo.sha256,
+  ]);
 });
