@@ -141,7 +141,7 @@ test('a draft keeps its values and photo when the app is killed with the camera 
   await page.reload();
 
   await expect(getControl(page, 'count-tree')).toHaveText('0');
-  await tapControls(page, 'open-drafts', 'draft-resume');
+  await tapControls(page, 'open-drafts');
   await expect(getControl(page, 'field-species')).toHaveValue('Teak');
   await expect(getControl(page, 'field-girthCm')).toHaveValue('314');
   await expect(
