@@ -47,7 +47,10 @@ export const GridLayer = memo(function GridLayerContent({
           <Fragment key={label}>
             <View style={[styles.line, styles.parallel, { top }]} />
             {isAboveMeridianLabels && (
-              <MapText color="mutedText" style={[styles.label, { top, left }]}>
+              <MapText
+                color="secondaryText"
+                style={[styles.label, { top, left }]}
+              >
                 {label}
               </MapText>
             )}
@@ -60,7 +63,7 @@ export const GridLayer = memo(function GridLayerContent({
           <Fragment key={label}>
             <View style={[styles.line, styles.meridian, { left: x }]} />
             <MapText
-              color="mutedText"
+              color="secondaryText"
               style={[styles.label, { left: x + spacing.xs, bottom }]}
             >
               {label}

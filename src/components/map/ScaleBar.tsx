@@ -34,7 +34,9 @@ const useStyles = createStyleHook(colors =>
       padding: spacing.xs,
       paddingTop: 0,
       borderRadius: radius.xs,
-      backgroundColor: colors.secondSurface,
+      borderWidth: sizes.border,
+      borderColor: colors.cardBorder,
+      backgroundColor: colors.surface,
     },
     bar: {
       height: spacing.xs + sizes.border,

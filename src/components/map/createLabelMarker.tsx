@@ -26,14 +26,13 @@ export function createLabelMarker(
   label: OverlayLabel,
   color: string,
 ): MapMarker {
-  const { kind, coordinates, name } = label;
+  const { coordinates, name } = label;
   return {
     key: [coordinates.lat, coordinates.lng, name, color].join(),
     coordinates,
     view: <LabelView label={label} color={color} />,
     size: LABEL_SIZE,
-    anchorY:
-      (kind === 'point' ? DOT_SIZE : NAME_HEIGHT) / 2 / LABEL_SIZE.height,
+    anchorY: DOT_SIZE / 2 / LABEL_SIZE.height,
   };
 }
 
@@ -41,6 +40,9 @@ const useStyles = createStyleHook(colors =>
   StyleSheet.create({
     frame: { alignItems: 'center' },
     name: {
+      position: 'absolute',
+      top: DOT_SIZE,
+      maxWidth: '100%',
       paddingHorizontal: spacing.xs,
       borderRadius: radius.xs,
       backgroundColor: colors.background,

@@ -21,7 +21,7 @@ export const map = {
   layer: 'Map type',
   roadLayer: 'Roads',
   satelliteLayer: 'Satellite',
-  offlineLayer: 'Offline map',
+  offlineLayer: 'Offline',
   layerHint:
     'Roads and satellite come from Google and need internet. The offline map always works.',
   offlineOnly:

@@ -23,7 +23,7 @@ export const map: typeof en.map = {
   layer: 'નકશાનો પ્રકાર',
   roadLayer: 'રસ્તા',
   satelliteLayer: 'સેટેલાઇટ',
-  offlineLayer: 'ઑફલાઇન નકશો',
+  offlineLayer: 'ઑફલાઇન',
   layerHint:
     'રસ્તા અને સેટેલાઇટ ગૂગલ પરથી આવે છે, તેમાં ઇન્ટરનેટ જોઈએ. ઑફલાઇન નકશો હંમેશાં ચાલે છે.',
   offlineOnly: 'ઍપની આ આવૃત્તિમાં ફક્ત ઑફલાઇન નકશો છે. તેમાં ઇન્ટરનેટની જરૂર નથી.',

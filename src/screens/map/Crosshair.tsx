@@ -3,8 +3,8 @@ import Svg, { Path } from 'react-native-svg';
 import { sizes } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 
-/** Four arms and a centre dot. */
-const CROSSHAIR_PATH = 'M24 4v11M24 33v11M4 24h11M33 24h11M24 24h0.01';
+/** Four arms and a centre dot, short enough to leave the head of a pin readable. */
+const CROSSHAIR_PATH = 'M24 11v7M24 30v7M11 24h7M30 24h7M24 24h0.01';
 
 export function Crosshair() {
   const colors = usePalette();
@@ -19,7 +19,7 @@ export function Crosshair() {
         <Path
           d={CROSSHAIR_PATH}
           stroke={colors.background}
-          strokeWidth={5}
+          strokeWidth={4.5}
           strokeLinecap="round"
         />
         <Path

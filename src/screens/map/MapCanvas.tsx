@@ -48,17 +48,21 @@ export function MapCanvas({
 
   const openCluster = useCallback(
     async (cluster: RecordCluster) => {
-      if (!cluster.recordId) {
-        const bounds = await loadClusterBounds(database, cluster).catch(
-          showError,
-        );
-        const camera = bounds && getExpansionCamera(bounds, viewport);
-        return camera ? onCameraIdle(camera) : setListedCluster(cluster);
+      const { recordId, coordinates } = cluster;
+      const bounds = recordId
+        ? null
+        : await loadClusterBounds(database, cluster).catch(showError);
+      const expansionCamera = bounds && getExpansionCamera(bounds, viewport);
+      if (expansionCamera) {
+        onCameraIdle(expansionCamera);
+      } else if (isPicking) {
+        // While a form waits for a point, a marker offers its location and opens no screen.
+        onCameraIdle({ center: coordinates, zoom: viewport.zoom });
+      } else if (recordId) {
+        navigation.navigate('RecordDetail', { recordId });
+      } else {
+        setListedCluster(cluster);
       }
-      // While a form waits for a point, a pin offers its location and does not leave the map.
-      return isPicking
-        ? onCameraIdle({ center: cluster.coordinates, zoom: viewport.zoom })
-        : navigation.navigate('RecordDetail', { recordId: cluster.recordId });
     },
     [database, navigation, showError, viewport, onCameraIdle, isPicking],
   );

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ChipsField } from '../../../components/forms/ChipsField';
+import { SegmentedField } from '../../../components/forms/SegmentedField';
 import { Banner } from '../../../components/ui/Banner';
 import { LinkRow } from '../../../components/ui/LinkRow';
 import { ScrollBody } from '../../../components/ui/Screen';
@@ -24,7 +24,7 @@ export function LayerSheet({
     <Sheet title={t('map.layers')} onClose={onClose}>
       <ScrollBody>
         {TileMap ? (
-          <ChipsField
+          <SegmentedField
             name="layer"
             label={t('map.layer')}
             hint={t('map.layerHint')}
