@@ -72,7 +72,7 @@ for (const [rendererId, simulation] of MAP_RENDERERS) {
   }) => {
     await openHome(page, simulation);
     await fillNewRecord(page, 'rescue', { action: 'treated_released' });
-    await getControl(page, 'location-pick-on-map').first().click();
+    await tapControls(page, 'location-pick-on-map');
     await expect(getControl(page, 'map-distance')).toHaveText('0 m from you');
     await dragMap(page, 80, -60);
     const expectedLocation = await locatePoint(
@@ -81,7 +81,7 @@ for (const [rendererId, simulation] of MAP_RENDERERS) {
     );
     await tapControls(page, 'map-use-point');
 
-    await getControl(page, 'location-pick-on-map').last().click();
+    await tapControls(page, 'releaseLocation-pick-on-map');
     await tapControls(page, 'map-my-location');
     await expect(getControl(page, 'map-distance')).toHaveText('0 m from you');
     const expectedReleaseLocation = await locatePoint(page, { x: 90, y: 250 });
@@ -116,7 +116,7 @@ test(
       /permission|allow/i,
     );
     await fillFields(page, { species: 'Leopard', reason: 'well_fall' });
-    await getControl(page, 'location-pick-on-map').first().click();
+    await tapControls(page, 'location-pick-on-map');
     await expect(getControl(page, 'map-distance')).toHaveText('No GPS fix');
     await dragMap(page, 30, -70);
     const expectedLocation = await readCoordinates(page, 'map-center');
@@ -214,9 +214,10 @@ test('shows the live distance and bearing to a record and to typed coordinates',
 
   await tapControls(page, 'map-target-clear', 'map-go-to');
   await fillFields(page, { coordinates: 'Sasan' });
-  await tapControls(page, 'map-go-to-submit');
-  await expect(getControl(page, 'error-coordinates')).toBeVisible();
+  await getControl(page, 'field-coordinates').blur();
+  await expect(getControl(page, 'map-go-to-submit')).toBeDisabled();
+  await expect(getControl(page, 'error-location')).toBeVisible();
   await fillFields(page, { coordinates: '૭૦.૮૨૬૨, ૨૧.૧૨૪૩' });
-  await tapControls(page, 'map-go-to-swap', 'map-go-to-submit');
+  await tapControls(page, 'location-swap', 'map-go-to-submit');
   await expect(targetCard).toHaveText(/1\.11 km to go.*south, 180°/);
 });

@@ -106,6 +106,19 @@ it('does not name a concave polygon at a centre that lies outside it', () => {
   ).toEqual([]);
 });
 
+it('keeps the dot of a point whose name has no room', () => {
+  const labels = [0, 1].map(index => ({
+    kind: 'point',
+    name: `P${index}`,
+    minZoom: 0,
+    coordinates: { ...center, lng: center.lng + index * 0.01 },
+  }));
+  expect(selectVisibleLabels(labels, phoneViewport, 10)).toEqual([
+    labels[0],
+    { ...labels[1], name: '' },
+  ]);
+});
+
 it('keeps the labels nearest to the centre when there are too many', () => {
   const labels = [3, 1, 2].map(index => ({
     name: `P${index}`,

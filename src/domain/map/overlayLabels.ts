@@ -73,7 +73,21 @@ export function listOverlayLabels({
   return features.flatMap(feature => createLabel(feature) ?? []);
 }
 
-/** Returns at most maxCount labels in viewport that do not overlap, nearest to its centre first. */
+function hasNeighbor(
+  point: MapPoint,
+  others: readonly MapPoint[],
+  spacing: MapPoint,
+): boolean {
+  return others.some(
+    ({ x, y }) =>
+      Math.abs(x - point.x) < spacing.x && Math.abs(y - point.y) < spacing.y,
+  );
+}
+
+/**
+ * Returns at most maxCount labels in viewport, nearest to its centre first. A point whose name
+ * would overlap another keeps only its dot.
+ */
 export function selectVisibleLabels(
   labels: readonly OverlayLabel[],
   viewport: Viewport,
@@ -96,14 +110,14 @@ export function selectVisibleLabels(
     if (selection.length >= maxCount) {
       break;
     }
-    const spacing = candidate.label.name ? NAME_SPACING_PX : DOT_SPACING_PX;
-    const isCovered = selection.some(
-      ({ x, y }) =>
-        Math.abs(x - candidate.x) < spacing.x &&
-        Math.abs(y - candidate.y) < spacing.y,
-    );
-    if (!isCovered) {
-      selection.push(candidate);
+    const { label } = candidate;
+    if (!hasNeighbor(candidate, selection, DOT_SPACING_PX)) {
+      const namedSelection = selection.filter(other => other.label.name);
+      if (!hasNeighbor(candidate, namedSelection, NAME_SPACING_PX)) {
+        selection.push(candidate);
+      } else if (label.kind === 'point') {
+        selection.push({ ...candidate, label: { ...label, name: '' } });
+      }
     }
   }
   return selection.map(({ label }) => label);

@@ -38,8 +38,6 @@ export const map = {
   goTo: 'Go to a point',
   goToThisPoint: 'Go to this point',
   goToCrosshair: 'Go to the middle of the map',
-  coordinates: 'Latitude and longitude',
-  coordinatesHint: 'Type or paste, such as 21.1243, 70.8242',
   showWay: 'Show the way',
   distanceToGo: '{{distance}} to go',
   bearing: 'Go {{direction}}, {{bearingDeg}}°',
@@ -65,7 +63,7 @@ export const mapErrors = {
     'The file could not be opened. Download it to the phone, check free storage, and try again.',
   overlayUnsupported:
     'This is not a KML, KMZ, GPX or GeoJSON file. For a shapefile or a PDF, ask the office for a KML copy.',
-  overlayDamaged: 'The file is damaged or incomplete. Ask for it again.',
+  overlayDamaged: 'The file is empty, incomplete or damaged. Ask for it again.',
   overlayNotUtf8:
     'The text in this file is not saved as UTF-8. Ask for a copy saved as UTF-8.',
   overlayTooLarge:

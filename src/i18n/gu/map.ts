@@ -38,8 +38,6 @@ export const map: typeof en.map = {
   goTo: 'કોઈ સ્થળે જાઓ',
   goToThisPoint: 'આ સ્થળે જાઓ',
   goToCrosshair: 'નકશાની વચ્ચેના સ્થળે જાઓ',
-  coordinates: 'અક્ષાંશ-રેખાંશ',
-  coordinatesHint: 'લખો કે પેસ્ટ કરો, જેમ કે 21.1243, 70.8242',
   showWay: 'દિશા બતાવો',
   distanceToGo: '{{distance}} બાકી',
   bearing: '{{direction}}, {{bearingDeg}}°',
@@ -65,7 +63,7 @@ export const mapErrors: typeof en.mapErrors = {
     'ફાઇલ ખૂલી નહીં. તેને ફોનમાં ડાઉનલોડ કરો, ખાલી જગ્યા તપાસો અને ફરી પ્રયાસ કરો.',
   overlayUnsupported:
     'આ KML, KMZ, GPX કે GeoJSON ફાઇલ નથી. શેપફાઇલ કે PDF હોય તો કચેરી પાસેથી KML નકલ મંગાવો.',
-  overlayDamaged: 'ફાઇલ બગડેલી કે અધૂરી છે. તે ફરી મંગાવો.',
+  overlayDamaged: 'ફાઇલ ખાલી, અધૂરી કે બગડેલી છે. તે ફરી મંગાવો.',
   overlayNotUtf8: 'આ ફાઇલનું લખાણ UTF-8માં સાચવેલું નથી. UTF-8માં સાચવેલી નકલ મંગાવો.',
   overlayTooLarge:
     'ખોલ્યા પછી ફાઇલ 20 MBથી મોટી છે. ફક્ત તમારી રેન્જ કે બીટની ફાઇલ મંગાવો.',

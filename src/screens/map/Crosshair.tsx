@@ -19,7 +19,7 @@ export function Crosshair() {
         <Path
           d={CROSSHAIR_PATH}
           stroke={colors.background}
-          strokeWidth={4.5}
+          strokeWidth={6}
           strokeLinecap="round"
         />
         <Path

@@ -9,7 +9,7 @@ const WGS84_PATTERN = /CRS:?84|\b(4326|4979)\b/i;
 const NAME_KEY_PATTERNS = [/^name$/i, /^(title|label)$/i, /name$/i];
 
 const geoJsonObjectSchema = z.object({
-  type: z.string().default(''),
+  type: z.string().trim().toLowerCase().default(''),
   crs: z.unknown().optional(),
   properties: z.record(z.string(), z.unknown()).catch({}),
   features: z.unknown().optional(),
@@ -30,7 +30,10 @@ function findName(properties: Record<string, unknown>): string | undefined {
   if (value === undefined) {
     return undefined;
   }
-  const name = String(value).normalize('NFC').replace(/\s+/g, ' ').trim();
+  const name = String(value)
+    .normalize('NFC')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
   if (name.includes('\uFFFD')) {
     throw new AppError('overlayNotUtf8', 'A feature name is not valid UTF-8');
   }
@@ -51,13 +54,13 @@ export function* normalizeFeatures(
     );
   }
   if (
-    object.type === 'FeatureCollection' ||
-    object.type === 'GeometryCollection'
+    object.type === 'featurecollection' ||
+    object.type === 'geometrycollection'
   ) {
     for (const member of readArray(object.features ?? object.geometries)) {
       yield* normalizeFeatures(member, name);
     }
-  } else if (object.type !== 'Feature') {
+  } else if (object.type !== 'feature') {
     for (const geometry of normalizeGeometry(object.type, object.coordinates)) {
       yield { type: 'Feature', properties: name ? { name } : {}, geometry };
     }

@@ -55,25 +55,25 @@ function createLineOrPoint(positions: OverlayPosition[]): OverlayGeometry[] {
     : positions.map(coordinates => ({ type: 'Point', coordinates }));
 }
 
-/** Validates a GeoJSON geometry and splits it into points, lines and polygons without altitude. */
+/** Validates a geometry whose type is in lower case, and splits it into simple 2D geometries. */
 export function normalizeGeometry(
   type: string,
   coordinates: unknown,
 ): OverlayGeometry[] {
   switch (type) {
-    case 'Point':
+    case 'point':
       return readArray(coordinates).length > 0
-        ? [{ type, coordinates: readPosition(coordinates) }]
+        ? [{ type: 'Point', coordinates: readPosition(coordinates) }]
         : [];
-    case 'LineString':
+    case 'linestring':
       return createLineOrPoint(readArray(coordinates).map(readPosition));
-    case 'Polygon': {
+    case 'polygon': {
       const [outerRing = [], ...holes] = readArray(coordinates).map(readRing);
       return outerRing.length < 4
         ? createLineOrPoint(outerRing)
         : [
             {
-              type,
+              type: 'Polygon',
               coordinates: [
                 outerRing,
                 ...holes.filter(({ length }) => length >= 4),
@@ -81,11 +81,11 @@ export function normalizeGeometry(
             },
           ];
     }
-    case 'MultiPoint':
-    case 'MultiLineString':
-    case 'MultiPolygon':
+    case 'multipoint':
+    case 'multilinestring':
+    case 'multipolygon':
       return readArray(coordinates).flatMap(part =>
-        normalizeGeometry(type.replace('Multi', ''), part),
+        normalizeGeometry(type.replace('multi', ''), part),
       );
     default:
       throw new AppError(

@@ -89,6 +89,16 @@ it.each([
     'beat.geojson',
     geoJson.replace(/"name"/g, '"BEAT_NAME"'),
   ],
+  [
+    'a type in another case',
+    'beat.geojson',
+    geoJson.replace('Polygon', 'POLYGON '),
+  ],
+  [
+    'a name padded with NUL',
+    'beat.geojson',
+    geoJson.replace('Fire line', 'Fire line\\u0000'),
+  ],
   ['numbers as strings', 'beat.geojson', geoJson.replace(/\d+\.\d+/g, '"$&"')],
 ])('reads the same features from %s', async (_, fileName, content) => {
   expect(await parseContent(fileName, content)).toEqual({

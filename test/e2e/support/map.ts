@@ -1,5 +1,5 @@
 import { Geodesic } from 'geographiclib-geodesic';
-import { expect, getControl, tapControls } from './app';
+import { getControl, tapControls } from './app';
 
 /** The position of the simulated GPS. */
 export const GPS_POSITION = { lat: 21.1243, lng: 70.8242 };
