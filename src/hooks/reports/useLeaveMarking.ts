@@ -5,9 +5,7 @@ import { useAction } from '../useAction';
 import { useNotices } from '../useNotices';
 
 /** Marks dates as leave. Undoing deletes only a record that this hook's instance created. */
-export function useLeaveMarking(
-  onChange: (date: string, isLeave: boolean) => void,
-) {
+export function useLeaveMarking(onChange: () => void) {
   const { showError } = useNotices();
   const markAction = useAction(markLeave);
   const undoAction = useAction(deleteRecord);
@@ -28,7 +26,7 @@ export function useLeaveMarking(
         ? await undoAction.mutateAsync(savedId).then(() => null)
         : (await markAction.mutateAsync(date)).id;
       setRecordIdsByDate(current => ({ ...current, [date]: newId }));
-      onChange(date, newId !== null);
+      onChange();
     } catch (error) {
       showError(error);
     } finally {

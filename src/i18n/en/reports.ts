@@ -13,7 +13,6 @@ export const reports = {
   missingDates_other: '{{count}} dates have no entry',
   noMissingDates: 'Every date has an entry',
   missingDatesHint: 'Tap a date to mark it as leave. Tap it again to undo.',
-  leaveMarked: '{{date}} marked as leave',
   showMoreDates: 'Show more dates',
   format: 'File type',
   pdfFormat: 'PDF',

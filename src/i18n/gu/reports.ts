@@ -15,7 +15,6 @@ export const reports: typeof en.reports = {
   missingDates_other: '{{count}} તારીખની નોંધ નથી',
   noMissingDates: 'બધી તારીખની નોંધ છે',
   missingDatesHint: 'રજા નોંધવા તારીખ દબાવો. રદ કરવા ફરી દબાવો.',
-  leaveMarked: '{{date}}ની રજા નોંધી',
   showMoreDates: 'વધુ તારીખ બતાવો',
   format: 'ફાઇલનો પ્રકાર',
   pdfFormat: 'PDF',
@@ -47,7 +46,7 @@ export const reports: typeof en.reports = {
   unlocatedRecords_other: 'સ્થળ વગરની {{count}} નોંધ લીધી નથી.',
 
   department: 'ગુજરાત વન વિભાગ',
-  footer: 'આ અહેવાલ વન નોંધ (Van Nondh) ઍપથી બનાવેલ છે',
+  footer: 'આ અહેવાલ વન નોંધ (Van Nondh) એપથી બનાવેલ છે',
   treeRegister: 'વૃક્ષ માપણી પત્રક',
   tourDiaryRegister: 'પ્રવાસ ડાયરી',
   sightingRegister: 'વન્યપ્રાણી અવલોકન પત્રક',

@@ -5,7 +5,6 @@ import { Chip } from '../../components/ui/Chip';
 import { useFormatContext } from '../../context/PreferencesContext';
 import { formatDate } from '../../domain/time/formatDate';
 import { useLeaveMarking } from '../../hooks/reports/useLeaveMarking';
-import { useNotices } from '../../hooks/useNotices';
 
 /** One month. */
 const DATE_PAGE_LENGTH = 31;
@@ -22,18 +21,8 @@ export function MissingDatesCard({
   onLeaveChange,
 }: MissingDatesCardProps) {
   const { t, language } = useFormatContext();
-  const { showNotice } = useNotices();
   const [visibleCount, setVisibleCount] = useState(DATE_PAGE_LENGTH);
-  const { toggledDates, isLeave, toggleLeave } = useLeaveMarking(
-    (date, isMarked) => {
-      onLeaveChange();
-      if (isMarked) {
-        showNotice(
-          t('reports.leaveMarked', { date: formatDate(date, language) }),
-        );
-      }
-    },
-  );
+  const { toggledDates, isLeave, toggleLeave } = useLeaveMarking(onLeaveChange);
   const dates = [...new Set([...missingDates, ...toggledDates])].sort();
   if (dates.length === 0) {
     return null;

@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { ErrorBanner } from '../../components/ui/Banner';
-import { FooterButton } from '../../components/ui/Button';
+import { Button, FooterButton } from '../../components/ui/Button';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import type { RecordSelection } from '../../domain/reports/recordSelection';
 import type { GenerationState } from '../../hooks/reports/useReportGeneration';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { countMatchingRecords } from '../../repositories/recordListRepository';
 import { RECORD_ICONS } from '../../theme/recordIcons';
+import { spacing } from '../../theme/tokens';
 import { FooterStatus } from './FooterStatus';
 import { ReadyFooter } from './ReadyFooter';
 
@@ -60,35 +62,44 @@ export function ReportFooter({
   if (state.status === 'ready') {
     return <ReadyFooter report={state.report} onFailure={onReset} />;
   }
-  if (state.status === 'running') {
-    return (
-      <>
-        <ProgressBar
-          label={t('reports.generating')}
-          fraction={state.fraction}
-        />
-        <FooterButton
-          label={t('common.cancel')}
-          variant="secondary"
-          onPress={onReset}
-          testID="report-cancel"
-        />
-      </>
-    );
-  }
+  // Cancel does not take the place of Generate, where a double tap would reach it.
   return (
     <>
-      {state.status === 'failed' ? (
-        <ErrorBanner error={state.error} />
-      ) : (
-        <MatchCount {...countProps} />
+      {state.status === 'idle' && <MatchCount {...countProps} />}
+      {state.status === 'failed' && <ErrorBanner error={state.error} />}
+      {state.status === 'running' && (
+        <View style={styles.progressRow}>
+          <View style={styles.progress}>
+            <ProgressBar
+              label={t('reports.generating')}
+              fraction={state.fraction}
+            />
+          </View>
+          <Button
+            label={t('common.cancel')}
+            variant="plain"
+            onPress={onReset}
+            testID="report-cancel"
+          />
+        </View>
       )}
       <FooterButton
         label={t('reports.generate')}
         icon="document-text-outline"
+        isBusy={state.status === 'running'}
         onPress={onGenerate}
         testID="report-generate"
       />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  progressRow: {
+    width: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  progress: { flex: 1 },
+});
