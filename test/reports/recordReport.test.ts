@@ -1,7 +1,6 @@
 import { renameSync, rmSync, truncateSync } from 'node:fs';
 import { SAMPLE_PROFILE } from '../../dev/sampleData/insertSampleRecords';
 import { saveProfile } from '../../src/usecases/saveProfile';
-import { loadNodeSkia } from '../adapters/photos/loadNodeSkia';
 import {
   createRootDirectory,
   openTestServices,
@@ -12,6 +11,7 @@ import {
   TEST_LOCATION,
 } from '../support/recordFixtures';
 import { generateTestReport, readPrintedHtml } from '../support/reportFixtures';
+import { createTestImage } from '../support/testImages';
 
 let services;
 beforeEach(async () => {
@@ -20,8 +20,10 @@ beforeEach(async () => {
 });
 
 async function addImage() {
-  const image = (await loadNodeSkia()).Surface.Make(64, 48).makeImageSnapshot();
-  return addTestPhoto(services, Buffer.from(image.encodeToBytes()));
+  return addTestPhoto(
+    services,
+    await createTestImage({ width: 64, height: 48 }),
+  );
 }
 
 async function printRecord({ type, id }, options) {

@@ -20,7 +20,7 @@ export async function writeRecordPdf(
         photoNumber: reportPhotos.length + 1,
         dateTime: formatDateTime(photo.takenAt, language),
       }),
-      jpegBase64: await loadReportPhoto(services, photo),
+      jpegBase64: await loadReportPhoto(services, photo.id),
     });
     await reportProgress(reportPhotos.length / (photos.length + 1));
   }
