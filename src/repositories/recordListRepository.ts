@@ -1,10 +1,6 @@
 import type { SqlExecutor } from '../database/database';
 import { toComparisonKey } from '../domain/parsing/normalizeText';
-import {
-  RECORD_TYPES,
-  type FieldRecord,
-  type RecordType,
-} from '../domain/records/record';
+import { RECORD_TYPES, type FieldRecord } from '../domain/records/record';
 import type { RecordSelection } from '../domain/reports/recordSelection';
 import { splitIntoTerms } from '../domain/search/searchTerms';
 import type { DateRange } from '../domain/time/dateRange';
