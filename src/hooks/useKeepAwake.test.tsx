@@ -5,11 +5,15 @@ import { useKeepAwake } from './useKeepAwake';
 
 it('keeps the screen awake until the last caller is done', () => {
   const adapters = { device: createFakeDevice() };
-  const wrapper = ({ children }) => (
+  const Providers = ({ children }) => (
     <AdaptersContext value={adapters}>{children}</AdaptersContext>
   );
-  const firstCaller = renderHook(() => useKeepAwake(true), { wrapper });
-  const secondCaller = renderHook(() => useKeepAwake(true), { wrapper });
+  const firstCaller = renderHook(() => useKeepAwake(true), {
+    wrapper: Providers,
+  });
+  const secondCaller = renderHook(() => useKeepAwake(true), {
+    wrapper: Providers,
+  });
   secondCaller.unmount();
   expect(adapters.device.isKeptAwake).toBe(true);
   firstCaller.unmount();

@@ -87,15 +87,20 @@ test('the screen stays awake until the tally is finished', async ({ page }) => {
   await expect.poll(countWakeLocks).toBe(0);
 });
 
-test('a tree gets the location at which it was measured', async ({ page }) => {
+test('a tree gets the time and location at which it was measured', async ({
+  page,
+}) => {
+  await page.clock.setSystemTime('2026-03-10T09:00:00+05:30');
   await submitFirstTree(page);
   await expectTreeCount(page, 1);
   await expectLatitude(page, '21.1243');
+  await page.clock.setSystemTime('2026-03-10T09:30:00+05:30');
   await updateSimulation(page, { gpsLat: 21.1255 });
   await expect(getControl(page, 'location-distance')).toBeVisible();
   await measureTree(page, 80, '21.1255');
   await saveForm(page);
   await expect(getControl(page, 'value-location')).toContainText('21.1255');
+  await expect(getControl(page, 'value-observedAt')).toContainText('09:3');
 });
 
 test('one confirmation of poor accuracy covers the tally, and a repeated number needs its own', async ({

@@ -14,7 +14,7 @@ const draft = buildTestDraft('tree');
 
 async function renderAutosave() {
   const services = await openTestServices();
-  const wrapper = ({ children }) => (
+  const Providers = ({ children }) => (
     <QueryClientProvider client={createQueryClient()}>
       <I18nextProvider i18n={createI18n('en')}>
         <ServicesContext value={services}>{children}</ServicesContext>
@@ -22,7 +22,7 @@ async function renderAutosave() {
     </QueryClientProvider>
   );
   const { result } = renderHook(() => useDraftAutosave(() => draft), {
-    wrapper,
+    wrapper: Providers,
   });
   return { services, autosave: result.current };
 }

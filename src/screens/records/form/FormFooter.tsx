@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { ErrorBanner } from '../../../components/ui/Banner';
 import { Button, FooterButton } from '../../../components/ui/Button';
 import type { RecordFormState } from '../../../hooks/forms/useRecordForm';
+import { useIsImportingPhotos } from '../../../hooks/photos/usePhotoImport';
 import { sizes } from '../../../theme/tokens';
 
 interface FormFooterProps {
@@ -23,6 +24,8 @@ export function FormFooter({
 }: FormFooterProps) {
   const { t } = useTranslation();
   const { isSaving } = form;
+  // A save during an import would leave the later photos out of the record.
+  const isDisabled = useIsImportingPhotos() || isSaving;
   return (
     <>
       {form.saveError ? <ErrorBanner error={form.saveError} /> : null}
@@ -39,7 +42,7 @@ export function FormFooter({
           icon={onSaveAndAddNext ? undefined : 'checkmark'}
           variant={isInTally ? 'secondary' : 'primary'}
           isBusy={isSaving && !onSaveAndAddNext}
-          isDisabled={isSaving}
+          isDisabled={isDisabled}
           onPress={onSave}
           testID="record-save"
         />
@@ -48,7 +51,7 @@ export function FormFooter({
         <Button
           label={t('tally.saveAndAddNext')}
           variant={isInTally ? 'primary' : 'secondary'}
-          isDisabled={isSaving}
+          isDisabled={isDisabled}
           onPress={onSaveAndAddNext}
           style={styles.nextButton}
           testID="record-save-next"

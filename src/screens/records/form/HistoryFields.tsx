@@ -72,7 +72,6 @@ export function SpeciesField({
           ? undefined
           : t('form.recognisedSpecies', { name: current.value })
       }
-      selectTextOnFocus
       hasPermanentShortcuts
       shortcuts={likelySpecies.slice(0, MAX_SHORTCUT_COUNT)}
       selectedKey={current.key}

@@ -106,7 +106,7 @@ export function RecordForm({
         <View
           ref={fieldNavigation.contentRef}
           collapsable={false}
-          style={styles.content}
+          style={[styles.content, form.isSaving && styles.lockedContent]}
         >
           {tally && <TallyPanel tally={tally} onCorrect={openCorrection} />}
           {recordType === 'tourDiary' && !source.savedRecord && (
@@ -126,4 +126,8 @@ export function RecordForm({
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: spacing.gap } });
+const styles = StyleSheet.create({
+  content: { gap: spacing.gap },
+  // A change made during the write would be in neither the record nor a draft.
+  lockedContent: { pointerEvents: 'none' },
+});
