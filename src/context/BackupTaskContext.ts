@@ -20,7 +20,8 @@ export type BackupOutcome = { name: BackupTaskName } & (
 
 /** Runs one task at a time, above the navigator, so that an upload outlives its screen. */
 export interface BackupTaskRunner {
-  progress: BackupProgress | null;
+  /** The progress of an upload whose panel the user has closed. */
+  backgroundProgress: BackupProgress | null;
   /** How the last task ended. Null after a cancellation. */
   outcome: BackupOutcome | null;
   /** Resolves to whether runUseCase succeeded. While another task runs, it shows that one instead. */

@@ -1,7 +1,10 @@
 import { findLastBackup } from '../domain/backup/backupStatus';
 import type { BackupResult, BackupTask } from '../domain/backup/backupTask';
 import { measureLocalData } from '../repositories/archiveRepository';
-import { listLastBackups } from '../repositories/backupRepository';
+import {
+  listLastBackups,
+  loadCurrentRevision,
+} from '../repositories/backupRepository';
 import type { AppServices } from '../services/appServices';
 import { completeUpload } from '../services/backup/completeUpload';
 import {
@@ -37,7 +40,8 @@ async function selectForeignArchives(
 
 /**
  * Backs up to Drive, or restores instead when Drive holds another install's archive and the
- * user chooses so. isContinuing resumes an unfinished upload without asking.
+ * user chooses so. isContinuing resumes an unfinished upload without asking, unless records
+ * have changed since.
  */
 export function backUpToDrive(
   services: AppServices,
@@ -51,9 +55,10 @@ export function backUpToDrive(
 
     const earlierUpload = await loadContinuableUpload(services);
     if (earlierUpload) {
-      const { archive } = earlierUpload;
+      const { archive, revision } = earlierUpload;
+      const isCurrent = revision === (await loadCurrentRevision(database));
       if (
-        isContinuing ||
+        (isContinuing && isCurrent) ||
         (await requestAnswer(task, { kind: 'pendingUpload', archive })) ===
           'confirm'
       ) {

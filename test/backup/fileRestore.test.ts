@@ -146,6 +146,28 @@ it('restores a minimal archive that another program wrote', async () => {
   });
 });
 
+it('leaves no row of the replaced data in any table', async () => {
+  await restoreTestArchive(
+    source,
+    await createTestArchive(await openTestServices()),
+  );
+  const filledTables = [];
+  for (const { name } of await source.database.execute(
+    "SELECT name FROM sqlite_schema WHERE type = 'table' ORDER BY name",
+  )) {
+    const rows = await source.database.execute(`SELECT * FROM ${name}`);
+    if (rows.some(row => row.record_count !== 0)) {
+      filledTables.push(name);
+    }
+  }
+  expect(filledTables).toEqual([
+    'history_fields',
+    'last_backups',
+    'revision_counter',
+    'stores',
+  ]);
+});
+
 it('keeps the unknown properties of a draft', async () => {
   await restoreTestArchive(
     target,

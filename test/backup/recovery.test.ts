@@ -39,9 +39,9 @@ beforeEach(async () => {
   backedUpData = await readUserData(services);
 });
 
-function restoreInRecovery(path) {
+function restoreInRecovery(path, task = createTestTask()) {
   adapters.documents.pickedPaths = [path];
-  return restoreFromFile(createRecoveryTarget(adapters), createTestTask());
+  return restoreFromFile(createRecoveryTarget(adapters), task);
 }
 
 describe.each([
@@ -96,6 +96,17 @@ describe.each([
     });
     expect(readFileSync(databasePath).equals(databaseBytes)).toBe(true);
     expect(await hasKeptDatabase(adapters.files)).toBe(false);
+  });
+
+  it('finishes a restore that is cancelled after the database was moved', async () => {
+    const task = createTestTask();
+    task.onProgress = ({ phase }) => phase === 'restoring' && task.cancelTask();
+    await restoreInRecovery(archivePath, task);
+    const restoredServices = await openTestServices(
+      services.rootDirectory,
+      adapters,
+    );
+    expect(await readUserData(restoredServices)).toEqual(backedUpData);
   });
 
   it('starts empty without deleting a file', async () => {

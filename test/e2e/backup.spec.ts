@@ -156,6 +156,10 @@ test('uploads while the user records, continues after a kill, and reminds after 
   page,
 }) => {
   await openHome(page);
+  await page.evaluate(() => {
+    window.devControls.adapters.device.setKeepAwake = isEnabled =>
+      (window.isKeptAwake = isEnabled);
+  });
   // An unanswered chunk keeps the upload running.
   await page.route(/upload_id=/, () => undefined);
   await tapControls(
@@ -168,11 +172,16 @@ test('uploads while the user records, continues after a kill, and reminds after 
   await addRecord(page, 'tree');
   const statusCard = getControl(page, 'backup-status');
   await expect(statusCard).toContainText('Sending to Google Drive');
+  expect(await page.evaluate(() => window.isKeptAwake)).toBe(true);
 
   await page.reload();
   await page.unrouteAll();
   await expect(statusCard).toContainText('has not reached Google Drive yet');
   await tapControls(page, 'backup-status', 'backup-continue');
+  await expect(getControl(page, 'dialog')).toContainText(
+    'does not have your later changes',
+  );
+  await tapControls(page, 'dialog-confirm');
   await expect(getControl(page, 'backup-result')).toBeVisible();
   await returnToHome(page);
   await expect(statusCard).toContainText(

@@ -28,12 +28,12 @@ export function BackupStatusCard() {
   const navigation = useNavigation();
   const styles = useStyles();
   const status = useBackupStatus();
-  const { progress } = useBackupTaskRunner();
+  const { backgroundProgress } = useBackupTaskRunner();
   if (!status) {
     return <DatabaseDamageBanner />;
   }
   const isOverdue = isBackupOverdue(status, new Date());
-  const isUploading = progress?.phase === 'uploading';
+
   return (
     <>
       <DatabaseDamageBanner />
@@ -78,8 +78,8 @@ export function BackupStatusCard() {
             ))}
           </View>
         )}
-        {isUploading && <BackupProgressBar {...progress} />}
-        {!isUploading && status.pendingArchive && (
+        {backgroundProgress && <BackupProgressBar {...backgroundProgress} />}
+        {!backgroundProgress && status.pendingArchive && (
           <AppText variant="small" color="warning">
             {t('backup.pendingNotice', {
               time: formatDateTime(status.pendingArchive.createdAt, language),

@@ -17,7 +17,12 @@ export function BackupTaskProvider({ children }: PropsWithChildren) {
     !runningTask.isInBackground &&
     !isDialogOpen;
   return (
-    <BackupTaskContext value={{ ...runner, progress }}>
+    <BackupTaskContext
+      value={{
+        ...runner,
+        backgroundProgress: runningTask?.isInBackground ? progress : null,
+      }}
+    >
       <View style={styles.content} aria-hidden={isPanelOpen}>
         {children}
       </View>

@@ -17,7 +17,7 @@ import { Card } from '../ui/Card';
 export function DriveAccountCard() {
   const { t } = useTranslation();
   const { secrets } = useAdapters();
-  const { progress } = useBackupTaskRunner();
+  const { backgroundProgress } = useBackupTaskRunner();
   const { showError, showNotice } = useNotices();
   const { data: email, refetch } = useQuery({
     queryKey: ['driveAccountEmail'],
@@ -44,7 +44,7 @@ export function DriveAccountCard() {
       <Button
         label={t('backup.signOut')}
         variant="secondary"
-        isDisabled={progress !== null}
+        isDisabled={backgroundProgress !== null}
         onPress={() => signOutOfDrive().catch(showError)}
         testID="drive-sign-out"
       />

@@ -38,6 +38,12 @@ const draftSchema = z.looseObject({
   ),
   girthUnit: z.enum(GIRTH_UNITS).default('cm'),
   photos: z.array(photoSchema.loose()).default([]),
+  tally: z
+    .looseObject({
+      recordIds: z.array(idSchema),
+      isAccuracyAccepted: flagSchema,
+    })
+    .optional(),
   createdAt: dateTimeSchema,
 });
 

@@ -25,10 +25,13 @@ export function describeCounts(
   { recordCount, photoCount }: DataCounts,
   { t }: FormatContext,
 ): string {
-  return t('backup.contents', {
-    records: t('backup.recordCount', { count: recordCount }),
-    photos: t('drafts.photoCount', { count: photoCount }),
-  });
+  const records = t('backup.recordCount', { count: recordCount });
+  return photoCount === 0
+    ? records
+    : t('backup.contents', {
+        records,
+        photos: t('drafts.photoCount', { count: photoCount }),
+      });
 }
 
 /** Returns the values of the placeholders `time`, `contents` and `size`. */

@@ -35,11 +35,11 @@ export const backup = {
   recordCount_one: '{{count}} record',
   recordCount_other: '{{count}} records',
   contents: '{{records}} and {{photos}}',
-  megabytes: '{{size}} MB',
-  gigabytes: '{{size}} GB',
+  megabytes: '{{size}}\u00A0MB',
+  gigabytes: '{{size}}\u00A0GB',
   transferred: '{{transferred}} of {{total}}',
-  damagedPhotos_one: '{{count}} photo is missing or damaged, in:',
-  damagedPhotos_other: '{{count}} photos are missing or damaged, in:',
+  damagedPhotos_one: '{{count}} photo is missing or damaged:',
+  damagedPhotos_other: '{{count}} photos are missing or damaged:',
   draftOwner: 'Unsaved: {{summary}}',
   moreOwners: 'and {{ownerCount}} more',
 
@@ -78,15 +78,15 @@ export const backup = {
   damagedPhotosTitle: 'Some photos are damaged',
   damagedLocalPhotosMessage:
     'Everything else will be backed up. The earlier backup on Drive may still have good copies.',
-  keepEarlier: 'Back up and keep the earlier one',
-  replaceEarlier: 'Back up and replace the earlier one',
+  keepEarlier: 'Keep both backups',
+  replaceEarlier: 'Replace the earlier one',
   damagedArchivePhotosMessage:
     'All records and the other photos can be restored.',
   restoreAnyway: 'Restore the rest',
   confirmRestoreTitle: 'Restore this backup?',
   archiveDescription: 'The backup of {{time}} has {{contents}} ({{size}}).',
   replacesLocalData:
-    'It will replace everything on this phone: your profile, unsaved entries, {{localContents}}. This cannot be undone.',
+    'It will replace the {{localContents}} on this phone, and your profile, unsaved entries and map files. This cannot be undone.',
   replacesNoRecords:
     'This phone has no saved records. The backup’s profile and settings will replace anything entered here.',
   replacesUnreadableData:

@@ -22,17 +22,17 @@ export function UploadStatus({
   const { t } = context;
   const services = useServices();
   const { showError } = useNotices();
-  const { progress, outcome, startTask } = useBackupTaskRunner();
+  const { backgroundProgress, outcome, startTask } = useBackupTaskRunner();
   const discardAction = useAction<void, void>(discardPendingUpload);
   const continueUpload = () =>
     startTask('backup-drive', task =>
       backUpToDrive(services, task, { isContinuing: true }),
     );
 
-  if (progress?.phase === 'uploading') {
+  if (backgroundProgress) {
     return (
       <TouchableCard onPress={continueUpload} testID="backup-running">
-        <BackupProgressBar {...progress} />
+        <BackupProgressBar {...backgroundProgress} />
       </TouchableCard>
     );
   }

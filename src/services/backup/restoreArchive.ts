@@ -8,6 +8,7 @@ import type { BackupResult, BackupTask } from '../../domain/backup/backupTask';
 import type { Photo } from '../../domain/photo';
 import { assertFreeSpace } from '../storage/assertFreeSpace';
 import { discardPath, getStoreDirectory } from '../storage/directories';
+import { throwIfCancelled } from '../tasks/cancellation';
 import { extractPhotos, extractRequiredEntries } from './extractArchive';
 import { findDamagedPhotos, isPhotoFileIntact } from './findDamagedPhotos';
 import type { InspectedArchive } from './inspectArchive';
@@ -37,6 +38,7 @@ async function ensurePhotoFile(
   return true;
 }
 
+/** Unpacks and checks the archive, and returns the damaged photos that the user has accepted. */
 async function stageArchive(
   target: RestoreTarget,
   { archivePath, manifest, rootNames }: InspectedArchive,
@@ -74,7 +76,7 @@ async function stageArchive(
   if (damagedPhotos.photoCount > 0) {
     await requestAnswer(task, { kind: 'damagedArchivePhotos', damagedPhotos });
   }
-  return { unpackedArchive, damagedPhotos };
+  return damagedPhotos;
 }
 
 /** Unpacks archive into a new store, checks everything, and switches to it in one transaction. */
@@ -91,12 +93,14 @@ export async function restoreArchive(
   await target.registerStore(storeId);
   let areRowsWritten = false;
   try {
-    const { unpackedArchive, damagedPhotos } = await stageArchive(
-      target,
-      archive,
+    const damagedPhotos = await stageArchive(target, archive, directory, task);
+    const unpackedArchive = await openUnpackedArchive(
+      files,
       directory,
-      task,
+      archive.manifest,
+      target.isCommitReversible ? task.signal : undefined,
     );
+    throwIfCancelled(task.signal);
     await target.commitStore(storeId, async sql => {
       await replaceUserData(sql, unpackedArchive, source, task);
       areRowsWritten = true;

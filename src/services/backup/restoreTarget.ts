@@ -9,6 +9,8 @@ import { applyPendingPreferences } from '../storage/applyPendingPreferences';
 /** The data that a restore replaces: that of the running app, or a database that cannot open. */
 export interface RestoreTarget {
   adapters: Adapters;
+  /** False when a rollback cannot undo all that commitStore does, so it must not be cancelled. */
+  isCommitReversible: boolean;
   /** Returns null when the data is unreadable. */
   countLocalData(): Promise<DataCounts | null>;
   /** Returns where the local copy of a photo would be, or null when that is unknown. */
@@ -30,6 +32,7 @@ export function createRestoreTarget({
 }: AppServices): RestoreTarget {
   return {
     adapters,
+    isCommitReversible: true,
     countLocalData: () => measureLocalData(database),
     getLocalPhotoPath: photoStore.getPhotoPath,
     registerStore: storeId => insertStore(database, storeId, 'staged'),

@@ -10,6 +10,7 @@ import { quarantineDatabase } from './keptFiles';
 export function createRecoveryTarget(adapters: Adapters): RestoreTarget {
   return {
     adapters,
+    isCommitReversible: false,
     countLocalData: async () => null,
     getLocalPhotoPath: () => null,
     // The database that can name the store does not exist before commitStore.

@@ -68,6 +68,10 @@ export async function sendNativeRequest(
       appendPath && responsePath,
     );
     const { status, headers: rawHeaders } = response.info();
+    // The headers arrive in an event, which the library drops when the result overtakes it.
+    if (!rawHeaders) {
+      throw new Error('The response arrived without its headers');
+    }
     const headers = Object.fromEntries(
       Object.entries<string>(rawHeaders).map(([name, value]) => [
         name.toLowerCase(),
