@@ -3,8 +3,14 @@ import type { DataCounts } from '../domain/backup/backupTask';
 import type { RecordType } from '../domain/records/record';
 import type { PhotoRow } from './photoRepository';
 
-/** Photo rows, overlay geometry and all derived tables follow these by cascade or trigger. */
+/**
+ * All other tables follow these by cascade or trigger. The search index goes first, because
+ * emptying it in bulk is faster than through the cascade of each record.
+ */
 const USER_DATA_TABLES = [
+  'term_bigrams',
+  'search_terms',
+  'record_terms',
   'records',
   'drafts',
   'profiles',
