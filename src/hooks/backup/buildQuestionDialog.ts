@@ -41,24 +41,15 @@ export function buildQuestionDialog(
         confirmLabel: t('backup.continue'),
       };
     case 'pendingUpload':
-      return {
-        title: t('backup.pendingUploadTitle'),
-        message: t(
-          'backup.pendingUploadMessage',
-          describeArchive(question.archive, context),
-        ),
-        confirmLabel: t('backup.continue'),
-        alternativeLabel: t('backup.startNew'),
-      };
     case 'foreignArchive':
       return {
-        title: t('backup.foreignArchiveTitle'),
+        title: t(`backup.${question.kind}Title`),
         message: t(
-          'backup.foreignArchiveMessage',
+          `backup.${question.kind}Message`,
           describeArchive(question.archive, context),
         ),
-        confirmLabel: t('backup.restoreIt'),
-        alternativeLabel: t('backup.replaceIt'),
+        confirmLabel: t(`backup.${question.kind}Confirm`),
+        alternativeLabel: t(`backup.${question.kind}Alternative`),
       };
     case 'replaceArchive':
       return {
@@ -67,7 +58,7 @@ export function buildQuestionDialog(
           ...describeArchive(question.archive, context),
           localContents: describeCounts(question.local, context),
         }),
-        confirmLabel: t('backup.replaceIt'),
+        confirmLabel: t('backup.foreignArchiveAlternative'),
         isDestructive: true,
       };
     case 'damagedLocalPhotos':

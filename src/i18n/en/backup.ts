@@ -66,12 +66,13 @@ export const backup = {
   pendingUploadTitle: 'Continue the unfinished backup?',
   pendingUploadMessage:
     'The backup of {{time}} ({{contents}}) can go on from where it stopped. It does not have your later changes.',
-  startNew: 'Make a new backup',
+  pendingUploadConfirm: 'Continue that backup',
+  pendingUploadAlternative: 'Make a new backup',
   foreignArchiveTitle: 'Drive already has a backup',
   foreignArchiveMessage:
     'It is from {{time}} and has {{contents}}. It may hold records that are not on this phone.',
-  restoreIt: 'Restore that backup',
-  replaceIt: 'Replace that backup',
+  foreignArchiveConfirm: 'Restore that backup',
+  foreignArchiveAlternative: 'Replace that backup',
   replaceArchiveTitle: 'Replace the backup on Drive?',
   replaceArchiveMessage:
     'The backup of {{time}}, with {{contents}}, will be deleted for good.\n\nDrive will then have only what is on this phone: {{localContents}}.',

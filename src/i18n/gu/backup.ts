@@ -66,12 +66,13 @@ export const backup: typeof en.backup = {
   pendingUploadTitle: 'અધૂરો બેકઅપ આગળ ચલાવવો છે?',
   pendingUploadMessage:
     '{{time}} નો બેકઅપ ({{contents}}) અટક્યો હતો ત્યાંથી આગળ ચાલી શકે છે. તે પછીના ફેરફાર તેમાં નથી.',
-  startNew: 'નવો બેકઅપ લો',
+  pendingUploadConfirm: 'તે બેકઅપ આગળ ચલાવો',
+  pendingUploadAlternative: 'નવો બેકઅપ લો',
   foreignArchiveTitle: 'ડ્રાઇવમાં પહેલેથી બેકઅપ છે',
   foreignArchiveMessage:
     'તે {{time}} નો છે અને તેમાં {{contents}} છે. આ ફોનમાં ન હોય તેવી નોંધો તેમાં હોઈ શકે.',
-  restoreIt: 'તે બેકઅપમાંથી પાછું લાવો',
-  replaceIt: 'તે બેકઅપ બદલી નાખો',
+  foreignArchiveConfirm: 'તે બેકઅપમાંથી પાછું લાવો',
+  foreignArchiveAlternative: 'તે બેકઅપ બદલી નાખો',
   replaceArchiveTitle: 'ડ્રાઇવનો બેકઅપ બદલી નાખવો છે?',
   replaceArchiveMessage:
     '{{time}} નો બેકઅપ ({{contents}}) કાયમ માટે નીકળી જશે.\n\nપછી ડ્રાઇવમાં ફક્ત આ ફોનમાં છે તે જ રહેશે: {{localContents}}.',
