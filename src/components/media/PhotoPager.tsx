@@ -3,7 +3,7 @@ import { Animated, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import type { Size } from '../../domain/images/imageSize';
 import type { Photo } from '../../domain/photo';
-import { useViewSize } from '../../hooks/photos/useViewSize';
+import { useLayoutSize } from '../../hooks/map/useLayoutSize';
 import { useIsMotionReduced } from '../../hooks/useIsMotionReduced';
 
 /** A drag that first moves this far vertically belongs to the scroll view around the pager. */
@@ -31,7 +31,7 @@ export function PhotoPager({
   isSwipeEnabled = true,
   renderPhoto,
 }: PhotoPagerProps) {
-  const [pageSize, handleLayout] = useViewSize();
+  const [pageSize, handleLayout] = useLayoutSize();
   const width = pageSize?.width ?? 1;
   const isMotionReduced = useIsMotionReduced();
   const [position] = useState(() => new Animated.Value(index));

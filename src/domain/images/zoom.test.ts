@@ -1,4 +1,9 @@
-import { clampZoom, INITIAL_ZOOM, MAX_ZOOM_SCALE, scaleZoom } from './zoom';
+import {
+  clampTranslation,
+  INITIAL_ZOOM,
+  MAX_ZOOM_SCALE,
+  scaleZoom,
+} from './zoom';
 
 const VIEW_SIZE = { width: 400, height: 800 };
 const CENTER = { x: 200, y: 400 };
@@ -24,7 +29,7 @@ it.each([
 
 it('pans up to the edge of the photo, and not along an axis on which it fits', () => {
   expect(
-    clampZoom(
+    clampTranslation(
       { scale: 2, x: -900, y: 900 },
       { width: 400, height: 300 },
       VIEW_SIZE,

@@ -36,7 +36,11 @@ export function scaleZoom(
 }
 
 /** Limits the translation, so that no edge of the centred content is dragged into the view. */
-export function clampZoom(zoom: Zoom, contentSize: Size, viewSize: Size): Zoom {
+export function clampTranslation(
+  zoom: Zoom,
+  contentSize: Size,
+  viewSize: Size,
+): Zoom {
   function clampOffset(offset: number, dimension: keyof Size) {
     const overflow = contentSize[dimension] * zoom.scale - viewSize[dimension];
     return overflow > 0 ? clampValue(offset, -overflow / 2, overflow / 2) : 0;

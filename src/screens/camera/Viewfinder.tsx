@@ -7,7 +7,7 @@ import { useAdapters } from '../../context/ServicesContext';
 import type { Photo } from '../../domain/photo';
 import { useCameraSession } from '../../hooks/photos/useCameraSession';
 import { usePhotoCapture } from '../../hooks/photos/usePhotoCapture';
-import { useViewSize } from '../../hooks/photos/useViewSize';
+import { useLayoutSize } from '../../hooks/map/useLayoutSize';
 import { mediaColors } from '../../theme/mediaTokens';
 import { CameraBar } from './CameraBar';
 import { CameraOverlay } from './CameraOverlay';
@@ -21,7 +21,7 @@ interface ViewfinderProps {
 export function Viewfinder({ onPhoto, onRestart }: ViewfinderProps) {
   const { t } = useTranslation();
   const CameraPreview = useAdapters().camera.getPreviewComponent();
-  const [previewSize, handleLayout] = useViewSize();
+  const [previewSize, handleLayout] = useLayoutSize();
   const { top } = useSafeAreaInsets();
   const session = useCameraSession();
   const { takePhoto, isCapturing, error } = usePhotoCapture(onPhoto);

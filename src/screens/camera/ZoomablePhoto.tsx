@@ -13,7 +13,7 @@ import {
   type Size,
 } from '../../domain/images/imageSize';
 import {
-  clampZoom,
+  clampTranslation,
   INITIAL_ZOOM,
   scaleZoom,
   type Zoom,
@@ -73,7 +73,11 @@ export function ZoomablePhoto({
 
   function changeZoom(zoom: Zoom) {
     showZoom(
-      clampZoom(zoom, calculateContainedRect(imageSize, viewSize), viewSize),
+      clampTranslation(
+        zoom,
+        calculateContainedRect(imageSize, viewSize),
+        viewSize,
+      ),
     );
     onZoomedChange(zoom.scale > 1);
   }
