@@ -12,7 +12,7 @@ it('treats spellings that differ in digit script, spacing or case as one compart
   await insertTestRecords(
     services,
     'tree',
-    ['૧૨', '12', '12 ', '2', '120', '12a', '12A', null].map(compartment => ({
+    ['૧૨', '12', '12 ', '2', '120', '12 a', '12A', null].map(compartment => ({
       compartment,
     })),
   );

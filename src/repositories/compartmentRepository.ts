@@ -7,6 +7,11 @@ import type { DateRange } from '../domain/time/dateRange';
 
 const SORT_DIGIT_COUNT = 10;
 
+/** Also drops inner spaces, so that "12 A" and "12A" are one compartment. */
+export function toCompartmentKey(text: string): string {
+  return toComparisonKey(text).replace(/ /g, '');
+}
+
 /** Returns each distinct compartment text of the trees in dateRange, as it was typed. */
 export async function listCompartmentSpellings(
   sql: SqlExecutor,
@@ -35,7 +40,7 @@ export async function listCompartments(
 ): Promise<string[]> {
   const spellings = await listCompartmentSpellings(sql, dateRange);
   const namesByKey = new Map(
-    spellings.map(text => [toComparisonKey(text), normalizeText(text)]),
+    spellings.map(text => [toCompartmentKey(text), normalizeText(text)]),
   );
   return [...namesByKey.values()]
     .filter(Boolean)

@@ -1,10 +1,12 @@
 import type { SqlExecutor } from '../database/database';
-import { toComparisonKey } from '../domain/parsing/normalizeText';
 import { RECORD_TYPES, type FieldRecord } from '../domain/records/record';
 import type { RecordSelection } from '../domain/reports/recordSelection';
 import { splitIntoTerms } from '../domain/search/searchTerms';
 import type { DateRange } from '../domain/time/dateRange';
-import { listCompartmentSpellings } from './compartmentRepository';
+import {
+  listCompartmentSpellings,
+  toCompartmentKey,
+} from './compartmentRepository';
 import { createWordCondition, type SqlCondition } from './searchCondition';
 
 /** Bounds the size of the SQL expression when a whole paragraph is pasted into search. */
@@ -65,11 +67,11 @@ async function createCompartmentCondition(
   compartment: string,
   dateRange: DateRange | undefined,
 ): Promise<SqlCondition> {
-  const key = toComparisonKey(compartment);
+  const key = toCompartmentKey(compartment);
   const spellings = await listCompartmentSpellings(sql, dateRange);
   return createInCondition(
     "data ->> 'compartment'",
-    spellings.filter(spelling => toComparisonKey(spelling) === key),
+    spellings.filter(spelling => toCompartmentKey(spelling) === key),
   );
 }
 
