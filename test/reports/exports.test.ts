@@ -74,6 +74,7 @@ describe('Excel', () => {
         Latitude: 21.1243,
         Longitude: 70.8242,
         'Accuracy (m)': 5,
+        'Location source': 'GPS',
         Notes: NOTES,
       },
     ]);

@@ -200,6 +200,21 @@ it('prints markup in users’ text as text, and forbids scripts and remote resou
   expect(html).toContain(`content="default-src 'none';`);
 });
 
+it.each(['pdf', 'csv', 'kml'])(
+  'marks a mock location in a %s file',
+  async format => {
+    await insertTestRecords(services, 'sighting', [
+      { location: { ...TEST_LOCATION, isMocked: true } },
+    ]);
+    const { files } = await generateTestReport(
+      services,
+      { type: 'sighting' },
+      { format },
+    );
+    expect(readFileSync(files[0].path, 'utf8')).toContain('Mock location');
+  },
+);
+
 describe.each(['pdf', 'csv'])('%s without coordinates', format => {
   it.each(RECORD_TYPES)('has no location of a %s record', async type => {
     await insertTestRecords(services, type, [

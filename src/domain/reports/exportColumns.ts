@@ -11,9 +11,11 @@ import {
 import { convertGirthToUnit } from '../records/tree';
 import { getLocalDate, getLocalTime } from '../time/dateTime';
 import {
+  cacheResults,
   calculateReportedDiameter,
   createFieldFormatter,
   formatDiameterHeading,
+  getFieldLocation,
   isPlaceholderField,
   listReportedFields,
 } from './reportFields';
@@ -38,13 +40,31 @@ function createLocationColumns(
 ): ExportColumn[] {
   const prefix =
     name === 'location' ? '' : `${formatFieldLabel(name, context)}: `;
-  return LOCATION_COMPONENTS.map(component => ({
-    key: `${name}_${component}`,
-    heading: prefix + context.t(`reports.${component}`),
-    valueType: 'number',
-    getValue: record =>
-      (getFieldValue(record, name) as Location | null)?.[component] ?? null,
-  }));
+  const componentColumns = LOCATION_COMPONENTS.map(
+    (component): ExportColumn => ({
+      key: `${name}_${component}`,
+      heading: prefix + context.t(`reports.${component}`),
+      valueType: 'number',
+      getValue: record => getFieldLocation(record, name)?.[component] ?? null,
+    }),
+  );
+  const formatSource = cacheResults((source: Location['source'] | 'mock') =>
+    context.t(`location.${source}Source`),
+  );
+  return [
+    ...componentColumns,
+    {
+      key: `${name}_source`,
+      heading: prefix + context.t('reports.locationSource'),
+      valueType: 'text',
+      getValue(record) {
+        const location = getFieldLocation(record, name);
+        return (
+          location && formatSource(location.isMocked ? 'mock' : location.source)
+        );
+      },
+    },
+  ];
 }
 
 function createValueReader(

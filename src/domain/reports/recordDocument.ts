@@ -1,6 +1,7 @@
+import { describeLocationSource } from '../geo/describeLocation';
 import type { FieldName } from '../records/definition';
 import { formatRecordFields, formatRecordTime } from '../records/formatRecord';
-import { getFieldValue, type FieldRecord } from '../records/record';
+import type { FieldRecord } from '../records/record';
 import { createSerialColumn } from './registers/recordTable';
 import type {
   ReportBlock,
@@ -10,6 +11,7 @@ import type {
   TableCell,
 } from './reportDocument';
 import {
+  getFieldLocation,
   groupRupeeDigits,
   isFieldReported,
   isPlaceholderField,
@@ -28,17 +30,8 @@ function formatLocationSource(
   name: FieldName,
   { t }: ReportContext,
 ): string {
-  const value = getFieldValue(record, name);
-  if (value === null || typeof value !== 'object') {
-    return '';
-  }
-  const source = t(`reports.${value.source}Source`);
-  return value.accuracyM === null
-    ? source
-    : t('reports.sourceWithAccuracy', {
-        source,
-        accuracyM: Math.ceil(value.accuracyM),
-      });
+  const location = getFieldLocation(record, name);
+  return location ? describeLocationSource(location, t) : '';
 }
 
 function buildFieldTable(

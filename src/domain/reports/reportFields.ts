@@ -1,3 +1,4 @@
+import type { Location } from '../geo/location';
 import { roundNumber } from '../numbers';
 import type { FieldDefinition, FieldName } from '../records/definition';
 import { formatFieldValue } from '../records/formatRecord';
@@ -66,12 +67,25 @@ export function groupRupeeDigits(name: FieldName, text: string): string {
   return text && name.endsWith('Inr') ? formatRupees(Number(text)) : text;
 }
 
+/** Returns null when the field is unset or is not a location. */
+export function getFieldLocation(
+  record: FieldRecord,
+  name: FieldName,
+): Location | null {
+  const value = getFieldValue(record, name);
+  return typeof value === 'object' ? value : null;
+}
+
 export function createFieldFormatter(
   field: FieldDefinition,
   context: ReportContext,
 ): (record: FieldRecord) => string {
-  const formatValue = (record: FieldRecord) =>
-    groupRupeeDigits(field.name, formatFieldValue(record, field, context));
+  function formatValue(record: FieldRecord): string {
+    const text = formatFieldValue(record, field, context);
+    return getFieldLocation(record, field.name)?.isMocked
+      ? `${text} (${context.t('location.mockSource')})`
+      : groupRupeeDigits(field.name, text);
+  }
   return CACHED_KINDS.includes(field.kind)
     ? cacheResults(formatValue, record => getFieldValue(record, field.name))
     : formatValue;

@@ -121,10 +121,7 @@ export const reports = {
 
   particular: 'Particulars',
   details: 'Details',
-  gpsSource: 'From GPS',
-  mapSource: 'Picked on the map',
-  manualSource: 'Typed in',
-  sourceWithAccuracy: '{{source}}, accuracy {{accuracyM}} m',
+  locationSource: 'Location source',
   photos: 'Photos',
   photoCaption: 'Photo {{photoNumber}}: {{dateTime}}',
   photoUnreadable: 'This photo is damaged or missing.',

@@ -122,10 +122,7 @@ export const reports: typeof en.reports = {
 
   particular: 'બાબત',
   details: 'વિગત',
-  gpsSource: 'GPSથી લીધેલ',
-  mapSource: 'નકશા પરથી લીધેલ',
-  manualSource: 'હાથે લખેલ',
-  sourceWithAccuracy: '{{source}}, ચોકસાઈ {{accuracyM}} મી.',
+  locationSource: 'સ્થળ કઈ રીતે લીધું',
   photos: 'ફોટા',
   photoCaption: 'ફોટો {{photoNumber}}: {{dateTime}}',
   photoUnreadable: 'આ ફોટો બગડેલો છે કે મળતો નથી.',

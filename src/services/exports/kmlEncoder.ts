@@ -1,16 +1,17 @@
-import type { Location } from '../../domain/geo/location';
 import {
   formatFieldLabel,
   summarizeRecord,
 } from '../../domain/records/formatRecord';
 import {
-  getFieldValue,
   getRecordDateTime,
   type FieldRecord,
   type RecordType,
 } from '../../domain/records/record';
 import { listExportColumns } from '../../domain/reports/exportColumns';
-import { listReportedFields } from '../../domain/reports/reportFields';
+import {
+  getFieldLocation,
+  listReportedFields,
+} from '../../domain/reports/reportFields';
 import type { ReportContext } from '../../domain/reports/reportRequest';
 import { escapeMarkup } from '../reports/escapeMarkup';
 import { XML_DECLARATION, type ExportEncoder } from './exportEncoder';
@@ -53,7 +54,7 @@ export function createKmlEncoder(
 
   function encodePlacemarks(record: FieldRecord): string[] {
     return locationFields.map(({ name }) => {
-      const location = getFieldValue(record, name) as Location | null;
+      const location = getFieldLocation(record, name);
       if (!location) {
         return '';
       }
