@@ -143,3 +143,8 @@ body > div > * {
     font-size: 12px;
   }
 }
+
+/* The live stamp sets allowFontScaling to false, as the saved stamp ignores the text size. */
+[data-testid='camera-stamp'] {
+  --font-scale: 1;
+}

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Location } from '../../domain/geo/location';
 import type { Viewport } from '../../domain/map/viewport';
 import type { RecordType } from '../../domain/records/record';
-import { useLayoutSize } from '../../hooks/map/useLayoutSize';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { MAP_COLORS } from '../../theme/mapColors';
 import { RECORD_ICONS } from '../../theme/recordIcons';
 import { radius, sizes, spacing } from '../../theme/tokens';

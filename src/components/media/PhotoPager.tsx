@@ -3,7 +3,7 @@ import { Animated, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import type { Size } from '../../domain/images/imageSize';
 import type { Photo } from '../../domain/photo';
-import { useLayoutSize } from '../../hooks/map/useLayoutSize';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useIsMotionReduced } from '../../hooks/useIsMotionReduced';
 
 /** A drag that first moves this far vertically belongs to the scroll view around the pager. */

@@ -1,3 +1,4 @@
+import { clampNumber } from '../numbers';
 import type { Size } from './imageSize';
 
 export const MAX_ZOOM_SCALE = 6;
@@ -14,10 +15,6 @@ export interface Zoom extends Point {
 
 export const INITIAL_ZOOM: Zoom = { scale: 1, x: 0, y: 0 };
 
-function clampValue(value: number, minimum: number, maximum: number): number {
-  return Math.min(Math.max(value, minimum), maximum);
-}
-
 /** Multiplies the scale by factor. The content under focalPoint, in view coordinates, stays there. */
 export function scaleZoom(
   zoom: Zoom,
@@ -25,7 +22,7 @@ export function scaleZoom(
   focalPoint: Point,
   viewSize: Size,
 ): Zoom {
-  const scale = clampValue(zoom.scale * factor, 1, MAX_ZOOM_SCALE);
+  const scale = clampNumber(zoom.scale * factor, 1, MAX_ZOOM_SCALE);
   const scaleOffset = (offset: number, focalOffset: number) =>
     focalOffset - ((focalOffset - offset) * scale) / zoom.scale;
   return {
@@ -43,7 +40,7 @@ export function clampTranslation(
 ): Zoom {
   function clampOffset(offset: number, dimension: keyof Size) {
     const overflow = contentSize[dimension] * zoom.scale - viewSize[dimension];
-    return overflow > 0 ? clampValue(offset, -overflow / 2, overflow / 2) : 0;
+    return overflow > 0 ? clampNumber(offset, -overflow / 2, overflow / 2) : 0;
   }
   return {
     scale: zoom.scale,

@@ -1,3 +1,4 @@
+import { clampNumber } from '../numbers';
 import type { Bounds } from './bounds';
 import {
   createProjection,
@@ -16,10 +17,6 @@ const MAX_LATITUDE = 85;
 /** Keeps fitted pins clear of the buttons at the side and the badge at the top. */
 const FIT_MARGIN_PX = { x: 84, y: 124 };
 const MIN_FIT_FRACTION = 0.3;
-
-function clampNumber(value: number, minimum: number, maximum: number): number {
-  return Math.min(Math.max(value, minimum), maximum);
-}
 
 export function clampZoom(zoom: number): number {
   return clampNumber(zoom, MIN_ZOOM, MAX_ZOOM);

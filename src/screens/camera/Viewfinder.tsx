@@ -7,7 +7,7 @@ import { useAdapters } from '../../context/ServicesContext';
 import type { Photo } from '../../domain/photo';
 import { useCameraSession } from '../../hooks/photos/useCameraSession';
 import { usePhotoCapture } from '../../hooks/photos/usePhotoCapture';
-import { useLayoutSize } from '../../hooks/map/useLayoutSize';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { mediaColors } from '../../theme/mediaTokens';
 import { CameraBar } from './CameraBar';
 import { CameraOverlay } from './CameraOverlay';

@@ -8,7 +8,7 @@ import { Screen } from '../../components/ui/Screen';
 import { useResultSender } from '../../context/ScreenResultContext';
 import type { Coordinates } from '../../domain/geo/location';
 import { roundNumber } from '../../domain/numbers';
-import { useLayoutSize } from '../../hooks/map/useLayoutSize';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import type { RouteProps } from '../../navigation/routes';
 import { loadContentBounds } from '../../repositories/mapRecordRepository';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
-import type { MapSize } from '../../domain/map/viewport';
+import type { Size } from '../domain/images/imageSize';
 
 /** Returns a view's last non-zero size, which survives while another screen covers it. */
 export function useLayoutSize() {
-  const [size, setSize] = useState<MapSize | null>(null);
+  const [size, setSize] = useState<Size | null>(null);
   function updateSize({ nativeEvent }: LayoutChangeEvent) {
     const { width, height } = nativeEvent.layout;
     if (
