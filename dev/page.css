@@ -144,7 +144,10 @@ body > div > * {
   }
 }
 
-/* The live stamp sets allowFontScaling to false, as the saved stamp ignores the text size. */
-[data-testid='camera-stamp'] {
+/* These set allowFontScaling to false, which React Native Web ignores. */
+[data-testid='camera-stamp'],
+[data-testid='map-grid'],
+[data-testid='map-scale'],
+[data-testid='map-cluster'] {
   --font-scale: 1;
 }

@@ -12,6 +12,8 @@ import { createStyleHook } from '../../theme/usePalette';
 import { MapText } from './MapText';
 
 const LINE_OPACITY = 0.3;
+/** Keeps a parallel's label above the meridians' labels and the scale bar. */
+const BOTTOM_CLEARANCE = 2 * spacing.xxl;
 
 interface GridLayerProps {
   viewport: Viewport;
@@ -41,12 +43,13 @@ export const GridLayer = memo(function GridLayerContent({
     >
       {parallels.map(({ degrees, label }) => {
         const top = toPoint({ lat: degrees, lng: 0 }).y;
-        const isAboveMeridianLabels =
-          top < layerViewport.height - bottom - spacing.xl;
+        const hasRoomForLabel =
+          top >= bottom &&
+          top < layerViewport.height - bottom - BOTTOM_CLEARANCE;
         return (
           <Fragment key={label}>
             <View style={[styles.line, styles.parallel, { top }]} />
-            {isAboveMeridianLabels && (
+            {hasRoomForLabel && (
               <MapText
                 color="secondaryText"
                 style={[styles.label, { top, left }]}
@@ -62,12 +65,14 @@ export const GridLayer = memo(function GridLayerContent({
         return (
           <Fragment key={label}>
             <View style={[styles.line, styles.meridian, { left: x }]} />
-            <MapText
-              color="secondaryText"
-              style={[styles.label, { left: x + spacing.xs, bottom }]}
-            >
-              {label}
-            </MapText>
+            {x + spacing.xs >= left && (
+              <MapText
+                color="secondaryText"
+                style={[styles.label, { left: x + spacing.xs, bottom }]}
+              >
+                {label}
+              </MapText>
+            )}
           </Fragment>
         );
       })}

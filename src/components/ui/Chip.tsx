@@ -29,7 +29,8 @@ export function Chip({
 }: ChipProps) {
   const styles = useStyles();
   const fillColor = usePalette()[color];
-  const iconName = isSelected ? 'checkmark' : icon;
+  // Selection fills the chip and keeps its width, so that no neighbour moves under a finger.
+  const iconName = icon && isSelected ? 'checkmark' : icon;
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : selectionRole}

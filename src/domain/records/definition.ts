@@ -47,6 +47,8 @@ export type FieldDefinition<Name = FieldName> = FieldKind & {
   /** Defaults to `details`. */
   section?: FormSectionName;
   isRequired?: boolean;
+  /** Shares a row of the form with its half-width neighbour. */
+  isHalfWidth?: boolean;
   historyCategory?: HistoryCategory;
 };
 

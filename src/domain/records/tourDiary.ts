@@ -89,8 +89,8 @@ export const tourDiaryDefinition: RecordDefinition<TourDiaryFields> = {
   schema: tourDiarySchema,
   fields: [
     { name: 'date', kind: 'date', isRequired: true },
-    { name: 'startTime', kind: 'time', isRequired: true },
-    { name: 'endTime', kind: 'time', isRequired: true },
+    { name: 'startTime', kind: 'time', isRequired: true, isHalfWidth: true },
+    { name: 'endTime', kind: 'time', isRequired: true, isHalfWidth: true },
     { name: 'endsNextDay', kind: 'boolean' },
     {
       name: 'fromPlace',

@@ -80,8 +80,8 @@ export const treeDefinition: RecordDefinition<TreeFields> = {
       historyCategory: 'tree',
       isRequired: true,
     },
-    { name: 'girthCm', kind: 'girth', isRequired: true },
-    { name: 'heightM', kind: 'decimal', isRequired: true },
+    { name: 'girthCm', kind: 'girth', isRequired: true, isHalfWidth: true },
+    { name: 'heightM', kind: 'decimal', isRequired: true, isHalfWidth: true },
     {
       name: 'condition',
       kind: 'chips',

@@ -4,6 +4,7 @@ import { useFormatContext } from '../../context/PreferencesContext';
 import { describeIssue } from '../../domain/forms/describeIssue';
 import {
   convertProfileToValues,
+  PROFILE_TEXT_FIELDS,
   profileFormSchema,
   type ProfileValues,
 } from '../../domain/forms/profileForm';
@@ -37,10 +38,9 @@ export function useProfileForm() {
     /** Undefined until every field is valid. */
     details,
     invalidFieldNames: [
-      ...new Set(
-        error?.issues.map(({ path }) => path[0] as keyof ProfileValues),
-      ),
-    ],
+      ...PROFILE_TEXT_FIELDS,
+      'confirmedStaff' as const,
+    ].filter(name => error?.issues.some(({ path }) => path[0] === name)),
     isDirty: formState.isDirty,
     /** True when saving would change the posting that existing records print under. */
     needsPostingReason: Boolean(

@@ -7,7 +7,7 @@ export const form = {
   notes: 'Photos and notes',
   photos: 'Photos',
   more: 'More details',
-  girthHint: 'Measure at 1.37 m above the ground.',
+  girthHint: 'At 1.37 m height',
   diameterHint: 'Diameter: {{diameter}}',
   discard: 'Discard',
   discardTitle: 'Discard what you entered?',

@@ -18,6 +18,7 @@ export const records = {
   treeSummary: 'Girth {{girth}}, height {{heightM}} m',
   search: 'Search',
   empty: 'No records yet',
+  emptyHint: 'Tap Add below to make the first one.',
   noMatches: 'No records match',
   clearFilters: 'Show all records',
   showRecords: 'Show records',

@@ -9,7 +9,7 @@ export const form: typeof en.form = {
   notes: 'ફોટા અને નોંધ',
   photos: 'ફોટા',
   more: 'વધુ વિગત',
-  girthHint: 'જમીનથી 1.37 મી. ઊંચાઈએ માપો.',
+  girthHint: '1.37 મી. ઊંચાઈએ',
   diameterHint: 'વ્યાસ: {{diameter}}',
   discard: 'વિગત કાઢી નાખો',
   discardTitle: 'ભરેલી વિગત કાઢી નાખવી છે?',

@@ -20,6 +20,7 @@ export const records: typeof en.records = {
   treeSummary: 'ઘેરાવો {{girth}}, ઊંચાઈ {{heightM}} મી.',
   search: 'શોધો',
   empty: 'હજી કોઈ નોંધ નથી',
+  emptyHint: 'પહેલી નોંધ કરવા નીચે “ઉમેરો” દબાવો.',
   noMatches: 'આવી કોઈ નોંધ મળી નથી',
   clearFilters: 'બધી નોંધો બતાવો',
   showRecords: 'નોંધો બતાવો',

@@ -96,7 +96,7 @@ export function ProfileModal({
     <Modal
       isVisible={isFocused}
       coverScreen={false}
-      backdropOpacity={0.5}
+      backdropOpacity={onClose ? 0.5 : 0}
       animationIn="fadeIn"
       animationOut="fadeOut"
       onBackButtonPress={goBack}

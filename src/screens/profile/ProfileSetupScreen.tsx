@@ -1,7 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../../components/ui/AppText';
+import { Icon } from '../../components/ui/Icon';
 import { Button } from '../../components/ui/Button';
 import type { RouteProps } from '../../navigation/routes';
+import { spacing } from '../../theme/tokens';
 import { createStyleHook } from '../../theme/usePalette';
 import { ProfileModal } from './ProfileModal';
 
@@ -9,8 +13,15 @@ import { ProfileModal } from './ProfileModal';
 export function ProfileSetupScreen({ navigation }: RouteProps<'ProfileSetup'>) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { top } = useSafeAreaInsets();
   return (
     <View style={styles.backdrop}>
+      <View style={[styles.brand, { paddingTop: top }]}>
+        <Icon name="leaf" color="accent" />
+        <AppText variant="title" color="accent">
+          {t('common.appName')}
+        </AppText>
+      </View>
       <ProfileModal>
         <Button
           label={t('profile.restoreBackup')}
@@ -27,5 +38,13 @@ export function ProfileSetupScreen({ navigation }: RouteProps<'ProfileSetup'>) {
 const useStyles = createStyleHook(colors =>
   StyleSheet.create({
     backdrop: { flex: 1, backgroundColor: colors.accentSurface },
+    // The part of the screen that the popup leaves free.
+    brand: {
+      height: '15%',
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: spacing.sm,
+    },
   }),
 );

@@ -42,7 +42,7 @@ export function MissingDatesCard({
         <Chip
           key={date}
           label={formatDate(date, language, DATE_PATTERN)}
-          // As wide as the check mark, so that a tap moves no other date under the finger.
+
           icon="ellipse-outline"
           selectionRole="checkbox"
           isSelected={isLeave(date)}

@@ -1,6 +1,6 @@
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   FormSection,
   MoreDetailsSection,
@@ -14,6 +14,7 @@ import type {
 import { getDefinition } from '../../../domain/records/record';
 import type { FieldNavigation } from '../../../hooks/forms/useFieldNavigation';
 import type { RecordFormState } from '../../../hooks/forms/useRecordForm';
+import { spacing } from '../../../theme/tokens';
 import { RecordField } from './RecordField';
 
 const NUMBERED_SECTIONS = [
@@ -23,6 +24,9 @@ const NUMBERED_SECTIONS = [
   'notes',
 ] as const;
 
+/** Two labels fit side by side from this width, in points divided by the font scale. */
+const MIN_PAIRED_WIDTH = 300;
+
 interface FormSectionsProps {
   form: RecordFormState;
   fieldNavigation: FieldNavigation;
@@ -30,6 +34,8 @@ interface FormSectionsProps {
 
 export function FormSections({ form, fieldNavigation }: FormSectionsProps) {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const canPairFields = width / fontScale >= MIN_PAIRED_WIDTH;
   const { control, fields } = form;
   const { getFixedInputs } = getDefinition(form.recordType);
   const moreFieldNames = fields
@@ -55,6 +61,11 @@ export function FormSections({ form, fieldNavigation }: FormSectionsProps) {
         key={field.name}
         ref={fieldNavigation.registerField(field.name)}
         collapsable={false}
+        style={
+          field.isHalfWidth && canPairFields
+            ? styles.halfWidthField
+            : styles.field
+        }
       >
         <RecordField
           field={field}
@@ -92,7 +103,7 @@ export function FormSections({ form, fieldNavigation }: FormSectionsProps) {
               onRemove={form.removePhoto}
             />
           )}
-          {content}
+          {content.length > 0 && <View style={styles.fields}>{content}</View>}
         </FormSection>
       ))}
       {moreFieldNames.length > 0 && (
@@ -101,9 +112,15 @@ export function FormSections({ form, fieldNavigation }: FormSectionsProps) {
             hasMoreValues || moreFieldNames.some(name => errors[name])
           }
         >
-          {renderFields('more')}
+          <View style={styles.fields}>{renderFields('more')}</View>
         </MoreDetailsSection>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
+  field: { width: '100%' },
+  halfWidthField: { flexGrow: 1, flexBasis: '40%' },
+});

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DraftsLink } from '../../../components/records/DraftsLink';
 import { RecordCard } from '../../../components/records/RecordCard';
+import { AppText } from '../../../components/ui/AppText';
 import { Button, FooterButton } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { QueryState } from '../../../components/ui/QueryState';
@@ -40,7 +41,11 @@ export function RecordListScreen({
   );
 
   const emptyState = hasNoRecords ? (
-    <EmptyState icon={RECORD_ICONS[recordType]} message={t('records.empty')} />
+    <EmptyState icon={RECORD_ICONS[recordType]} message={t('records.empty')}>
+      <AppText variant="small" color="mutedText" style={styles.hint}>
+        {t('records.emptyHint')}
+      </AppText>
+    </EmptyState>
   ) : (
     <EmptyState icon="search-outline" message={t('records.noMatches')}>
       <Button
@@ -94,7 +99,7 @@ export function RecordListScreen({
             }
             onEndReachedThreshold={2}
             ListHeaderComponent={<DraftsLink recordType={recordType} />}
-            ListEmptyComponent={emptyState}
+            ListEmptyComponent={<View style={styles.empty}>{emptyState}</View>}
             maintainVisibleContentPosition={SCROLL_ANCHORING}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
@@ -111,5 +116,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,
   },
+  empty: { paddingTop: spacing.xxl },
+  hint: { textAlign: 'center' },
   row: { paddingTop: spacing.sm },
 });
