@@ -3,14 +3,16 @@ import type { DataCounts } from '../domain/backup/backupTask';
 import type { RecordType } from '../domain/records/record';
 import type { PhotoRow } from './photoRepository';
 
-/**
- * All other tables follow these by cascade or trigger. The search index goes first, because
- * emptying it in bulk is faster than through the cascade of each record.
- */
+/** The tables that users fill, and those that triggers derive from them. Children come first. */
 const USER_DATA_TABLES = [
   'term_bigrams',
   'search_terms',
   'record_terms',
+  'record_counts',
+
+  'value_history',
+  'map_cells',
+  'photos',
   'records',
   'drafts',
   'profiles',
@@ -73,7 +75,15 @@ export function listPhotoRows(
 
 /** Needs a transaction. */
 export async function deleteAllUserData(sql: SqlExecutor): Promise<void> {
-  for (const table of USER_DATA_TABLES) {
-    await sql.execute(`DELETE FROM ${table}`);
+  // Triggers would update the derived tables for each row. A rollback restores them too.
+  const triggers = await sql.execute<{ name: string; definition: string }>(
+    "SELECT name, sql AS definition FROM sqlite_schema WHERE type = 'trigger' ORDER BY rowid",
+  );
+  for (const statement of [
+    ...triggers.map(({ name }) => `DROP TRIGGER ${name}`),
+    ...USER_DATA_TABLES.map(table => `DELETE FROM ${table}`),
+    ...triggers.map(({ definition }) => definition),
+  ]) {
+    await sql.execute(statement);
   }
 }

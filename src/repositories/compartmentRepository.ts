@@ -1,30 +1,8 @@
 import type { SqlExecutor } from '../database/database';
-import {
-  normalizeText,
-  toComparisonKey,
-} from '../domain/parsing/normalizeText';
+import { normalizeText } from '../domain/parsing/normalizeText';
 import type { DateRange } from '../domain/time/dateRange';
 
 const SORT_DIGIT_COUNT = 10;
-
-/** Also drops inner spaces, so that "12 A" and "12A" are one compartment. */
-export function toCompartmentKey(text: string): string {
-  return toComparisonKey(text).replace(/ /g, '');
-}
-
-/** Returns each distinct compartment text of the trees in dateRange, as it was typed. */
-export async function listCompartmentSpellings(
-  sql: SqlExecutor,
-  dateRange?: DateRange,
-): Promise<string[]> {
-  const rows = await sql.execute<{ spelling: string }>(
-    `SELECT DISTINCT data ->> 'compartment' AS spelling FROM records
-    WHERE type = 'tree' ${dateRange ? 'AND local_date BETWEEN ? AND ?' : ''}
-      AND spelling IS NOT NULL`,
-    dateRange ? [dateRange.startDate, dateRange.endDate] : [],
-  );
-  return rows.map(({ spelling }) => spelling);
-}
 
 /** Pads numbers, so that compartment 2 sorts before 12. */
 function toSortKey(name: string): string {
@@ -38,11 +16,15 @@ export async function listCompartments(
   sql: SqlExecutor,
   dateRange: DateRange,
 ): Promise<string[]> {
-  const spellings = await listCompartmentSpellings(sql, dateRange);
-  const namesByKey = new Map(
-    spellings.map(text => [toCompartmentKey(text), normalizeText(text)]),
+  const rows = await sql.execute<{ name: string }>(
+    `SELECT data ->> 'compartment' AS name FROM records WHERE row_id IN (
+      SELECT max(row_id) FROM records
+      WHERE type = 'tree' AND local_date BETWEEN ? AND ? AND compartment_key <> ''
+      GROUP BY compartment_key)`,
+    [dateRange.startDate, dateRange.endDate],
   );
-  return [...namesByKey.values()]
-    .filter(Boolean)
+  return rows
+    .map(({ name }) => normalizeText(name))
+
     .sort((first, second) => (toSortKey(first) < toSortKey(second) ? -1 : 1));
 }

@@ -8,7 +8,7 @@ export async function countRecordsWithStatus(
   statuses: readonly OptionValue[],
 ): Promise<number> {
   const [row] = await sql.execute<{ record_count: number | null }>(
-    `SELECT sum(record_count) AS record_count FROM status_counts
+    `SELECT sum(record_count) AS record_count FROM record_counts
     WHERE type = ? AND status IN (SELECT value FROM json_each(?))`,
     [type, JSON.stringify(statuses)],
   );

@@ -5,6 +5,7 @@ import {
   buildTestRecord,
   saveTestRecord,
 } from '../../test/support/recordFixtures';
+import { listRecordTerms } from '../domain/search/searchTerms';
 import { deleteRecord } from '../usecases/deleteRecord';
 import { saveRecord } from '../usecases/saveRecord';
 import { countMatchingRecords, loadRecordPage } from './recordListRepository';
@@ -52,6 +53,37 @@ it.each([
   expect(await searchNotes(services, searchText)).toEqual(expectedNotes);
 });
 
+it('finds the same records as a scan for rare, frequent and common words', async () => {
+  const services = await openTestServices();
+  const trees = generateRecords(5000, 3)
+    .filter(({ type }) => type === 'tree')
+    .map(tree => ({ ...tree, notes: `${tree.notes} plot` }));
+  await insertSampleRecords(services, trees);
+  const entries = trees
+    .map(tree => ({ notes: tree.notes, terms: listRecordTerms(tree) }))
+    .reverse();
+  for (const searchText of [
+    '17',
+    'dead',
+    'plot',
+    'p',
+    'plot 17',
+    'dead teak p',
+  ]) {
+    const expectedNotes = entries
+      .filter(({ terms }) =>
+        searchText
+          .split(' ')
+          .every(word => terms.some(term => term.startsWith(word))),
+      )
+      .map(({ notes }) => notes);
+    expect(expectedNotes).not.toHaveLength(0);
+    expect(await searchNotes(services, searchText)).toEqual(
+      expectedNotes.slice(0, 50),
+    );
+  }
+});
+
 it('keeps no search term of edited or deleted text', async () => {
   const services = await openTestServices();
   const { id } = await saveTestRecord(services, 'tree', { notes: 'lightning' });
@@ -60,7 +92,9 @@ it('keeps no search term of edited or deleted text', async () => {
   expect(await searchNotes(services, 'hollow')).toEqual(['hollow']);
   await deleteRecord(services, id);
   expect(
-    await services.database.execute('SELECT term FROM search_terms'),
+    await services.database.execute(
+      'SELECT term FROM search_terms UNION SELECT bigram FROM term_bigrams',
+    ),
   ).toEqual([]);
 });
 

@@ -1,16 +1,9 @@
 import type { SqlExecutor } from '../database/database';
+import { toIdentifierKey } from '../domain/parsing/normalizeText';
 import { RECORD_TYPES, type FieldRecord } from '../domain/records/record';
 import type { RecordSelection } from '../domain/reports/recordSelection';
-import { splitIntoTerms } from '../domain/search/searchTerms';
 import type { DateRange } from '../domain/time/dateRange';
-import {
-  listCompartmentSpellings,
-  toCompartmentKey,
-} from './compartmentRepository';
-import { createWordCondition, type SqlCondition } from './searchCondition';
-
-/** Bounds the size of the SQL expression when a whole paragraph is pasted into search. */
-const MAX_SEARCH_WORD_COUNT = 12;
+import { listSearchConditions, type SqlCondition } from './searchCondition';
 
 /** Without a type it selects all types, and searchText then has no effect. */
 export interface RecordFilter extends Partial<RecordSelection> {
@@ -61,27 +54,17 @@ function joinConditions(conditions: readonly SqlCondition[]): SqlCondition {
   };
 }
 
-/** SQLite cannot normalise text, so the spellings that match are chosen here. */
-async function createCompartmentCondition(
-  sql: SqlExecutor,
-  compartment: string,
-  dateRange: DateRange | undefined,
-): Promise<SqlCondition> {
-  const key = toCompartmentKey(compartment);
-  const spellings = await listCompartmentSpellings(sql, dateRange);
-  return createInCondition(
-    "data ->> 'compartment'",
-    spellings.filter(spelling => toCompartmentKey(spelling) === key),
-  );
-}
-
 function createCarryOverCondition({
   startDate,
   endDate,
 }: DateRange): SqlCondition {
   return {
-    expression: `local_date < ? AND (status = 'in_care' OR (data ->> 'action' = 'treated_released'
-      AND substr(data ->> 'releasedAt', 1, 10) BETWEEN ? AND ?))`,
+    expression: `local_date < ? AND row_id IN (
+      SELECT row_id FROM records WHERE type = 'rescue' AND status = 'in_care'
+      UNION ALL
+      SELECT row_id FROM records INDEXED BY rescues_by_release_date
+      WHERE data ->> 'action' = 'treated_released'
+        AND substr(data ->> 'releasedAt', 1, 10) BETWEEN ? AND ?)`,
     parameters: [startDate, startDate, endDate],
   };
 }
@@ -103,7 +86,7 @@ async function listFilterConditions(
   }
   if (compartment !== undefined) {
     conditions.push(
-      await createCompartmentCondition(sql, compartment, dateRange),
+      createInCondition('compartment_key', [toIdentifierKey(compartment)]),
     );
   }
   if (filter.recordId !== undefined) {
@@ -113,12 +96,7 @@ async function listFilterConditions(
     conditions.push(createCarryOverCondition(filter.carryOverRange));
   }
   if (type && searchText) {
-    for (const word of splitIntoTerms(searchText).slice(
-      0,
-      MAX_SEARCH_WORD_COUNT,
-    )) {
-      conditions.push(await createWordCondition(sql, type, word));
-    }
+    conditions.push(...(await listSearchConditions(sql, type, searchText)));
   }
   return conditions;
 }

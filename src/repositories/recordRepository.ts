@@ -1,4 +1,5 @@
 import type { SqlExecutor } from '../database/database';
+import { toIdentifierKey } from '../domain/parsing/normalizeText';
 import {
   getRecordDateTime,
   getRecordStatus,
@@ -6,11 +7,20 @@ import {
   type FieldRecord,
   type RecordType,
 } from '../domain/records/record';
+import { listRecordTerms } from '../domain/search/searchTerms';
 import { getLocalDate } from '../domain/time/dateTime';
 import type { Photo } from '../domain/photo';
 import { loadRecordPhotos } from './photoRepository';
 import { selectJsonRows } from './selectJsonRows';
-import { indexRecords } from './searchIndexRepository';
+import { indexCurrentRevision } from './searchIndexRepository';
+
+// MATERIALIZED parses each row once; json_each renders `value` again for every use.
+const INSERT_RECORDS = `WITH input AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
+  INSERT INTO records (id, type, local_date, local_time, lat, lng, status,
+    compartment_key, tree_number_key, terms, data, revision)
+  SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6,
+    value ->> 7, value ->> 8, value -> 9, value -> 10, (SELECT revision FROM revision_counter)
+  FROM input WHERE true`;
 
 function toColumnValues(record: FieldRecord) {
   const dateTime = getRecordDateTime(record);
@@ -22,7 +32,11 @@ function toColumnValues(record: FieldRecord) {
     record.location?.lat ?? null,
     record.location?.lng ?? null,
     getRecordStatus(record),
-    JSON.stringify(record),
+    ...(record.type === 'tree'
+      ? [record.compartment, record.treeNumber].map(toIdentifierKey)
+      : [null, null]),
+    listRecordTerms(record),
+    record,
   ];
 }
 
@@ -32,18 +46,22 @@ export async function writeRecords(
   records: readonly FieldRecord[],
 ): Promise<void> {
   await sql.execute('UPDATE revision_counter SET revision = revision + 1');
-  await sql.execute(
-    `INSERT INTO records (id, type, local_date, local_time, lat, lng, status, data, revision)
-    SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5,
-      value ->> 6, value ->> 7, (SELECT revision FROM revision_counter)
-    FROM json_each(?) WHERE true
-    ON CONFLICT (id) DO UPDATE SET
-      local_date = excluded.local_date, local_time = excluded.local_time,
-      lat = excluded.lat, lng = excluded.lng, status = excluded.status,
-      data = excluded.data, revision = excluded.revision`,
-    [JSON.stringify(records.map(toColumnValues))],
+  const rowsJson = JSON.stringify(records.map(toColumnValues));
+  // An upsert alone would compile the update triggers for every new record too.
+  const insertedRows = await sql.execute(
+    `${INSERT_RECORDS} ON CONFLICT (id) DO NOTHING RETURNING row_id`,
+    [rowsJson],
   );
-  await indexRecords(sql, records);
+  if (insertedRows.length < records.length) {
+    await sql.execute(
+      `${INSERT_RECORDS} ON CONFLICT (id) DO UPDATE SET
+        local_date = excluded.local_date, local_time = excluded.local_time,
+        lat = excluded.lat, lng = excluded.lng, status = excluded.status,
+        terms = excluded.terms, data = excluded.data, revision = excluded.revision`,
+      [rowsJson],
+    );
+  }
+  await indexCurrentRevision(sql);
 }
 
 export async function loadRecord(
@@ -71,7 +89,7 @@ export async function loadRecordWithPhotos(
   return record && { record, photos: await loadRecordPhotos(sql, recordId) };
 }
 
-/** Deletes the record; its photo rows and search terms follow by cascade. */
+/** Deletes the record; its photo rows and search terms follow by cascade and trigger. */
 export async function deleteRecordRow(
   sql: SqlExecutor,
   recordId: string,
@@ -83,7 +101,7 @@ export async function countRecordsByType(
   sql: SqlExecutor,
 ): Promise<Record<RecordType, number>> {
   const rows = await sql.execute<{ type: RecordType; record_count: number }>(
-    'SELECT type, record_count FROM record_counts',
+    'SELECT type, sum(record_count) AS record_count FROM record_counts GROUP BY type',
   );
   return Object.fromEntries(
     RECORD_TYPES.map(type => [

@@ -1,6 +1,7 @@
 import type { SqlValue } from '../adapters/sql';
 import type { SqlExecutor } from '../database/database';
 import type { RecordType } from '../domain/records/record';
+import { splitIntoTerms } from '../domain/search/searchTerms';
 import {
   listBigrams,
   listTranspositions,
@@ -16,14 +17,27 @@ export interface SqlCondition {
 
 /** fuse.js scores only this many terms, so its cost does not grow with the vocabulary. */
 const SHORTLIST_LENGTH = 50;
-const PREFIX_TERM_QUERY =
-  'SELECT id FROM search_terms WHERE type = ? AND term >= ? AND term < ?';
+/** Bounds the size of the SQL expression when a whole paragraph is pasted into search. */
+const MAX_WORD_COUNT = 12;
+/** Up to this many matches, reading their dates costs less than a scan of the time index. */
+const RARE_MATCH_COUNT = 150;
+/** From this many matches, the newest records fill a page sooner than the index lists them all. */
+const COMMON_MATCH_COUNT = 1500;
 
-async function findSimilarTermIds(
+interface WordMatch {
+  /** Tests the `terms` column of one record. */
+  rowCondition: SqlCondition;
+  /** Selects the row ids of the same records from the inverted index. */
+  indexQuery: SqlCondition;
+  /** At most COMMON_MATCH_COUNT. */
+  matchCount: number;
+}
+
+async function findSimilarTerms(
   sql: SqlExecutor,
   type: RecordType,
   word: string,
-): Promise<number[]> {
+): Promise<string[]> {
   const bigrams = listBigrams(word);
   if (bigrams.length === 0) {
     return [];
@@ -45,27 +59,96 @@ async function findSimilarTermIds(
       JSON.stringify(listTranspositions(word)),
     ],
   );
-  return selectSimilarTerms(word, shortlist).map(({ id }) => id);
+  return selectSimilarTerms(word, shortlist).map(({ term }) => term);
 }
 
-/** Matches records that have a term starting with word or, when none has, a similar term. */
-export async function createWordCondition(
+/** termCondition selects rows of search_terms, and substrings find the same terms in a JSON array. */
+async function loadWordMatch(
+  sql: SqlExecutor,
+  termCondition: SqlCondition,
+  substrings: readonly string[],
+): Promise<WordMatch> {
+  const indexQuery = {
+    ...termCondition,
+    expression: `SELECT record_row_id FROM search_terms CROSS JOIN record_terms ON term_id = id
+      WHERE ${termCondition.expression}`,
+  };
+  const [row] = await sql.execute<{ match_count: number }>(
+    `SELECT count(*) AS match_count FROM (${indexQuery.expression} LIMIT ${COMMON_MATCH_COUNT})`,
+    indexQuery.parameters,
+  );
+  return {
+    indexQuery,
+    matchCount: row?.match_count ?? 0,
+    rowCondition: {
+      expression: `(${substrings.map(() => 'instr(terms, ?)').join(' OR ') || 'false'})`,
+      parameters: substrings,
+    },
+  };
+}
+
+/** Matches the terms that start with word or, when there is none, similar terms. */
+async function matchWord(
   sql: SqlExecutor,
   type: RecordType,
   word: string,
-): Promise<SqlCondition> {
-  const prefixParameters = [type, word, `${word}\uFFFF`];
-  const [prefixMatch] = await sql.execute(
-    `${PREFIX_TERM_QUERY} LIMIT 1`,
-    prefixParameters,
+): Promise<WordMatch> {
+  // A term holds no character that JSON escapes.
+  const prefixMatch = await loadWordMatch(
+    sql,
+    {
+      expression: 'type = ? AND term >= ? AND term < ?',
+      parameters: [type, word, `${word}\uFFFF`],
+    },
+    [`"${word}`],
   );
-  const termQuery = prefixMatch
-    ? PREFIX_TERM_QUERY
-    : 'SELECT value FROM json_each(?)';
-  return {
-    expression: `row_id IN (SELECT record_row_id FROM record_terms WHERE term_id IN (${termQuery}))`,
-    parameters: prefixMatch
-      ? prefixParameters
-      : [JSON.stringify(await findSimilarTermIds(sql, type, word))],
-  };
+  if (prefixMatch.matchCount > 0) {
+    return prefixMatch;
+  }
+  const terms = await findSimilarTerms(sql, type, word);
+  return loadWordMatch(
+    sql,
+    {
+      expression: 'type = ? AND term IN (SELECT value FROM json_each(?))',
+      parameters: [type, JSON.stringify(terms)],
+    },
+    terms.map(term => `"${term}"`),
+  );
+}
+
+/** Returns conditions that change no result, but let SQLite skip the records without the word. */
+function listIndexConditions({
+  indexQuery: { expression, parameters },
+  matchCount,
+}: WordMatch): SqlCondition[] {
+  const isMatch = `row_id IN (${expression})`;
+  const conditions = [];
+  if (matchCount < COMMON_MATCH_COUNT) {
+    // The unary plus keeps SQLite from seeking each row id, so it reads in time order.
+    conditions.push({ expression: `+${isMatch}`, parameters });
+  }
+  if (matchCount <= RARE_MATCH_COUNT) {
+    conditions.push({
+      expression: `local_date IN (SELECT local_date FROM records WHERE ${isMatch})`,
+      parameters,
+    });
+  }
+  return conditions;
+}
+
+/** Returns the conditions for the records of type that match every word of searchText. */
+export async function listSearchConditions(
+  sql: SqlExecutor,
+  type: RecordType,
+  searchText: string,
+): Promise<SqlCondition[]> {
+  const matches = [];
+  for (const word of splitIntoTerms(searchText).slice(0, MAX_WORD_COUNT)) {
+    matches.push(await matchWord(sql, type, word));
+  }
+  matches.sort((first, second) => first.matchCount - second.matchCount);
+  return [
+    ...matches.slice(0, 1).flatMap(listIndexConditions),
+    ...matches.map(({ rowCondition }) => rowCondition),
+  ];
 }

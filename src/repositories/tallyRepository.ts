@@ -1,16 +1,11 @@
 import type { SqlExecutor } from '../database/database';
-import {
-  COMPARTMENT_KEY,
-  createKeyExpression,
-  TREE_NUMBER_KEY,
-} from '../database/migrations/v1/entry';
+import { toIdentifierKey } from '../domain/parsing/normalizeText';
 import type { FieldRecord } from '../domain/records/record';
 import { getLocalDate } from '../domain/time/dateTime';
 import { selectJsonRows } from './selectJsonRows';
 
 const LAST_TREE_COUNT = 5;
-const HAS_SAME_NUMBER = `${COMPARTMENT_KEY} = ${createKeyExpression('?')}
-  AND ${TREE_NUMBER_KEY} = ${createKeyExpression('?')}`;
+const HAS_SAME_NUMBER = 'compartment_key = ? AND tree_number_key = ?';
 
 /**
  * Returns true when saving tree would newly repeat a number in its compartment. Numbering
@@ -23,19 +18,13 @@ export async function isTreeNumberDuplicate(
   if (!treeNumber) {
     return false;
   }
+  const keys = [compartment, treeNumber].map(toIdentifierKey);
   const rows = await sql.execute(
     `SELECT 1 FROM records INDEXED BY trees_by_number
     WHERE type = 'tree' AND ${HAS_SAME_NUMBER} ${compartment ? '' : 'AND local_date = ?'}
       AND NOT EXISTS (SELECT 1 FROM records WHERE id = ? AND ${HAS_SAME_NUMBER})
     LIMIT 1`,
-    [
-      compartment,
-      treeNumber,
-      ...(compartment ? [] : [getLocalDate(observedAt)]),
-      id,
-      compartment,
-      treeNumber,
-    ],
+    [...keys, ...(compartment ? [] : [getLocalDate(observedAt)]), id, ...keys],
   );
   return rows.length > 0;
 }

@@ -22,3 +22,8 @@ export function normalizeText(text: string): string {
 export function toComparisonKey(text: string): string {
   return normalizeText(text).toLowerCase();
 }
+
+/** Also drops inner spaces, so that "12 A" and "12A" are one compartment or tree number. */
+export function toIdentifierKey(text: string | null): string {
+  return toComparisonKey(text ?? '').replace(/ /g, '');
+}

@@ -1,23 +1,3 @@
-const INDIC_DIGITS = [...'૦૧૨૩૪૫૬૭૮૯०१२३४५६७८९'];
-const INVISIBLE_CHARACTERS = '\u00A0\u200B\u200C\u200D\u200E\u200F\uFEFF';
-
-/**
- * Returns SQL that is equal for spellings of a tree number or compartment that differ in case,
- * spacing or digit script. A query uses trees_by_number only if it repeats these expressions.
- * Nest no more calls: SQLite before 3.46, as in many desktop tools, could not open the file.
- */
-export function createKeyExpression(textExpression: string): string {
-  const withAsciiDigits = INDIC_DIGITS.reduce(
-    (expression, digit, index) =>
-      `replace(${expression}, '${digit}', '${index % 10}')`,
-    `replace(ifnull(${textExpression}, ''), ' ', '')`,
-  );
-  return `lower(trim(${withAsciiDigits}, '${INVISIBLE_CHARACTERS}'))`;
-}
-
-export const COMPARTMENT_KEY = createKeyExpression("data ->> 'compartment'");
-export const TREE_NUMBER_KEY = createKeyExpression("data ->> 'treeNumber'");
-
 function createHistoryInsert(fieldCondition: string): string {
   return `INSERT INTO value_history
     SELECT category, new.data ->> name, 1, new.revision, new.local_date || new.local_time
@@ -36,15 +16,11 @@ function createHistoryRemoval(fieldCondition: string): string {
 }
 
 const IS_FIELD_CHANGED = 'old.data ->> name IS NOT new.data ->> name';
-const INCREMENT_STATUS_COUNT = `INSERT INTO status_counts VALUES (new.type, new.status, 1)
-  ON CONFLICT DO UPDATE SET record_count = record_count + 1;`;
-const DECREMENT_STATUS_COUNT = `UPDATE status_counts SET record_count = record_count - 1
-  WHERE type = old.type AND status = old.status;`;
 
 /** Triggers keep these tables in step with `records`, so reading them never scans it. */
 export const ENTRY_SCHEMA = [
-  `CREATE INDEX trees_by_number ON records (${COMPARTMENT_KEY}, ${TREE_NUMBER_KEY}, local_date)
-  WHERE type = 'tree'`,
+  `CREATE INDEX trees_by_number ON records (compartment_key, tree_number_key, local_date)
+  WHERE tree_number_key IS NOT NULL`,
 
   `CREATE TABLE history_fields (
     type TEXT NOT NULL,
@@ -87,17 +63,4 @@ export const ENTRY_SCHEMA = [
   WHEN new.use_count = 0 BEGIN
     DELETE FROM value_history WHERE category = new.category AND value = new.value;
   END`,
-
-  `CREATE TABLE status_counts (
-    type TEXT NOT NULL,
-    status TEXT NOT NULL,
-    record_count INTEGER NOT NULL,
-    PRIMARY KEY (type, status)
-  ) STRICT, WITHOUT ROWID`,
-  `CREATE TRIGGER increment_status_count AFTER INSERT ON records
-  WHEN new.status IS NOT NULL BEGIN ${INCREMENT_STATUS_COUNT} END`,
-  `CREATE TRIGGER move_status_count AFTER UPDATE OF status ON records
-  WHEN old.status <> new.status BEGIN ${DECREMENT_STATUS_COUNT} ${INCREMENT_STATUS_COUNT} END`,
-  `CREATE TRIGGER decrement_status_count AFTER DELETE ON records
-  WHEN old.status IS NOT NULL BEGIN ${DECREMENT_STATUS_COUNT} END`,
 ];

@@ -5,23 +5,19 @@ export const UNITS_PER_DEGREE = 10_000_000;
 
 type TriggerRow = 'new' | 'old';
 
-function createCellKey(row: TriggerRow, level: number): string {
-  const sizeDeg = `(360.0 / ${2 ** level})`;
-  return `${level}, CAST((${row}.lat + 90) / ${sizeDeg} AS INTEGER),
-    CAST((${row}.lng + 180) / ${sizeDeg} AS INTEGER), ${row}.type`;
-}
-
-function createCellStatements(row: TriggerRow, level: number): string {
+/** One statement serves all levels, because SQLite compiles a trigger again for every save. */
+function createCellStatements(row: TriggerRow): string {
   const sign = row === 'new' ? '+' : '-';
-  const key = createCellKey(row, level);
-  const upsert = `INSERT INTO map_cells VALUES (${key}, ${sign}1, ${sign}${row}.row_id,
-      ${sign}round(${row}.lat * ${UNITS_PER_DEGREE}), ${sign}round(${row}.lng * ${UNITS_PER_DEGREE}))
+  const levels = `json_each('${JSON.stringify(STORED_CELL_LEVELS)}')`;
+  const sizeDeg = '(360.0 / (1 << value))';
+  const key = `value, CAST((${row}.lat + 90) / ${sizeDeg} AS INTEGER),
+    CAST((${row}.lng + 180) / ${sizeDeg} AS INTEGER), ${row}.type`;
+  return `INSERT INTO map_cells SELECT ${key}, ${sign}1, ${sign}${row}.row_id,
+      ${sign}round(${row}.lat * ${UNITS_PER_DEGREE}), ${sign}round(${row}.lng * ${UNITS_PER_DEGREE})
+    FROM ${levels} WHERE true
     ON CONFLICT DO UPDATE SET
       record_count = record_count + excluded.record_count, row_id_sum = row_id_sum + excluded.row_id_sum,
       lat_sum = lat_sum + excluded.lat_sum, lng_sum = lng_sum + excluded.lng_sum;`;
-  return row === 'new'
-    ? upsert
-    : `${upsert} DELETE FROM map_cells WHERE (level, y, x, type) = (${key}) AND record_count = 0;`;
 }
 
 /** Returns a trigger that adds the new row to its cells, or subtracts the old one. */
@@ -33,7 +29,7 @@ function createCellTrigger(
 ): string {
   return `CREATE TRIGGER ${name} AFTER ${event} ON records
   WHEN ${row}.lat IS NOT NULL AND ${condition} BEGIN
-    ${STORED_CELL_LEVELS.map(level => createCellStatements(row, level)).join('\n')}
+    ${createCellStatements(row)}
   END`;
 }
 
@@ -70,6 +66,10 @@ export const MAP_SCHEMA = [
     'old',
     IS_MOVED,
   ),
+  `CREATE TRIGGER delete_empty_cell AFTER UPDATE OF record_count ON map_cells
+  WHEN new.record_count = 0 BEGIN
+    DELETE FROM map_cells WHERE (level, y, x, type) = (new.level, new.y, new.x, new.type);
+  END`,
 
   'CREATE TABLE map_overlays (id TEXT PRIMARY KEY, data TEXT NOT NULL CHECK (json_valid(data))) STRICT',
   // A separate table, so that renaming or hiding an overlay does not rewrite megabytes.
