@@ -4,22 +4,29 @@ import { isInGujarat } from '../../domain/geo/location';
 import {
   listVertices,
   type OverlayCollection,
+  type OverlayFeature,
 } from '../../domain/map/mapOverlay';
 import type { ParseResult } from '../../domain/parsing/parseResult';
 import { yieldToUi } from '../tasks/yieldToUi';
 import { normalizeFeatures } from './normalizeFeatures';
 import { assertElementCount } from './overlayLimits';
 import { readXmlFeatures } from './readXmlFeatures';
+import { splitXmlDocument, type DocumentPart } from './splitXmlDocument';
 import { unpackOverlayFile } from './unpackOverlayFile';
 
 export const OVERLAY_EXTENSION_PATTERN =
   /\.(kml|kmz|gpx|geojson|json)(\.\w+)?$/i;
 const FEATURE_BATCH_LENGTH = 250;
+const HALF_PROGRESS_STEP_COUNT = 10;
 
 export interface OverlayTaskOptions {
   /** fraction rises from 0 to 1. */
   onProgress?(fraction: number): void;
   signal?: AbortSignal;
+}
+
+function isXml(text: string): boolean {
+  return text.startsWith('<');
 }
 
 /** The content selects the parser, because chat apps change or drop a file's extension. */
@@ -28,7 +35,7 @@ function readGeoJsonObjects(fileName: string, text: string): Iterable<unknown> {
   if (hasMapExtension && /[<{]\0/.test(text.slice(0, 8))) {
     throw new AppError('overlayNotUtf8', `${fileName} is not UTF-8 text`);
   }
-  if (text.startsWith('<')) {
+  if (isXml(text)) {
     return readXmlFeatures(text);
   }
   if (/^[{[]/.test(text)) {
@@ -38,6 +45,27 @@ function readGeoJsonObjects(fileName: string, text: string): Iterable<unknown> {
     hasMapExtension ? 'overlayDamaged' : 'overlayUnsupported',
     `${fileName} is neither XML nor JSON`,
   );
+}
+
+/** Appends continuation to the last line that ends at its start. Returns false when none does. */
+function extendLine(
+  features: readonly OverlayFeature[],
+  { geometry: continuation }: OverlayFeature,
+): boolean {
+  for (const { geometry } of [...features].reverse()) {
+    if (
+      geometry.type === 'LineString' &&
+      continuation.type === 'LineString' &&
+      String(geometry.coordinates.at(-1)) ===
+        String(continuation.coordinates[0])
+    ) {
+      geometry.coordinates = geometry.coordinates.concat(
+        continuation.coordinates.slice(1),
+      );
+      return true;
+    }
+  }
+  return false;
 }
 
 function assertAxisOrder(collection: OverlayCollection): void {
@@ -63,19 +91,26 @@ export async function parseMapOverlay(
     type: 'FeatureCollection',
     features: [],
   };
+  const { features } = collection;
   let stepCount = 0;
 
   function completeStep(): Promise<void> {
     // The number of features is unknown until the end, so the fraction only approaches 1.
     stepCount += 1;
-    onProgress?.(stepCount / (stepCount + 3));
+    onProgress?.(stepCount / (stepCount + HALF_PROGRESS_STEP_COUNT));
     return yieldToUi(signal);
   }
 
-  async function addFeatures(geoJsonObject: unknown) {
-    for (const feature of normalizeFeatures(geoJsonObject)) {
-      if (collection.features.push(feature) % FEATURE_BATCH_LENGTH === 1) {
-        await completeStep();
+  async function addFeatures({ text, continuesTrack }: DocumentPart) {
+    let isContinuation = continuesTrack;
+    await completeStep();
+    for (const geoJsonObject of readGeoJsonObjects(fileName, text)) {
+      for (const feature of normalizeFeatures(geoJsonObject)) {
+        const isJoined = isContinuation && extendLine(features, feature);
+        isContinuation = false;
+        if (!isJoined && features.push(feature) % FEATURE_BATCH_LENGTH === 1) {
+          await completeStep();
+        }
       }
     }
   }
@@ -86,11 +121,10 @@ export async function parseMapOverlay(
       strFromU8(document).trim(),
     );
     await completeStep();
-    assertElementCount(texts.filter(text => text.startsWith('<')));
+    assertElementCount(texts.filter(isXml));
     for (const text of texts) {
-      await completeStep();
-      for (const geoJsonObject of readGeoJsonObjects(fileName, text)) {
-        await addFeatures(geoJsonObject);
+      for (const part of isXml(text) ? splitXmlDocument(text) : [{ text }]) {
+        await addFeatures(part);
       }
     }
     assertAxisOrder(collection);
