@@ -32,9 +32,12 @@ export interface CreatedArchive {
 }
 
 /** Runs the checks of a restore, so that an archive which would fail them never replaces a good one. */
-async function verifySnapshot(snapshot: UnpackedArchive): Promise<void> {
+async function verifySnapshot(
+  snapshot: UnpackedArchive,
+  task: BackupTask,
+): Promise<void> {
   try {
-    await verifyArchiveRows(snapshot);
+    await verifyArchiveRows(snapshot, task);
   } catch (error) {
     throw error instanceof AppError && error.code === 'archiveDamaged'
       ? new AppError('databaseDamaged', error.message)
@@ -96,7 +99,7 @@ export async function createArchive(
         manifest,
         task.signal,
       );
-      await verifySnapshot(snapshot);
+      await verifySnapshot(snapshot, task);
       const damagedPhotos = await findDamagedPhotos(
         snapshot,
         photo =>

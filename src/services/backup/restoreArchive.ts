@@ -47,7 +47,7 @@ async function stageArchive(
 ) {
   const { adapters } = target;
   const { signal } = task;
-  task.onProgress?.({ phase: 'unpacking', fraction: 0 });
+  task.onProgress?.({ phase: 'preparing', fraction: 0 });
   await adapters.files.createDirectory(`${directory}/${PHOTO_DIRECTORY_PATH}`);
   if (rootNames.has(DATA_DIRECTORY_PATH)) {
     await extractRequiredEntries(
@@ -64,7 +64,8 @@ async function stageArchive(
     manifest,
     signal,
   );
-  await verifyArchiveRows(unpackedArchive);
+  await verifyArchiveRows(unpackedArchive, task);
+  task.onProgress?.({ phase: 'unpacking', fraction: 0 });
   if (rootNames.has(PHOTO_DIRECTORY_PATH)) {
     await extractPhotos(adapters, archivePath, directory, task);
   }

@@ -1,4 +1,6 @@
 import { RECORD_TABLES } from '../../domain/backup/archiveLayout';
+import { summarizeManifest } from '../../domain/backup/archiveManifest';
+import type { BackupTask } from '../../domain/backup/backupTask';
 import { AppError } from '../../domain/errors';
 import { MAX_PHOTO_COUNT } from '../../domain/photo';
 import type { RecordType } from '../../domain/records/record';
@@ -15,7 +17,11 @@ function addUniqueId(ids: Set<string>, id: string): void {
   ids.add(id);
 }
 
-async function readRecordTypes(archive: UnpackedArchive) {
+async function readRecordTypes(
+  archive: UnpackedArchive,
+  { onProgress }: BackupTask,
+) {
+  const { recordCount } = summarizeManifest(archive.manifest, 0);
   const recordTypes = new Map<string, RecordType>();
   for (const table of Object.values(RECORD_TABLES)) {
     await archive.readTable(table, records => {
@@ -23,6 +29,10 @@ async function readRecordTypes(archive: UnpackedArchive) {
         assertConsistent(!recordTypes.has(id), 'A record id must be unique');
         recordTypes.set(id, type);
       }
+      onProgress?.({
+        phase: 'preparing',
+        fraction: recordTypes.size / Math.max(recordCount, 1),
+      });
     });
   }
   return recordTypes;
@@ -31,6 +41,7 @@ async function readRecordTypes(archive: UnpackedArchive) {
 /** Checks the row counts, every row's schema, every id and every reference. */
 export async function verifyArchiveRows(
   archive: UnpackedArchive,
+  task: BackupTask,
 ): Promise<void> {
   for (const table of ['profiles', 'preferences', 'backupMeta'] as const) {
     await archive.readTable(table, () =>
@@ -47,7 +58,7 @@ export async function verifyArchiveRows(
     );
   }
 
-  const recordTypes = await readRecordTypes(archive);
+  const recordTypes = await readRecordTypes(archive, task);
   const photoIds = new Set<string>();
   const photoCounts = new Map<string, number>();
   await archive.readTable('photos', photos => {
