@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   keepPreviousData,
   useInfiniteQuery,
@@ -22,6 +23,7 @@ function flattenPages({
 /** Loads the records that match filter, newest first, one page at a time. */
 export function useRecordPages(filter: RecordFilter) {
   const { database } = useServices();
+  const isFocused = useIsFocused();
   return useInfiniteQuery({
     queryKey: ['recordPages', filter],
     queryFn: ({ pageParam }) =>
@@ -33,5 +35,7 @@ export function useRecordPages(filter: RecordFilter) {
     getNextPageParam: page => page[PAGE_LENGTH - 1]?.cursor,
     placeholderData: keepPreviousData,
     select: flattenPages,
+    // A covered list reloads its pages once when it is shown again, not after each save above it.
+    enabled: isFocused,
   });
 }

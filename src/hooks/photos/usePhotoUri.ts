@@ -14,6 +14,8 @@ export function usePhotoUri(photoId: string, variant: PhotoVariant) {
   const getUri = (path: string | null) => path && adapters.getImageUri(path);
   const { data, isError } = useQuery({
     queryKey,
+    // Only a restore replaces a photo's file, and reading it again would hash it again.
+    meta: { isUnaffectedByActions: true },
     // signal is aborted when a list row is recycled for another photo.
     queryFn: async ({ signal }) =>
       getUri(
