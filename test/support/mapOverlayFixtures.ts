@@ -1,16 +1,16 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-export function getOverlayFixturePath(fileName) {
+export function getOverlayFixturePath(fileName: string) {
   return join(__dirname, '../fixtures/mapOverlays', fileName);
 }
 
-export function readOverlayFixture(fileName) {
+export function readOverlayFixture(fileName: string) {
   return readFileSync(getOverlayFixturePath(fileName), 'utf8');
 }
 
 /** Returns a KML document with one jagged polygon in Gir, about 20 km across. */
-export function buildBoundaryKml(vertexCount) {
+export function buildBoundaryKml(vertexCount: number) {
   const tuples = Array.from({ length: vertexCount }, (_, index) => {
     const angle = (2 * Math.PI * index) / vertexCount;
     const radiusDeg =

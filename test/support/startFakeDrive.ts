@@ -5,6 +5,7 @@ import {
   CHUNK_UNIT_BYTES,
   FAKE_DRIVE_PATH,
 } from '../../dev/fakeDrive/protocol';
+import type { BackupAdapters } from '../../src/adapters/backup';
 import { startLoopbackServer } from './startLoopbackServer';
 
 export async function startFakeDrive() {
@@ -14,7 +15,11 @@ export async function startFakeDrive() {
   return {
     createAccount: () => drive.getAccount(randomUUID()),
     /** Makes the sign-in of adapters lead to account. */
-    connectAdapters(adapters, account, endpointOverrides = {}) {
+    connectAdapters(
+      adapters: BackupAdapters,
+      account: ReturnType<typeof drive.getAccount>,
+      endpointOverrides = {},
+    ) {
       adapters.getDriveEndpoint = () => ({
         apiUrl,
         oauth: createTestLogin(adapters.http, apiUrl, () => account.name),
