@@ -235,3 +235,13 @@ test.describe('after a change of time zone', () => {
     expect(text).toContain('1 Mar 2026 Sunday Sasan 00:15');
   });
 });
+
+test('Generate waits for a leave date that is still being written', async ({
+  page,
+}) => {
+  await openHome(page, { commitDelayMs: 500 });
+  await tapControls(page, 'open-reports', 'field-period-lastMonth');
+  await getControl(page, 'missing-dates').getByRole('checkbox').first().click();
+  await tapControls(page, 'report-generate');
+  await expect(getControl(page, 'report-ready')).toBeVisible();
+});

@@ -1,3 +1,4 @@
+import { useIsMutating } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ErrorBanner } from '../../components/ui/Banner';
@@ -59,6 +60,8 @@ export function ReportFooter({
   ...countProps
 }: ReportFooterProps) {
   const { t } = useTranslation();
+  // A leave date that is still being written would cancel the report when it is saved.
+  const isWriting = useIsMutating() > 0;
   if (state.status === 'ready') {
     return <ReadyFooter report={state.report} onFailure={onReset} />;
   }
@@ -87,6 +90,7 @@ export function ReportFooter({
         label={t('reports.generate')}
         icon="document-text-outline"
         isBusy={state.status === 'running'}
+        isDisabled={isWriting}
         onPress={onGenerate}
         testID="report-generate"
       />
