@@ -9,6 +9,7 @@ import {
   requiredTextSchema,
 } from '../schemas';
 import type { RecordDefinition } from './definition';
+import { LOCATION_FIELD, NOTES_FIELD, OBSERVED_AT_FIELD } from './sharedFields';
 
 export const LIVESTOCK_TYPES = [
   'cow',
@@ -74,18 +75,8 @@ export const livestockKillDefinition: RecordDefinition<LivestockKillFields> = {
       speciesKind: 'animal',
       historyCategory: 'predator',
     },
-    {
-      name: 'observedAt',
-      kind: 'dateTime',
-      section: 'timeAndLocation',
-      isRequired: true,
-    },
-    {
-      name: 'location',
-      kind: 'location',
-      section: 'timeAndLocation',
-      isRequired: true,
-    },
+    OBSERVED_AT_FIELD,
+    LOCATION_FIELD,
     { name: 'verified', kind: 'boolean', section: 'outcome' },
     {
       name: 'compensationStatus',
@@ -95,7 +86,7 @@ export const livestockKillDefinition: RecordDefinition<LivestockKillFields> = {
       section: 'outcome',
       isRequired: true,
     },
-    { name: 'notes', kind: 'multiline', section: 'notes' },
+    NOTES_FIELD,
     {
       name: 'animalCategory',
       kind: 'picker',

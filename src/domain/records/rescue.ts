@@ -10,6 +10,7 @@ import {
 } from '../schemas';
 import { formatSpeciesName } from '../species/speciesCatalog';
 import type { RecordDefinition } from './definition';
+import { LOCATION_FIELD, NOTES_FIELD } from './sharedFields';
 
 const RESCUE_REASONS = [
   'injured',
@@ -126,12 +127,7 @@ export const rescueDefinition: RecordDefinition<RescueFields> = {
       section: 'timeAndLocation',
       isRequired: true,
     },
-    {
-      name: 'location',
-      kind: 'location',
-      section: 'timeAndLocation',
-      isRequired: true,
-    },
+    LOCATION_FIELD,
     {
       name: 'action',
       kind: 'picker',
@@ -140,7 +136,7 @@ export const rescueDefinition: RecordDefinition<RescueFields> = {
     },
     { name: 'releasedAt', kind: 'dateTime', section: 'outcome' },
     { name: 'releaseLocation', kind: 'location', section: 'outcome' },
-    { name: 'notes', kind: 'multiline', section: 'notes' },
+    NOTES_FIELD,
     { name: 'animalCount', kind: 'integer', section: 'more' },
     { name: 'informantName', kind: 'text', section: 'more' },
     {

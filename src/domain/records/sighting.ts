@@ -11,6 +11,7 @@ import {
 } from '../schemas';
 import { formatSpeciesName } from '../species/speciesCatalog';
 import type { RecordDefinition } from './definition';
+import { LOCATION_FIELD, NOTES_FIELD, OBSERVED_AT_FIELD } from './sharedFields';
 
 export const EVIDENCE_KINDS = [
   'direct',
@@ -68,19 +69,9 @@ export const sightingDefinition: RecordDefinition<SightingFields> = {
     { name: 'adults', kind: 'integer', isHalfWidth: true },
     { name: 'young', kind: 'integer', isHalfWidth: true },
     { name: 'behaviour', kind: 'text' },
-    {
-      name: 'observedAt',
-      kind: 'dateTime',
-      section: 'timeAndLocation',
-      isRequired: true,
-    },
-    {
-      name: 'location',
-      kind: 'location',
-      section: 'timeAndLocation',
-      isRequired: true,
-    },
-    { name: 'notes', kind: 'multiline', section: 'notes' },
+    OBSERVED_AT_FIELD,
+    LOCATION_FIELD,
+    NOTES_FIELD,
     { name: 'maleCount', kind: 'integer', section: 'more', isHalfWidth: true },
     {
       name: 'femaleCount',

@@ -11,6 +11,7 @@ import {
 } from '../schemas';
 import { formatSpeciesName } from '../species/speciesCatalog';
 import type { RecordDefinition } from './definition';
+import { LOCATION_FIELD, NOTES_FIELD, OBSERVED_AT_FIELD } from './sharedFields';
 
 const TREE_CONDITIONS = ['healthy', 'damaged', 'dead'] as const;
 const CM_PER_UNIT = { cm: 1, m: 100 };
@@ -91,19 +92,9 @@ export const treeDefinition: RecordDefinition<TreeFields> = {
     { name: 'crownDiameterM', kind: 'decimal' },
     { name: 'compartment', kind: 'text', historyCategory: 'compartment' },
     { name: 'treeNumber', kind: 'text' },
-    {
-      name: 'observedAt',
-      kind: 'dateTime',
-      section: 'timeAndLocation',
-      isRequired: true,
-    },
-    {
-      name: 'location',
-      kind: 'location',
-      section: 'timeAndLocation',
-      isRequired: true,
-    },
-    { name: 'notes', kind: 'multiline', section: 'notes' },
+    OBSERVED_AT_FIELD,
+    LOCATION_FIELD,
+    NOTES_FIELD,
   ],
   derivedFields: [
     {
