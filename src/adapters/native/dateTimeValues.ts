@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import { parse } from 'date-fns/parse';
+import { parseISO } from 'date-fns/parseISO';
 import type { DateTimeInputProps } from '../platform';
 
 type Mode = DateTimeInputProps['mode'];
@@ -11,9 +11,13 @@ const VALUE_FORMATS: Record<Mode, string> = {
 
 /** Returns the Date at which the picker opens: value, or the current time when it is unset. */
 export function parseInputValue(mode: Mode, value: string): Date {
-  return value === ''
-    ? new Date()
-    : parse(value, VALUE_FORMATS[mode], new Date());
+  const now = new Date();
+  if (value === '') {
+    return now;
+  }
+  return parseISO(
+    mode === 'date' ? value : `${formatInputValue('date', now)}T${value}`,
+  );
 }
 
 export function formatInputValue(mode: Mode, date: Date): string {

@@ -1,4 +1,6 @@
-import { getDistance, getGreatCircleBearing, getPreciseDistance } from 'geolib';
+import getDistance from 'geolib/es/getDistance';
+import getGreatCircleBearing from 'geolib/es/getGreatCircleBearing';
+import getPreciseDistance from 'geolib/es/getPreciseDistance';
 import type { Coordinates } from './location';
 
 const RESOLUTION_M = 0.001;

@@ -1,4 +1,4 @@
-import { isPointInPolygon } from 'geolib';
+import isPointInPolygon from 'geolib/es/isPointInPolygon';
 import type { Coordinates } from '../geo/location';
 import { calculateBounds, isInBounds } from './bounds';
 import {

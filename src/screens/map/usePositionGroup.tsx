@@ -1,4 +1,4 @@
-import { computeDestinationPoint } from 'geolib';
+import computeDestinationPoint from 'geolib/es/computeDestinationPoint';
 import { useMemo } from 'react';
 import type { MapGroup, MapMarker } from '../../adapters/map';
 import { MapDot } from '../../components/map/MapDot';
