@@ -67,6 +67,7 @@ it('finds the same records as a scan for rare, frequent and common words', async
     'dead',
     'plot',
     'p',
+    'plot p',
     'plot 17',
     'dead teak p',
   ]) {

@@ -19,7 +19,7 @@ export type RecordCursor = readonly [
 export interface RecordListItem {
   record: FieldRecord;
   firstPhotoId: string | null;
-  /** Pass as `after` to load the items that follow this one. */
+  /** Pass as `after`, with the same filter, to load the items that follow this one. */
   cursor: RecordCursor;
 }
 
@@ -133,24 +133,36 @@ async function selectPage(
   }));
 }
 
+/** SQLite seeks by one bound on each side, and would prefer that of dateRange to the cursor. */
+function narrowDateRange(
+  dateRange: DateRange | undefined,
+  { after, order }: PageRequest,
+): DateRange | undefined {
+  const boundName = order === 'oldestFirst' ? 'startDate' : 'endDate';
+  return dateRange && after
+    ? { ...dateRange, [boundName]: after[0] }
+    : dateRange;
+}
+
 /** Loads one page by keyset, so a page deep in a list costs the same as the first. */
 export async function loadRecordPage(
   sql: SqlExecutor,
   filter: RecordFilter,
   request: PageRequest,
 ): Promise<RecordListItem[]> {
-  return selectPage(sql, await listFilterConditions(sql, filter), request);
+  const dateRange = narrowDateRange(filter.dateRange, request);
+  const conditions = await listFilterConditions(sql, { ...filter, dateRange });
+  return selectPage(sql, conditions, request);
 }
 
 /** Returns a function whose each call loads the next matching records, oldest first. */
-export async function openRecordReader(
+export function createRecordReader(
   sql: SqlExecutor,
   filter: RecordFilter,
-): Promise<(limit: number) => Promise<FieldRecord[]>> {
-  const conditions = await listFilterConditions(sql, filter);
+): (limit: number) => Promise<FieldRecord[]> {
   let after: RecordCursor | undefined;
   return async function readRecords(limit) {
-    const items = await selectPage(sql, conditions, {
+    const items = await loadRecordPage(sql, filter, {
       limit,
       after,
       order: 'oldestFirst',

@@ -116,24 +116,34 @@ async function matchWord(
   );
 }
 
-/** Returns conditions that change no result, but let SQLite skip the records without the word. */
-function listIndexConditions({
-  indexQuery: { expression, parameters },
-  matchCount,
-}: WordMatch): SqlCondition[] {
-  const isMatch = `row_id IN (${expression})`;
-  const conditions = [];
-  if (matchCount < COMMON_MATCH_COUNT) {
-    // The unary plus keeps SQLite from seeking each row id, so it reads in time order.
-    conditions.push({ expression: `+${isMatch}`, parameters });
+function createRowIdCondition({ indexQuery }: WordMatch): SqlCondition {
+  // The unary plus keeps SQLite from seeking each row id, so it reads in time order.
+  return { ...indexQuery, expression: `+row_id IN (${indexQuery.expression})` };
+}
+
+function createDateCondition({ indexQuery }: WordMatch): SqlCondition {
+  return {
+    ...indexQuery,
+    expression: `local_date IN (SELECT local_date FROM records WHERE row_id IN (${indexQuery.expression}))`,
+  };
+}
+
+/** Returns conditions that change no result, but let SQLite skip records without reading them. */
+function listIndexConditions(matches: readonly WordMatch[]): SqlCondition[] {
+  const [rarest, nextRarest] = [...matches].sort(
+    (first, second) => first.matchCount - second.matchCount,
+  );
+  if (!rarest) {
+    return [];
   }
-  if (matchCount <= RARE_MATCH_COUNT) {
-    conditions.push({
-      expression: `local_date IN (SELECT local_date FROM records WHERE ${isMatch})`,
-      parameters,
-    });
+  if (rarest.matchCount <= RARE_MATCH_COUNT) {
+    return [createRowIdCondition(rarest), createDateCondition(rarest)];
   }
-  return conditions;
+  if (rarest.matchCount < COMMON_MATCH_COUNT) {
+    return [createRowIdCondition(rarest)];
+  }
+  // Two common words can have no record in common, and a scan would then read every record.
+  return nextRarest ? [rarest, nextRarest].map(createRowIdCondition) : [];
 }
 
 /** Returns the conditions for the records of type that match every word of searchText. */
@@ -146,9 +156,8 @@ export async function listSearchConditions(
   for (const word of splitIntoTerms(searchText).slice(0, MAX_WORD_COUNT)) {
     matches.push(await matchWord(sql, type, word));
   }
-  matches.sort((first, second) => first.matchCount - second.matchCount);
   return [
-    ...matches.slice(0, 1).flatMap(listIndexConditions),
+    ...listIndexConditions(matches),
     ...matches.map(({ rowCondition }) => rowCondition),
   ];
 }

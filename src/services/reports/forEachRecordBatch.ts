@@ -1,6 +1,6 @@
 import type { FieldRecord } from '../../domain/records/record';
 import type { RecordSelection } from '../../domain/reports/recordSelection';
-import { openRecordReader } from '../../repositories/recordListRepository';
+import { createRecordReader } from '../../repositories/recordListRepository';
 import type { ReportJob } from './reportJob';
 
 /** Bounds both the memory in use and the time between two yields to the UI. */
@@ -12,7 +12,7 @@ export async function forEachRecordBatch(
   selection: RecordSelection,
   handleBatch: (records: FieldRecord[]) => unknown,
 ): Promise<void> {
-  const readRecords = await openRecordReader(services.database, selection);
+  const readRecords = createRecordReader(services.database, selection);
   for (let readCount = 0; readCount < recordCount; readCount += BATCH_LENGTH) {
     await handleBatch(await readRecords(BATCH_LENGTH));
     await reportProgress(Math.min(1, (readCount + BATCH_LENGTH) / recordCount));

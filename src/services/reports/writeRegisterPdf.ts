@@ -2,7 +2,7 @@ import { createRegisterComposer } from '../../domain/reports/registers/registerC
 import type { PeriodSelection } from '../../domain/reports/reportRequest';
 import {
   countMatchingRecords,
-  openRecordReader,
+  createRecordReader,
 } from '../../repositories/recordListRepository';
 import { forEachRecordBatch } from './forEachRecordBatch';
 import { printDocument } from './printDocument';
@@ -25,9 +25,9 @@ export async function writeRegisterPdf(
     author,
     context,
   );
-  const readRecords = await openRecordReader(database, selection);
+  const readRecords = createRecordReader(database, selection);
   const readAppendixRecords =
-    appendixSelection && (await openRecordReader(database, appendixSelection));
+    appendixSelection && createRecordReader(database, appendixSelection);
   const appendixCount = appendixSelection
     ? await countMatchingRecords(database, appendixSelection)
     : 0;
