@@ -47,6 +47,11 @@ function checkInfoPlist() {
     info.CFBundleURLTypes,
     'Info.plist has no URL scheme for the OAuth redirect',
   );
+  assert.match(
+    JSON.stringify(info.UIApplicationSceneManifest ?? {}),
+    /\.SceneDelegate"/,
+    'Info.plist names no scene delegate, which the iOS 27 SDK requires',
+  );
   for (const key of ['UIBackgroundModes', 'UIFileSharingEnabled']) {
     assert.ok(!(key in info), `Info.plist must not set ${key}`);
   }
