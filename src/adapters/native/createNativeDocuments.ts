@@ -6,11 +6,11 @@ import {
   types,
 } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
-import Share from 'react-native-share';
 import type { FileSystem } from '../files';
 import { convertPathToUri, getBaseName } from '../paths';
 import type { Documents } from '../platform';
 import { copyPickedDocument } from './copyPickedDocument';
+import { shareFiles, shareText } from './shareSheet';
 
 /** Resolves to null when the user cancels dialog. */
 async function ignoreCancel<Result>(
@@ -66,19 +66,7 @@ export function createNativeDocuments(files: FileSystem): Documents {
       }
       return results !== null;
     },
-    async shareFiles(outputFiles) {
-      const urls = outputFiles.map(file => convertPathToUri(file.path));
-      const { success } = await Share.open({
-        // `urls` sends ACTION_SEND_MULTIPLE, which fewer Android apps accept.
-        ...(urls.length === 1 ? { url: urls[0] } : { urls }),
-        // The library widens the type when the files' extensions differ.
-        type: outputFiles[0]?.mimeType,
-        failOnCancel: false,
-      });
-      return success;
-    },
-    async shareText(message) {
-      await Share.open({ message, failOnCancel: false });
-    },
+    shareFiles: outputFiles => shareFiles(outputFiles),
+    shareText: text => shareText(text),
   };
 }
