@@ -1,7 +1,6 @@
-import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAdapters } from '../../context/ServicesContext';
+import { useBackButton } from '../../hooks/useBackButton';
 import type { BackupProgress } from '../../domain/backup/backupTask';
 import type { RunningTask } from '../../hooks/backup/useRunningTask';
 import { createStyleHook } from '../../theme/usePalette';
@@ -23,23 +22,17 @@ export function BackupTaskPanel({
   moveToBackground,
 }: RunningTask & { progress: BackupProgress }) {
   const { t } = useTranslation();
-  const { device } = useAdapters();
   const styles = useStyles();
   const title = t(BACKUP_TASK_LABELS[name].titleKey);
   // An upload reads only its finished archive. Every other phase needs the records to stay as they are.
   const canRunInBackground = progress.phase === 'uploading' && !isCancelling;
 
-  const handleBackButton = useEffectEvent(() => {
+  useBackButton(() => {
     prompt?.sendAnswer('cancel');
     if (canRunInBackground) {
       moveToBackground();
     }
-    return true;
   });
-  useEffect(
-    () => device.subscribeToBackButton(() => handleBackButton()),
-    [device],
-  );
 
   const footer = (
     <>

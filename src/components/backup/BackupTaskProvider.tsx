@@ -1,8 +1,8 @@
 import type { PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { BackupTaskContext } from '../../context/BackupTaskContext';
 import { useRunningTask } from '../../hooks/backup/useRunningTask';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
+import { CoverableContent } from '../ui/CoverableContent';
 import { BackupTaskPanel } from './BackupTaskPanel';
 
 export function BackupTaskProvider({ children }: PropsWithChildren) {
@@ -23,12 +23,8 @@ export function BackupTaskProvider({ children }: PropsWithChildren) {
         backgroundProgress: runningTask?.isInBackground ? progress : null,
       }}
     >
-      <View style={styles.content} aria-hidden={isPanelOpen}>
-        {children}
-      </View>
+      <CoverableContent isCovered={isPanelOpen}>{children}</CoverableContent>
       {isPanelOpen && <BackupTaskPanel {...runningTask} progress={progress} />}
     </BackupTaskContext>
   );
 }
-
-const styles = StyleSheet.create({ content: { flex: 1 } });

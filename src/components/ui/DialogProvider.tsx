@@ -1,22 +1,19 @@
-import {
-  useCallback,
-  useEffect,
-  useState,
-  type PropsWithChildren,
-} from 'react';
+import { useCallback, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   DialogContext,
   type DialogAnswer,
   type DialogRequest,
   type ShowDialog,
 } from '../../context/DialogContext';
-import { useAdapters } from '../../context/ServicesContext';
+import { useBackButton } from '../../hooks/useBackButton';
 import { radius, sizes, spacing } from '../../theme/tokens';
 import { createStyleHook } from '../../theme/usePalette';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { CoverableContent } from './CoverableContent';
 import { ScrollBody } from './Screen';
 
 const MAX_DIALOG_WIDTH = 420;
@@ -36,17 +33,16 @@ function Dialog({
 }: OpenDialog) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { device } = useAdapters();
-  useEffect(
-    () =>
-      device.subscribeToBackButton(() => {
-        sendAnswer('cancel');
-        return true;
-      }),
-    [device, sendAnswer],
-  );
+  const { top, bottom } = useSafeAreaInsets();
+  useBackButton(() => sendAnswer('cancel'));
   return (
-    <View style={[StyleSheet.absoluteFill, styles.scrim]}>
+    <View
+      style={[
+        StyleSheet.absoluteFill,
+        styles.scrim,
+        { paddingTop: top, paddingBottom: bottom },
+      ]}
+    >
       <View
         role="alertdialog"
         aria-modal
@@ -59,6 +55,8 @@ function Dialog({
             {title}
           </AppText>
           <AppText color="secondaryText">{message}</AppText>
+        </ScrollBody>
+        <View style={styles.buttons}>
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'danger' : 'primary'}
@@ -79,7 +77,7 @@ function Dialog({
             onPress={() => sendAnswer('cancel')}
             testID="dialog-cancel"
           />
-        </ScrollBody>
+        </View>
       </View>
     </View>
   );
@@ -107,8 +105,10 @@ export function DialogProvider({ children }: PropsWithChildren) {
   const [currentDialog] = queue;
   return (
     <DialogContext value={showDialog}>
-      <View style={styles.content} aria-hidden={currentDialog !== undefined}>
-        {children}
+      <View style={styles.content}>
+        <CoverableContent isCovered={currentDialog !== undefined}>
+          {children}
+        </CoverableContent>
       </View>
       {currentDialog && <Dialog {...currentDialog} />}
     </DialogContext>
@@ -121,13 +121,14 @@ const useStyles = createStyleHook(colors =>
     scrim: {
       alignItems: 'center',
       justifyContent: 'center',
-      padding: spacing.md,
+      paddingHorizontal: spacing.md,
       backgroundColor: colors.scrim,
     },
+    buttons: { gap: spacing.sm, padding: spacing.md, paddingTop: spacing.xs },
     dialog: {
       width: '100%',
       maxWidth: MAX_DIALOG_WIDTH,
-      maxHeight: '85%',
+      maxHeight: '95%',
       borderRadius: radius.lg,
       borderWidth: sizes.border,
       borderColor: colors.cardBorder,

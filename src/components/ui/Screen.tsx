@@ -1,24 +1,19 @@
 import { NavigationContext } from '@react-navigation/native';
-import {
-  useContext,
-  type PropsWithChildren,
-  type ReactNode,
-  type Ref,
-} from 'react';
+import { useContext, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-  type ScrollViewProps,
-} from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  useFocusedInputScroll,
+  type ScrollProps,
+} from '../../hooks/useFocusedInputScroll';
+import { useKeyboardInset } from '../../hooks/useKeyboardInset';
 import { sizes, spacing } from '../../theme/tokens';
 import { createStyleHook } from '../../theme/usePalette';
 import { AppText } from './AppText';
 import { WrapRow } from './Chip';
 import { IconButton } from './IconButton';
+import { SheetHost } from './SheetHost';
 
 interface ScreenProps {
   /** Without a title the screen has no header. */
@@ -40,44 +35,45 @@ export function Screen({
   const { t } = useTranslation();
   const navigation = useContext(NavigationContext);
   const { top, bottom, left, right } = useSafeAreaInsets();
+  // An edge-to-edge Android window is not resized for the keyboard, so both systems need padding.
+  const paddingBottom = Math.max(bottom, useKeyboardInset());
   return (
-    // An edge-to-edge Android window is not resized for the keyboard, so both systems need padding.
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.screen, { paddingLeft: left, paddingRight: right }]}
-      testID={testID}
-    >
-      <View style={[title !== undefined && styles.header, { paddingTop: top }]}>
-        {title !== undefined && navigation && (
-          <IconButton
-            icon="chevron-back"
-            accessibilityLabel={t('common.back')}
-            onPress={() => navigation.goBack()}
-            testID="header-back"
-          />
-        )}
-        {title !== undefined && (
-          <AppText
-            role="heading"
-            variant="header"
-            numberOfLines={2}
-            style={styles.title}
-          >
-            {title}
-          </AppText>
-        )}
-        {headerAction}
-      </View>
-      <View style={styles.body}>{children}</View>
+    <SheetHost>
       <View
-        style={[
-          Boolean(footer) && styles.footerSurface,
-          { paddingBottom: bottom },
-        ]}
+        style={[styles.screen, { paddingLeft: left, paddingRight: right }]}
+        testID={testID}
       >
-        {footer ? <Footer>{footer}</Footer> : null}
+        <View
+          style={[title !== undefined && styles.header, { paddingTop: top }]}
+        >
+          {title !== undefined && navigation && (
+            <IconButton
+              icon="chevron-back"
+              accessibilityLabel={t('common.back')}
+              onPress={() => navigation.goBack()}
+              testID="header-back"
+            />
+          )}
+          {title !== undefined && (
+            <AppText
+              role="heading"
+              variant="header"
+              numberOfLines={2}
+              style={styles.title}
+            >
+              {title}
+            </AppText>
+          )}
+          {headerAction}
+        </View>
+        <View style={styles.body}>{children}</View>
+        <View
+          style={[Boolean(footer) && styles.footerSurface, { paddingBottom }]}
+        >
+          {footer ? <Footer>{footer}</Footer> : null}
+        </View>
       </View>
-    </KeyboardAvoidingView>
+    </SheetHost>
   );
 }
 
@@ -86,13 +82,13 @@ export function Footer({ children }: PropsWithChildren) {
 }
 
 /** The padded, scrolling body of a Screen or Sheet. */
-export function ScrollBody(props: ScrollViewProps & { ref?: Ref<ScrollView> }) {
+export function ScrollBody(props: ScrollProps) {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
       contentContainerStyle={useStyles().scrollContent}
-      {...props}
+      {...useFocusedInputScroll(props)}
     />
   );
 }

@@ -1,12 +1,20 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import {
+  useId,
+  useLayoutEffect,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackButton } from '../../hooks/useBackButton';
+import { useKeyboardInset } from '../../hooks/useKeyboardInset';
 import { radius, sizes, spacing } from '../../theme/tokens';
 import { createStyleHook } from '../../theme/usePalette';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Footer } from './Screen';
+import { useSheetSetter } from './SheetHost';
 
 interface SheetPanelProps {
   title: string;
@@ -24,13 +32,20 @@ export function SheetPanel({
 }: PropsWithChildren<SheetPanelProps>) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { bottom, left, right } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const keyboardInset = useKeyboardInset();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.container}>
+    <View
+      style={[
+        styles.container,
+        { paddingTop: top, paddingBottom: keyboardInset },
+      ]}
+    >
       <View
         style={[
           styles.panel,
-          { paddingBottom: bottom, marginLeft: left, marginRight: right },
+          { marginLeft: left, marginRight: right },
+          keyboardInset > 0 ? styles.raisedPanel : { paddingBottom: bottom },
         ]}
       >
         <View style={styles.header}>
@@ -49,23 +64,21 @@ export function SheetPanel({
         {children}
         {footer ? <Footer>{footer}</Footer> : null}
       </View>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 
-/** A SheetPanel over a scrim. It is open while it is mounted. */
-export function Sheet(
-  props: PropsWithChildren<SheetPanelProps & { onClose(): void }>,
-) {
+type SheetProps = PropsWithChildren<SheetPanelProps & { onClose(): void }>;
+
+function SheetLayer(props: SheetProps) {
   const styles = useStyles();
+  useBackButton(props.onClose);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
+    <View
+      role="dialog"
+      aria-modal
       aria-label={props.title}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={() => props.onClose()}
+      style={StyleSheet.absoluteFill}
     >
       <View
         style={[StyleSheet.absoluteFill, styles.scrim]}
@@ -73,8 +86,21 @@ export function Sheet(
         onResponderRelease={() => props.onClose()}
       />
       <SheetPanel {...props} />
-    </Modal>
+    </View>
   );
+}
+
+/** A SheetPanel over a scrim that covers the enclosing Screen. It is open while it is mounted. */
+export function Sheet(props: SheetProps) {
+  const setSheets = useSheetSetter();
+  const key = useId();
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+  useLayoutEffect(() => {
+    const layer = <SheetLayer key={key} {...props} />;
+    setSheets(sheets => [...sheets, layer]);
+    return () => setSheets(sheets => sheets.filter(sheet => sheet !== layer));
+  }, [setSheets, key, props]);
+  return null;
 }
 
 const useStyles = createStyleHook(colors =>
@@ -92,6 +118,7 @@ const useStyles = createStyleHook(colors =>
       borderTopLeftRadius: radius.sheet,
       borderTopRightRadius: radius.sheet,
     },
+    raisedPanel: { maxHeight: '100%' },
     header: {
       flexDirection: 'row',
       alignItems: 'center',

@@ -34,7 +34,6 @@ export function OverlaySheet({ onShowBounds, onClose }: OverlaySheetProps) {
   const overlayImport = useOverlayImport(showOverlay);
   const [renamedOverlay, setRenamedOverlay] =
     useState<MapOverlaySummary | null>(null);
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   function showOverlay({ bounds }: MapOverlaySummary) {
     onShowBounds(bounds);
@@ -42,22 +41,17 @@ export function OverlaySheet({ onShowBounds, onClose }: OverlaySheetProps) {
   }
 
   async function confirmAndRemoveOverlay({ id, name }: MapOverlaySummary) {
-    setIsDialogOpen(true);
     const answer = await showDialog({
       title: t('map.removeTitle'),
       message: t('map.removeMessage', { name }),
       confirmLabel: t('map.remove'),
       isDestructive: true,
     });
-    setIsDialogOpen(false);
     if (answer === 'confirm') {
       removeAction.mutate(id);
     }
   }
 
-  if (isDialogOpen) {
-    return null;
-  }
   if (renamedOverlay) {
     return (
       <RenameOverlaySheet

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { createBlankDraft } from '../../../domain/forms/draft';
 import { createNextTreeValues, extendTally } from '../../../domain/forms/tally';
 import type { FormValues } from '../../../domain/records/definition';
@@ -37,17 +36,12 @@ export function TreeTally({
   }
 
   return (
-    // The next form can mount under an open keyboard, which its own Screen would never be told of.
-    <KeyboardAvoidingView behavior="padding" style={styles.container}>
-      <RecordForm
-        key={draft.recordId}
-        {...routeProps}
-        source={source}
-        title={draft.tally && t('tally.count', { count: treeCount })}
-        onAddNext={openNextTree}
-      />
-    </KeyboardAvoidingView>
+    <RecordForm
+      key={draft.recordId}
+      {...routeProps}
+      source={source}
+      title={draft.tally && t('tally.count', { count: treeCount })}
+      onAddNext={openNextTree}
+    />
   );
 }
-
-const styles = StyleSheet.create({ container: { flex: 1 } });
