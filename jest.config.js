@@ -15,7 +15,7 @@ const untranspiledPackages = [
   'uuid',
 ];
 
-module.exports = {
+const sharedConfig = {
   preset: '@react-native/jest-preset',
   roots: [
     '<rootDir>/src',
@@ -23,8 +23,7 @@ module.exports = {
     '<rootDir>/dev',
     '<rootDir>/scripts',
   ],
-  testMatch: ['**/*.test.{ts,tsx}'],
-  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/e2e/'],
+  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/(bundle|e2e)/'],
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     '@shopify/flash-list/jestSetup',
@@ -33,6 +32,23 @@ module.exports = {
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `node_modules/(?!(${untranspiledPackages.join('|')})/)`,
+  ],
+};
+
+module.exports = {
+  projects: [
+    // The preset resolves platform files as iOS.
+    {
+      ...sharedConfig,
+      displayName: 'default',
+      testMatch: ['**/*.test.{ts,tsx}', '!**/*.android.test.ts'],
+    },
+    {
+      ...sharedConfig,
+      displayName: 'android',
+      haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },
+      testMatch: ['<rootDir>/test/app/*.test.ts'],
+    },
   ],
   // The first render of a screen transforms React Native itself.
   testTimeout: 120_000,

@@ -1,0 +1,137 @@
+import { QueryClient } from '@tanstack/react-query';
+import {
+  act,
+  cleanupAsync,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+  configure,
+} from '@testing-library/react-native';
+import { format } from 'node:util';
+import { Profiler } from 'react';
+import { AppState, Platform } from 'react-native';
+import { App } from '../../../App';
+import { insertSampleRecords } from '../../../dev/sampleData/insertSampleRecords';
+import { AndroidDateTimeInput } from '../../../src/adapters/native/AndroidDateTimeInput';
+import { createNativeDevice } from '../../../src/adapters/native/createNativeDevice';
+import { IosDateTimeInput } from '../../../src/adapters/native/IosDateTimeInput';
+import { openTestServices } from '../../support/openTestServices';
+import { hideKeyboard } from './systemEvents';
+
+jest.mock('@react-native-clipboard/clipboard', () => ({}));
+jest.mock('@react-native-community/datetimepicker', () => ({}));
+jest.mock('@sayem314/react-native-keep-awake', () => ({}));
+jest.mock('react-native-fs', () => ({}));
+
+configure({ asyncUtilTimeout: 30_000 });
+
+/** Views whose content waits for their size. */
+const MEASURED_VIEW_PATTERN =
+  /^(map-view|mini-map|photo-pager|camera-preview)$/;
+
+/** These tests use real timers and I/O, so animations and queries also update between two steps. */
+const ACT_WARNING = 'not wrapped in act';
+
+const loggedErrors = [];
+const mountSpy = jest.spyOn(QueryClient.prototype, 'mount');
+
+beforeEach(() => {
+  jest
+    .spyOn(console, 'error')
+    .mockImplementation((...values) => loggedErrors.push(format(...values)));
+});
+
+afterEach(async () => {
+  hideKeyboard();
+  await cleanupAsync();
+  // A cached query holds a timer, which would keep the process alive.
+  mountSpy.mock.contexts.forEach(queryClient => queryClient.clear());
+  expect(
+    loggedErrors.splice(0).filter(message => !message.includes(ACT_WARNING)),
+  ).toEqual([]);
+});
+
+/** Logs the error that a phone's renderer logs, and the test renderer does not. */
+function reportRawText(nodes) {
+  for (const node of [nodes ?? []].flat()) {
+    if (typeof node === 'string') {
+      console.error(`"${node}" is rendered outside a Text component`);
+    } else if (node.type !== 'Text') {
+      reportRawText(node.children);
+    }
+  }
+}
+
+function mountApp(adapters) {
+  AppState.currentState = 'active';
+  let renderResult = null;
+  renderResult = render(
+    <Profiler id="app" onRender={() => reportRawText(renderResult?.toJSON())}>
+      <App adapters={adapters} />
+    </Profiler>,
+  );
+}
+
+/** Renders the whole app. prepareServices fills the database first; the default adds a profile. */
+export async function renderApp(
+  prepareServices = services => insertSampleRecords(services, []),
+) {
+  const services = await openTestServices();
+  const { adapters } = services;
+  adapters.DateTimeInput =
+    Platform.OS === 'android' ? AndroidDateTimeInput : IosDateTimeInput;
+  adapters.device.subscribeToBackButton = createNativeDevice(
+    adapters.files,
+  ).subscribeToBackButton;
+  await prepareServices(services);
+  mountApp(adapters);
+  return adapters;
+}
+
+/** Closes the database first, so that unmounting writes as little as a killed process would. */
+export async function restartApp(adapters) {
+  await act(() => openTestServices(undefined, adapters));
+  await cleanupAsync();
+  mountApp(adapters);
+}
+
+/** Waits for a view that no other screen, sheet or dialog covers, and for the data around it. */
+export async function findView(testId) {
+  await screen.findAllByTestId(testId);
+  await waitFor(() =>
+    expect(screen.queryAllByTestId('loading').length).toBe(0),
+  );
+  for (const view of screen.queryAllByTestId(MEASURED_VIEW_PATTERN)) {
+    await act(async () =>
+      view.props.onLayout({
+        nativeEvent: { layout: { width: 360, height: 480 } },
+      }),
+    );
+  }
+  return screen.getAllByTestId(testId)[0];
+}
+
+export async function expectView(testId) {
+  expect(await findView(testId)).toBeOnTheScreen();
+}
+
+export function expectNoView(testId) {
+  return waitFor(() => expect(screen.queryAllByTestId(testId).length).toBe(0));
+}
+
+export async function pressViews(...testIds) {
+  for (const testId of testIds) {
+    const view = await findView(testId);
+    await waitFor(() => expect(view).toBeEnabled());
+    await act(async () => {
+      fireEvent.press(view);
+    });
+  }
+}
+
+export async function typeText(testId, text) {
+  const input = await findView(testId);
+  fireEvent(input, 'focus');
+  await act(async () => fireEvent.changeText(input, text));
+}
