@@ -5,7 +5,7 @@ import {
   checkAutolinking,
   readLinkedLibraries,
 } from './native/checkAutolinking';
-import { checkBundle } from './native/checkBundle';
+import { checkBundle, checkBundleBehaviour } from './native/checkBundle';
 import { checkCodegen } from './native/checkCodegen';
 import { checkIosProject } from './native/checkIosProject';
 import { OUTPUT_DIRECTORY, PLATFORMS } from './native/commands';
@@ -33,3 +33,4 @@ for (const platform of PLATFORMS) {
     checkBundle(platform, libraries),
   );
 }
+runCheck('bundles with the globals of Hermes', checkBundleBehaviour);

@@ -3,6 +3,7 @@ import { relative, sep } from 'node:path';
 import type { LinkedLibrary } from './checkAutolinking';
 import {
   OUTPUT_DIRECTORY,
+  PLATFORMS,
   readJson,
   runCommand,
   runReactNative,
@@ -17,22 +18,30 @@ const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
 const TOOLING_PATH =
   /^(dev|test|bench|scripts)\/|^src\/.*\.test\.|^node_modules\/react-native-web\//;
 
+function writeBundle(
+  platform: NativePlatform,
+  entryPath: string,
+  bundlePath: string,
+) {
+  runReactNative('bundle', {
+    platform,
+    dev: 'false',
+    // The native builds leave minification to hermesc too.
+    minify: 'false',
+    'entry-file': entryPath,
+    'bundle-output': bundlePath,
+    'sourcemap-output': `${bundlePath}.map`,
+    'max-workers': '2',
+  });
+}
+
 /** Makes the release bundle, checks which modules it holds, and compiles it to bytecode. */
 export function checkBundle(
   platform: NativePlatform,
   libraries: LinkedLibrary[],
 ): void {
   const bundlePath = `${OUTPUT_DIRECTORY}/${platform}.bundle`;
-  runReactNative('bundle', {
-    platform,
-    dev: 'false',
-    // The native builds leave minification to hermesc too.
-    minify: 'false',
-    'entry-file': 'index.js',
-    'bundle-output': bundlePath,
-    'sourcemap-output': `${bundlePath}.map`,
-    'max-workers': '2',
-  });
+  writeBundle(platform, 'index.js', bundlePath);
 
   const sourcePaths = readJson<{ sources: string[] }>(
     `${bundlePath}.map`,
@@ -61,5 +70,20 @@ export function checkBundle(
     '-w',
     `-out=${bundlePath}.hbc`,
     bundlePath,
+  ]);
+}
+
+/** Runs test/bundle, which also reads the bundles that checkBundle made. */
+export function checkBundleBehaviour(): void {
+  for (const platform of PLATFORMS) {
+    writeBundle(
+      platform,
+      'test/bundle/operations/index.js',
+      `${OUTPUT_DIRECTORY}/${platform}.operations.bundle`,
+    );
+  }
+  runCommand(process.execPath, [
+    'node_modules/jest/bin/jest.js',
+    '--config=test/bundle/jest.config.js',
   ]);
 }

@@ -1,0 +1,44 @@
+import { loadBundle } from './loadBundle';
+import { openSharedServices } from './openSharedServices';
+
+/**
+ * Returns test services, and a function that runs an export of operations/operations.js on them
+ * inside the bundle. Only JSON crosses, so no object brings Node's prototypes with it.
+ */
+export async function openOperations(platform) {
+  const services = await openSharedServices();
+  const { adapters, connection } = services;
+
+  async function callAdapter(requestJson) {
+    const [adapterName, methodName, ...parameters] = JSON.parse(requestJson);
+    const targets = {
+      ...adapters,
+      connection,
+      oauth: adapters.getDriveEndpoint()?.oauth,
+    };
+    return JSON.stringify({
+      value: await targets[adapterName][methodName](...parameters),
+    });
+  }
+
+  const { context, errors } = loadBundle(`${platform}.operations`, {
+    globals: {
+      callAdapter,
+      readAdapterConstants: () =>
+        JSON.stringify({
+          files: adapters.files,
+          endpoint: adapters.getDriveEndpoint(),
+        }),
+    },
+  });
+
+  async function runOperation(...request) {
+    const { value } = JSON.parse(
+      await context.runOperation(JSON.stringify(request)),
+    );
+    expect(errors).toEqual([]);
+    return value;
+  }
+
+  return { services, runOperation };
+}
