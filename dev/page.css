@@ -17,10 +17,7 @@ body > header {
   clip-path: inset(50%);
 }
 
-/* React Native Web appends one div to the body for each Modal. Containment makes that div
-   the containing block of the modal's fixed elements, so they stay inside the frame. */
-#app,
-body > div {
+#app {
   position: fixed;
   top: var(--frame-margin);
   left: var(--frame-margin);
@@ -28,20 +25,9 @@ body > div {
   height: var(--frame-height);
   border-radius: var(--frame-radius);
   contain: strict;
-}
-
-#app {
   display: flex;
   flex-direction: column;
   background: #fff;
-}
-
-body > div {
-  pointer-events: none;
-}
-
-body > div > * {
-  pointer-events: auto;
 }
 
 .frame-message {

@@ -37,6 +37,10 @@ export async function createBrowserDevice(): Promise<Device> {
   let wakeLock: Promise<WakeLockSentinel | null> | null = null;
   return {
     subscribeToBackButton,
+    setColorScheme(colorScheme) {
+      document.getElementById('app')!.style.colorScheme =
+        colorScheme === 'system' ? 'light dark' : colorScheme;
+    },
     getLocale: () => navigator.language,
     readFontBase64: async fileName => encodeBlobAsBase64(await fonts[fileName]),
     copyToClipboard(text) {

@@ -66,6 +66,8 @@ export interface Device {
   readFontBase64(fileName: FontFileName): Promise<string>;
   copyToClipboard(text: string): void;
   setKeepAwake(isEnabled: boolean): void;
+  /** Themes what the system draws: the cursor, keyboard, date dialogs and navigation bar. */
+  setColorScheme(colorScheme: 'system' | 'light' | 'dark'): void;
   /** The listener returns true when it consumed the hardware back button. */
   subscribeToBackButton(listener: () => boolean): Unsubscribe;
 }

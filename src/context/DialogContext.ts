@@ -14,6 +14,5 @@ export interface DialogRequest {
 export type DialogAnswer = 'confirm' | 'alternative' | 'cancel';
 export type ShowDialog = (request: DialogRequest) => Promise<DialogAnswer>;
 
-/** The dialog is drawn in the app's root view, so close any Sheet before showing it. */
 export const [DialogContext, useDialog] =
   createRequiredContext<ShowDialog>('DialogContext');

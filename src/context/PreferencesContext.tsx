@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useMemo, type PropsWithChildren } from 'react';
+import { useEffect, useMemo, type PropsWithChildren } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar, useColorScheme } from 'react-native';
 import type { FormatContext } from '../domain/formatContext';
@@ -33,6 +33,8 @@ function AppliedPreferences({
     () => ({ t: i18n.t, language, girthUnit, coordinateFormat }),
     [i18n, language, girthUnit, coordinateFormat],
   );
+  useEffect(() => device.setColorScheme(colorScheme), [device, colorScheme]);
+
   return (
     <PreferencesContext value={preferences}>
       <FormattingContext value={formatContext}>

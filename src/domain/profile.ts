@@ -19,7 +19,7 @@ export const DESIGNATIONS = [
 ] as const;
 export type Designation = (typeof DESIGNATIONS)[number];
 
-export const postingDetailsSchema = z.object({
+const postingDetailsSchema = z.object({
   designation: z.enum(DESIGNATIONS),
   circle: requiredTextSchema,
   division: requiredTextSchema,

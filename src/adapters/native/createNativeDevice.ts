@@ -3,7 +3,7 @@ import {
   activateKeepAwake,
   deactivateKeepAwake,
 } from '@sayem314/react-native-keep-awake';
-import { BackHandler, Platform } from 'react-native';
+import { Appearance, BackHandler, Platform } from 'react-native';
 import RNFS from 'react-native-fs';
 import type { FileSystem } from '../files';
 import { FONT_MODULE_PATHS } from '../fonts';
@@ -22,6 +22,10 @@ export function createNativeDevice(files: FileSystem): Device {
     copyToClipboard: text => Clipboard.setString(text),
     setKeepAwake: isEnabled =>
       isEnabled ? activateKeepAwake() : deactivateKeepAwake(),
+    setColorScheme: colorScheme =>
+      Appearance.setColorScheme(
+        colorScheme === 'system' ? 'unspecified' : colorScheme,
+      ),
     subscribeToBackButton(listener) {
       const subscription = BackHandler.addEventListener(
         'hardwareBackPress',

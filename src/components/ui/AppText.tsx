@@ -6,18 +6,22 @@ import { usePalette } from '../../theme/usePalette';
 interface AppTextProps extends TextProps {
   variant?: keyof typeof typography;
   color?: ColorName;
+  'aria-live'?: 'polite' | 'assertive';
 }
 
 export function AppText({
   variant = 'body',
   color = 'text',
   style,
+  'aria-live': liveRegion,
   ...textProps
 }: AppTextProps) {
   const colors = usePalette();
   return (
     <Text
       {...textProps}
+      // React Native translates aria-live only on a View.
+      accessibilityLiveRegion={liveRegion}
       style={[styles[variant], { color: colors[color] }, style]}
     />
   );

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { useKeyboardInset } from '../../hooks/useKeyboardInset';
 import { useOfflineNotice } from '../../hooks/useOfflineNotice';
 import { sizes, spacing } from '../../theme/tokens';
 import { Banner } from './Banner';
@@ -25,7 +26,8 @@ const TOAST_CONFIG = { info: renderNotice, error: renderNotice };
 
 /** Shows short notices above the footer. They take no touches, so they never block a control. */
 export function NoticeHost() {
-  const { bottom } = useSafeAreaInsets();
+  // The library avoids the keyboard only on iOS.
+  const bottom = Math.max(useSafeAreaInsets().bottom, useKeyboardInset());
   useOfflineNotice();
   return (
     <View style={[StyleSheet.absoluteFill, styles.host]}>

@@ -27,7 +27,7 @@ export interface LocationInput {
   isAccuracyAccepted: boolean;
 }
 
-export const POOR_ACCURACY_M = 50;
+const POOR_ACCURACY_M = 50;
 
 export function createLocationInput(location: Location | null): LocationInput {
   return {
