@@ -35,6 +35,7 @@ export function NoticeHost() {
         config={TOAST_CONFIG}
         position="bottom"
         swipeable={false}
+        avoidKeyboard={false}
         bottomOffset={bottom + sizes.footerButton + spacing.lg}
       />
     </View>
