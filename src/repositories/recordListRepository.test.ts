@@ -10,6 +10,7 @@ import { deleteRecord } from '../usecases/deleteRecord';
 import { saveRecord } from '../usecases/saveRecord';
 import { countMatchingRecords, loadRecordPage } from './recordListRepository';
 import { countRecordsByType } from './recordRepository';
+import { isTreeNumberDuplicate } from './tallyRepository';
 
 async function searchNotes({ database }, searchText) {
   const items = await loadRecordPage(
@@ -153,4 +154,27 @@ it('keeps the counts right through inserts, edits and deletes', async () => {
     livestockKill: 2,
     rescue: 2,
   });
+});
+
+it('files an edited tree under its new compartment and number', async () => {
+  const services = await openTestServices();
+  const { database } = services;
+  const oldFields = { compartment: '12', treeNumber: '1' };
+  const newFields = { compartment: '13', treeNumber: '2' };
+  const { id } = await saveTestRecord(services, 'tree', oldFields);
+  await saveRecord(services, { id, type: 'tree', fields: newFields });
+  for (const [fields, expectedCount] of [
+    [oldFields, 0],
+    [newFields, 1],
+  ]) {
+    expect(
+      await countMatchingRecords(database, {
+        type: 'tree',
+        compartment: fields.compartment,
+      }),
+    ).toBe(expectedCount);
+    expect(
+      await isTreeNumberDuplicate(database, buildTestRecord('tree', fields)),
+    ).toBe(expectedCount > 0);
+  }
 });

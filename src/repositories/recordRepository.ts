@@ -14,10 +14,23 @@ import { loadRecordPhotos } from './photoRepository';
 import { selectJsonRows } from './selectJsonRows';
 import { indexCurrentRevision } from './searchIndexRepository';
 
+/** Every column that an edit can change, in the order of toColumnValues. */
+const EDITABLE_COLUMNS = [
+  'local_date',
+  'local_time',
+  'lat',
+  'lng',
+  'status',
+  'compartment_key',
+  'tree_number_key',
+  'terms',
+  'data',
+  'revision',
+];
+
 // MATERIALIZED parses each row once; json_each renders `value` again for every use.
 const INSERT_RECORDS = `WITH input AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
-  INSERT INTO records (id, type, local_date, local_time, lat, lng, status,
-    compartment_key, tree_number_key, terms, data, revision)
+  INSERT INTO records (id, type, ${EDITABLE_COLUMNS.join()})
   SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6,
     value ->> 7, value ->> 8, value -> 9, value -> 10, (SELECT revision FROM revision_counter)
   FROM input WHERE true`;
@@ -55,9 +68,7 @@ export async function writeRecords(
   if (insertedRows.length < records.length) {
     await sql.execute(
       `${INSERT_RECORDS} ON CONFLICT (id) DO UPDATE SET
-        local_date = excluded.local_date, local_time = excluded.local_time,
-        lat = excluded.lat, lng = excluded.lng, status = excluded.status,
-        terms = excluded.terms, data = excluded.data, revision = excluded.revision`,
+        ${EDITABLE_COLUMNS.map(column => `${column} = excluded.${column}`).join()}`,
       [rowsJson],
     );
   }

@@ -12,9 +12,6 @@ import { createNodeMapAdapters } from './map';
 import { createNodePhotoAdapters } from './photos';
 import { createNodeReportAdapters } from './reports';
 
-/** Adapters, with the members by which a test controls each fake. */
-export type NodeAdapters = ReturnType<typeof createNodeAdapters>;
-
 /** A second call with the same rootDirectory finds the same database and files. */
 export function createNodeAdapters(rootDirectory: string) {
   const files = createNodeFileSystem(rootDirectory);
