@@ -1,12 +1,12 @@
 import { ChipsField } from '../../components/forms/ChipsField';
 import { DateRangeFields } from '../../components/forms/DateRangeFields';
 import { FieldFrame } from '../../components/forms/FieldFrame';
-import { Chip, WrapRow } from '../../components/ui/Chip';
+import { WrapRow } from '../../components/ui/Chip';
 import { useFormatContext } from '../../context/PreferencesContext';
 import { RECORD_TYPES } from '../../domain/records/record';
 import { REPORT_PERIODS } from '../../domain/reports/reportForm';
 import { formatDateRange } from '../../domain/time/formatDate';
-import { RECORD_ICONS } from '../../theme/recordIcons';
+import { RecordTypeChip } from '../../components/records/RecordTypeChip';
 import { CompartmentFilter, StatusFilter } from './ReportFilters';
 import type { ReportFormProps } from './reportFormProps';
 
@@ -23,11 +23,9 @@ export function PeriodFields({ form, onChange }: ReportFormProps) {
           testID="field-recordType"
         >
           {RECORD_TYPES.map(type => (
-            <Chip
+            <RecordTypeChip
               key={type}
-              label={t(`recordTypes.${type}`)}
-              icon={RECORD_ICONS[type]}
-              color={type}
+              type={type}
               isSelected={type === form.type}
               onPress={() => onChange({ type })}
               testID={`field-recordType-${type}`}

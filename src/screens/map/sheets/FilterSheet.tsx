@@ -4,7 +4,7 @@ import { Chip, WrapRow } from '../../../components/ui/Chip';
 import { ScrollBody } from '../../../components/ui/Screen';
 import { Sheet } from '../../../components/ui/Sheet';
 import { RECORD_TYPES, type RecordType } from '../../../domain/records/record';
-import { RECORD_ICONS } from '../../../theme/recordIcons';
+import { RecordTypeChip } from '../../../components/records/RecordTypeChip';
 
 interface FilterSheetProps {
   recordTypes: readonly RecordType[];
@@ -52,11 +52,9 @@ export function FilterSheet({
             testID="map-filter-all"
           />
           {RECORD_TYPES.map(type => (
-            <Chip
+            <RecordTypeChip
               key={type}
-              label={t(`recordTypes.${type}`)}
-              icon={RECORD_ICONS[type]}
-              color={type}
+              type={type}
               selectionRole="checkbox"
               isSelected={selectedTypes.includes(type)}
               onPress={() => toggleType(type)}
