@@ -11,6 +11,7 @@ import type { RecordSelection } from '../../domain/reports/recordSelection';
 import { useRecordPages } from '../../hooks/useRecordPages';
 import { RECORD_ICONS } from '../../theme/recordIcons';
 import { spacing } from '../../theme/tokens';
+import { loadNextPage } from '../../hooks/loadNextPage';
 
 interface RecordPickerSheetProps {
   selection: RecordSelection;
@@ -49,10 +50,7 @@ export function RecordPickerSheet({
                 onPress={onPick}
               />
             )}
-            onEndReached={() =>
-              pagesQuery.hasNextPage &&
-              pagesQuery.fetchNextPage({ cancelRefetch: false })
-            }
+            onEndReached={() => loadNextPage(pagesQuery)}
             ListEmptyComponent={
               <EmptyState
                 icon={RECORD_ICONS[selection.type]}

@@ -7,6 +7,7 @@ import { getDefinition } from '../../domain/records/record';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { listCompartments } from '../../repositories/compartmentRepository';
 import type { ReportFormProps } from './reportFormProps';
+import { toggleOption } from '../../domain/toggleOption';
 
 export function CompartmentFilter({ form, onChange }: ReportFormProps) {
   const { t } = useTranslation();
@@ -42,10 +43,7 @@ export function StatusFilter({ form, onChange }: ReportFormProps) {
   }
 
   function toggleStatus(status: OptionValue) {
-    const newStatuses = options.filter(
-      option => statuses.includes(option) !== (option === status),
-    );
-    onChange({ statuses: newStatuses.length > 0 ? newStatuses : undefined });
+    onChange({ statuses: toggleOption(options, statuses, status) });
   }
 
   return (

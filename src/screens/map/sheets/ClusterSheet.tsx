@@ -10,6 +10,7 @@ import type { RecordCluster } from '../../../domain/map/clusters';
 import type { FieldRecord } from '../../../domain/records/record';
 import { useClusterRecords } from '../../../hooks/map/useClusterRecords';
 import { spacing } from '../../../theme/tokens';
+import { loadNextPage } from '../../../hooks/loadNextPage';
 
 /** Lists records at one spot. It hides while one of them is open, and returns afterwards. */
 export function ClusterSheet({
@@ -43,10 +44,7 @@ export function ClusterSheet({
                 onPress={openRecord}
               />
             )}
-            onEndReached={() =>
-              recordsQuery.hasNextPage &&
-              recordsQuery.fetchNextPage({ cancelRefetch: false })
-            }
+            onEndReached={() => loadNextPage(recordsQuery)}
             ListEmptyComponent={
               <EmptyState
                 icon="location-outline"

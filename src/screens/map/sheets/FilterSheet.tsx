@@ -5,6 +5,7 @@ import { ScrollBody } from '../../../components/ui/Screen';
 import { Sheet } from '../../../components/ui/Sheet';
 import { RECORD_TYPES, type RecordType } from '../../../domain/records/record';
 import { RecordTypeChip } from '../../../components/records/RecordTypeChip';
+import { toggleOption } from '../../../domain/toggleOption';
 
 interface FilterSheetProps {
   recordTypes: readonly RecordType[];
@@ -23,10 +24,9 @@ export function FilterSheet({
     recordTypes.length < RECORD_TYPES.length ? recordTypes : [];
 
   function toggleType(toggledType: RecordType) {
-    const newTypes = RECORD_TYPES.filter(
-      type => selectedTypes.includes(type) !== (type === toggledType),
+    onChange(
+      toggleOption(RECORD_TYPES, selectedTypes, toggledType) ?? RECORD_TYPES,
     );
-    onChange(newTypes.length > 0 ? newTypes : RECORD_TYPES);
   }
 
   return (

@@ -7,6 +7,7 @@ import { getDefinition, type RecordType } from '../../../domain/records/record';
 import type { RecordFilter } from '../../../repositories/recordListRepository';
 import { spacing } from '../../../theme/tokens';
 import { DateFilter } from './DateFilter';
+import { toggleOption } from '../../../domain/toggleOption';
 
 interface ListFiltersProps {
   recordType: RecordType;
@@ -24,10 +25,7 @@ export function ListFilters({
   const { statuses = [] } = filter;
 
   function toggleStatus(status: OptionValue) {
-    const newStatuses = statuses.includes(status)
-      ? statuses.filter(other => other !== status)
-      : [...statuses, status];
-    onChange({ statuses: newStatuses.length > 0 ? newStatuses : undefined });
+    onChange({ statuses: toggleOption(statusOptions ?? [], statuses, status) });
   }
 
   return (

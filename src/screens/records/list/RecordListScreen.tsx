@@ -17,6 +17,7 @@ import type { RecordFilter } from '../../../repositories/recordListRepository';
 import { RECORD_ICONS } from '../../../theme/recordIcons';
 import { spacing } from '../../../theme/tokens';
 import { ListFilters } from './ListFilters';
+import { loadNextPage } from '../../../hooks/loadNextPage';
 
 // FlashList otherwise keeps the old first row in view, which hides a new record above it.
 const SCROLL_ANCHORING = { disabled: true };
@@ -93,10 +94,7 @@ export function RecordListScreen({
                 />
               </View>
             )}
-            onEndReached={() =>
-              pagesQuery.hasNextPage &&
-              pagesQuery.fetchNextPage({ cancelRefetch: false })
-            }
+            onEndReached={() => loadNextPage(pagesQuery)}
             onEndReachedThreshold={2}
             ListHeaderComponent={<DraftsLink recordType={recordType} />}
             ListEmptyComponent={<View style={styles.empty}>{emptyState}</View>}
