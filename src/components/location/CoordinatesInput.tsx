@@ -2,7 +2,11 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useFormatContext } from '../../context/PreferencesContext';
 import { formatCoordinates } from '../../domain/geo/formatCoordinates';
-import { isInGujarat, type Coordinates } from '../../domain/geo/location';
+import {
+  isInGujarat,
+  swapIntoGujarat,
+  type Coordinates,
+} from '../../domain/geo/location';
 import type { ParseResult } from '../../domain/parsing/parseResult';
 import type { FieldProps } from '../forms/FieldFrame';
 import { TextField } from '../forms/TextField';
@@ -28,7 +32,7 @@ export function CoordinatesInput({
   const { t, coordinateFormat } = useFormatContext();
   const [isFocused, setIsFocused] = useState(false);
   const point = result?.ok ? result.value : null;
-  const swappedPoint = point && { lat: point.lng, lng: point.lat };
+  const swappedPoint = point && swapIntoGujarat(point);
   const refusal =
     result?.ok === false ? t(`errors.${result.errorCode}`) : undefined;
   // Text is incomplete while it is being typed, so until then its refusal is only a hint.
@@ -61,7 +65,7 @@ export function CoordinatesInput({
       )}
       {point && !isInGujarat(point) && (
         <Banner tone="warning" message={t('location.outsideGujarat')}>
-          {swappedPoint && isInGujarat(swappedPoint) && (
+          {swappedPoint && (
             <Button
               variant="secondary"
               label={t('location.swap')}

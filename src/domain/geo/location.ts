@@ -54,3 +54,9 @@ export function isUnreliableLocation(location: Location): boolean {
 export function isInGujarat({ lat, lng }: Coordinates): boolean {
   return lat >= 20 && lat <= 24.8 && lng >= 68 && lng <= 74.6;
 }
+
+/** Returns the point with lat and lng exchanged when that lies in Gujarat, and otherwise null. */
+export function swapIntoGujarat({ lat, lng }: Coordinates): Coordinates | null {
+  const swappedPoint = { lat: lng, lng: lat };
+  return isInGujarat(swappedPoint) ? swappedPoint : null;
+}

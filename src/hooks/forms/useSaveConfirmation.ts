@@ -3,7 +3,7 @@ import { useFormatContext } from '../../context/PreferencesContext';
 import type { FormatContext } from '../../domain/formatContext';
 import type { SaveWarning } from '../../domain/forms/saveWarnings';
 import { formatCoordinates } from '../../domain/geo/formatCoordinates';
-import { isInGujarat, type Location } from '../../domain/geo/location';
+import { swapIntoGujarat, type Location } from '../../domain/geo/location';
 import {
   formatFieldLabel,
   formatFieldValue,
@@ -61,13 +61,15 @@ function findCorrection(
     return null;
   }
   const { field, location } = warning;
-  const swappedLocation = { ...location, lat: location.lng, lng: location.lat };
-  const label = t('saveWarnings.swapCoordinates', {
-    value: formatCoordinates(swappedLocation, coordinateFormat),
-  });
-  return isInGujarat(swappedLocation)
-    ? { label, changes: { [field.name]: swappedLocation } }
-    : null;
+  const swappedPoint = swapIntoGujarat(location);
+  return (
+    swappedPoint && {
+      label: t('saveWarnings.swapCoordinates', {
+        value: formatCoordinates(swappedPoint, coordinateFormat),
+      }),
+      changes: { [field.name]: { ...location, ...swappedPoint } },
+    }
+  );
 }
 
 /** Returns a function that asks about each warning, and resolves to the record to save, or null. */

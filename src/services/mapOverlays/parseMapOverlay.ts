@@ -1,6 +1,6 @@
 import { strFromU8 } from 'fflate';
 import { AppError } from '../../domain/errors';
-import { isInGujarat } from '../../domain/geo/location';
+import { swapIntoGujarat } from '../../domain/geo/location';
 import {
   listVertices,
   type OverlayCollection,
@@ -70,10 +70,7 @@ function extendLine(
 
 function assertAxisOrder(collection: OverlayCollection): void {
   const vertices = listVertices(collection);
-  if (
-    vertices.length > 0 &&
-    vertices.every(({ lat, lng }) => isInGujarat({ lat: lng, lng: lat }))
-  ) {
+  if (vertices.length > 0 && vertices.every(swapIntoGujarat)) {
     throw new AppError(
       'overlayAxesSwapped',
       'Positions must be [lng, lat], received [lat, lng]',
