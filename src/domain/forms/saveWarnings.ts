@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import {
   isInGujarat,
   isPoorAccuracy,
@@ -15,8 +16,7 @@ import { calculateTourMinutes } from '../records/tourDiary';
 import { isGirthImplausible } from '../records/tree';
 import { toLocalDate } from '../time/dateTime';
 
-const MS_PER_MINUTE = 60000;
-const MAX_AUTOMATIC_LOCATION_DELAY_MS = 60 * MS_PER_MINUTE;
+const MAX_AUTOMATIC_LOCATION_DELAY_MS = 60 * millisecondsInMinute;
 
 /** A valid value that is probably a mistake, so Save asks for a confirmation. */
 export type SaveWarning =
@@ -47,7 +47,8 @@ function getEndTimeMs(record: FieldRecord, field: FieldDefinition): number {
   const durationMinutes =
     record.type === 'tourDiary' ? calculateTourMinutes(record) : 0;
   return (
-    Date.parse(getRecordDateTime(record)) + durationMinutes * MS_PER_MINUTE
+    Date.parse(getRecordDateTime(record)) +
+    durationMinutes * millisecondsInMinute
   );
 }
 
@@ -100,7 +101,7 @@ function listFieldWarnings(
   const isFuture =
     (field.kind === 'date' && value > toLocalDate(now)) ||
     (field.kind === 'dateTime' &&
-      Date.parse(value) > now.getTime() + MS_PER_MINUTE);
+      Date.parse(value) > now.getTime() + millisecondsInMinute);
   return isFuture ? [{ code: 'futureDate', field }] : [];
 }
 

@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
 import { locationSchema } from '../geo/location';
 import {
@@ -33,7 +34,6 @@ export const RESCUE_STATUSES = [
   'died',
   'closed',
 ] as const;
-const MS_PER_MINUTE = 60000;
 
 /** Compares whole minutes, because the time picker cannot set seconds. */
 function isAtOrAfter(
@@ -42,8 +42,8 @@ function isAtOrAfter(
 ): boolean {
   return (
     dateTime === null ||
-    Math.floor(Date.parse(dateTime) / MS_PER_MINUTE) >=
-      Math.floor(Date.parse(earliestDateTime) / MS_PER_MINUTE)
+    Math.floor(Date.parse(dateTime) / millisecondsInMinute) >=
+      Math.floor(Date.parse(earliestDateTime) / millisecondsInMinute)
   );
 }
 

@@ -7,16 +7,12 @@ import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
 import { useResultSender } from '../../context/ScreenResultContext';
 import type { Coordinates } from '../../domain/geo/location';
-import { roundNumber } from '../../domain/numbers';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import type { RouteProps } from '../../navigation/routes';
 import { loadContentBounds } from '../../repositories/mapRecordRepository';
 import { createStyleHook } from '../../theme/usePalette';
 import { MapContent, type MapContentHandle } from './MapContent';
-
-/** About 1 cm, which is less than a pixel at the highest zoom. */
-const COORDINATE_DECIMAL_COUNT = 7;
 
 export function MapScreen({ route, navigation }: RouteProps<'Map'>) {
   const styles = useStyles();
@@ -27,13 +23,10 @@ export function MapScreen({ route, navigation }: RouteProps<'Map'>) {
   const [size, onLayout] = useLayoutSize();
   const boundsQuery = useDatabaseQuery('mapContentBounds', loadContentBounds);
 
-  function pickPoint({ lat, lng }: Coordinates) {
+  function pickPoint(coordinates: Coordinates) {
     // A second tap during the transition must not close the form as well.
     if (resultId && navigation.isFocused()) {
-      sendCoordinates(resultId, {
-        lat: roundNumber(lat, COORDINATE_DECIMAL_COUNT),
-        lng: roundNumber(lng, COORDINATE_DECIMAL_COUNT),
-      });
+      sendCoordinates(resultId, coordinates);
       navigation.goBack();
     }
   }

@@ -1,6 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 import type { FileSystem } from '../../adapters/files';
-import { getTemporaryRoot } from '../storage/directories';
+import { discardPath, getTemporaryRoot } from '../storage/directories';
 
 const DIRECTORY_PREFIX = 'report-';
 
@@ -24,7 +24,7 @@ export async function runInOutputDirectory<Result>(
     return await writeFiles(outputDirectory);
   } catch (error) {
     // A failed removal must not hide the cause.
-    await files.removePath(outputDirectory).catch(() => undefined);
+    await discardPath(files, outputDirectory);
     throw error;
   }
 }
