@@ -2,4 +2,6 @@ module.exports = {
   presets: ['module:@react-native/babel-preset'],
   // zod uses `export * as`, which the React Native preset does not transform.
   plugins: ['@babel/plugin-transform-export-namespace-from'],
+  // Metro compiles import() itself, and Jest cannot run it.
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
 };

@@ -6,6 +6,14 @@ const { importRuleConfigs } = require('./scripts/eslint/importRules');
 const USER_TEXT_PROP =
   /^(label|title|subtitle|message|placeholder|hint|text|description|caption|alt|aria-label)$|(Label|Title|Message|Placeholder|Hint)$/;
 const LITERAL_TEXT_MESSAGE = 'Text for users must come from src/i18n';
+const UNGUARDED_CONTROLS = [
+  'Pressable',
+  'Switch',
+  'TouchableHighlight',
+  'TouchableNativeFeedback',
+  'TouchableOpacity',
+  'TouchableWithoutFeedback',
+];
 
 module.exports = [
   {
@@ -58,6 +66,21 @@ module.exports = [
             ],
           },
           words: { exclude: [/^\P{L}+$/u] },
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/{components,screens,navigation}/**/*.tsx'],
+    ignores: ['src/components/ui/Touchable.tsx'],
+    rules: {
+      'react/forbid-elements': [
+        'error',
+        {
+          forbid: UNGUARDED_CONTROLS.map(element => ({
+            element,
+            message: 'use Touchable, which ignores a double tap',
+          })),
         },
       ],
     },

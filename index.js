@@ -4,11 +4,15 @@ import { AppRegistry } from 'react-native';
 import { App } from './App';
 import { name as appName } from './app.json';
 import { createNativeAdapters } from './src/adapters/native/createNativeAdapters';
+import { installErrorHandlers } from './src/adapters/native/installErrorHandlers';
+import { createAppRuntime } from './src/services/appRuntime';
 
-const adapters = createNativeAdapters();
+const runtime = createAppRuntime(createNativeAdapters());
+installErrorHandlers(runtime.errorLog.logError);
+runtime.preloadServices();
 
 function PhoneApp() {
-  return <App adapters={adapters} />;
+  return <App runtime={runtime} />;
 }
 
 AppRegistry.registerComponent(appName, () => PhoneApp);

@@ -7,11 +7,14 @@ const untranspiledPackages = [
   '@react-native[^/]*',
   '@react-navigation',
   '@bam.tech',
+  '@exodus',
   '@mapbox',
   '@sayem314',
   '@shopify',
   '@tmcw',
-  'geojson-vt',
+  'lineclip',
+  'polylabel',
+  'tinyqueue',
   'uuid',
 ];
 
@@ -27,8 +30,8 @@ const sharedConfig = {
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     '@shopify/flash-list/jestSetup',
-    '<rootDir>/test/setup.js',
   ],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `node_modules/(?!(${untranspiledPackages.join('|')})/)`,

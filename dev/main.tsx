@@ -1,35 +1,20 @@
-import { createRoot } from 'react-dom/client';
-import { App } from '../App';
-import { createBrowserAdapters } from './adapters/createBrowserAdapters';
-import { ControlsPanel } from './controls/ControlsPanel';
-import { createDevControls } from './controls/createDevControls';
-import { simulateFontScale } from './controls/simulateFontScale';
-import { simulateWindowMetrics } from './controls/simulateWindowMetrics';
+import { createBrowserDevice } from './adapters/createBrowserDevice';
+import { createBrowserFileSystem } from './adapters/createBrowserFileSystem';
+import { createBrowserSqlDriver } from './adapters/sql/createBrowserSqlDriver';
 
-const frame = document.getElementById('app')!;
-const appRoot = createRoot(frame);
+// This module stays small, so that SQLite's worker starts while the browser loads the app.
+const appModule = import('./renderApp');
 
-/** Unmounts the app and shows message in its frame. */
-function showMessage(message: string) {
-  appRoot.render(
-    <p className="frame-message" role="status">
-      {message}
-    </p>,
-  );
-}
-
-async function startApp() {
-  const adapters = await createBrowserAdapters();
-  window.devControls = createDevControls(adapters, showMessage);
-  simulateWindowMetrics(frame);
-  simulateFontScale();
-  appRoot.render(<App adapters={adapters} />);
-  createRoot(document.getElementById('controls')!).render(
-    <ControlsPanel controls={window.devControls} />,
-  );
-}
-
-startApp().catch((error: Error) => {
-  showMessage(error.message);
-  console.error(error);
-});
+Promise.all([
+  appModule,
+  createBrowserSqlDriver(),
+  createBrowserFileSystem(),
+  createBrowserDevice(),
+])
+  .then(([{ renderApp }, sql, files, device]) =>
+    renderApp({ sql, files, device }),
+  )
+  .catch(async (error: Error) => {
+    console.error(error);
+    (await appModule).showMessage(error.message);
+  });

@@ -37,6 +37,20 @@ body > header {
   text-align: center;
 }
 
+/*
+ * On a phone a covered screen keeps its layout. The web navigator removes that, and a virtualised
+ * list then measures its rows as 0 px high and loses its scroll position.
+ */
+#app div[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
+/* On a phone a multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 .date-time-input {
   position: relative;
   display: flex;

@@ -1,5 +1,6 @@
+import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
-import { defineConfig } from 'vite';
+import { defineConfig, type Plugin } from 'vite';
 import { createDrivePlugin } from './server/drivePlugin';
 import { createPdfPlugin } from './server/pdfPlugin';
 
@@ -7,11 +8,35 @@ import { createPdfPlugin } from './server/pdfPlugin';
 const extensions = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
 // react-native-toast-message ships JSX in .js files.
 const moduleTypes = { '.js': 'jsx' } as const;
+/** In the order of loading. Each chunk holds what its module needs and no earlier chunk has. */
+const CHUNK_MODULE_NAMES = ['renderApp', 'lists', 'records', 'tools'];
+
+/** One `require('react-native')` in a library would make start-up evaluate every component. */
+const narrowRequiresPlugin: Plugin = {
+  name: 'narrow-requires',
+  apply: 'build',
+  transform: {
+    filter: { code: /require\(['"]react-native['"]\)/ },
+    async handler(code) {
+      const result = await transformAsync(code, {
+        configFile: false,
+        parserOpts: { plugins: ['jsx'] },
+        plugins: ['react-native-web'],
+      });
+      return result?.code;
+    },
+  },
+};
 
 export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
   cacheDir: '../.cache/vite',
-  plugins: [react(), createPdfPlugin(), createDrivePlugin()],
+  plugins: [
+    react(),
+    narrowRequiresPlugin,
+    createPdfPlugin(),
+    createDrivePlugin(),
+  ],
   define: {
     global: 'globalThis',
     __DEV__: JSON.stringify(mode !== 'production'),
@@ -30,7 +55,26 @@ export default defineConfig(({ mode }) => ({
   build: {
     outDir: '../dist',
     emptyOutDir: true,
-    rolldownOptions: { moduleTypes },
+    // A chunk imports only the bundler's runtime and the chunks before it.
+    modulePreload: {
+      polyfill: false,
+      resolveDependencies: (_fileName, paths) =>
+        paths.filter(path => path.includes('runtime')),
+    },
+    rolldownOptions: {
+      moduleTypes,
+      output: {
+        codeSplitting: {
+          groups: [
+            { name: 'index', tags: ['$initial'] },
+            ...CHUNK_MODULE_NAMES.map(name => ({
+              name,
+              test: new RegExp(`(dev|screenGroups)[\\\\/]${name}\\.tsx?$`),
+            })),
+          ],
+        },
+      },
+    },
   },
   worker: { format: 'es' },
 }));

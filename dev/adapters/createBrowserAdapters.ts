@@ -2,42 +2,42 @@ import type { Adapters } from '../../src/adapters';
 import { createBrowserBackupAdapters } from './backup';
 import { BrowserDateTimeInput } from './BrowserDateTimeInput';
 import { createBrowserConnectivity } from './createBrowserConnectivity';
-import { createBrowserDevice } from './createBrowserDevice';
 import { createBrowserDocuments } from './createBrowserDocuments';
-import { createBrowserFileSystem } from './createBrowserFileSystem';
+import {
+  createBrowserIncomingFiles,
+  type BrowserIncomingFiles,
+} from './createBrowserIncomingFiles';
 import { createLocalStorageStore } from './createLocalStorageStore';
 import { createBrowserLocationAdapters } from './location';
 import { createBrowserMapAdapters } from './map';
 import { createBrowserPhotoAdapters } from './photos';
 import { createBrowserReportAdapters } from './reports';
-import {
-  createBrowserSqlDriver,
-  type BrowserSqlDriver,
-} from './sql/createBrowserSqlDriver';
+import type { BrowserSqlDriver } from './sql/createBrowserSqlDriver';
 
-export type BrowserAdapters = Adapters & { sql: BrowserSqlDriver };
+export type BrowserAdapters = Adapters & {
+  sql: BrowserSqlDriver;
+  incomingFiles: BrowserIncomingFiles;
+};
 
-/** Loads every font and WebAssembly module up front, so the app then works offline. */
-export async function createBrowserAdapters(): Promise<BrowserAdapters> {
-  const [sql, files, device] = await Promise.all([
-    createBrowserSqlDriver(),
-    createBrowserFileSystem(),
-    createBrowserDevice(),
-  ]);
+/** The adapters that are slow to start, and need none of the app's libraries. */
+export type CoreAdapters = Pick<BrowserAdapters, 'sql' | 'files' | 'device'>;
+
+export async function createBrowserAdapters(
+  coreAdapters: CoreAdapters,
+): Promise<BrowserAdapters> {
   const platform = {
-    sql,
-    files,
-    device,
+    ...coreAdapters,
     preferences: createLocalStorageStore('preferences'),
     connectivity: createBrowserConnectivity(),
     documents: createBrowserDocuments(),
+    incomingFiles: createBrowserIncomingFiles(),
     DateTimeInput: BrowserDateTimeInput,
   };
   const [location, photos, map, reports, backup] = await Promise.all([
-    createBrowserLocationAdapters(platform),
+    createBrowserLocationAdapters(),
     createBrowserPhotoAdapters(platform),
-    createBrowserMapAdapters(platform),
-    createBrowserReportAdapters(platform),
+    createBrowserMapAdapters(platform.sql),
+    createBrowserReportAdapters(),
     createBrowserBackupAdapters(platform),
   ]);
   return { ...platform, ...location, ...photos, ...map, ...reports, ...backup };

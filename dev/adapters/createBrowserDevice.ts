@@ -3,28 +3,27 @@ import gujaratiBoldUrl from '@expo-google-fonts/noto-sans-gujarati/700Bold/NotoS
 import latinRegularUrl from '@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf?url';
 import latinBoldUrl from '@expo-google-fonts/noto-sans/700Bold/NotoSans_700Bold.ttf?url';
 import ioniconsUrl from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf?url';
-import type { Device, FontFileName } from '../../src/adapters/platform';
+import type { FontFileName } from '../../src/adapters/fonts';
+import type { Device } from '../../src/adapters/platform';
 import { encodeBlobAsBase64 } from './base64';
 import { createBackButton } from './createBackButton';
+import { defineDeferredAsset, fetchBlob } from './deferredAssets';
 
-async function fetchFont(url: string): Promise<Blob> {
-  const response = await fetch(url);
-  if (!response.ok) {
-    throw new Error(`GET ${url} returned status ${response.status}`);
-  }
-  return response.blob();
+function defineFont(url: string) {
+  return defineDeferredAsset(() => fetchBlob(url));
 }
 
+const FONT_LOADERS: Record<FontFileName, () => Promise<Blob>> = {
+  'NotoSans-Regular.ttf': defineFont(latinRegularUrl),
+  'NotoSans-Bold.ttf': defineFont(latinBoldUrl),
+  'NotoSansGujarati-Regular.ttf': defineFont(gujaratiRegularUrl),
+  'NotoSansGujarati-Bold.ttf': defineFont(gujaratiBoldUrl),
+};
+
 export async function createBrowserDevice(): Promise<Device> {
-  const fonts: Record<FontFileName, Promise<Blob>> = {
-    'NotoSans-Regular.ttf': fetchFont(latinRegularUrl),
-    'NotoSans-Bold.ttf': fetchFont(latinBoldUrl),
-    'NotoSansGujarati-Regular.ttf': fetchFont(gujaratiRegularUrl),
-    'NotoSansGujarati-Bold.ttf': fetchFont(gujaratiBoldUrl),
-  };
   const iconFont = new FontFace('Ionicons', `url(${ioniconsUrl})`);
   document.fonts.add(iconFont);
-  await Promise.all([iconFont.load(), ...Object.values(fonts)]);
+  await iconFont.load();
 
   const { subscribeToBackButton, pressBackButton } = createBackButton();
   // An open Modal stops this event at the document, as it takes the back button on Android.
@@ -42,7 +41,8 @@ export async function createBrowserDevice(): Promise<Device> {
         colorScheme === 'system' ? 'light dark' : colorScheme;
     },
     getLocale: () => navigator.language,
-    readFontBase64: async fileName => encodeBlobAsBase64(await fonts[fileName]),
+    readFontBase64: async fileName =>
+      encodeBlobAsBase64(await FONT_LOADERS[fileName]()),
     copyToClipboard(text) {
       navigator.clipboard.writeText(text).catch(console.warn);
     },

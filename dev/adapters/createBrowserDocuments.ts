@@ -17,7 +17,15 @@ function downloadBlob(blob: Blob, fileName: string) {
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_URL_LIFETIME_MS);
 }
 
-async function downloadFiles(outputFiles: readonly OutputFile[]) {
+async function downloadText(text: string) {
+  downloadBlob(new Blob([text], { type: 'text/plain' }), 'shared-text.txt');
+  return true;
+}
+
+async function downloadFiles(
+  outputFiles: readonly OutputFile[],
+  caption?: string,
+) {
   for (const { path, mimeType } of outputFiles) {
     if (!path.startsWith(`${CACHE_DIRECTORY}/`)) {
       throw new Error(`path must be below cacheDirectory, received ${path}`);
@@ -29,10 +37,10 @@ async function downloadFiles(outputFiles: readonly OutputFile[]) {
     });
     downloadBlob(await copy.blob(), file.name);
   }
-  return true;
+  return caption ? downloadText(caption) : true;
 }
 
-async function copyPickedFile(
+export async function copyPickedFile(
   file: File,
   outputDirectory: string,
 ): Promise<PickedFile> {
@@ -47,18 +55,20 @@ async function copyPickedFile(
 
 export function createBrowserDocuments(): Documents {
   return {
-    async pickFiles({ kind, allowsMultiple, outputDirectory }) {
+    async pickFiles({ kind, maxCount, outputDirectory, beforeCopy }) {
       const files = await chooseFiles({
         accept: kind === 'image' ? 'image/*' : '',
-        multiple: allowsMultiple,
+        multiple: maxCount > 1,
       });
       return Promise.all(
-        files.map(file => copyPickedFile(file, outputDirectory)),
+        files.map(async file => {
+          await beforeCopy?.(file.size);
+          return copyPickedFile(file, outputDirectory);
+        }),
       );
     },
     saveFile: file => downloadFiles([file]),
     shareFiles: downloadFiles,
-    shareText: async text =>
-      downloadBlob(new Blob([text], { type: 'text/plain' }), 'shared-text.txt'),
+    shareText: downloadText,
   };
 }

@@ -4,6 +4,7 @@ import { getBaseName, getParentDirectory } from '../../src/adapters/paths';
 import { getSimulation } from '../controls/simulation';
 import { decodeBase64, encodeBlobAsBase64 } from './base64';
 import {
+  appendToOpfsFile,
   CACHE_DIRECTORY,
   DATA_DIRECTORY,
   getOpfsDirectory,
@@ -38,6 +39,7 @@ export async function createBrowserFileSystem(): Promise<FileSystem> {
     cacheDirectory: CACHE_DIRECTORY,
     createDirectory,
     copyFile,
+    linkFile: copyFile,
     removePath,
     async listDirectory(path) {
       const directory = await ignoreMissing(getOpfsDirectory(path));
@@ -51,10 +53,17 @@ export async function createBrowserFileSystem(): Promise<FileSystem> {
       (await ignoreMissing(getOpfsFile(path)))?.size ?? null,
     readText: async path => (await getOpfsFile(path)).text(),
     writeText: writeOpfsFile,
-    readBase64: async (path, maxBytes) =>
-      encodeBlobAsBase64((await getOpfsFile(path)).slice(0, maxBytes)),
+    readBase64: async (path, maxBytes, startOffset = 0) =>
+      encodeBlobAsBase64(
+        (await getOpfsFile(path)).slice(startOffset).slice(0, maxBytes),
+      ),
     writeBase64: async (path, base64) =>
       writeOpfsFile(path, decodeBase64(base64)),
+    appendToFile: async (path, content, encoding) =>
+      appendToOpfsFile(
+        path,
+        encoding === 'base64' ? decodeBase64(content) : content,
+      ),
     async moveFile(sourcePath, targetPath) {
       await copyFile(sourcePath, targetPath);
       await removePath(sourcePath);

@@ -63,3 +63,18 @@ export async function writeOpfsFile(
   await writable.write(content);
   await writable.close();
 }
+
+/** Creates path when it is missing. */
+export async function appendToOpfsFile(
+  path: string,
+  data: BufferSource | string,
+): Promise<void> {
+  const handle = await ignoreMissing(getOpfsFileHandle(path));
+  if (!handle) {
+    return writeOpfsFile(path, data);
+  }
+  const { size } = await handle.getFile();
+  const writable = await handle.createWritable({ keepExistingData: true });
+  await writable.write({ type: 'write', position: size, data });
+  await writable.close();
+}

@@ -50,8 +50,24 @@ export const CONTROL_DEFINITIONS: {
     label: 'Accuracy (m)',
     range: { min: 0, max: 10_000, step: 1 },
   },
+  gpsTravel: {
+    group: 'GPS',
+    label: 'Movement',
+    options: { rest: 'None', foot: 'Walk a route', motorcycle: 'Ride a route' },
+  },
+  gpsSpeedFactor: {
+    group: 'GPS',
+    label: 'Fast forward (×)',
+    range: { min: 1, max: 600, step: 1 },
+  },
   gpsClockOffsetMs: { group: 'GPS', label: 'Clock offset (ms)' },
   isGpsMocked: { group: 'GPS', label: 'Mock location' },
+  hasCompass: { group: 'GPS', label: 'Compass' },
+  compassHeadingDeg: {
+    group: 'GPS',
+    label: 'Compass heading (°)',
+    range: { min: 0, max: 359, step: 1 },
+  },
   locationPermission: {
     group: 'GPS',
     label: 'Location permission',

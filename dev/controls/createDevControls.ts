@@ -1,14 +1,36 @@
+import type { Language } from '../../src/i18n/messages';
+import { SCREEN_GROUPS } from '../../src/navigation/lazyScreens';
 import type { BrowserAdapters } from '../adapters/createBrowserAdapters';
-import { loadSampleData } from '../sampleData/loadSampleData';
+import {
+  defineDeferredAsset,
+  loadDeferredAssets,
+} from '../adapters/deferredAssets';
+import { emitGpsReadings } from '../patrol/routeWalker';
 import { getSimulation, updateSimulation } from './simulation';
+
+const importSampleData = defineDeferredAsset(
+  () => import('../sampleData/loadSampleData'),
+);
+const importBeatSample = defineDeferredAsset(
+  () => import('../sampleData/loadBeatSample'),
+);
 
 export interface DevControls {
   adapters: BrowserAdapters;
+  /** Resolves once the page has loaded all that the app needs without its server. */
+  offlineReady: Promise<void>;
   updateSimulation: typeof updateSimulation;
+  emitGpsReadings: typeof emitGpsReadings;
   /** Removes what an uninstall removes, then reloads. The simulation and the fake Drive stay. */
   wipeApp(): Promise<void>;
   /** Writes recordCount generated records, then reloads. */
-  loadSampleData(recordCount: number, seed?: number): Promise<void>;
+  loadSampleData(
+    recordCount: number,
+    seed?: number,
+    routeCount?: number,
+  ): Promise<void>;
+  /** Writes two years of one beat, typed in language, then reloads. */
+  loadBeatSample(language: Language): Promise<void>;
 }
 
 declare global {
@@ -49,11 +71,17 @@ export function createDevControls(
 
   return {
     adapters,
+    offlineReady: loadDeferredAssets(Object.values(SCREEN_GROUPS)),
     updateSimulation,
+    emitGpsReadings,
     wipeApp: () => runWithAppStopped('Wiping the app…', removeAppData),
-    loadSampleData: (recordCount, seed) =>
-      runWithAppStopped('Writing sample data…', () =>
-        loadSampleData(adapters, recordCount, seed),
+    loadSampleData: (...parameters) =>
+      runWithAppStopped('Writing sample data…', async () =>
+        (await importSampleData()).loadSampleData(adapters, ...parameters),
+      ),
+    loadBeatSample: language =>
+      runWithAppStopped('Writing sample data…', async () =>
+        (await importBeatSample()).loadBeatSample(adapters, language),
       ),
   };
 }

@@ -5,8 +5,13 @@ export interface SimulationState {
   gpsLat: number;
   gpsLng: number;
   gpsAccuracyM: number;
+  gpsTravel: 'rest' | 'foot' | 'motorcycle';
+  /** The seconds of travel in each real second. */
+  gpsSpeedFactor: number;
   gpsClockOffsetMs: number;
   isGpsMocked: boolean;
+  hasCompass: boolean;
+  compassHeadingDeg: number;
   locationPermission: 'granted' | 'approximate' | 'denied' | 'blocked';
   cameraPermission: 'granted' | 'denied' | 'blocked';
   /** `browser` uses the webcam, and the test scene when there is none. */
@@ -41,8 +46,12 @@ const DEFAULT_STATE: SimulationState = {
   gpsLat: 21.1243,
   gpsLng: 70.8242,
   gpsAccuracyM: 6,
+  gpsTravel: 'rest',
+  gpsSpeedFactor: 1,
   gpsClockOffsetMs: 0,
   isGpsMocked: false,
+  hasCompass: true,
+  compassHeadingDeg: 0,
   locationPermission: 'granted',
   cameraPermission: 'granted',
   cameraMode: 'browser',

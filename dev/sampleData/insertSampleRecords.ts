@@ -1,11 +1,9 @@
-import type { ProfileDetails } from '../../src/domain/profile';
+import type { ProfileDetails } from '../../src/domain/profile/profile';
 import type { FieldRecord } from '../../src/domain/records/record';
-import { loadProfile } from '../../src/repositories/profileRepository';
-import { writeRecords } from '../../src/repositories/recordRepository';
+import { loadProfile } from '../../src/repositories/profile/profileRepository';
+import { writeRecords } from '../../src/repositories/records/recordRepository';
 import type { AppServices } from '../../src/services/appServices';
-import { saveProfile } from '../../src/usecases/saveProfile';
-
-const BATCH_LENGTH = 1000;
+import { saveProfile } from '../../src/usecases/profile/saveProfile';
 
 export const SAMPLE_PROFILE: ProfileDetails = {
   name: 'Sample Forester',
@@ -20,24 +18,19 @@ export const SAMPLE_PROFILE: ProfileDetails = {
   confirmedStaff: true,
 };
 
-/** Adds records, and the sample profile when there is none. */
+/** Adds records, and a profile of details when there is none. */
 export async function insertSampleRecords(
   services: AppServices,
   records: readonly FieldRecord[],
+  details = SAMPLE_PROFILE,
 ): Promise<void> {
   if (!(await loadProfile(services.database))) {
-    await saveProfile(services, { details: SAMPLE_PROFILE });
+    await saveProfile(services, { details });
   }
-  await services.database.runTransaction(async sql => {
-    for (
-      let startIndex = 0;
-      startIndex < records.length;
-      startIndex += BATCH_LENGTH
-    ) {
-      await writeRecords(
-        sql,
-        records.slice(startIndex, startIndex + BATCH_LENGTH),
-      );
-    }
-  });
+  await services.database.runTransaction(sql =>
+    writeRecords(
+      sql,
+      records.map(record => ({ ...record, photos: [] })),
+    ),
+  );
 }

@@ -21,8 +21,8 @@ const NATIVE_LIBRARIES = [
   '@react-native-documents/picker',
   '@sayem314/react-native-keep-awake',
   '@shopify/react-native-skia',
-  'react-native-(app-auth|blob-util|config|fs|html-to-pdf|image-picker|keychain)',
-  'react-native-(maps|nitro-\\w+|share|vision-camera|zip-archive)',
+  'react-native-(app-auth|background-actions|blob-util|config|file-access|fs|html-to-pdf|image-picker|keychain)',
+  'react-native-(compass-heading|maps|nitro-\\w+|pdf|share|vision-camera|zip-archive)',
 ];
 
 const RELATIVE_PREFIX = '^(\\.\\.?/)+';

@@ -12,7 +12,11 @@ const EXPECTED_PERMISSIONS = [
   'ACCESS_MEDIA_LOCATION',
   'ACCESS_NETWORK_STATE',
   'CAMERA',
+  'FOREGROUND_SERVICE',
+  'FOREGROUND_SERVICE_LOCATION',
   'INTERNET',
+  'POST_NOTIFICATIONS',
+  'WAKE_LOCK',
 ].map(name => `android.permission.${name}`);
 const EXPECTED_APPLICATION_ATTRIBUTES = {
   'android:allowBackup': 'false',
@@ -65,6 +69,12 @@ function checkApplication(manifest: Element) {
     ),
     'The manifest has no Maps API key entry',
   );
+  assert.deepEqual(
+    findElements(manifest, 'service').map(service =>
+      service.getAttribute('android:foregroundServiceType'),
+    ),
+    ['location'],
+  );
   const rules = readXml(`${MAIN_DIRECTORY}/res/xml/data_extraction_rules.xml`);
   for (const tagName of ['cloud-backup', 'device-transfer']) {
     const excludedDomains = findElements(rules, tagName)
@@ -74,11 +84,41 @@ function checkApplication(manifest: Element) {
   }
 }
 
+/** A filter with a MIME type matches no link, so files and links each need their own. */
+function checkViewFilters(manifest: Element) {
+  const filters = findElements(manifest, 'intent-filter')
+    .filter(filter =>
+      getNames(findElements(filter, 'action')).includes(
+        'android.intent.action.VIEW',
+      ),
+    )
+    .map(filter => {
+      const listValues = (name: string) =>
+        findElements(filter, 'data').flatMap(
+          element => element.getAttribute(name) || [],
+        );
+      return {
+        schemes: listValues('android:scheme'),
+        takesUntypedFiles: listValues('android:mimeType').includes(
+          'application/octet-stream',
+        ),
+      };
+    });
+  assert.deepEqual(filters, [
+    { schemes: ['content'], takesUntypedFiles: true },
+    { schemes: ['geo'], takesUntypedFiles: false },
+  ]);
+}
+
 function checkGradleScript() {
   const script = readFileSync('android/app/build.gradle', 'utf8');
   assert.ok(
     !script.includes('signingConfigs.debug'),
     'build.gradle must not refer to the debug key',
+  );
+  assert.ok(
+    script.includes('jniLibs.excludes.addAll(unbuiltAbis'),
+    'build.gradle must keep unbuilt ABIs out of the universal APK',
   );
   for (const modulePath of Object.values(FONT_MODULE_PATHS)) {
     assert.ok(
@@ -95,5 +135,6 @@ export function checkAndroidProject(libraries: LinkedLibrary[]): void {
   const manifest = readXml(`${MAIN_DIRECTORY}/AndroidManifest.xml`);
   checkPermissions(manifest, libraries);
   checkApplication(manifest);
+  checkViewFilters(manifest);
   checkGradleScript();
 }

@@ -3,7 +3,11 @@ import { existsSync } from 'node:fs';
 import { dependencies } from '../../package.json';
 import { runReactNative, type NativePlatform } from './commands';
 
-const ANDROID_ONLY_LIBRARIES = ['@bam.tech/react-native-image-resizer'];
+const ANDROID_ONLY_LIBRARIES = [
+  '@bam.tech/react-native-image-resizer',
+  'react-native-background-actions',
+  'react-native-file-access',
+];
 
 export interface LinkedLibrary {
   name: string;

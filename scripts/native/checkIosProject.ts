@@ -10,6 +10,7 @@ const APP_DIRECTORY = 'ios/VanNondh';
 const DEPLOYMENT_TARGET = '15.5';
 const EXPECTED_USAGE_KEYS = [
   'NSCameraUsageDescription',
+  'NSLocationAlwaysAndWhenInUseUsageDescription',
   'NSLocationWhenInUseUsageDescription',
   'NSPhotoLibraryAddUsageDescription',
   'NSPhotoLibraryUsageDescription',
@@ -52,9 +53,20 @@ function checkInfoPlist() {
     /\.SceneDelegate"/,
     'Info.plist names no scene delegate, which the iOS 27 SDK requires',
   );
-  for (const key of ['UIBackgroundModes', 'UIFileSharingEnabled']) {
-    assert.ok(!(key in info), `Info.plist must not set ${key}`);
-  }
+  assert.match(
+    JSON.stringify(info.CFBundleDocumentTypes),
+    /public\.zip-archive/,
+  );
+  assert.equal(
+    info.LSSupportsOpeningDocumentsInPlace,
+    false,
+    'The app takes only the copy that iOS puts in its Inbox',
+  );
+  assert.deepEqual(info.UIBackgroundModes, ['location']);
+  assert.ok(
+    !('UIFileSharingEnabled' in info),
+    'Info.plist must not set UIFileSharingEnabled',
+  );
 }
 
 function checkPrivacyManifest() {

@@ -8,11 +8,15 @@ export interface ZipEntry {
 
 /** A method that rejects can leave partial output, which the caller removes. */
 export interface Zip {
-  /** Stores the contents of sourceDirectory, uncompressed, in the new file archivePath. */
+  /** Stores the contents of sourceDirectory in the new file archivePath, by default uncompressed. */
   createArchive(
     sourceDirectory: string,
     archivePath: string,
-    options?: { signal?: AbortSignal; onProgress?(writtenBytes: number): void },
+    options?: {
+      isCompressed?: boolean;
+      signal?: AbortSignal;
+      onProgress?(writtenBytes: number): void;
+    },
   ): Promise<void>;
   /** Returns the file entries, with their names unchecked. Directory entries are left out. */
   listEntries(archivePath: string): Promise<ZipEntry[]>;

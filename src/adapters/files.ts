@@ -17,14 +17,27 @@ export interface FileSystem {
   getFileSize(path: string): Promise<number | null>;
   readText(path: string): Promise<string>;
   writeText(path: string, text: string): Promise<void>;
-  /** Reads the whole file, or at most its first maxBytes. */
-  readBase64(path: string, maxBytes?: number): Promise<string>;
+  /** Reads the whole file, or at most maxBytes from startOffset, which defaults to 0. */
+  readBase64(
+    path: string,
+    maxBytes?: number,
+    startOffset?: number,
+  ): Promise<string>;
   writeBase64(path: string, base64: string): Promise<void>;
+  /** Adds to the end of an existing file, so that a large one is never whole in memory. */
+  appendToFile(
+    path: string,
+    content: string,
+    encoding: 'utf8' | 'base64',
+  ): Promise<void>;
   copyFile(sourcePath: string, targetPath: string): Promise<void>;
+  /** Like copyFile for a source that never changes, but takes no space where the system can share its bytes. */
+  linkFile(sourcePath: string, targetPath: string): Promise<void>;
   moveFile(sourcePath: string, targetPath: string): Promise<void>;
   /** Removes a file or a directory tree, and succeeds when path is missing. */
   removePath(path: string): Promise<void>;
   /** Returns the lower-case hexadecimal digest without loading the file into JavaScript. */
   hashFile(path: string, algorithm: HashAlgorithm): Promise<string>;
+  /** Returns the bytes that this app can still write. */
   getFreeBytes(): Promise<number>;
 }

@@ -1,7 +1,5 @@
-import type { FontFileName } from './platform';
-
 /** Where each font is in node_modules. The native builds bundle it under its base name. */
-export const FONT_MODULE_PATHS: Record<FontFileName, string> = {
+export const FONT_MODULE_PATHS = {
   'NotoSans-Regular.ttf':
     '@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf',
   'NotoSans-Bold.ttf':
@@ -11,3 +9,5 @@ export const FONT_MODULE_PATHS: Record<FontFileName, string> = {
   'NotoSansGujarati-Bold.ttf':
     '@expo-google-fonts/noto-sans-gujarati/700Bold/NotoSansGujarati_700Bold.ttf',
 };
+
+export type FontFileName = keyof typeof FONT_MODULE_PATHS;

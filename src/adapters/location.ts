@@ -9,8 +9,12 @@ export interface GpsReading {
   lng: number;
   /** 0 when the receiver reports none. */
   accuracyM: number;
+  /** The receiver's own time, which can differ from the phone's clock. */
   timestampMs: number;
   isMocked: boolean;
+  /** The direction of travel. Like speedMps, it is 0 or negative when the receiver has none. */
+  courseDeg?: number;
+  speedMps?: number;
 }
 
 export interface GpsWatchOptions {
@@ -34,6 +38,19 @@ export interface GpsReceiver {
   openLocationSettings(): Promise<void>;
 }
 
+export interface ServiceNotification {
+  title: string;
+  text: string;
+}
+
+/** Lets a watch deliver readings with the screen off. */
+export interface BackgroundLocation {
+  /** Call it in the foreground. Returns false when a missing permission prevents it. */
+  startUpdates(notification: ServiceNotification): Promise<boolean>;
+  stopUpdates(): Promise<void>;
+}
+
 export interface LocationAdapters {
   gps: GpsReceiver;
+  backgroundLocation: BackgroundLocation;
 }

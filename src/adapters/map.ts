@@ -1,15 +1,18 @@
 import type { ComponentType, ReactElement } from 'react';
-import type { Coordinates } from '../domain/geo/location';
+import type { Coordinates } from '../domain/location/location';
 import type { TileLayer } from '../domain/map/mapLayer';
-import type { MapGeometry } from '../domain/map/overlayIndex';
-import type { MapCamera, MapSize, Viewport } from '../domain/map/viewport';
+import type { MapGeometry } from '../domain/map/overlayGeometry';
+import type { MapCamera, Viewport } from '../domain/map/viewport';
+import type { Size } from '../domain/pixels';
+import type { Unsubscribe } from './platform';
+import type { SqlConnection } from './sql';
 
 export interface MapMarker {
   /** Changes whenever view looks different: a native marker draws its view only once. */
   key: string;
   coordinates: Coordinates;
   view: ReactElement;
-  size: MapSize;
+  size: Size;
   /** The fraction of the height at which the view's middle touches coordinates. */
   anchorY: number;
   /** Without it the marker takes no touches. */
@@ -38,12 +41,16 @@ export interface MapRendererProps {
   /** Called on each frame of a gesture. */
   onCameraMove(camera: MapCamera): void;
   onCameraIdle(camera: MapCamera): void;
+  /** A single tap. A renderer may also report a tap that a marker's button takes. */
+  onPress(coordinates: Coordinates): void;
   onLongPress(coordinates: Coordinates): void;
 }
 
 export interface TileMapProps extends MapRendererProps {
   layer: TileLayer;
   colorScheme: 'light' | 'dark';
+  /** Called when the SDK has started, and never on a phone that lacks it. */
+  onReady(): void;
   /** Called once the first view has all its tiles, and never when they are unavailable. */
   onTilesLoaded(): void;
 }
@@ -51,4 +58,14 @@ export interface TileMapProps extends MapRendererProps {
 export interface MapAdapters {
   /** Returns null when the build has no maps API key. */
   getTileMap(): ComponentType<TileMapProps> | null;
+  /**
+   * Opens the SQLite file at path, which is below the data directory and has a unique name.
+   * A BLOB arrives as an ArrayBuffer or a Uint8Array.
+   */
+  openTileDatabase(path: string): Promise<SqlConnection>;
+  /**
+   * Reports where the top of the phone points, clockwise from magnetic north. A phone without a
+   * compass reports nothing. At most one watch may run at a time.
+   */
+  watchCompass(onHeading: (headingDeg: number) => void): Unsubscribe;
 }

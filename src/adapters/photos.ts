@@ -1,6 +1,6 @@
 import type { Skia } from '@shopify/react-native-skia';
 import type { ComponentType, Ref } from 'react';
-import type { PickedFile, Unsubscribe } from './platform';
+import type { PickedFile, PickOptions, Unsubscribe } from './platform';
 
 export interface ResizeOptions {
   sourcePath: string;
@@ -14,7 +14,7 @@ export interface ResizeOptions {
 export interface ImageResizer {
   /**
    * Writes an upright JPEG without EXIF data, never larger than the source. Rejects when
-   * sourcePath cannot be decoded. A call can take 100 MB of memory, so make one at a time.
+   * sourcePath cannot be decoded. A call can take 60 MB of memory, so make one at a time.
    */
   resizeImage(options: ResizeOptions): Promise<void>;
 }
@@ -60,14 +60,10 @@ export interface Camera {
   getPreviewComponent(): ComponentType<CameraPreviewProps>;
 }
 
-/**
- * Copies the chosen files, unconverted, into the existing outputDirectory. Returns [] on cancel.
- * Some system pickers ignore maxCount.
- */
-export type ImagePicker = (options: {
-  maxCount: number;
-  outputDirectory: string;
-}) => Promise<PickedFile[]>;
+/** Copies the chosen files, unconverted, into the existing outputDirectory. Returns [] on cancel. */
+export type ImagePicker = (
+  options: Omit<PickOptions, 'kind'>,
+) => Promise<PickedFile[]>;
 
 export interface Gallery {
   pickFromGallery: ImagePicker;

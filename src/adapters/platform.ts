@@ -1,5 +1,7 @@
+import type { TFunction } from 'i18next';
 import type { ComponentType, ReactNode } from 'react';
 import type { FileSystem } from './files';
+import type { FontFileName } from './fonts';
 import type { SqlDriver } from './sql';
 
 export type Unsubscribe = () => void;
@@ -12,6 +14,8 @@ export interface KeyValueStore {
 
 export interface ConnectionState {
   isOffline: boolean;
+  /** Android found no internet behind the network. It can be wrong, so it must refuse no request. */
+  isUnreachable?: boolean;
   /** True on mobile data. */
   isMetered: boolean;
 }
@@ -36,29 +40,41 @@ export interface OutputFile {
   mimeType: string;
 }
 
+export interface CopyOptions {
+  outputDirectory: string;
+  /** Called before a file is copied, if its size is known by then. A rejection ends the pick. */
+  beforeCopy?(sizeBytes: number): Promise<void>;
+}
+
+export interface PickOptions extends CopyOptions {
+  kind: 'any' | 'image';
+  /** Some system pickers know only one file or many. */
+  maxCount: number;
+}
+
 export interface Documents {
   /** Copies the chosen files into the existing outputDirectory. Returns [] on cancel. */
-  pickFiles(options: {
-    kind: 'any' | 'image';
-    allowsMultiple: boolean;
-    outputDirectory: string;
-  }): Promise<PickedFile[]>;
+  pickFiles(options: PickOptions): Promise<PickedFile[]>;
   /** Opens the system's save dialog. Returns false on cancel. */
   saveFile(file: OutputFile): Promise<boolean>;
   /**
    * Opens the system's share sheet. Returns false on cancel. On Android the recipient may read
-   * the files after this resolves, so the caller leaves them in place.
+   * the files after this resolves, so the caller leaves them in place. It may not get caption.
    */
-  shareFiles(files: readonly OutputFile[]): Promise<boolean>;
-  shareText(text: string): Promise<void>;
+  shareFiles(files: readonly OutputFile[], caption?: string): Promise<boolean>;
+  shareText(text: string): Promise<boolean>;
 }
 
-/** The logical name of a bundled font. FONT_MODULE_PATHS gives its file. */
-export type FontFileName =
-  | 'NotoSans-Regular.ttf'
-  | 'NotoSans-Bold.ttf'
-  | 'NotoSansGujarati-Regular.ttf'
-  | 'NotoSansGujarati-Bold.ttf';
+/** "Open with" from other apps. */
+export interface IncomingFiles {
+  /** Reports the URI of each file or `geo:` link, also of the one that started the app. */
+  subscribe(listener: (uri: string) => void): Unsubscribe;
+  /** Can be called only once for each reported URI. */
+  copyFile(uri: string, options: CopyOptions): Promise<PickedFile>;
+}
+
+/** A URI that IncomingFiles reported, or the temporary copy of its file. */
+export type IncomingItem = string | { fileName: string; path: string };
 
 export interface Device {
   /** Returns the phone's BCP 47 language tag, such as `gu-IN`. */
@@ -79,6 +95,8 @@ export interface DateTimeInputProps {
   onChange(value: string): void;
   accessibilityLabel: string;
   testID: string;
+  /** Translates the buttons of a picker that has none of its own. */
+  t: TFunction;
   /** The app's own rendering of value. A press on it opens the platform's picker. */
   children: ReactNode;
 }
@@ -89,6 +107,7 @@ export interface PlatformAdapters {
   preferences: KeyValueStore;
   connectivity: Connectivity;
   documents: Documents;
+  incomingFiles: IncomingFiles;
   device: Device;
   DateTimeInput: ComponentType<DateTimeInputProps>;
 }

@@ -1,3 +1,5 @@
+import type { ComponentType } from 'react';
+
 /** A4 in PostScript points. */
 export const PAGE_SIZE_PT = { width: 595, height: 842 };
 
@@ -6,16 +8,17 @@ export interface PdfPrinter {
   printPdf(html: string, targetPath: string): Promise<void>;
 }
 
-/** Adds to the end of an existing file, so that a large export is never whole in memory. */
-export interface FileAppender {
-  appendToFile(
-    path: string,
-    content: string,
-    encoding: 'utf8' | 'base64',
-  ): Promise<void>;
+/** The viewer fills its parent, and scrolls and zooms by itself. Another path needs a new mount. */
+export interface PdfViewerProps {
+  path: string;
+  onLoad(pageCount: number): void;
+  /** pageNumber counts from 1. */
+  onPageChange(pageNumber: number): void;
+  onError(error: unknown): void;
 }
 
 export interface ReportAdapters {
   pdfPrinter: PdfPrinter;
-  fileAppender: FileAppender;
+  /** A function, so that start-up does not load the viewer's library. */
+  getPdfViewer(): ComponentType<PdfViewerProps>;
 }

@@ -1,12 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, type PropsWithChildren } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { StatusBar, useColorScheme } from 'react-native';
 import type { FormatContext } from '../domain/formatContext';
-import type { Preferences } from '../domain/preferences';
+import type { Preferences } from '../domain/settings/preferences';
 import { createI18n } from '../i18n/createI18n';
 import { getLanguageForLocale } from '../i18n/messages';
-import { loadPreferences } from '../repositories/preferencesRepository';
+import { loadPreferences } from '../repositories/settings/preferencesRepository';
 import { PaletteNameContext } from '../theme/usePalette';
 import { createRequiredContext } from './createRequiredContext';
 import { useAdapters } from './ServicesContext';
@@ -15,7 +14,7 @@ const [PreferencesContext, usePreferences] =
   createRequiredContext<Preferences>('PreferencesContext');
 const [FormattingContext, useFormatContext] =
   createRequiredContext<FormatContext>('FormattingContext');
-export { useFormatContext, usePreferences };
+export { FormattingContext, useFormatContext, usePreferences };
 
 function AppliedPreferences({
   preferences,
@@ -40,7 +39,7 @@ function AppliedPreferences({
       <FormattingContext value={formatContext}>
         <PaletteNameContext value={isDark ? 'dark' : 'light'}>
           <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-          <I18nextProvider i18n={i18n}>{children}</I18nextProvider>
+          {children}
         </PaletteNameContext>
       </FormattingContext>
     </PreferencesContext>

@@ -5,8 +5,8 @@ import {
   useState,
   type PropsWithChildren,
 } from 'react';
-import type { Coordinates } from '../domain/geo/location';
-import type { Photo } from '../domain/photo';
+import type { Coordinates } from '../domain/location/location';
+import type { Photo } from '../domain/photos/photo';
 import { createRequiredContext } from './createRequiredContext';
 
 /** What the Map and Camera screens return to the form that opened them. */
@@ -42,11 +42,15 @@ export function useResultListener<Kind extends keyof ScreenResults>(
   return resultId;
 }
 
+/** Returns a function that sends a result, and returns false when its listener has unmounted. */
 export function useResultSender<Kind extends keyof ScreenResults>(kind: Kind) {
   const listeners = useListeners();
   return useCallback(
-    (resultId: string, result: ScreenResults[Kind]) =>
-      listeners.get(kind + resultId)?.(result as never),
+    (resultId: string, result: ScreenResults[Kind]) => {
+      const listener = listeners.get(kind + resultId);
+      listener?.(result as never);
+      return listener !== undefined;
+    },
     [listeners, kind],
   );
 }

@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import type { SqlConnection, SqlRow, SqlValue } from '../adapters/sql';
+import { toAppError } from '../domain/errors';
 
 export interface SqlExecutor {
   /** Runs one statement with bound parameters. Row is the caller's claim about the columns. */
@@ -20,11 +21,19 @@ export interface Database extends SqlExecutor {
   close(): Promise<void>;
 }
 
-export function createDatabase(connection: SqlConnection): Database {
+export function createDatabase(
+  connection: SqlConnection,
+  onDamage?: () => void,
+): Database {
   const mutex = new Mutex();
   const sql: SqlExecutor = {
     execute: <Row>(statement: string, parameters: readonly SqlValue[] = []) =>
-      connection.execute(statement, parameters) as Promise<Row[]>,
+      connection.execute(statement, parameters).catch(error => {
+        if (toAppError(error).code === 'databaseDamaged') {
+          onDamage?.();
+        }
+        throw error;
+      }) as Promise<Row[]>,
   };
   return {
     execute: <Row>(statement: string, parameters?: readonly SqlValue[]) =>
@@ -44,4 +53,14 @@ export function createDatabase(connection: SqlConnection): Database {
       }),
     close: () => mutex.runExclusive(() => connection.close()),
   };
+}
+
+/** Runs statement and parses the JSON in its `data` column, which was validated when written. */
+export async function selectJsonRows<Row>(
+  sql: SqlExecutor,
+  statement: string,
+  parameters: readonly SqlValue[] = [],
+): Promise<Row[]> {
+  const rows = await sql.execute<{ data: string }>(statement, parameters);
+  return rows.map(({ data }) => JSON.parse(data));
 }

@@ -1,6 +1,7 @@
 import { createNodeAdapters } from '../../test/adapters/createNodeAdapters';
 import { openTestServices } from '../../test/support/openTestServices';
 import { saveTestRecord } from '../../test/support/recordFixtures';
+import { MIGRATIONS } from './migrations';
 import { DATABASE_NAME } from './openDatabase';
 
 it('opens with WAL, full sync and foreign keys', async () => {
@@ -33,15 +34,34 @@ it('refuses a newer database and keeps its records', async () => {
   await connection.close();
 });
 
+it('applies an appended migration, and still tracks the records', async () => {
+  const services = await openTestServices();
+  await saveTestRecord(services, 'tree');
+  await services.database.close();
+  MIGRATIONS.push(['CREATE TABLE appended_rows (id TEXT)']);
+  const upgradedServices = await openTestServices(
+    services.rootDirectory,
+  ).finally(() => MIGRATIONS.pop());
+  const { database } = upgradedServices;
+  await saveTestRecord(upgradedServices, 'sighting');
+  expect(await database.execute('SELECT id FROM appended_rows')).toEqual([]);
+  expect(
+    await database.execute('SELECT id FROM records JOIN row_states USING (id)'),
+  ).toHaveLength(2);
+});
+
 it('rolls back a failed COMMIT, so the next transaction can begin', async () => {
   const services = await openTestServices();
+  await services.database.execute(
+    'CREATE TABLE children (id TEXT REFERENCES records (id))',
+  );
   const transaction = services.database.runTransaction(async sql => {
     await sql.execute('PRAGMA defer_foreign_keys = ON');
-    await sql.execute(
-      "INSERT INTO photos VALUES ('photo', 'missing', 0, NULL, NULL, '', 0, '')",
-    );
+    await sql.execute("INSERT INTO children VALUES ('missing')");
   });
   await expect(transaction).rejects.toThrow('FOREIGN KEY');
   await saveTestRecord(services, 'tree');
-  expect(await services.database.execute('SELECT id FROM photos')).toEqual([]);
+  expect(await services.database.execute('SELECT id FROM children')).toEqual(
+    [],
+  );
 });

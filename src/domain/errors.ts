@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { Messages } from '../i18n/messages';
 
 export type ErrorCode = keyof Messages['errors'];
@@ -5,14 +6,30 @@ export type ErrorValues = Record<string, string | number>;
 
 /** A failure whose code selects the text for users, and whose values fill its placeholders. */
 export class AppError extends Error {
-  readonly code: ErrorCode;
-  readonly values: ErrorValues;
-
-  constructor(code: ErrorCode, message: string, values: ErrorValues = {}) {
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+    readonly values: ErrorValues = {},
+    /** The error that this one wraps; the error log records its stack. */
+    readonly cause?: unknown,
+  ) {
     super(message);
     this.name = 'AppError';
-    this.code = code;
-    this.values = values;
+  }
+}
+
+/** Throws an AppError with errorCode when value, which is called name, exceeds maximum. */
+export function assertAtMost(
+  errorCode: ErrorCode,
+  name: string,
+  value: number,
+  maximum: number,
+): void {
+  if (value > maximum) {
+    throw new AppError(
+      errorCode,
+      `${name} must be at most ${maximum}, received ${value}`,
+    );
   }
 }
 
@@ -31,10 +48,16 @@ export function toAppError(
   }
   const message = String(error);
   if (STORAGE_FULL_PATTERN.test(message)) {
-    return new AppError('storageFull', message);
+    return new AppError('storageFull', message, {}, error);
   }
   if (DATABASE_DAMAGED_PATTERN.test(message)) {
-    return new AppError('databaseDamaged', message);
+    return new AppError('databaseDamaged', message, {}, error);
   }
-  return new AppError(fallbackCode, message);
+  return new AppError(fallbackCode, message, {}, error);
+}
+
+/** Returns the text for users of any thrown value. */
+export function describeError(error: unknown, t: TFunction): string {
+  const { code, values } = toAppError(error);
+  return t(`errors.${code}`, { replace: values });
 }

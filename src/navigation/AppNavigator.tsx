@@ -1,40 +1,69 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo } from 'react';
+import { useMemo, type ComponentType } from 'react';
 import { QueryState } from '../components/ui/QueryState';
-import { useIsMotionReduced } from '../hooks/useIsMotionReduced';
-import { useProfile } from '../hooks/useProfile';
-import { RestoreScreen } from '../screens/backup/RestoreScreen';
-import { CameraScreen } from '../screens/camera/CameraScreen';
-import { PhotoViewerScreen } from '../screens/camera/PhotoViewerScreen';
+import { useProfile } from '../hooks/profile/useProfile';
+import { useIsMotionReduced } from '../hooks/ui/useIsMotionReduced';
 import { HomeScreen } from '../screens/home/HomeScreen';
-import { MapScreen } from '../screens/map/MapScreen';
-import { ProfilePopup } from '../screens/profile/ProfilePopup';
-import { ProfileSetupScreen } from '../screens/profile/ProfileSetupScreen';
-import { RecordDetailScreen } from '../screens/records/detail/RecordDetailScreen';
-import { DraftsScreen } from '../screens/records/DraftsScreen';
-import { RecordFormScreen } from '../screens/records/form/RecordFormScreen';
-import { RecordListScreen } from '../screens/records/list/RecordListScreen';
-import { ReportsScreen } from '../screens/reports/ReportsScreen';
-import { AboutScreen } from '../screens/settings/AboutScreen';
-import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { usePalette } from '../theme/usePalette';
-import { renderScreenLayout } from './renderScreenLayout';
-import type { RouteParameters } from './routes';
+import { renderNavigatorLayout } from './IncomingFileRouter';
+import { createLazyScreen, useScreenPreload } from './lazyScreens';
+import type { RouteParameters, RouteProps } from './routes';
+import { renderScreenLayout } from './ScreenBoundary';
 
 const Stack = createNativeStackNavigator<RouteParameters>();
 
-// A contained modal stays inside the root view on iOS, below the app's dialogs and notices.
-const POPUP_OPTIONS = {
+// A contained modal stays inside the root view on iOS, below the app's dialogs.
+const MODAL_OPTIONS = {
   presentation: 'containedTransparentModal',
   animation: 'none',
 } as const;
 
-/** Metro inlines requires, so getComponent defers each screen's modules until it is first opened. */
+type ScreenTable = {
+  [Name in keyof RouteParameters]?: ComponentType<RouteProps<Name>>;
+};
+
+// The first screen of each table is the initial one.
+const MAIN_SCREENS: ScreenTable = {
+  Home: HomeScreen,
+  Profile: createLazyScreen('tools', 'ProfileEditScreen'),
+  Drafts: createLazyScreen('lists', 'DraftsScreen'),
+  RecordList: createLazyScreen('lists', 'RecordListScreen'),
+  RecordForm: createLazyScreen('records', 'RecordFormScreen'),
+  RecordDetail: createLazyScreen('records', 'RecordDetailScreen'),
+  PendingClaims: createLazyScreen('lists', 'PendingClaimsScreen'),
+  Camera: createLazyScreen('records', 'CameraScreen'),
+  PhotoSet: createLazyScreen('records', 'PhotoSetScreen'),
+  PhotoViewer: createLazyScreen('records', 'PhotoViewerScreen'),
+  Map: createLazyScreen('records', 'MapScreen'),
+  Reports: createLazyScreen('tools', 'ReportsScreen'),
+  Summary: createLazyScreen('tools', 'SummaryScreen'),
+  Settings: createLazyScreen('tools', 'SettingsScreen'),
+  PdfPreview: createLazyScreen('tools', 'PdfPreviewScreen'),
+  Postings: createLazyScreen('tools', 'PostingsScreen'),
+  TallyList: createLazyScreen('lists', 'TallyListScreen'),
+  DiaryCalendar: createLazyScreen('lists', 'DiaryCalendarScreen'),
+  Staff: createLazyScreen('tools', 'StaffScreen'),
+  StaffRecords: createLazyScreen('tools', 'StaffRecordsScreen'),
+  Tally: createLazyScreen('records', 'TallyScreen'),
+  VolumeMethods: createLazyScreen('tools', 'VolumeMethodsScreen'),
+  VolumeTable: createLazyScreen('tools', 'VolumeTableScreen'),
+  Import: createLazyScreen('tools', 'ImportScreen'),
+  About: createLazyScreen('tools', 'AboutScreen'),
+  Storage: createLazyScreen('tools', 'StorageScreen'),
+  ErrorLog: createLazyScreen('tools', 'ErrorLogScreen'),
+};
+const SETUP_SCREENS: ScreenTable = {
+  ProfileSetup: createLazyScreen('tools', 'ProfileSetupScreen'),
+  Restore: createLazyScreen('tools', 'RestoreScreen'),
+};
+const IncomingFileScreen = createLazyScreen('tools', 'IncomingFileScreen');
+
 export function AppNavigator() {
   const colors = usePalette();
   const isMotionReduced = useIsMotionReduced();
   const profileQuery = useProfile();
+  useScreenPreload();
   const theme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -51,57 +80,24 @@ export function AppNavigator() {
               headerShown: false,
               animation: isMotionReduced ? 'none' : 'default',
             }}
+            layout={renderNavigatorLayout}
             screenLayout={renderScreenLayout}
           >
-            {profile ? (
-              <>
-                <Stack.Screen name="Home" getComponent={() => HomeScreen} />
+            {Object.entries(profile ? MAIN_SCREENS : SETUP_SCREENS).map(
+              ([name, component]) => (
                 <Stack.Screen
-                  name="Profile"
-                  getComponent={() => ProfilePopup}
-                  options={POPUP_OPTIONS}
+                  key={name}
+                  name={name as keyof RouteParameters}
+                  component={component as ComponentType}
+                  options={name === 'Profile' ? MODAL_OPTIONS : undefined}
                 />
-                <Stack.Screen name="Drafts" getComponent={() => DraftsScreen} />
-                <Stack.Screen
-                  name="RecordList"
-                  getComponent={() => RecordListScreen}
-                />
-                <Stack.Screen
-                  name="RecordForm"
-                  getComponent={() => RecordFormScreen}
-                />
-                <Stack.Screen
-                  name="RecordDetail"
-                  getComponent={() => RecordDetailScreen}
-                />
-                <Stack.Screen name="Camera" getComponent={() => CameraScreen} />
-                <Stack.Screen
-                  name="PhotoViewer"
-                  getComponent={() => PhotoViewerScreen}
-                />
-                <Stack.Screen name="Map" getComponent={() => MapScreen} />
-                <Stack.Screen
-                  name="Reports"
-                  getComponent={() => ReportsScreen}
-                />
-                <Stack.Screen
-                  name="Settings"
-                  getComponent={() => SettingsScreen}
-                />
-                <Stack.Screen name="About" getComponent={() => AboutScreen} />
-              </>
-            ) : (
-              <>
-                <Stack.Screen
-                  name="ProfileSetup"
-                  getComponent={() => ProfileSetupScreen}
-                />
-                <Stack.Screen
-                  name="Restore"
-                  getComponent={() => RestoreScreen}
-                />
-              </>
+              ),
             )}
+            <Stack.Screen
+              name="IncomingFile"
+              navigationKey={String(Boolean(profile))}
+              component={IncomingFileScreen}
+            />
           </Stack.Navigator>
         </NavigationContainer>
       )}

@@ -1,26 +1,23 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useState } from 'react';
-import { useAdapters } from '../context/ServicesContext';
 import { AppError } from '../domain/errors';
-import { openAppServices, type AppServices } from '../services/appServices';
+import { preloadHomeQueries } from '../hooks/home/homeQueries';
+import { bindGpsToAppState } from '../hooks/location/useGps';
+import type { AppRuntime } from '../services/appRuntime';
+import type { AppServices } from '../services/appServices';
 
 /** Lets Home and the user's first tap use the database before the sweep does. */
 const SWEEP_DELAY_MS = 3000;
 
 type StartupState =
   | { status: 'opening' }
-  | { status: 'open' | 'closing'; services: AppServices }
+  | { status: 'upgrading'; fraction: number }
+  | { status: 'open'; services: AppServices; releaseHomeQueries(): void }
+  | { status: 'closing' }
   | { status: 'failed'; error: unknown };
 
-async function closeDamagedDatabase({ draftWriter, database }: AppServices) {
-  // The damage can fail either step, and recovery must open all the same.
-  await draftWriter.flushWrites().catch(() => undefined);
-  await database.close().catch(() => undefined);
-}
-
 /** Opens the database, and closes it again for recovery. */
-export function useStartupState() {
-  const adapters = useAdapters();
+export function useStartupState(runtime: AppRuntime) {
   const queryClient = useQueryClient();
   const [state, setState] = useState<StartupState>({ status: 'opening' });
   const [hasFoundDamage, setHasFoundDamage] = useState(false);
@@ -28,36 +25,51 @@ export function useStartupState() {
   useEffect(() => {
     if (state.status === 'opening') {
       setHasFoundDamage(false);
-      openAppServices(adapters, () => setHasFoundDamage(true)).then(
-        services => {
-          // Opening finishes a restore that was killed before it had applied its preferences.
-          queryClient.invalidateQueries();
-          setState({ status: 'open', services });
-        },
-        error => setState({ status: 'failed', error }),
-      );
+      runtime
+        .openServices(
+          () => setHasFoundDamage(true),
+          fraction => setState({ status: 'upgrading', fraction }),
+        )
+        .then(
+          async services => {
+            // Opening finishes a restore that was killed before it had applied its preferences.
+            queryClient.invalidateQueries();
+            const releaseHomeQueries = await preloadHomeQueries(
+              queryClient,
+              services.database,
+            );
+            setState({ status: 'open', services, releaseHomeQueries });
+          },
+          error => setState({ status: 'failed', error }),
+        );
     } else if (state.status === 'closing') {
       const error = new AppError(
         'databaseDamaged',
         'A statement found the database corrupt',
       );
-      closeDamagedDatabase(state.services).then(() =>
-        setState({ status: 'failed', error }),
-      );
+      runtime.closeServices().then(() => setState({ status: 'failed', error }));
     } else if (state.status === 'open') {
+      state.releaseHomeQueries();
       // A failed sweep only leaves unused files, and the next launch repeats it.
       const timer = setTimeout(
-        () => state.services.sweepStorage().catch(() => undefined),
+        () =>
+          state.services
+            .sweepStorage()
+            .catch(error => runtime.errorLog.logError(error, 'background')),
         SWEEP_DELAY_MS,
       );
-      return () => clearTimeout(timer);
+      const unbindGps = bindGpsToAppState(state.services.gpsTracker);
+      return () => {
+        clearTimeout(timer);
+        unbindGps();
+      };
     }
-  }, [adapters, queryClient, state]);
+  }, [runtime, queryClient, state]);
 
   const closeDatabase = useCallback(
     () =>
       setState(current =>
-        current.status === 'open' ? { ...current, status: 'closing' } : current,
+        current.status === 'open' ? { status: 'closing' } : current,
       ),
     [],
   );

@@ -44,3 +44,27 @@ export const typography = {
 
 export const PRESSED_OPACITY = 0.6;
 export const DISABLED_OPACITY = 0.45;
+
+/** The same in both palettes, because these parts lie on or around a photo. */
+export const mediaColors = {
+  backdrop: '#000000',
+  control: 'rgba(0, 0, 0, 0.66)',
+  shutter: '#FFFFFF',
+} as const;
+
+export const mediaSizes = {
+  photoTileWidth: 104,
+  photoTileHeight: 64,
+  shutterRing: 82,
+  shutterRingWidth: 4,
+  shutterCore: 62,
+  carouselHeight: 300,
+} as const;
+
+export const RECORD_ICONS = {
+  tree: 'leaf-outline',
+  tourDiary: 'walk-outline',
+  sighting: 'eye-outline',
+  livestockKill: 'paw-outline',
+  rescue: 'medkit-outline',
+} as const;

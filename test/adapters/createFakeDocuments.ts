@@ -2,7 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { basename } from 'node:path';
 import type { FileSystem } from '../../src/adapters/files';
-import type { Documents, OutputFile } from '../../src/adapters/platform';
+import type {
+  Documents,
+  OutputFile,
+  CopyOptions,
+} from '../../src/adapters/platform';
 
 /** Holds the content too, because the app may remove the file afterwards. */
 export interface DeliveredFile extends OutputFile {
@@ -18,6 +22,20 @@ export interface FakeDocuments extends Documents {
   savedFiles: DeliveredFile[];
   sharedFiles: DeliveredFile[];
   sharedTexts: string[];
+}
+
+export async function copyPickedFile(
+  files: FileSystem,
+  sourcePath: string,
+  { outputDirectory, beforeCopy }: CopyOptions,
+) {
+  await beforeCopy?.((await files.getFileSize(sourcePath)) ?? 0);
+  const targetPath = `${outputDirectory}/${randomUUID()}`;
+  const path = await files.copyFile(sourcePath, targetPath).then(
+    () => targetPath,
+    () => null,
+  );
+  return { fileName: basename(sourcePath), path };
 }
 
 export function createFakeDocuments(files: FileSystem): FakeDocuments {
@@ -43,32 +61,27 @@ export function createFakeDocuments(files: FileSystem): FakeDocuments {
     return !documents.isCancelling;
   }
 
-  async function copyPickedFile(sourcePath: string, outputDirectory: string) {
-    const targetPath = `${outputDirectory}/${randomUUID()}`;
-    const path = await files.copyFile(sourcePath, targetPath).then(
-      () => targetPath,
-      () => null,
-    );
-    return { fileName: basename(sourcePath), path };
-  }
-
   const documents: FakeDocuments = {
     pickedPaths: [],
     isCancelling: false,
     savedFiles: [],
     sharedFiles: [],
     sharedTexts: [],
-    pickFiles: ({ allowsMultiple, outputDirectory }) =>
+    pickFiles: options =>
       Promise.all(
         (documents.isCancelling ? [] : documents.pickedPaths)
-          .slice(0, allowsMultiple ? undefined : 1)
-          .map(sourcePath => copyPickedFile(sourcePath, outputDirectory)),
+          .slice(0, options.maxCount > 1 ? undefined : 1)
+          .map(sourcePath => copyPickedFile(files, sourcePath, options)),
       ),
     saveFile: async file => deliverFiles([file], documents.savedFiles),
-    shareFiles: async outputFiles =>
-      deliverFiles(outputFiles, documents.sharedFiles),
+    shareFiles: async (outputFiles, caption) =>
+      deliverFiles(outputFiles, documents.sharedFiles) &&
+      (caption === undefined || documents.shareText(caption)),
     async shareText(text) {
-      documents.sharedTexts.push(text);
+      if (!documents.isCancelling) {
+        documents.sharedTexts.push(text);
+      }
+      return !documents.isCancelling;
     },
   };
   return documents;

@@ -3,6 +3,7 @@ import { createNodeBackupAdapters } from './backup';
 import { createFakeConnectivity } from './createFakeConnectivity';
 import { createFakeDevice } from './createFakeDevice';
 import { createFakeDocuments } from './createFakeDocuments';
+import { createFakeIncomingFiles } from './createFakeIncomingFiles';
 import { createMemoryStore } from './createMemoryStore';
 import { createNodeFileSystem } from './createNodeFileSystem';
 import { createNodeSqlDriver } from './createNodeSqlDriver';
@@ -21,14 +22,15 @@ export function createNodeAdapters(rootDirectory: string) {
     preferences: createMemoryStore(),
     connectivity: createFakeConnectivity(),
     documents: createFakeDocuments(files),
+    incomingFiles: createFakeIncomingFiles(files),
     device: createFakeDevice(),
     DateTimeInput: FakeDateTimeInput,
   };
   return {
     ...platform,
-    ...createNodeLocationAdapters(platform),
+    ...createNodeLocationAdapters(),
     ...createNodePhotoAdapters(platform),
-    ...createNodeMapAdapters(platform),
+    ...createNodeMapAdapters(),
     ...createNodeReportAdapters(platform),
     ...createNodeBackupAdapters(platform),
   } satisfies Adapters;

@@ -4,11 +4,18 @@ import type { FileSystem } from '../../src/adapters/files';
 
 const CHUNK_SIZE_BYTES = 1024 * 1024;
 
-function* readChunks(path: string, maxBytes = Infinity) {
+function* readChunks(path: string, maxBytes = Infinity, startOffset = 0) {
   const descriptor = fs.openSync(path, 'r');
   try {
-    const endOffset = Math.min(fs.fstatSync(descriptor).size, maxBytes);
-    for (let offset = 0; offset < endOffset; offset += CHUNK_SIZE_BYTES) {
+    const endOffset = Math.min(
+      fs.fstatSync(descriptor).size,
+      startOffset + maxBytes,
+    );
+    for (
+      let offset = startOffset;
+      offset < endOffset;
+      offset += CHUNK_SIZE_BYTES
+    ) {
       const chunk = Buffer.alloc(
         Math.min(CHUNK_SIZE_BYTES, endOffset - offset),
       );
@@ -40,12 +47,18 @@ export function createNodeFileSystem(rootDirectory: string): FileSystem {
     readText: async path => fs.readFileSync(path, 'utf8'),
     writeText: async (path, text) =>
       fs.writeFileSync(path, text, { flag: 'wx' }),
-    readBase64: async (path, maxBytes) =>
-      Buffer.concat(Array.from(readChunks(path, maxBytes))).toString('base64'),
+    readBase64: async (path, maxBytes, startOffset) =>
+      Buffer.concat(
+        Array.from(readChunks(path, maxBytes, startOffset)),
+      ).toString('base64'),
     writeBase64: async (path, base64) =>
       fs.writeFileSync(path, base64, { encoding: 'base64', flag: 'wx' }),
+    appendToFile: async (path, content, encoding) =>
+      fs.appendFileSync(path, content, encoding),
     copyFile: async (sourcePath, targetPath) =>
       fs.copyFileSync(sourcePath, targetPath, fs.constants.COPYFILE_EXCL),
+    linkFile: async (sourcePath, targetPath) =>
+      fs.symlinkSync(fs.realpathSync(sourcePath), targetPath),
     async moveFile(sourcePath, targetPath) {
       if (fs.existsSync(targetPath)) {
         throw new Error(`EEXIST: targetPath already exists: ${targetPath}`);

@@ -4,7 +4,7 @@ import { assertPortableStatement } from '../../dev/adapters/sql/assertPortableSt
 import { createDatabaseFileOperations } from '../../src/adapters/createDatabaseFileOperations';
 import type { FileSystem } from '../../src/adapters/files';
 import { getParentDirectory } from '../../src/adapters/paths';
-import type { SqlDriver, SqlRow } from '../../src/adapters/sql';
+import type { SqlConnection, SqlDriver, SqlRow } from '../../src/adapters/sql';
 
 /** Opens path with the defaults of the phone's SQLite. */
 export function openSqliteFile(path: string): Database {
@@ -17,16 +17,26 @@ export function openSqliteFile(path: string): Database {
   return database;
 }
 
+function closeDatabase(database: Database | undefined) {
+  if (database?.isOpen) {
+    database.close();
+  }
+}
+
+export function createNodeConnection(database: Database): SqlConnection {
+  return {
+    async execute(statement, parameters) {
+      assertPortableStatement(statement, parameters);
+      return database.all(statement, [...parameters]) as SqlRow[];
+    },
+    close: async () => closeDatabase(database),
+  };
+}
+
 /** Keeps each database in `<dataDirectory>/database/`, as the phone does. */
 export function createNodeSqlDriver(files: FileSystem): SqlDriver {
   const databaseDirectory = `${files.dataDirectory}/database`;
   const databases = new Map<string, Database>();
-
-  function closeDatabase(database: Database | undefined) {
-    if (database?.isOpen) {
-      database.close();
-    }
-  }
 
   return {
     ...createDatabaseFileOperations(files, databaseDirectory),
@@ -34,13 +44,7 @@ export function createNodeSqlDriver(files: FileSystem): SqlDriver {
       closeDatabase(databases.get(databaseName));
       const database = openSqliteFile(`${databaseDirectory}/${databaseName}`);
       databases.set(databaseName, database);
-      return {
-        async execute(statement, parameters) {
-          assertPortableStatement(statement, parameters);
-          return database.all(statement, [...parameters]) as SqlRow[];
-        },
-        close: async () => closeDatabase(database),
-      };
+      return createNodeConnection(database);
     },
   };
 }

@@ -95,12 +95,12 @@ it('declines the question of a restore, but does not interrupt a running one', a
   const { documents, zip } = await renderApp();
   documents.pickedPaths = [archivePath];
   await pressViews('open-settings', 'restore-file');
-  await expectView('dialog');
+  await expectView('restore-merge');
   await pressBackButton();
   await pressViews('header-back');
   expect(await findView('count-tree')).toHaveTextContent('0');
 
-  await pressViews('open-settings', 'restore-file');
+  await pressViews('open-settings', 'restore-file', 'restore-replace');
   await expectView('dialog');
   const extraction = suspendCalls(zip, 'extractEntries');
   await pressViews('dialog-confirm');

@@ -79,7 +79,7 @@ it('keeps Home, the camera and a dialog clear of the system bars', async () => {
 
 it('raises the next form of a tally, which mounts under the open keyboard', async () => {
   await renderApp();
-  await pressViews('tile-tree', 'record-add');
+  await pressViews('tile-tree', 'record-add', 'location-line');
   showKeyboard();
   const inputs = {
     species: 'Teak',
@@ -99,7 +99,7 @@ it('raises the next form of a tally, which mounts under the open keyboard', asyn
 
 it('scrolls to a focused input only when the keyboard hides it', async () => {
   await renderApp();
-  await pressViews('tile-tree', 'record-add');
+  await pressViews('tile-tree', 'record-add', 'location-line');
   const input = await findView('field-coordinates');
   const focusSpy = jest
     .spyOn(TextInput.State, 'currentlyFocusedInput')

@@ -1,8 +1,11 @@
+import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { insertSampleRecords } from '../../dev/sampleData/insertSampleRecords';
 import { RECORD_TYPES } from '../../src/domain/records/record';
-import { updatePreferences } from '../../src/usecases/updatePreferences';
+import { updatePreferences } from '../../src/usecases/settings/updatePreferences';
 import { populateUserData } from '../support/backupFixtures';
 import { getOverlayFixturePath } from '../support/mapOverlayFixtures';
+import { buildTestRecord, TEST_LOCATION } from '../support/recordFixtures';
 import {
   expectView,
   findView,
@@ -66,7 +69,7 @@ describe(`on ${Platform.OS}`, () => {
     await pressViews('tile-sighting', 'record-add', 'photo-camera');
     await expectView('camera');
     await expectView('camera-stamp');
-    await pressViews('camera-shutter', 'photo-thumbnail');
+    await pressViews('camera-shutter', 'camera-last-photo');
     await expectView('photo-viewer');
     await expectView('photo-zoom');
   });
@@ -95,16 +98,37 @@ describe(`on ${Platform.OS}`, () => {
     await expectView('map-overlay-point');
   });
 
+  it('names the pins of a release and of a damaged record', async () => {
+    await renderApp(async services => {
+      await insertSampleRecords(services, [
+        buildTestRecord('tree', { location: { ...TEST_LOCATION, lat: 21 } }),
+        buildTestRecord('rescue', {
+          releaseLocation: { ...TEST_LOCATION, lat: 21.3 },
+        }),
+      ]);
+      await services.database.execute(
+        "UPDATE records SET data = json_remove(data, '$.species') WHERE type = 'tree'",
+      );
+    });
+    await pressViews('open-map');
+    await expectView('map-view');
+    expect(await screen.findByLabelText(/^Damaged record: Tree/)).toBeTruthy();
+    expect(screen.getByLabelText('Release point')).toBeTruthy();
+    expect(screen.getAllByTestId('map-pin')).toHaveLength(3);
+  });
+
   it('renders the reports', async () => {
     await renderPopulatedApp();
     await pressViews(
       'open-reports',
+      'field-recordType-tourDiary',
       'report-choose-record',
       'sheet-close',
-      'field-recordType-tourDiary',
       'field-period-lastMonth',
     );
-    await expectView('missing-dates');
+    await pressViews('missing-dates', /^calendar-.*-01$/);
+    await expectView('day-tour');
+    await pressViews('sheet-close', 'header-back');
     await pressViews(
       'header-back',
       'tile-rescue',

@@ -1,15 +1,28 @@
-import { appendFileSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
-import { loadBackupStatus } from '../../src/repositories/backupRepository';
+import {
+  appendFileSync,
+  cpSync,
+  mkdtempSync,
+  readdirSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
+import { tmpdir } from 'node:os';
+import { loadBackupStatus } from '../../src/repositories/backup/backupRepository';
 import {
   deleteDriveAccount,
   loadDriveAccount,
-} from '../../src/repositories/driveAccountRepository';
-import { backUpToDrive } from '../../src/usecases/backUpToDrive';
+} from '../../src/repositories/backup/driveAccountRepository';
+import { backUpToDrive } from '../../src/usecases/backup/backUpToDrive';
+import { updatePreferences } from '../../src/usecases/settings/updatePreferences';
 import {
   createTestTask,
   populateUserData,
   readUserData,
 } from '../support/backupFixtures';
+import {
+  createRootDirectory,
+  openTestServices,
+} from '../support/openTestServices';
 import { saveTestRecord } from '../support/recordFixtures';
 import { restoreTestDrive, setUpFakeDrive } from './setUpFakeDrive';
 
@@ -17,19 +30,28 @@ import { restoreTestDrive, setUpFakeDrive } from './setUpFakeDrive';
 const PHOTO_SIZE_BYTES = 300_000;
 
 const drive = setUpFakeDrive();
+const templateDirectory = mkdtempSync(`${tmpdir()}/van-nondh-`);
 let services;
 
-beforeEach(async () => {
-  services = await drive.openInstall();
-  await populateUserData(services, PHOTO_SIZE_BYTES);
+beforeAll(async () => {
+  const template = await openTestServices(templateDirectory);
+  await populateUserData(template, PHOTO_SIZE_BYTES);
+  await template.database.close();
 });
+beforeEach(async () => {
+  const rootDirectory = createRootDirectory();
+  cpSync(templateDirectory, rootDirectory, { recursive: true });
+  services = await drive.openInstall(rootDirectory);
+  await updatePreferences(services, { girthUnit: 'm', language: 'gu' });
+});
+afterAll(() => rmSync(templateDirectory, { recursive: true }));
 
 const listTransfers = ({ rootDirectory }) =>
-  readdirSync(`${rootDirectory}/cache/temporary/resumable`);
+  readdirSync(`${rootDirectory}/data/transfers`);
 
 /** Returns a task that calls interruptTransfer once, half-way through a transfer. */
-function createInterruptedTask(interruptTransfer) {
-  const task = createTestTask();
+function createInterruptedTask(interruptTransfer, answersByKind) {
+  const task = createTestTask(answersByKind);
   let isInterrupted = false;
   task.onProgress = ({ totalBytes, fraction }) => {
     if (totalBytes && fraction > 0.5 && !isInterrupted) {
@@ -48,13 +70,6 @@ async function loseConnectionDuring(runUseCase) {
   drive.account.mode = 'working';
 }
 
-async function restartInstall({ database, rootDirectory, adapters }) {
-  await database.close();
-  const restartedServices = await drive.openInstall(rootDirectory, adapters);
-  await restartedServices.sweepStorage();
-  return restartedServices;
-}
-
 it.each([
   'working',
   'dropConnection',
@@ -62,7 +77,7 @@ it.each([
   'expireUpload',
   'rateLimit',
   'pagedList',
-])('replaces the earlier archive and restores it in mode %s', async mode => {
+])('replaces the previous archive and restores it in mode %s', async mode => {
   drive.account.mode = mode;
   await backUpToDrive(services, createTestTask());
   await saveTestRecord(services, 'sighting');
@@ -75,7 +90,11 @@ it.each([
     fraction: 1,
   });
   const { lastBackups, ...status } = await loadBackupStatus(services.database);
-  expect(status).toEqual({ changedRecordCount: 0, pendingArchive: null });
+  expect(status).toEqual({
+    changedRecordCount: 0,
+    hasChanges: false,
+    pendingArchive: null,
+  });
   expect(drive.listFileIds()).toEqual([lastBackups[0].driveFileId]);
   expect(listTransfers(services)).toEqual([]);
   expect(await drive.readBackedUpData()).toEqual(await readUserData(services));
@@ -87,16 +106,16 @@ it.each([
   ['stall', 'driveTimeout'],
   ['full', 'driveFull'],
 ])(
-  'keeps the earlier archive in mode %s, and succeeds on a retry',
+  'keeps the previous archive in mode %s, and succeeds on a retry',
   async (mode, code) => {
     await backUpToDrive(services, createTestTask());
     await saveTestRecord(services, 'sighting');
-    const earlierFileIds = drive.listFileIds();
+    const previousFileIds = drive.listFileIds();
     drive.account.mode = mode;
     await expect(
       backUpToDrive(services, createTestTask()),
     ).rejects.toMatchObject({ code });
-    expect(drive.listFileIds()).toEqual(earlierFileIds);
+    expect(drive.listFileIds()).toEqual(previousFileIds);
     expect((await loadBackupStatus(services.database)).changedRecordCount).toBe(
       1,
     );
@@ -128,6 +147,7 @@ it('reports an account without a backup', () =>
 
 it('confirms the size on mobile data before it transfers', async () => {
   const { archive } = await backUpToDrive(services, createTestTask());
+  await saveTestRecord(services, 'sighting');
   services.adapters.connectivity.setState({ isMetered: true });
   for (const runUseCase of [backUpToDrive, restoreTestDrive]) {
     const task = createTestTask({ mobileData: 'cancel' });
@@ -142,6 +162,60 @@ it('confirms the size on mobile data before it transfers', async () => {
   expect(drive.account.transferredBytes).toBe(archive.sizeBytes);
 });
 
+it.each([
+  ['an upload', backUpToDrive],
+  ['a download', restoreTestDrive],
+])(
+  'asks before the next chunk when %s moves to mobile data',
+  async (_transfer, runUseCase) => {
+    const { archive } = await backUpToDrive(services, createTestTask());
+    await saveTestRecord(services, 'sighting');
+    drive.account.transferredBytes = 0;
+    const task = createInterruptedTask(
+      () => services.adapters.connectivity.setState({ isMetered: true }),
+      { mobileData: 'cancel' },
+    );
+    await expect(runUseCase(services, task)).rejects.toMatchObject({
+      code: 'cancelled',
+    });
+    expect(drive.account.transferredBytes).toBeLessThan(archive.sizeBytes);
+    expect(task.questions.at(-1).sizeBytes).toBeLessThan(archive.sizeBytes / 2);
+  },
+);
+
+it.each([
+  ['forbidden', 'uploaded'],
+  ['storageQuotaExceeded', 'driveFull'],
+])(
+  'stays signed in and drops the upload session after a 403 %s',
+  async (reason, expectedOutcome) => {
+    const { http, secrets } = services.adapters;
+    const { sendRequest } = http;
+    const refusedUrls = [];
+    http.sendRequest = async request => {
+      if (
+        request.method !== 'PUT' ||
+        request.url !== (refusedUrls[0] ?? request.url)
+      ) {
+        return sendRequest(request);
+      }
+      refusedUrls.push(request.url);
+      const body = JSON.stringify({ error: { errors: [{ reason }] } });
+      return { status: 403, headers: {}, body };
+    };
+    expect(
+      await backUpToDrive(services, createTestTask()).then(
+        ({ kind }) => kind,
+        ({ code }) => code,
+      ),
+    ).toBe(expectedOutcome);
+    expect(await loadDriveAccount(secrets)).not.toBeNull();
+    await backUpToDrive(services, createTestTask());
+    expect(refusedUrls).toHaveLength(1);
+    expect(drive.listFileIds()).toHaveLength(1);
+  },
+);
+
 it('needs 2.1 times the archive in free space before it downloads', async () => {
   const { archive } = await backUpToDrive(services, createTestTask());
   services.adapters.files.getFreeBytes = async () => archive.sizeBytes * 2.09;
@@ -153,9 +227,10 @@ it('needs 2.1 times the archive in free space before it downloads', async () => 
   expect((await restoreTestDrive(services)).kind).toBe('restored');
 });
 
-it('continues an upload and a download after a restart, and repeats no byte', async () => {
+it('continues an upload and a download after a restart with an emptied cache, and repeats no byte', async () => {
   await loseConnectionDuring(task => backUpToDrive(services, task));
-  services = await restartInstall(services);
+  rmSync(services.adapters.files.cacheDirectory, { recursive: true });
+  services = await drive.restartInstall(services);
   const task = createTestTask();
   const { archive } = await backUpToDrive(services, task);
   expect(task.questions).toMatchObject([{ kind: 'pendingUpload' }]);
@@ -165,7 +240,8 @@ it('continues an upload and a download after a restart, and repeats no byte', as
   await loseConnectionDuring(restoreTask =>
     restoreTestDrive(target, restoreTask),
   );
-  target = await restartInstall(target);
+  rmSync(target.adapters.files.cacheDirectory, { recursive: true });
+  target = await drive.restartInstall(target);
   await restoreTestDrive(target);
   expect(drive.account.transferredBytes).toBe(2 * archive.sizeBytes);
   expect(await readUserData(target)).toEqual(await readUserData(services));
@@ -174,9 +250,9 @@ it('continues an upload and a download after a restart, and repeats no byte', as
 
 it.each([
   [
-    'the system empties the cache',
+    'its archive is missing',
     () =>
-      rmSync(`${services.rootDirectory}/cache/temporary`, { recursive: true }),
+      rmSync(`${services.rootDirectory}/data/transfers`, { recursive: true }),
   ],
   ['the session expires', () => drive.account.sessions.clear()],
   [
@@ -197,16 +273,17 @@ it.each([
   expect(await drive.readBackedUpData()).toEqual(await readUserData(services));
 });
 
-it('keeps the earlier archive when Drive stores other bytes than were sent', async () => {
+it('keeps the previous archive when Drive stores other bytes than were sent', async () => {
   await backUpToDrive(services, createTestTask());
-  const earlierFileIds = drive.listFileIds();
+  const previousFileIds = drive.listFileIds();
+  await saveTestRecord(services, 'sighting');
   const task = createInterruptedTask(() =>
     appendFileSync([...drive.account.sessions.values()].at(-1).path, 'x'),
   );
   await expect(backUpToDrive(services, task)).rejects.toMatchObject({
     code: 'driveTransferCorrupted',
   });
-  expect(drive.listFileIds()).toEqual(earlierFileIds);
+  expect(drive.listFileIds()).toEqual(previousFileIds);
 });
 
 it('discards a download whose checksum is wrong', async () => {

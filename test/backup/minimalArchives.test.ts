@@ -1,3 +1,5 @@
+import { unzipSync } from 'fflate';
+import { readFileSync } from 'node:fs';
 import { createHash } from 'node:crypto';
 import {
   createTestArchive,
@@ -82,7 +84,49 @@ it('restores a minimal archive that another program wrote', async () => {
   });
 });
 
+it.each(['backup-in-folder.zip', 'backup-macos-files.zip'])(
+  'restores %s, which was zipped again on a computer',
+  async fileName => {
+    await restoreTestArchive(
+      services,
+      `${__dirname}/../fixtures/backups/${fileName}`,
+    );
+    const { records, fileHashes } = await readUserData(services);
+    expect(records).toHaveLength(5);
+    expect(fileHashes.filter(Boolean)).toHaveLength(3);
+  },
+);
+
+it("keeps a computer's own files out of the store, and so out of the next backup", async () => {
+  const expectedData = await readUserData(services);
+  const entries = Object.entries({
+    ...unzipSync(readFileSync(await createTestArchive(services))),
+    'photos/Thumbs.db': 1,
+    'data/._trees-0001.json': 1,
+  }).map(([path, content]) => [`Desktop/મારો બેકઅપ/${path}`, content]);
+  const target = await openTestServices();
+  await restoreTestArchive(
+    target,
+    writeZipEntries(Object.fromEntries(entries)),
+  );
+  await restoreTestArchive(target, await createTestArchive(target));
+  expect(await readUserData(target)).toEqual(expectedData);
+});
+
+it('keeps the language and the profile when the backup has none', async () => {
+  const { profile } = await readUserData(services);
+  await restoreTestArchive(
+    services,
+    await createTestArchive(await openTestServices()),
+  );
+  expect(await readUserData(services)).toMatchObject({
+    profile,
+    preferences: { girthUnit: 'cm', language: 'gu' },
+  });
+});
+
 it('leaves no row of the replaced data in any table', async () => {
+  await services.database.execute('DELETE FROM profiles');
   await restoreTestArchive(
     services,
     await createTestArchive(await openTestServices()),
@@ -92,7 +136,7 @@ it('leaves no row of the replaced data in any table', async () => {
     "SELECT name FROM sqlite_schema WHERE type = 'table' ORDER BY name",
   )) {
     const rows = await services.database.execute(`SELECT * FROM ${name}`);
-    if (rows.some(row => row.record_count !== 0)) {
+    if (rows.length > 0) {
       filledTables.push(name);
     }
   }

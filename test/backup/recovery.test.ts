@@ -1,13 +1,13 @@
 import { readFileSync, writeFileSync } from 'node:fs';
-import { loadRecord } from '../../src/repositories/recordRepository';
+import { loadRecordWithPhotos } from '../../src/repositories/records/recordRepository';
 import { openAppServices } from '../../src/services/appServices';
-import { createRecoveryTarget } from '../../src/services/recovery/createRecoveryTarget';
+import { createRecoveryTarget } from '../../src/services/backup/restore/restoreTarget';
 import {
   hasKeptDatabase,
-  quarantineDatabase,
-} from '../../src/services/recovery/keptFiles';
-import { exportRecoveryFiles } from '../../src/usecases/exportRecoveryFiles';
-import { restoreFromFile } from '../../src/usecases/restoreFromFile';
+  moveToKeptDatabases,
+} from '../../src/services/recovery/keptDatabases';
+import { restoreFromFile } from '../../src/usecases/backup/restoreFromFile';
+import { exportRecoveryFiles } from '../../src/usecases/recovery/exportRecoveryFiles';
 import {
   createTestArchive,
   createTestTask,
@@ -34,7 +34,7 @@ beforeEach(async () => {
   databasePath = `${adapters.files.dataDirectory}/database/van-nondh.db`;
   const fixtures = await populateUserData(services);
   tree = fixtures.tree;
-  photoPath = services.photoStore.getPhotoPath(fixtures.photos[0].id);
+  photoPath = services.fileStore.getFilePath('photo', fixtures.photos[0].id);
   archivePath = await createTestArchive(services);
   backedUpData = await readUserData(services);
 });
@@ -64,7 +64,7 @@ describe.each([
     await exportRecoveryFiles(adapters, createTestTask(), { isDatabaseClosed });
     const contents = Object.values(
       readZipEntries(writeTestFile(adapters.documents.savedFiles[0].content)),
-    );
+    ).filter(ArrayBuffer.isView);
     expect(contents.some(bytes => databaseBytes.equals(bytes))).toBe(true);
     expect(contents.some(bytes => photoBytes.equals(bytes))).toBe(true);
     expect(readFileSync(photoPath).equals(photoBytes)).toBe(true);
@@ -110,7 +110,7 @@ describe.each([
   });
 
   it('starts empty without deleting a file', async () => {
-    await quarantineDatabase(adapters);
+    await moveToKeptDatabases(adapters);
     expect(
       (await readUserData(await restartTestServices(services))).records,
     ).toEqual([]);
@@ -134,7 +134,9 @@ it('reports damage that only a later query finds', async () => {
   const onDamage = jest.fn();
   const { database } = await openAppServices(adapters, onDamage);
   expect(onDamage).not.toHaveBeenCalled();
-  await expect(loadRecord(database, tree.id)).rejects.toThrow('malformed');
+  await expect(loadRecordWithPhotos(database, tree.id)).rejects.toThrow(
+    'malformed',
+  );
   expect(onDamage).toHaveBeenCalled();
   await database.close();
 });

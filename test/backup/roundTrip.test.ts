@@ -1,15 +1,13 @@
 import fc from 'fast-check';
 import { spawnSync } from 'node:child_process';
-import { generateRecords } from '../../dev/sampleData/generateRecords';
 import {
   insertSampleRecords,
   SAMPLE_PROFILE,
 } from '../../dev/sampleData/insertSampleRecords';
 import { getDefinition, RECORD_TYPES } from '../../src/domain/records/record';
-import { writeDraft } from '../../src/repositories/draftRepository';
-import { writeMapOverlay } from '../../src/repositories/mapOverlayRepository';
-import { replacePhotoRows } from '../../src/repositories/photoRepository';
-import { saveProfile } from '../../src/usecases/saveProfile';
+import { writeDraft } from '../../src/repositories/forms/draftRepository';
+import { addMapOverlay } from '../../src/services/map/overlayStore';
+import { saveProfile } from '../../src/usecases/profile/saveProfile';
 import {
   buildTestOverlay,
   createTestArchive,
@@ -21,6 +19,7 @@ import { openTestServices } from '../support/openTestServices';
 import {
   addTestPhoto,
   buildTestDraft,
+  buildTestRecord,
   saveTestRecord,
   VALID_FIELDS,
 } from '../support/recordFixtures';
@@ -52,11 +51,10 @@ const dateTime = fc
   )
   .map(([date, offset]) => date.toISOString().slice(0, 19) + offset);
 
-const VALUES_BY_KIND = {
-  decimal: generateDouble(0.1, 100),
-  girth: generateDouble(1, 2000),
-  integer: fc.integer({ min: 0, max: 10_000 }),
-  boolean: fc.boolean(),
+const VALUES_BY_CONTROL = {
+  decimal: fc.oneof(generateDouble(0.1, 100), generateDouble(1, 2000)),
+  numeric: fc.integer({ min: 0, max: 10_000 }),
+  switch: fc.boolean(),
   dateTime,
   date: dateTime.map(value => value.slice(0, 10)),
   time: dateTime.map(value => value.slice(11, 16)),
@@ -80,18 +78,22 @@ const photoInputs = fc.array(
 
 /** Starts from a valid record, and applies each generated value that keeps it valid. */
 function generateRecordInput(type) {
-  const { fields, schema } = getDefinition(type);
-  const changes = fields.map(({ name, kind, options }) =>
+  const { fields, schema, deriveValues, listConflicts } = getDefinition(type);
+  const changes = fields.map(({ name, codec: { control } }) =>
     fc
       .option(
-        options ? fc.constantFrom(...options) : (VALUES_BY_KIND[kind] ?? text),
+        control?.options
+          ? fc.constantFrom(...control.options)
+          : (VALUES_BY_CONTROL[control?.type] ?? text),
       )
       .map(value => ({ [name]: value })),
   );
-  const applyChange = (values, change) =>
-    schema.safeParse({ ...values, ...change }).success
+  function applyChange(values, change) {
+    const { data } = schema.safeParse({ ...values, ...change });
+    return data && !listConflicts?.({ ...data, ...deriveValues?.(data) }).length
       ? { ...values, ...change }
       : values;
+  }
   return fc.record({
     type: fc.constant(type),
     fields: fc
@@ -135,15 +137,15 @@ async function writeUserData(services, { name, records, drafts, overlays }) {
     });
   }
   for (const overlay of overlays) {
-    await writeMapOverlay(services.database, buildTestOverlay(...overlay));
+    await addMapOverlay(services, buildTestOverlay(...overlay));
   }
 }
 
 async function expectRoundTrip(source) {
   const archivePath = await createTestArchive(source);
   const target = await openTestServices();
-  const { damagedPhotos } = await restoreTestArchive(target, archivePath);
-  expect(damagedPhotos.photoCount).toBe(0);
+  const { damagedFiles } = await restoreTestArchive(target, archivePath);
+  expect(damagedFiles.fileCount).toBe(0);
   expect(await readUserData(target)).toEqual(await readUserData(source));
   return archivePath;
 }
@@ -169,33 +171,26 @@ it.each([0, 1])('returns a record with %i photos', async photoCount => {
   await expectRoundTrip(source);
 });
 
-it('splits a table into files of 1,000 rows', async () => {
-  const source = await openTestServices();
-  const tree = generateRecords(50, 1).find(({ type }) => type === 'tree');
-  const trees = Array.from({ length: 2000 }, (_, index) => ({
-    ...tree,
-    id: `tree-${index}`,
-  }));
-  await insertSampleRecords(source, trees);
-  // 167 records with 6 photos put the last record's photos in two files.
-  for (const { id } of trees.slice(0, 167)) {
-    const photos = await Promise.all(
-      Array.from({ length: 6 }, () => addTestPhoto(source)),
+it.each([
+  ['rows', 2000, '', [1000, 1000]],
+  ['bytes', 150, 'ક'.repeat(10_000), [66, 66, 18]],
+])(
+  'splits a table into files that are bounded by %s',
+  async (_bound, length, notes, expectedCounts) => {
+    const source = await openTestServices();
+    await insertSampleRecords(
+      source,
+      Array.from({ length }, () => buildTestRecord('tree', { notes })),
     );
-    await replacePhotoRows(source.database, id, photos);
-  }
-  const rowCounts = Object.entries(
-    readZipEntries(await expectRoundTrip(source)),
-  )
-    .filter(([path]) => /^data\/(trees|photos|rescues)/.test(path))
-    .map(([path, rows]) => [path, rows.length]);
-  expect(Object.fromEntries(rowCounts)).toEqual({
-    'data/trees-0001.json': 1000,
-    'data/trees-0002.json': 1000,
-    'data/photos-0001.json': 1000,
-    'data/photos-0002.json': 2,
-  });
-});
+    const entries = readZipEntries(await expectRoundTrip(source));
+    const paths = Object.keys(entries).filter(path =>
+      /^data\/(trees|rescues)/.test(path),
+    );
+    expect(paths.sort().map(path => entries[path].length)).toEqual(
+      expectedCounts,
+    );
+  },
+);
 
 const itWithUnzip = spawnSync('unzip', ['-v']).error ? it.skip : it;
 

@@ -1,8 +1,12 @@
 import { writeFileSync } from 'node:fs';
+import { SAMPLE_PROFILE } from '../../dev/sampleData/insertSampleRecords';
 import { PLATFORMS } from '../../scripts/native/commands';
 import { setUpFakeDrive } from '../backup/setUpFakeDrive';
 import { populateUserData, readUserData } from '../support/backupFixtures';
 import { openTestServices } from '../support/openTestServices';
+import { saveTestRecord } from '../support/recordFixtures';
+import { MARCH_2026 } from '../support/reportFixtures';
+import { listStaffRecords } from '../support/staffFixtures';
 import { openOperations } from './support/openOperations';
 
 /** Three such photos span several upload chunks. */
@@ -29,7 +33,7 @@ describe.each(PLATFORMS)('in the %s bundle', platform => {
     expect(restoredData).toEqual(await readUserData(source.services));
   }
 
-  it('moves all data to another install through a file', async () => {
+  async function transferBackupFile() {
     await source.runOperation('runUseCase', 'backUpToFile');
     const archivePath = `${target.services.rootDirectory}/backup.zip`;
     writeFileSync(
@@ -38,7 +42,40 @@ describe.each(PLATFORMS)('in the %s bundle', platform => {
     );
     target.services.adapters.documents.pickedPaths = [archivePath];
     await target.runOperation('runUseCase', 'restoreFromFile');
+  }
+
+  it('moves all data to another install through a file', async () => {
+    await transferBackupFile();
     await expectRestoredData();
+  });
+
+  it("merges a backup with the other install's record", async () => {
+    const listRecords = ({ runOperation }) =>
+      runOperation('runUseCase', 'listRecords', {});
+    await saveTestRecord(target.services, 'tree', { species: 'ખાખરો' });
+    const expectedRecords = [
+      ...(await listRecords(source)),
+      ...(await listRecords(target)),
+    ];
+    await transferBackupFile();
+    const mergedRecords = await listRecords(target);
+    expect(mergedRecords).toHaveLength(6);
+    expect(mergedRecords).toEqual(expect.arrayContaining(expectedRecords));
+  });
+
+  it("files a staff file's records under their author", async () => {
+    await source.runOperation('runUseCase', 'sendStaffFile', {
+      dateRange: MARCH_2026,
+      delivery: 'share',
+      omitsCoordinates: false,
+    });
+    const [{ path }] = source.services.adapters.documents.sharedFiles;
+    expect(
+      await target.runOperation('runUseCase', 'receiveStaffFile', path),
+    ).toMatchObject({ senderName: SAMPLE_PROFILE.name, counts: { added: 5 } });
+    expect(await listStaffRecords(target.services)).toContainEqual(
+      expect.objectContaining({ notes: 'સાગ "ક્ષેત્ર"\n🌳' }),
+    );
   });
 
   it('moves all data through Drive, and resumes after a broken chunk', async () => {

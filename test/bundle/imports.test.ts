@@ -1,13 +1,16 @@
 import { strToU8, zipSync } from 'fflate';
 import { writeFileSync } from 'node:fs';
 import { PLATFORMS } from '../../scripts/native/commands';
-import { readOverlayFixture } from '../support/mapOverlayFixtures';
+import {
+  readOverlayFixture,
+  readOverlayFixtureBytes,
+} from '../support/mapOverlayFixtures';
 import { openOperations } from './support/openOperations';
 
 const VIEWPORT = {
   center: { lat: 21.125, lng: 70.83 },
-  zoom: 12,
-  width: 360,
+  zoom: 13,
+  width: 720,
   height: 720,
 };
 const kml = readOverlayFixture('beat.kml');
@@ -46,6 +49,15 @@ describe.each(PLATFORMS)('in the %s bundle', platform => {
     );
     expect(labels.map(({ name }) => name)).toContain('Water point 1');
     expectVertex(lines.flat(), 21.135, 70.83);
+  });
+
+  it('imports and reprojects a zipped shapefile', async () => {
+    const { labels, polygons } = await importOverlay(
+      'compartments.zip',
+      readOverlayFixtureBytes('projected/32642.zip'),
+    );
+    expect(labels.map(({ name }) => name)).toEqual(['41']);
+    expectVertex(polygons.flat(2), 21.15, 70.86);
   });
 
   it('refuses a truncated KML file', async () => {

@@ -6,7 +6,8 @@ import { insertSampleRecords } from '../../dev/sampleData/insertSampleRecords';
 import { PLATFORMS } from '../../scripts/native/commands';
 import { RECORD_TYPES } from '../../src/domain/records/record';
 import { REPORT_FORMATS } from '../../src/domain/reports/reportRequest';
-import { generateReport } from '../../src/usecases/generateReport';
+import { SUMMARY_MEASURES } from '../../src/domain/summary/summaryMeasures';
+import { generateReport } from '../../src/usecases/reports/generateReport';
 import {
   addTestPhoto,
   buildTestRecord,
@@ -35,11 +36,15 @@ function buildRequest(selection, format) {
   };
 }
 
-async function readReport({ files: [{ path }] }) {
+async function readPart({ path }) {
   const content = path.endsWith('.xlsx')
     ? JSON.stringify(await readSheet(readFileSync(path)))
     : readFileSync(path, 'utf8');
   return { fileName: basename(path), content };
+}
+
+function readReport({ files }) {
+  return Promise.all(files.map(readPart));
 }
 
 describe.each(PLATFORMS)('in the %s bundle', platform => {
@@ -52,6 +57,7 @@ describe.each(PLATFORMS)('in the %s bundle', platform => {
       species: TYPED_TEXT,
       village: TYPED_TEXT,
       toPlace: TYPED_TEXT,
+      distanceKm: 4,
       location: TEST_LOCATION,
     };
     await insertSampleRecords(services, [
@@ -60,26 +66,44 @@ describe.each(PLATFORMS)('in the %s bundle', platform => {
     ]);
   });
 
+  async function expectSameReportAsNode(request) {
+    // A PDF holds its time of creation, so a minute can end before or after the bundle's run.
+    const earlierReport = await readReport(
+      await generateReport(services, request),
+    );
+    const report = await readReport(
+      await runOperation('runUseCase', 'generateReport', request),
+    );
+    const laterReport = await readReport(
+      await generateReport(services, request),
+    );
+    expect(report.map(part => part.content).join()).toContain(TYPED_TEXT);
+    expect([earlierReport, laterReport]).toContainEqual(report);
+  }
+
   it.each(REPORT_FORMATS)(
     'writes the same %s as Node for each record type',
     async format => {
       for (const type of RECORD_TYPES) {
-        const request = buildRequest({ type }, format);
-        // A PDF holds its time of creation, so a minute can end before or after the bundle's run.
-        const earlierReport = await readReport(
-          await generateReport(services, request),
-        );
-        const report = await readReport(
-          await runOperation('runUseCase', 'generateReport', request),
-        );
-        const laterReport = await readReport(
-          await generateReport(services, request),
-        );
-        expect(report.content).toContain(TYPED_TEXT);
-        expect([earlierReport, laterReport]).toContainEqual(report);
+        await expectSameReportAsNode(buildRequest({ type }, format));
       }
     },
   );
+
+  it('prints the same summary as Node for each record type', async () => {
+    for (const type of RECORD_TYPES) {
+      await expectSameReportAsNode(
+        buildRequest(
+          {
+            type,
+            measure: SUMMARY_MEASURES[type][0],
+            dateRange: { startDate: '2025-04-01', endDate: '2026-03-31' },
+          },
+          'pdf',
+        ),
+      );
+    }
+  });
 
   it('embeds the photo in the PDF of one record', async () => {
     const photo = await addTestPhoto(

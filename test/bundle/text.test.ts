@@ -83,15 +83,32 @@ describe.each(PLATFORMS)('in the %s bundle', platform => {
       });
     }
     for (const searchText of ['leo', 'leoperd', 'દીપડો']) {
-      const items = await runOperation('runUseCase', 'searchRecords', {
+      const records = await runOperation('runUseCase', 'listRecords', {
         type: 'sighting',
         searchText,
       });
-      expect([searchText, items.map(({ record }) => record.species)]).toEqual([
+      expect([searchText, records.map(({ species }) => species)]).toEqual([
         searchText,
         ['Leopard'],
       ]);
     }
+  });
+
+  it('finds a village by its name in the other script', async () => {
+    for (const village of ['તાલાલા', 'Mendarda']) {
+      await runOperation('runUseCase', 'saveRecord', {
+        id: randomUUID(),
+        type: 'livestockKill',
+        fields: { ...VALID_FIELDS.livestockKill, village },
+      });
+    }
+    const searchKills = searchText =>
+      runOperation('runUseCase', 'listRecords', {
+        type: 'livestockKill',
+        searchText,
+      });
+    expect(await searchKills('Talala')).toMatchObject([{ village: 'તાલાલા' }]);
+    expect(await searchKills('મેંદરડા')).toMatchObject([{ village: 'Mendarda' }]);
   });
 
   it('suggests a species for a misspelt name', async () => {

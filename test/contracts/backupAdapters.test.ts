@@ -1,8 +1,8 @@
 import { NativeModules, Platform } from 'react-native';
 import { createNativeBackupAdapters } from '../../src/adapters/native/backup';
 import { createNativeFileSystem } from '../../src/adapters/native/createNativeFileSystem';
-import { backUpToDrive } from '../../src/usecases/backUpToDrive';
-import { deleteRecord } from '../../src/usecases/deleteRecord';
+import { backUpToDrive } from '../../src/usecases/backup/backUpToDrive';
+import { deleteRecord } from '../../src/usecases/records/changeRecords';
 import { createNodeAdapters } from '../adapters/createNodeAdapters';
 import { restoreTestDrive, setUpFakeDrive } from '../backup/setUpFakeDrive';
 import { fakeBlobUtil, fakeDisk } from '../libraries/fakeFileLibraries';

@@ -33,6 +33,14 @@ export function defineFileSystemContract(test, expect) {
     });
   }
 
+  test('appends text and bytes', async ({ files, directory }) => {
+    const path = `${directory}/a`;
+    await files.writeText(path, '');
+    await files.appendToFile(path, TEXT, 'utf8');
+    await files.appendToFile(path, 'UEs=', 'base64');
+    expect(await files.readText(path)).toBe(`${TEXT}PK`);
+  });
+
   test('copies and moves a file whose name has URI characters', async ({
     files,
     directory,
@@ -64,6 +72,7 @@ export function defineFileSystemContract(test, expect) {
       await expect(files.writeText(targetPath, 'new')).rejects.toThrow();
       await expect(files.writeBase64(targetPath, 'AAAA')).rejects.toThrow();
       await expect(files.copyFile(sourcePath, targetPath)).rejects.toThrow();
+      await expect(files.linkFile(sourcePath, targetPath)).rejects.toThrow();
       await expect(files.moveFile(sourcePath, targetPath)).rejects.toThrow();
       expect(await files.readText(`${directory}/target`)).toBe(TEXT);
       expect((await files.listDirectory(directory)).sort()).toEqual([
@@ -84,6 +93,18 @@ export function defineFileSystemContract(test, expect) {
     await expect(files.copyFile(path, `${directory}/b`)).rejects.toThrow();
     await expect(files.moveFile(path, `${directory}/b`)).rejects.toThrow();
     expect(await files.listDirectory(directory)).toEqual([]);
+  });
+
+  test('keeps a file when the directory of its link is removed', async ({
+    files,
+    directory,
+  }) => {
+    await files.createDirectory(`${directory}/links`);
+    await files.writeText(`${directory}/a`, TEXT);
+    await files.linkFile(`${directory}/a`, `${directory}/links/a`);
+    expect(await files.readText(`${directory}/links/a`)).toBe(TEXT);
+    await files.removePath(`${directory}/links`);
+    expect(await files.readText(`${directory}/a`)).toBe(TEXT);
   });
 
   test('creates and removes a directory tree', async ({ files, directory }) => {

@@ -14,6 +14,22 @@ jest.mock(
   'react-native-blob-util',
   () => require('../libraries/fakeFileLibraries').fakeBlobUtil,
 );
+jest.mock(
+  'react-native-file-access',
+  () => require('../libraries/fakeFileLibraries').fakeFileAccess,
+);
+/** Selects the platform's module, as Metro does. */
+function mockPlatformFunction(name) {
+  const suffix = Platform.OS === 'android' ? '.android' : '';
+  return jest.requireActual(`../../src/adapters/native/${name}${suffix}`)[name];
+}
+jest.mock('../../src/adapters/native/readFreeBytes', () => ({
+  readFreeBytes: () => mockPlatformFunction('readFreeBytes')(),
+}));
+jest.mock('../../src/adapters/native/createSymbolicLink', () => ({
+  createSymbolicLink: (...paths) =>
+    mockPlatformFunction('createSymbolicLink')(...paths),
+}));
 jest.mock('react-native-nitro-sqlite', () =>
   require('../libraries/fakeNitroSqlite'),
 );
@@ -42,6 +58,13 @@ describe.each(['android', 'ios'])('native adapters on %s', platform => {
       'No space left',
     );
     expect(await files.listDirectory(directory)).toEqual([]);
+  });
+
+  test('reports no free space when only reserved blocks are left', async ({
+    files,
+  }) => {
+    fakeDisk.isFull = true;
+    expect(await files.getFreeBytes()).toBe(0);
   });
 
   test('leaves no temporary file after a truncated read', async ({

@@ -1,51 +1,31 @@
-// Runs actions, prints one byte after each, and kills itself during a chosen file system call.
-import fs from 'node:fs';
+// Runs actions, acknowledges each, and kills itself during a chosen file system call.
 import { openAppServices } from '../../src/services/appServices';
 import { createNodeAdapters } from '../adapters/createNodeAdapters';
+import { createTestEndpoint } from '../support/startFakeDrive';
+import { killOnCall, sendToParent } from './killOnCall';
 import { runAction } from './runAction';
 
-const { rootDirectory, archivePath, actions, killPoint } = JSON.parse(
+const { rootDirectory, archivePath, drive, actions, killPoint } = JSON.parse(
   process.argv[2],
 );
-const originalFs = { ...fs };
 
-/** Writes the first half of the data of a call, as an interrupted write can. */
-function writePartialData(functionName, [target, data, ...otherArguments]) {
-  if (functionName === 'writeSync') {
-    const [offset, length, position] = otherArguments;
-    originalFs.writeSync(
-      target,
-      data,
-      offset,
-      Math.floor((length ?? data.length) / 2),
-      position,
-    );
-  } else if (functionName === 'writeFileSync') {
-    originalFs.writeFileSync(
-      target,
-      data.slice(0, data.length / 2),
-      ...otherArguments,
-    );
-  }
-}
-
+/** With actionKind, only the calls of such actions count. */
+let isCounting = !killPoint.actionKind;
 let remainingCallCount = killPoint.callIndex;
-for (const functionName of killPoint.functionNames) {
-  fs[functionName] = (...callArguments) => {
-    if (remainingCallCount-- === 0) {
-      writePartialData(functionName, callArguments);
-      process.kill(process.pid, 'SIGKILL');
-    }
-    return originalFs[functionName](...callArguments);
-  };
-}
+killOnCall(
+  killPoint.functionNames,
+  () => isCounting && remainingCallCount-- === 0,
+);
 
 async function runActions() {
   const services = await openAppServices(createNodeAdapters(rootDirectory));
+  services.adapters.getDriveEndpoint = () =>
+    createTestEndpoint(services.adapters, drive.apiUrl, drive.accountName);
   await services.sweepStorage();
   for (const action of actions) {
+    isCounting = (killPoint.actionKind ?? action.kind) === action.kind;
     await runAction(services, action, archivePath);
-    originalFs.writeSync(process.stdout.fd, '.');
+    sendToParent(action.kind);
   }
 }
 

@@ -40,5 +40,16 @@ it('agrees with an in-memory model after every step of a random sequence', async
       }
     },
   );
-  await fc.assert(property, { seed: 20270107, numRuns: 30 });
+  const mergeUnderDraftSteps = [
+    { kind: 'save', id: 'tree-1', text: 'alpha', photos: ['photo-a'] },
+    { kind: 'backup' },
+    { kind: 'delete', id: 'tree-1', endsUndo: true },
+    { kind: 'draft', id: 'tree-1', text: 'bravo', photos: ['photo-b'] },
+    { kind: 'merge' },
+  ];
+  await fc.assert(property, {
+    seed: 20270107,
+    numRuns: 31,
+    examples: [[mergeUnderDraftSteps]],
+  });
 });

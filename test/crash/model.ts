@@ -15,9 +15,17 @@ const entry = {
 export const actionArbitrary = fc.oneof(
   { weight: 5, arbitrary: fc.record({ kind: fc.constant('save'), ...entry }) },
   { weight: 2, arbitrary: fc.record({ kind: fc.constant('draft'), ...entry }) },
-  { weight: 3, arbitrary: fc.record({ kind: fc.constant('delete'), id }) },
+  {
+    weight: 3,
+    arbitrary: fc.record({
+      kind: fc.constant('delete'),
+      id,
+      endsUndo: fc.boolean(),
+    }),
+  },
   { weight: 1, arbitrary: fc.record({ kind: fc.constant('discard'), id }) },
   { weight: 1, arbitrary: fc.constant({ kind: 'restore' }) },
+  { weight: 1, arbitrary: fc.constant({ kind: 'merge' }) },
 );
 
 function omitKey(object, omittedKey) {
@@ -26,7 +34,22 @@ function omitKey(object, omittedKey) {
   );
 }
 
-/** Returns the state after action. A restore returns to archivedState. */
+/** A draft gains the photos of a record that the merge adds, so that saving it keeps them. */
+function predictMergedDrafts({ records, drafts }, archivedState) {
+  const mergedDrafts = { ...archivedState.drafts };
+  for (const [recordId, draft] of Object.entries(drafts)) {
+    const addedRecord = records[recordId]
+      ? undefined
+      : archivedState.records[recordId];
+    mergedDrafts[recordId] = {
+      ...draft,
+      photos: [...draft.photos, ...(addedRecord?.photos ?? [])],
+    };
+  }
+  return mergedDrafts;
+}
+
+/** Returns the state after action. A restore returns to archivedState, and a merge adds from it. */
 export function predictState(state, action, archivedState) {
   const { records, drafts } = state;
   const changedEntry = {
@@ -49,5 +72,12 @@ export function predictState(state, action, archivedState) {
       return { records, drafts: omitKey(drafts, action.id) };
     case 'restore':
       return archivedState;
+    case 'merge':
+      return {
+        records: { ...archivedState.records, ...records },
+        drafts: predictMergedDrafts(state, archivedState),
+      };
+    case 'upload':
+      return state;
   }
 }

@@ -1,25 +1,32 @@
 import { readFileSync } from 'node:fs';
-import { loadDraft } from '../../src/repositories/draftRepository';
-import { loadRecordPhotos } from '../../src/repositories/photoRepository';
-import { deleteRecord } from '../../src/usecases/deleteRecord';
-import { discardDraft } from '../../src/usecases/discardDraft';
-import { saveRecord } from '../../src/usecases/saveRecord';
-import { restoreTestArchive } from '../support/backupFixtures';
+import { loadDraft } from '../../src/repositories/forms/draftRepository';
+import { loadRecordWithPhotos } from '../../src/repositories/records/recordRepository';
+import { endUndo } from '../../src/services/storage/undo';
+import { backUpToDrive } from '../../src/usecases/backup/backUpToDrive';
+import { discardDraft } from '../../src/usecases/forms/discardDraft';
+import { deleteRecord } from '../../src/usecases/records/changeRecords';
+import { saveRecord } from '../../src/usecases/records/saveRecord';
+import {
+  createTestTask,
+  mergeTestArchive,
+  restoreTestArchive,
+} from '../support/backupFixtures';
 import {
   addTestPhoto,
   buildTestDraft,
   VALID_FIELDS,
 } from '../support/recordFixtures';
 
-export function readPhotoContent({ photoStore }, photo) {
-  return readFileSync(photoStore.getPhotoPath(photo.id), 'utf8');
+export function readPhotoContent({ fileStore }, photo) {
+  return readFileSync(fileStore.getFilePath('photo', photo.id), 'utf8');
 }
 
 /** Does what a form does: starts from the draft's or record's photos, and adds the missing ones. */
 async function preparePhotos(services, { id, photos: contents }) {
   const formPhotos =
     (await loadDraft(services.database, id))?.photos ??
-    (await loadRecordPhotos(services.database, id));
+    (await loadRecordWithPhotos(services.database, id))?.photos ??
+    [];
   const photos = [];
   for (const content of contents) {
     const keptPhoto = formPhotos.find(
@@ -55,11 +62,26 @@ export async function runAction(services, action, archivePath) {
         console.error,
       );
       return services.draftWriter.flushWrites();
-    case 'delete':
-      return deleteRecord(services, id);
+    case 'delete': {
+      const undoId = await deleteRecord(services, id);
+      return action.endsUndo && endUndo(services, undoId);
+    }
     case 'discard':
       return discardDraft(services, id);
     case 'restore':
       return restoreTestArchive(services, archivePath);
+    case 'merge':
+      return mergeTestArchive(services, archivePath, {
+        restoreMode: { choice: 'confirm', returnsDeletedRows: true },
+      });
+    case 'upload':
+      return backUpToDrive(
+        services,
+        createTestTask({
+          foreignArchive: 'alternative',
+          pendingUpload: 'alternative',
+        }),
+        { minSupplementedBytes: 0 },
+      );
   }
 }

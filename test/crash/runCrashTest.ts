@@ -1,7 +1,9 @@
 import { parseArgs } from 'node:util';
+import { runFeatureKills } from './runFeatureKills';
 import { runKillSeries } from './runKillSeries';
 
-const SERIES_COUNT = 4;
+/** They run in parallel, each with an equal share of the kills. */
+const SERIES = [runKillSeries, runKillSeries, runFeatureKills, runFeatureKills];
 
 const { values: flags } = parseArgs({
   options: {
@@ -11,9 +13,9 @@ const { values: flags } = parseArgs({
 });
 
 async function runCrashTest() {
-  const killCount = Math.ceil(Number(flags.kills) / SERIES_COUNT);
-  const series = Array.from({ length: SERIES_COUNT }, (_, index) =>
-    runKillSeries(killCount, Number(flags.seed) * SERIES_COUNT + index),
+  const killCount = Math.ceil(Number(flags.kills) / SERIES.length);
+  const series = SERIES.map((runSeries, index) =>
+    runSeries(killCount, Number(flags.seed) * SERIES.length + index),
   );
   const interruptedKinds = (await Promise.all(series)).flat();
   for (const kind of new Set(interruptedKinds)) {

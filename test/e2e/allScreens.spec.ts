@@ -3,9 +3,9 @@ import { FAKE_DRIVE_PATH } from '../../dev/fakeDrive/protocol';
 import { expect, test } from './support/app';
 import { walkScreens } from './support/walkScreens';
 
-/** Abbreviations, the language's own name, the dev page's heading, file names, an account, and a species' other names. */
+/** Abbreviations, the language's own name, the dev page's heading and platform, file names, an account, and a species' other names. */
 const PERMITTED_LATIN_PATTERN =
-  /GPS|PDF|CSV|KM[LZ]|GPX|GeoJSON|English|Development preview|\S+\.(zip|pdf)|\S+@\S+|.* · [A-Z][a-z]+ [a-z]+.*/g;
+  /GPS|PDF|CSV|KM[LZ]|GPX|GeoJSON|English|Development preview|web \d|\S+\.(zip|pdf)|\S+@\S+|.* · [A-Z][a-z]+ [a-z]+.*/g;
 
 test.use({ viewport: { width: 320, height: 568 } });
 test.describe.configure({ timeout: 600_000 });

@@ -1,7 +1,8 @@
-import { expect, test as baseTest } from '@playwright/test';
+import { test as baseTest, expect } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import { defineFileSystemContract } from '../contracts/fileSystemContract';
 import { defineSqlDriverContract } from '../contracts/sqlDriverContract';
+import { goOffline } from './support/app';
 
 /** Returns an object whose methods run those of handle in the page. */
 function createRemoteObject(handle) {
@@ -123,7 +124,7 @@ test('picks a file and downloads it again', async ({ page, directory }) => {
   );
   const [{ fileName, path }] = await documents.pickFiles({
     kind: 'any',
-    allowsMultiple: false,
+    maxCount: 1,
     outputDirectory: directory,
   });
   expect(fileName).toBe('બીટ.kml');
@@ -141,7 +142,7 @@ test('reports the offline state, and reads fonts in it', async ({ page }) => {
     isOffline: false,
     isMetered: true,
   });
-  await page.context().setOffline(true);
+  await goOffline(page);
   await expect
     .poll(() => connectivity.getState())
     .toMatchObject({ isOffline: true });

@@ -5,8 +5,10 @@ import {
 } from '../support/testImages';
 import {
   expect,
+  fillFields,
   fillNewRecord,
   getControl,
+  goOffline,
   openHome,
   PROFILE_INPUTS,
   saveForm,
@@ -15,6 +17,7 @@ import {
   updateSimulation,
 } from './support/app';
 import {
+  capturePhoto,
   listPhotoPaths,
   openCamera,
   pressShutter,
@@ -45,18 +48,16 @@ for (const [cameraOrientation, mapToScreen] of Object.entries(
   test(
     `the saved ${cameraOrientation} photo is the preview with the stamp and without the bar`,
     { tag: '@acceptance-5' },
-    async ({ page, context }) => {
+    async ({ page }) => {
       await openTreeForm(page, { cameraOrientation });
-      await context.setOffline(true);
+      await goOffline(page);
       await openCamera(page);
       await expect(getControl(page, 'camera-stamp')).toHaveText(
         new RegExp(
           `21.124300, 70.824200 · ±6\\sm\\s+\\d+ \\w+ \\d{4}, \\d\\d:\\d\\d:\\d\\d\\s+${PROFILE_INPUTS.name}`,
         ),
       );
-      const screenshot = await getControl(page, 'camera-preview').screenshot({
-        style: '[data-testid=header-back], [data-testid=notice] { opacity: 0 }',
-      });
+      const screenshot = await getControl(page, 'camera-preview').screenshot();
       await pressShutter(page);
 
       const [path] = await listPhotoPaths(page);
@@ -99,7 +100,7 @@ for (const [cameraOrientation, mapToScreen] of Object.entries(
   );
 }
 
-test('a photo gets the fix at the shutter, and none once that fix is old', async ({
+test('a photo gets the fix at the shutter, an aged one with its age, and none once it is too old', async ({
   page,
 }) => {
   await page.clock.install();
@@ -108,9 +109,13 @@ test('a photo gets the fix at the shutter, and none once that fix is old', async
   const stamp = getControl(page, 'camera-stamp');
   await expect(stamp).toContainText('±4 m');
   await updateSimulation(page, { gpsMode: 'noFix' });
+  const previewBox = await getControl(page, 'camera-preview').boundingBox();
+  await page.clock.fastForward(5000);
+  await expect(stamp).toContainText(/±4\sm\s+GPS fix from \d+ s earlier/);
   await page.clock.fastForward('05:00');
   await expect(stamp).toContainText('No GPS fix');
-  await expect(getControl(page, 'gps-banner')).toBeVisible();
+  const warningBox = await getControl(page, 'gps-banner').boundingBox();
+  expect(warningBox.y + warningBox.height).toBeLessThanOrEqual(previewBox.y);
   await pressShutter(page);
 
   await openCamera(page);
@@ -132,22 +137,120 @@ test('a photo gets the fix at the shutter, and none once that fix is old', async
   );
 });
 
-test('a draft keeps its values and photo when the app is killed with the camera open', async ({
+test('a draft keeps its values and every shot when the app is killed with the camera open', async ({
   page,
 }) => {
   await openTreeForm(page);
-  await takePhoto(page);
   await openCamera(page);
+  await capturePhoto(page);
+  await capturePhoto(page);
   await page.reload();
 
   await expect(getControl(page, 'count-tree')).toHaveText('0');
   await tapControls(page, 'open-drafts');
   await expect(getControl(page, 'field-species')).toHaveValue('Teak');
   await expect(getControl(page, 'field-girthCm')).toHaveValue('314');
-  await expect(
-    getControl(page, 'photo-thumbnail').locator('img'),
-  ).toBeAttached();
-  expect(await listPhotoPaths(page)).toHaveLength(1);
+  await expect(getControl(page, 'photo-thumbnail').locator('img')).toHaveCount(
+    2,
+  );
+  expect(await listPhotoPaths(page)).toHaveLength(2);
+});
+
+test.describe('in Gujarati at 360x740', () => {
+  test.use({ locale: 'gu-IN', viewport: { width: 360, height: 740 } });
+
+  test('the first photo is two taps from Home, and the shots survive a kill and become a record', async ({
+    page,
+  }) => {
+    await openHome(page);
+    await page.evaluate(() => {
+      window.tapCount = 0;
+      document.addEventListener('pointerup', () => window.tapCount++, true);
+    });
+    await expect(getControl(page, 'home-camera')).toBeInViewport({ ratio: 1 });
+    await tapControls(page, 'home-camera');
+    await capturePhoto(page);
+    expect(await page.evaluate(() => window.tapCount)).toBe(2);
+    expect(await listPhotoPaths(page)).toHaveLength(1);
+
+    await tapControls(page, 'camera-caption');
+    await getControl(page, 'field-caption').fill('પાણીનો પોઇન્ટ 3');
+    await tapControls(page, 'caption-done');
+    await expect(getControl(page, 'camera-stamp')).toContainText(
+      /^“પાણીનો પોઇન્ટ 3”.*રેન્જ: Sasan$/s,
+    );
+    await capturePhoto(page);
+    await updateSimulation(page, { gpsLat: 21.2 });
+    await page.reload();
+
+    await tapControls(page, 'unfiled-photos', 'photo-type-tree');
+    await expect(getControl(page, 'location-value')).toHaveText(
+      '21.124300, 70.824200',
+    );
+    await fillFields(page, {
+      species: 'સાગ',
+      girthCm: '314',
+      heightM: '20',
+      condition: 'healthy',
+    });
+    await saveForm(page);
+    await expect(getControl(page, 'photo-position')).toHaveText('ફોટો 1 / 2');
+    await tapControls(page, 'header-back');
+    await expect(getControl(page, 'count-tree')).toHaveText('1');
+    await expect(getControl(page, 'unfiled-photos')).toBeHidden();
+  });
+});
+
+test('six shots from Home are shared together, kept for later, and discarded with an Undo', async ({
+  page,
+}) => {
+  await openHome(page);
+  await tapControls(page, 'home-camera');
+  for (let photoCount = 0; photoCount < 6; photoCount++) {
+    await capturePhoto(page);
+  }
+  await expect(getControl(page, 'camera-done')).toBeEnabled();
+  await expect(getControl(page, 'camera-shutter')).toBeDisabled();
+  await tapControls(page, 'camera-done');
+  await expect(getControl(page, /^photo-type-/)).toHaveCount(5);
+  await expect(getControl(page, 'photo-scrollbar')).toBeVisible();
+
+  const sharedNames = new Set();
+  page.on('download', download =>
+    sharedNames.add(download.suggestedFilename()),
+  );
+  await tapControls(page, 'photo-share');
+  await expect.poll(() => sharedNames.size).toBe(6);
+
+  await tapControls(page, 'photo-later', 'unfiled-photos', 'photo-discard');
+  await expect(getControl(page, 'dialog')).toContainText('these 6 photos');
+  await tapControls(page, 'dialog-confirm');
+  await expect(getControl(page, 'home')).toBeVisible();
+  await expect(getControl(page, 'unfiled-photos')).toBeHidden();
+  await tapControls(page, 'notice-undo');
+  await expect(getControl(page, 'unfiled-photos')).toContainText(
+    '6 photos to file',
+  );
+});
+
+test('a location taken from a photo keeps its poor accuracy, and Save asks about it', async ({
+  page,
+}) => {
+  await openHome(page, { locationPermission: 'approximate' });
+  await fillNewRecord(page, 'tourDiary');
+  await expect(getControl(page, 'location-value')).toBeVisible();
+  await tapControls(page, 'location-line', 'location-clear');
+  await takePhoto(page);
+  await tapControls(page, 'location-use-photo');
+  // A crosshair that is not moved returns the same fix, not a picked point.
+  await tapControls(page, 'location-pick-on-map', 'map-use-point');
+  await expect(getControl(page, 'location-accuracy')).toHaveText(
+    'GPS · ±2 km (low accuracy)',
+  );
+  await tapControls(page, 'record-save');
+  await expect(getControl(page, 'dialog')).toContainText(
+    'Accept a rough location?',
+  );
 });
 
 test('with 10 MB free the shutter names storage, and the form and its files are unchanged', async ({

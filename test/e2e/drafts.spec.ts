@@ -12,7 +12,7 @@ import {
 
 test.beforeEach(({ page }) => openHome(page));
 
-test('a draft is offered after a restart, in the unit it was typed in', async ({
+test('a draft is offered after a restart, in the current unit', async ({
   page,
 }) => {
   await fillNewRecord(page, 'tree');
@@ -23,7 +23,7 @@ test('a draft is offered after a restart, in the unit it was typed in', async ({
   await page.reload();
   await expect(getControl(page, 'count-tree')).toHaveText('0');
   await tapControls(page, 'open-drafts');
-  await expect(getControl(page, 'field-girthCm')).toHaveValue('314');
+  await expect(getControl(page, 'field-girthCm')).toHaveValue('3.14');
   await saveForm(page);
   await expect(getControl(page, 'value-girthCm')).toHaveText('3.14');
 });

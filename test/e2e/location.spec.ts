@@ -18,6 +18,10 @@ test('takes a late first fix in airplane mode, and starts no draft for it', asyn
 }) => {
   await openHome(page, { gpsMode: 'noFix', isAirplaneMode: true });
   await tapControls(page, 'tile-sighting', 'record-add');
+  await expect(getControl(page, 'location-line')).toContainText(
+    'Waiting for GPS',
+  );
+  await tapControls(page, 'location-line');
   await expect(getControl(page, 'gps-banner')).toContainText('No GPS fix yet');
   await expect(getControl(page, 'location-pick-on-map')).toBeEnabled();
   await expect(getControl(page, 'field-coordinates')).toBeEditable();

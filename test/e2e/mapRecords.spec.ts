@@ -1,6 +1,7 @@
 import {
   addRecord,
   expect,
+  fillFields,
   getControl,
   openHome,
   openHomeWithSamples,
@@ -34,7 +35,7 @@ test(
   },
 );
 
-test('shows all pins after a cold start with location off, and filters them by type', async ({
+test('shows all pins after a cold start with location off, and filters them by type and period', async ({
   page,
 }) => {
   await openHome(page, { gpsMode: 'off', tileMode: 'noKey' });
@@ -62,6 +63,11 @@ test('shows all pins after a cold start with location off, and filters them by t
     'map-filter-done',
   );
   await expect(pins).toHaveCount(1);
+  await tapControls(page, 'map-filter', 'filter-custom');
+  await fillFields(page, { endDate: '2020-01-31' });
+  await tapControls(page, 'filter-apply');
+  await expect(pins).toHaveCount(0);
+  await tapControls(page, 'map-filter', 'filter-all', 'map-filter-done');
   await tapControls(page, 'map-pin', 'mini-map');
   await expect(getControl(page, 'map-center')).toHaveText(
     /21\.050000.*70\.530000/,
@@ -78,6 +84,35 @@ test('lists the records at one spot', async ({ page }) => {
   await rows.filter({ hasText: 'Teak' }).click();
   await tapControls(page, 'record-delete', 'dialog-confirm');
   await expect(rows).toHaveText([/Leopard/]);
+});
+
+test('a tap on a cluster zooms in and opens no shape beneath it', async ({
+  page,
+}) => {
+  await page.clock.install();
+  await openHomeWithSamples(page, 0, { tileMode: 'noKey' });
+  for (const coordinates of ['21.1243, 70.8212', '21.1243, 70.8232']) {
+    await addRecord(page, 'tree', { coordinates });
+  }
+  await tapControls(page, 'open-map');
+  await expect(getControl(page, 'map-pin')).toHaveCount(2);
+  await tapControls(page, ...Array(5).fill('map-zoom-out'));
+  const markers = page.getByTestId(/^map-(pin|cluster)$/);
+  await expect(markers).toHaveText(['2']);
+  await expect(getControl(page, 'map-shapes-overlays')).toBeVisible();
+  // The paused clock makes the zoom end before the double-tap timeout does.
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 10_000);
+  await tapControls(page, 'map-cluster');
+  await expect
+    .poll(async () => {
+      await page.clock.runFor(10);
+      return markers.count();
+    })
+    .toBeGreaterThan(1);
+  await page.clock.runFor(1000);
+  await page.clock.resume();
+  await tapControls(page, 'map-overlays');
+  await expect(getControl(page, 'shape-summary')).toHaveCount(0);
 });
 
 test('bounds the markers of 5,000 records, and redraws none during a pan', async ({
@@ -98,7 +133,7 @@ test('bounds the markers of 5,000 records, and redraws none during a pan', async
 
   // The sheet's query runs after the last cluster query, so the markers are settled.
   await tapControls(page, 'map-overlays');
-  await expect(page.getByText('Add your beat boundary')).toBeVisible();
+  await expect(page.getByText('Sample beat')).toBeVisible();
   await tapControls(page, 'sheet-close');
   const initialDistanceM = await readDistanceM(page, 'map-distance');
   const changedNodes = await getControl(page, 'map-layer').evaluateHandle(

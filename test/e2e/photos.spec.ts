@@ -14,7 +14,9 @@ import {
   saveForm,
   tapControls,
   test,
+  waitForShieldRemoval,
 } from './support/app';
+import { modifyDatabase } from './support/backup';
 import { listPhotoPaths, pickPhotos, readAppFile } from './support/photos';
 
 const GIR_PATH = 'test/fixtures/exif-gps/gir.jpg';
@@ -43,6 +45,7 @@ async function saveTreeWithPhotos(page, paths) {
 async function dragFingers(page, ...fingerPaths) {
   const { y, height } = await getControl(page, 'photo-pager').boundingBox();
   const session = await page.context().newCDPSession(page);
+  await waitForShieldRemoval(page);
   const stepCount = 10;
   for (let step = 0; step <= stepCount; step++) {
     await session.send('Input.dispatchTouchEvent', {
@@ -97,7 +100,74 @@ test('the gallery adds the readable files up to the limit and names the others',
   await expect(getControl(page, 'photo-gallery')).toBeVisible();
   await expect.poll(() => listPhotoPaths(page)).toHaveLength(5);
   await tapControls(page, 'record-discard', 'dialog-confirm');
-  await expect.poll(() => listPhotoPaths(page)).toEqual([]);
+  // The Undo holds the file for ten seconds.
+  await expect
+    .poll(() => listPhotoPaths(page), { timeout: 30_000 })
+    .toEqual([]);
+  await expect(getControl(page, 'notice-undo')).toHaveCount(0);
+});
+
+test('Cancel stops a gallery import and keeps the photos already added', async ({
+  page,
+}) => {
+  await openHome(page);
+  await fillNewRecord(page, 'tree');
+  await page.evaluate(() => {
+    const { imageResizer } = window.devControls.adapters;
+    const { resizeImage } = imageResizer;
+    const resumePromise = new Promise(
+      resolve => (window.resumeResizing = resolve),
+    );
+    let callCount = 0;
+    imageResizer.resizeImage = async options => {
+      if (++callCount === 2) {
+        await resumePromise;
+      }
+      return resizeImage(options);
+    };
+  });
+  await pickPhotos(page, [
+    GIR_PATH,
+    ZEROED_PATH,
+    'test/fixtures/exif-gps/no-gps.jpg',
+  ]);
+  await expect(getControl(page, 'progress')).toContainText('2 of 3');
+  await expect(getControl(page, 'record-save')).toBeDisabled();
+  await tapControls(page, 'photo-import-cancel');
+  await page.evaluate(() => window.resumeResizing());
+  await expect(page.getByText('Not added: 2')).toBeVisible();
+  await expect(getControl(page, 'photo-thumbnail')).toHaveCount(1);
+  await expect(getControl(page, 'record-save')).toBeEnabled();
+  expect(await listPhotoPaths(page)).toHaveLength(1);
+});
+
+test('a gallery photo from far away offers its point and time, and one without a time is "Added on"', async ({
+  page,
+}) => {
+  await page.clock.install({ time: '2026-12-06T09:00:00+05:30' });
+  await openHome(page, { gpsLat: 21.648 });
+  await fillNewRecord(page, 'tree', { coordinates: '' });
+  await pickPhotos(page, [
+    createUpload(
+      'plain.jpg',
+      await createTestImage({ width: 300, height: 200 }),
+    ),
+    createUpload('gir.jpg', readFileSync(GIR_PATH)),
+  ]);
+  await expect(getControl(page, 'photo-offer')).toContainText(
+    /Photo 2 was taken 57.9\d km away/,
+  );
+  await tapControls(page, 'location-use-photo');
+  await saveForm(page);
+  await expect(getControl(page, 'value-location')).toContainText(
+    '21.124300, 70.824200',
+  );
+  await expect(getControl(page, 'record-detail')).toContainText(
+    '5 Dec 2026, 06:40',
+  );
+  await expect(getControl(page, 'photo-caption')).toContainText(
+    'Added on 6 Dec 2026',
+  );
 });
 
 test.describe('with a touch screen', () => {
@@ -142,12 +212,7 @@ test.describe('with a touch screen', () => {
   });
 });
 
-test('a truncated photo shows a placeholder, and its record can still be edited and deleted', async ({
-  page,
-}) => {
-  await saveTreeWithPhotos(page, [GIR_PATH]);
-  await tapControls(page, 'header-back');
-  await expect(getControl(page, 'record-row').locator('img')).toBeAttached();
+async function truncatePhoto(page) {
   await page.evaluate(
     async ([path]) => {
       const { files } = window.devControls.adapters;
@@ -161,8 +226,21 @@ test('a truncated photo shows a placeholder, and its record can still be edited 
     },
     await listPhotoPaths(page),
   );
-  await page.reload();
+}
 
+test('a truncated photo is repaired while it is new, and later shows a placeholder that blocks nothing', async ({
+  page,
+}) => {
+  await saveTreeWithPhotos(page, [GIR_PATH]);
+  await tapControls(page, 'header-back');
+  await expect(getControl(page, 'record-row').locator('img')).toBeAttached();
+  await truncatePhoto(page);
+  await page.reload();
+  await tapControls(page, 'tile-tree');
+  await expect(getControl(page, 'record-row').locator('img')).toBeAttached();
+
+  await truncatePhoto(page);
+  await modifyDatabase(page, 'DELETE FROM unsynced_files');
   await tapControls(page, 'tile-tree');
   await expect(
     getControl(page, 'record-row').getByTestId('photo-placeholder'),
@@ -174,5 +252,9 @@ test('a truncated photo shows a placeholder, and its record can still be edited 
   await tapControls(page, 'record-edit');
   await saveForm(page);
   await tapControls(page, 'record-delete', 'dialog-confirm');
-  await expect.poll(() => listPhotoPaths(page)).toEqual([]);
+  // The Undo holds the file for ten seconds.
+  await expect
+    .poll(() => listPhotoPaths(page), { timeout: 30_000 })
+    .toEqual([]);
+  await expect(getControl(page, 'notice-undo')).toHaveCount(0);
 });

@@ -56,20 +56,41 @@ test('a beat guard can reach Beat and Save with large text', async ({
   await expect(getControl(page, 'profile-summary')).toContainText('Dedakadi');
 });
 
-test('a changed posting asks for its reason once records exist', async ({
+test('a transfer with a mistaken date is questioned, corrected and deleted', async ({
   page,
 }) => {
+  await page.clock.setSystemTime('2027-01-07T10:00:00+05:30');
   await openHome(page);
   await addRecord(page, 'tree');
   await tapControls(page, 'open-settings', 'open-profile');
   await fillFields(page, { range: 'Jamvala' });
   await tapControls(page, 'profile-save');
   await expect(getControl(page, 'profile-save')).toBeDisabled();
-  await fillFields(page, {
-    postingChange: 'transfer',
-    effectiveFrom: '2026-06-01',
-  });
+  await fillFields(page, { postingChange: 'transfer' });
   await tapControls(page, 'profile-save');
-  await expect(getControl(page, 'profile-save')).toBeHidden();
+  await expect(page.getByText('That is today.')).toBeVisible();
+  await tapControls(page, 'dialog-cancel');
+  await fillFields(page, { effectiveFrom: '2027-12-20' });
+  await tapControls(page, 'profile-save');
+  await expect(page.getByText('That date is still to come.')).toBeVisible();
+  await tapControls(page, 'dialog-confirm');
   await expect(getControl(page, 'profile-summary')).toContainText('Jamvala');
+
+  await tapControls(page, 'open-postings');
+  const rows = getControl(page, 'posting-row');
+  await expect(rows).toHaveText([
+    /Not started yet.*Jamvala/,
+    /Present posting/,
+  ]);
+  await getControl(page, 'posting-edit').first().click();
+  await fillFields(page, { effectiveFrom: '2026-12-20' });
+  await tapControls(page, 'posting-save');
+  await expect(rows).toHaveText([
+    /Present posting.*Jamvala.*From 20 Dec 2026/,
+    /Until 19 Dec 2026/,
+  ]);
+  await getControl(page, 'posting-delete').first().click();
+  await tapControls(page, 'dialog-confirm');
+  await expect(rows).toHaveText([/Sasan.*All dates/]);
+  await expect(getControl(page, 'posting-delete')).toHaveCount(0);
 });

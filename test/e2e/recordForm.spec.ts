@@ -93,12 +93,15 @@ test('girth is typed and shown in the chosen unit', async ({ page }) => {
   await expect(getControl(page, 'error-girthCm')).toHaveText(
     'Must be at most 20 m.',
   );
+  await expect(page.getByRole('alert')).toHaveText(
+    'Girth (m): Must be at most 20 m.',
+  );
   await fillFields(page, { girthCm: '3.14' });
   await saveForm(page);
   await expect(getControl(page, 'value-diameter')).toHaveText('0.999 m');
 });
 
-test('an implausible girth needs a confirmation, and swapped coordinates can be corrected', async ({
+test('one dialog asks about an implausible girth and corrects swapped coordinates', async ({
   page,
 }) => {
   await fillNewRecord(page, 'tree', {
@@ -107,13 +110,17 @@ test('an implausible girth needs a confirmation, and swapped coordinates can be 
     coordinates: '70.8242, 21.1243',
   });
   await tapControls(page, 'record-save');
-  await expect(getControl(page, 'dialog')).toContainText('1.2 cm is unusual');
-  await tapControls(page, 'dialog-confirm');
+  await expect(getControl(page, 'dialog')).toContainText(
+    /1\.2 cm is unusual.*outside Gujarat/s,
+  );
   await expect(getControl(page, 'dialog-alternative')).toContainText(
     /21\.1243.*70\.8242/,
   );
   await tapControls(page, 'dialog-alternative');
   await expect(getControl(page, 'value-girthCm')).toHaveText('1.2');
+  await expect(getControl(page, 'value-location')).toContainText(
+    '21.124300, 70.824200',
+  );
 });
 
 test('a night patrol is saved with Ends next day', async ({ page }) => {

@@ -39,12 +39,12 @@ test('leads to recovery when a save finds the database damaged', async ({
   page,
 }) => {
   await openHome(page);
-  // Only a save reads this table, and it then finds an index page in place of a table page.
+  // Only a save or a search reads this table, and it then finds an index page in place of a table page.
   await modifyDatabase(
     page,
     'PRAGMA writable_schema = ON',
     `UPDATE sqlite_schema SET rootpage = (SELECT rootpage FROM sqlite_schema WHERE name = 'one_current_store')
-    WHERE name = 'revision_counter'`,
+    WHERE name = 'search_terms'`,
   );
   await fillNewRecord(page, 'tree');
   await tapControls(page, 'record-save');

@@ -4,6 +4,9 @@ import { dirname } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { Platform } from 'react-native';
 
+const ANDROID_RESERVED_BYTES = 128 * 1024 * 1024;
+const CONTENT_URI_PREFIX = 'content://documents/';
+
 export const fakeDisk = { rootDirectory: '', isFull: false, excludedPaths: [] };
 
 /** Makes each method asynchronous, and rejects with an Error of the test's own realm. */
@@ -22,9 +25,42 @@ function createNativeMethods(methods) {
   );
 }
 
-function resolveStreamPath(path) {
-  return Platform.OS === 'android' ? fileURLToPath(`file://${path}`) : path;
+export function createContentUri(path) {
+  return CONTENT_URI_PREFIX + encodeURIComponent(path);
 }
+
+function resolveContentUri(uri) {
+  return uri.startsWith(CONTENT_URI_PREFIX)
+    ? decodeURIComponent(uri.slice(CONTENT_URI_PREFIX.length))
+    : uri;
+}
+
+function resolveStreamPath(path) {
+  return Platform.OS === 'android' && path.startsWith('/')
+    ? fileURLToPath(`file://${path}`)
+    : resolveContentUri(path);
+}
+
+function getAvailableBytes() {
+  return fakeDisk.isFull ? 0 : 8e9;
+}
+
+function writeFile(path, content, encoding) {
+  fs.mkdirSync(dirname(path), { recursive: true });
+  fs.writeFileSync(path, fakeDisk.isFull ? '' : content, encoding);
+  if (fakeDisk.isFull) {
+    throw new Error('write failed: ENOSPC (No space left on device)');
+  }
+}
+
+/** Follows FileAccessModule.kt. */
+export const fakeFileAccess = {
+  FileSystem: {
+    df: async () => ({ internal_free: getAvailableBytes() }),
+    symlink: async (sourcePath, linkPath) =>
+      fs.symlinkSync(fs.realpathSync(sourcePath), linkPath),
+  },
+};
 
 /** Follows RNFSManager.java and RNFSManager.m. Copy and move overwrite, as on Android. */
 export const fakeReactNativeFs = Object.assign(
@@ -52,10 +88,11 @@ export const fakeReactNativeFs = Object.assign(
         fakeDisk.excludedPaths.push(path);
       }
     },
-    getFSInfo() {
-      const { bfree, bsize } = fs.statfsSync(fakeDisk.rootDirectory);
-      return { freeSpace: bfree * bsize };
-    },
+    getFSInfo: () => ({
+      freeSpace:
+        getAvailableBytes() +
+        (Platform.OS === 'android' ? ANDROID_RESERVED_BYTES : 0),
+    }),
   }),
 );
 
@@ -64,13 +101,9 @@ export const fakeBlobUtil = {
   fs: createNativeMethods({
     ls: fs.readdirSync,
     readFile: fs.readFileSync,
-    writeFile(path, content, encoding) {
-      fs.mkdirSync(dirname(path), { recursive: true });
-      fs.writeFileSync(path, fakeDisk.isFull ? '' : content, encoding);
-      if (fakeDisk.isFull) {
-        throw new Error('write failed: ENOSPC (No space left on device)');
-      }
-    },
+    writeFile,
+    cp: (source, targetPath) =>
+      writeFile(targetPath, fs.readFileSync(resolveContentUri(source))),
     appendFile: (path, content, encoding) =>
       fs.appendFileSync(
         path,
@@ -81,7 +114,7 @@ export const fakeBlobUtil = {
     slice: (sourcePath, targetPath, start, end) =>
       fs.writeFileSync(
         targetPath,
-        fs.readFileSync(sourcePath).subarray(start, end),
+        fs.readFileSync(resolveContentUri(sourcePath)).subarray(start, end),
       ),
     hash: (path, algorithm) =>
       createHash(algorithm).update(fs.readFileSync(path)).digest('hex'),

@@ -11,6 +11,15 @@ function getOpenDatabase(name) {
   return databases.get(name);
 }
 
+function convertBlobs(row) {
+  return Object.fromEntries(
+    Object.entries(row).map(([column, value]) => [
+      column,
+      ArrayBuffer.isView(value) ? value.slice().buffer : value,
+    ]),
+  );
+}
+
 export const NitroSQLite = {
   native: {
     open(name, location) {
@@ -29,7 +38,9 @@ export const NitroSQLite = {
       databases.delete(name);
     },
     executeAsync: async (name, statement, parameters) => ({
-      results: getOpenDatabase(name).all(statement, parameters),
+      results: getOpenDatabase(name)
+        .all(statement, parameters)
+        .map(convertBlobs),
     }),
   },
 };

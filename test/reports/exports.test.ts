@@ -1,10 +1,12 @@
-import { readFileSync } from 'node:fs';
 import { kml as convertKml } from '@tmcw/togeojson';
 import { DOMParser } from '@xmldom/xmldom';
 import { parse as parseCsv } from 'csv-parse/sync';
+import { strFromU8, unzipSync } from 'fflate';
+import { readFileSync } from 'node:fs';
 import { readSheet } from 'read-excel-file/node';
+import { textCodec } from '../../src/domain/fields/textCodecs';
 import { sightingDefinition } from '../../src/domain/records/sighting';
-import { markLeave } from '../../src/usecases/markLeave';
+import { markDates } from '../../src/usecases/diary/markDates';
 import { openTestServices } from '../support/openTestServices';
 import { TEST_LOCATION } from '../support/recordFixtures';
 import {
@@ -76,13 +78,18 @@ describe('Excel', () => {
         'Accuracy (m)': 5,
         'Location source': 'GPS',
         Notes: NOTES,
+        'Staff name': 'Sample Forester',
+        'Staff ID': 'SAMPLE-1',
+        Range: 'Sasan',
+        Beat: null,
+        'Record ID': expect.stringMatching(/^[\da-f-]{36}$/),
       },
     ]);
   });
 
   it('holds a tour’s times, and none for a leave day', async () => {
     await insertTestRecords(services, 'tourDiary', [{ distanceKm: 0 }]);
-    await markLeave(services, '2026-03-11');
+    await markDates(services, { dates: ['2026-03-11'], dayKind: 'leave' });
     expect(await exportXlsx('tourDiary')).toMatchObject([
       {
         Date: new Date('2026-03-10'),
@@ -97,6 +104,19 @@ describe('Excel', () => {
         Leave: 'Yes',
       },
     ]);
+  });
+
+  it('defines the name of its filter range', async () => {
+    await insertTestRecords(services, 'tourDiary', [{}, {}]);
+    const parts = unzipSync(
+      new Uint8Array(await exportFile('tourDiary', 'xlsx')),
+    );
+    const [, columnName] = strFromU8(parts['xl/worksheets/sheet1.xml']).match(
+      /<autoFilter ref="A1:([A-Z]+)3"/,
+    );
+    expect(strFromU8(parts['xl/workbook.xml'])).toContain(
+      `name="_xlnm._FilterDatabase" localSheetId="0" hidden="1">&#39;Tour Diary&#39;!$A$1:$${columnName}$3<`,
+    );
   });
 
   it('replaces characters that XML forbids', async () => {
@@ -154,7 +174,7 @@ describe('CSV', () => {
   it('has a column for a field that is added to a definition', async () => {
     const replacement = jest.replaceProperty(sightingDefinition, 'fields', [
       ...sightingDefinition.fields,
-      { name: 'village', kind: 'text' },
+      { name: 'village', codec: textCodec },
     ]);
     await insertTestRecords(services, 'sighting', [{}]);
     const [row] = await exportCsv('sighting').finally(replacement.restore);
@@ -189,6 +209,32 @@ describe('KML', () => {
     );
   });
 
+  it('keeps line breaks in a balloon, and gives a release its own time or none', async () => {
+    const [rescuedAt, releasedAt] = ['10', '12'].map(
+      day => `2026-03-${day}T09:30:00+05:30`,
+    );
+    const rescue = { rescuedAt, releaseLocation: TEST_LOCATION };
+    await insertTestRecords(services, 'rescue', [
+      {
+        ...rescue,
+        releasedAt,
+        action: 'treated_released',
+        notes: 'First\nSecond',
+      },
+      rescue,
+    ]);
+    const points = (await exportKml('rescue')).map(
+      ({ properties }) => properties,
+    );
+    expect(points[0].description.value).toContain('First<br/>Second');
+    expect(points.map(({ timestamp }) => timestamp)).toEqual([
+      rescuedAt,
+      releasedAt,
+      rescuedAt,
+      undefined,
+    ]);
+  });
+
   it('refuses when no record has a location, and otherwise counts those left out', async () => {
     const generateKml = () =>
       generateTestReport(services, { type: 'tourDiary' }, { format: 'kml' });
@@ -200,6 +246,26 @@ describe('KML', () => {
       { location: TEST_LOCATION },
     ]);
     expect(await generateKml()).toMatchObject({ unlocatedRecordCount: 1 });
+  });
+
+  it('refuses when the only record with a location is damaged', async () => {
+    await insertTestRecords(services, 'tourDiary', [
+      {},
+      { location: TEST_LOCATION },
+    ]);
+    await services.database.execute(
+      `UPDATE records SET data = json_remove(data, '$.mode') WHERE data ->> 'location' IS NOT NULL`,
+    );
+    await expect(
+      generateTestReport(services, { type: 'tourDiary' }, { format: 'kml' }),
+    ).rejects.toMatchObject({ code: 'reportHasNoLocations' });
+  });
+
+  it('has the release of a rescue that has no location of its own', async () => {
+    await insertTestRecords(services, 'rescue', [
+      { location: null, releaseLocation: TEST_LOCATION },
+    ]);
+    expect(await exportKml('rescue')).toHaveLength(1);
   });
 });
 

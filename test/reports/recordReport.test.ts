@@ -1,6 +1,6 @@
 import { renameSync, rmSync, truncateSync } from 'node:fs';
 import { SAMPLE_PROFILE } from '../../dev/sampleData/insertSampleRecords';
-import { saveProfile } from '../../src/usecases/saveProfile';
+import { saveProfile } from '../../src/usecases/profile/saveProfile';
 import {
   createRootDirectory,
   openTestServices,
@@ -35,22 +35,30 @@ async function printRecord({ type, id }, options) {
   return { ...report, ...readPrintedHtml(report.files[0]) };
 }
 
-it('prints every field of a livestock kill, with spaces for the owner and two witnesses', async () => {
+it('prints every field of a rescue that applies to it', async () => {
   const { sections } = await printRecord(
-    await saveTestRecord(services, 'livestockKill', { claimAmountInr: 150000 }),
+    await saveTestRecord(services, 'rescue'),
   );
   expect(sections[1].rows).toEqual(
     expect.arrayContaining([
-      '1 | Owner’s name | Owner 1',
+      '1 | Species | Leopard',
       expect.stringMatching(/21.124300, 70.824200 \/ GPS · ±5\sm$/),
-      '8 | Verified | No',
-      '14 | Claim number | –',
-      '15 | Claim amount (₹) | 1,50,000',
+      '7 | Status | Open',
     ]),
   );
-  expect(sections.at(-1).rows[0]).toBe(
-    'Signature of owner / Owner 1 | Signature of witness 1 / Name: | Signature of witness 2 / Name:',
+  expect(sections[1].rows.at(-1)).toBe('15 | Identification marks | –');
+});
+
+it('prints an import time as "Added on", not as the capture time', async () => {
+  const photos = [
+    { ...(await addImage()), timeSource: 'capture' },
+    { ...(await addImage()), timeSource: 'import' },
+  ];
+  const { html } = await printRecord(
+    await saveTestRecord(services, 'tree', {}, photos),
   );
+  expect(html).toContain('Photo 1: 10 Mar 2026');
+  expect(html).toContain('Photo 2: Added on 10 Mar 2026');
 });
 
 it('prints a placeholder for a missing, a truncated and an undecodable photo', async () => {
@@ -61,9 +69,9 @@ it('prints a placeholder for a missing, a truncated and an undecodable photo', a
     await addTestPhoto(services),
   ];
   const record = await saveTestRecord(services, 'tree', {}, photos);
-  rmSync(services.photoStore.getPhotoPath(photos[0].id));
+  rmSync(services.fileStore.getFilePath('photo', photos[0].id));
   truncateSync(
-    services.photoStore.getPhotoPath(photos[1].id),
+    services.fileStore.getFilePath('photo', photos[1].id),
     photos[1].sizeBytes - 1,
   );
   const { html, listElements, unreadablePhotoCount } =
@@ -82,14 +90,21 @@ it('finds the photos after the documents directory has moved', async () => {
   expect((await printRecord(record)).listElements('img')).toHaveLength(1);
 });
 
-it('leaves out both locations and the photos when coordinates are omitted', async () => {
+it('leaves out both locations and every photo when coordinates are omitted', async () => {
   const record = await saveTestRecord(
     services,
     'rescue',
     { releaseLocation: TEST_LOCATION },
-    [await addImage()],
+    [
+      { ...(await addImage()), lat: 21.1243, lng: 70.8242, source: 'camera' },
+      { ...(await addImage()), lat: 21.1243, lng: 70.8242 },
+      { ...(await addImage()), source: 'gallery', timeSource: 'import' },
+    ],
   );
-  const { html } = await printRecord(record, { omitsCoordinates: true });
+  const { html, omittedPhotoCount } = await printRecord(record, {
+    omitsCoordinates: true,
+  });
   expect(html).toContain('Fell into a well');
   expect(html).not.toMatch(/21\.124|70\.824|<img/);
+  expect(omittedPhotoCount).toBe(3);
 });

@@ -47,7 +47,8 @@ describe('tour diary', () => {
   it('counts distinct days, and sums hours and distance by mode', async () => {
     const { getRows } = await printRegister({ type: 'tourDiary' }, entries);
     expect(getRows('Totals')).toEqual([
-      'Days on tour / 3 | Night halts / 1 | Days of holiday duty / 1 | Days of leave / 1',
+      'Days on tour / 3 | Days at headquarters / 0 | Weekly offs and holidays / 0 | Days of leave / 1',
+      'Night halts / 1 | Days of holiday duty / 1 | Tours with no km / 1 | Days with no entry / 27',
     ]);
     // On foot: 1:45 + 4:30 + 0:50.
     expect(getRows('Hours and distance').slice(1)).toEqual([
@@ -59,12 +60,12 @@ describe('tour diary', () => {
 
   it('lists the entries oldest first, and a leave day without a journey', async () => {
     const { sections } = await printRegister({ type: 'tourDiary' }, entries);
-    expect(sections[1].rows.slice(1)).toEqual([
-      '1 | 2 Mar 2026 / Monday | Sasan / 08:00 | Dedakadi / 12:30 | On foot | 0.1 | Dedakadi | Patrolling',
-      '2 | 2 Mar 2026 / Monday | Sasan / 14:00 | Dedakadi / 15:45 | On foot | 0.2 | Dedakadi | Patrolling',
-      '3 | 8 Mar 2026 / Sunday / Holiday duty | Sasan / 22:00 | Dedakadi / 04:00 / (next day) | Vehicle | 42.5 | – | Patrolling',
-      '4 | 9 Mar 2026 / Monday | – | – | – | – | – | Leave',
-      '5 | 31 Mar 2026 / Tuesday | Sasan / 09:00 | Dedakadi / 09:50 | On foot | – | – | Patrolling',
+    expect(sections[1].rows.filter(row => /^\d/.test(row))).toEqual([
+      '1 | 02/03/2026 / Monday | Sasan / 08:00 | Dedakadi / 12:30 | On foot | 0.1 | Dedakadi | Patrolling',
+      '2 | 02/03/2026 / Monday | Sasan / 14:00 | Dedakadi / 15:45 | On foot | 0.2 | Dedakadi | Patrolling',
+      '3 | 08/03/2026 / Sunday / Holiday duty | Sasan / 22:00 | Dedakadi / 04:00 / (next day) | Vehicle | 42.5 | – | Patrolling',
+      '4 | 09/03/2026 / Monday | – | – | – | – | – | Leave',
+      '5 | 31/03/2026 / Tuesday | Sasan / 09:00 | Dedakadi / 09:50 | On foot | – | – | Patrolling',
     ]);
   });
 });
@@ -105,10 +106,12 @@ describe('trees', () => {
       { type: 'tree' },
       Array.from({ length: 13 }, (_, index) => ({ girthCm: 30 * (index + 1) })),
     );
-    expect(getRows('Abstract:').at(-1)).toBe(`Total${' | 1'.repeat(7)}`);
+    expect(getRows('Abstract:').at(-1)).toBe(
+      `Teak / Tectona grandis${' | 1'.repeat(7)}`,
+    );
     // 0.09 × (1² + … + 13²) / 4π = 73.71 / 4π.
     expect(getRows('Abstract, continued').at(-1)).toBe(
-      `Total${' | 1'.repeat(6)} | 13 | 5.8657`,
+      `Teak / Tectona grandis${' | 1'.repeat(6)} | 13 | 5.8657`,
     );
   });
 
@@ -139,15 +142,21 @@ describe('trees', () => {
 it('keeps direct sightings apart from other evidence', async () => {
   const { getRows } = await printRegister({ type: 'sighting' }, [
     { species: 'Leopard', count: 3, adults: 1, young: 2, femaleCount: 1 },
-    { species: 'દીપડો', count: 2, adults: 2, maleCount: 1, femaleCount: 1 },
+    {
+      species: 'દીપડો',
+      count: 2,
+      adults: 1,
+      subAdults: 1,
+      maleCount: 1,
+      femaleCount: 1,
+    },
     { species: 'Leopard', count: 7, adults: 7, evidence: 'pugmark' },
     { species: 'સિંહ', count: 4, evidence: 'camera_trap' },
     { species: 'Asiatic lion', count: 1, evidence: 'pugmark' },
   ]);
   expect(getRows('Direct sightings')).toEqual([
-    'Species | Sightings | Animals seen | Adults | Young | Males | Females',
-    'Leopard | 2 | 5 | 3 | 2 | 1 | 2',
-    'Total | 2 | 5 | 3 | 2 | 1 | 2',
+    'Species | Sightings | Animals seen | Adults | Sub-adults | Young | Males | Females',
+    'Leopard | 2 | 5 | 2 | 1 | 2 | 1 | 2',
   ]);
   expect(getRows('Other evidence')).toEqual([
     'Species | Pugmark | Scat | Call | Camera trap | Other | Total records',
@@ -165,6 +174,7 @@ describe('livestock kills', () => {
       suspectedPredator: 'સિંહ',
       compensationStatus: 'paid',
       claimAmountInr: 50000,
+      paidAmountInr: 30000,
     },
     {
       ownerName: 'Owner 2',
@@ -184,41 +194,40 @@ describe('livestock kills', () => {
     },
   ];
 
-  it('totals by livestock type, predator and status, and lists the pending claims', async () => {
+  it('totals by livestock type, predator and status', async () => {
     const { getRows } = await printRegister({ type: 'livestockKill' }, kills);
-    const expectedTotal = 'Total | 4 | 9 | 1,50,000';
+    const expectedTotal = 'Total | 4 | 9 | 1,50,000 | 30,000';
     expect(getRows('Totals by livestock').slice(1)).toEqual([
-      'Cow | 2 | 3 | 1,50,000',
-      'Goat | 2 | 6 | –',
+      'Cow | 2 | 3 | 1,50,000 | 30,000',
+      'Goat | 2 | 6 | – | –',
       expectedTotal,
     ]);
     expect(getRows('Totals by predator').slice(1)).toEqual([
-      'Asiatic lion | 2 | 3 | 1,50,000',
-      'Leopard | 1 | 1 | –',
-      'Not recorded | 1 | 5 | –',
+      'Asiatic lion | 2 | 3 | 1,50,000 | 30,000',
+      'Leopard | 1 | 1 | – | –',
+      'Not recorded | 1 | 5 | – | –',
       expectedTotal,
     ]);
     expect(getRows('Totals by compensation').slice(1)).toEqual([
-      'Not applied | 1 | 5 | –',
-      'Applied | 1 | 2 | 1,00,000',
-      'Paid | 1 | 1 | 50,000',
-      'Rejected | 1 | 1 | –',
+      'Not applied | 1 | 5 | – | –',
+      'Applied | 1 | 2 | 1,00,000 | –',
+      'Paid | 1 | 1 | 50,000 | 30,000',
+      'Rejected | 1 | 1 | – | –',
       expectedTotal,
-    ]);
-    expect(getRows('Pending claims').slice(1)).toEqual([
-      '1 | 10 Mar 2026 / 09:30 | Owner 2 / Talala | Cow | 2 | Applied | C-7 | 1,00,000',
-      '2 | 10 Mar 2026 / 09:30 | Owner 3 / Talala | Goat | 5 | Not applied | – | –',
     ]);
   });
 
-  it('applies a status filter to the list, the totals and the pending claims', async () => {
+  it('applies a status filter to the list and the totals, and then has no pending claims', async () => {
     const { html, getRows } = await printRegister(
       { type: 'livestockKill', statuses: ['paid'] },
       kills,
     );
     expect(html).toContain('Status: Paid');
+    expect(html).not.toContain('Pending claims');
     expect(html.match(/Owner \d/g)).toEqual(['Owner 1']);
-    expect(getRows('Totals by predator').at(-1)).toBe('Total | 1 | 1 | 50,000');
+    expect(getRows('Totals by predator').slice(1)).toEqual([
+      'Asiatic lion | 1 | 1 | 50,000 | 30,000',
+    ]);
   });
 });
 
@@ -260,13 +269,14 @@ describe('rescues', () => {
     ]);
   });
 
-  it('lists earlier rescues that were released in the period or are still in care', async () => {
+  it('lists earlier rescues that were open or in care at any time in the period', async () => {
     const { getRows } = await printRegister({ type: 'rescue' }, rescues);
     expect(getRows('Earlier rescues').map(row => row.split(' | ')[2])).toEqual([
       'Species',
       'Still in care',
       'First day',
       'Last day',
+      'Released after',
     ]);
   });
 });

@@ -1,24 +1,27 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { SAMPLE_PROFILE } from '../../dev/sampleData/insertSampleRecords';
+import { selectJsonRows } from '../../src/database/database';
 import { RECORD_TYPES } from '../../src/domain/records/record';
-import { listDrafts, writeDraft } from '../../src/repositories/draftRepository';
 import {
-  listMapOverlays,
-  loadMapOverlay,
-  writeMapOverlay,
-} from '../../src/repositories/mapOverlayRepository';
-import { loadPreferences } from '../../src/repositories/preferencesRepository';
+  listDrafts,
+  writeDraft,
+} from '../../src/repositories/forms/draftRepository';
+import { listMapOverlays } from '../../src/repositories/map/mapOverlayRepository';
 import {
   listPostings,
   loadProfile,
-} from '../../src/repositories/profileRepository';
-import { countRecordsByType } from '../../src/repositories/recordRepository';
-import { selectJsonRows } from '../../src/repositories/selectJsonRows';
-import { createArchive } from '../../src/services/backup/createArchive';
-import { createRestoreTarget } from '../../src/services/backup/restoreTarget';
-import { restoreFromFile } from '../../src/usecases/restoreFromFile';
-import { saveProfile } from '../../src/usecases/saveProfile';
-import { updatePreferences } from '../../src/usecases/updatePreferences';
+} from '../../src/repositories/profile/profileRepository';
+import { countRecordsByType } from '../../src/repositories/records/recordRepository';
+import { loadPreferences } from '../../src/repositories/settings/preferencesRepository';
+import { createArchive } from '../../src/services/backup/archive/createArchive';
+import { createRestoreTarget } from '../../src/services/backup/restore/restoreTarget';
+import {
+  addMapOverlay,
+  loadOverlayGeometry,
+} from '../../src/services/map/overlayStore';
+import { restoreFromFile } from '../../src/usecases/backup/restoreFromFile';
+import { saveProfile } from '../../src/usecases/profile/saveProfile';
+import { updatePreferences } from '../../src/usecases/settings/updatePreferences';
 import {
   addTestPhoto,
   buildTestDraft,
@@ -26,7 +29,7 @@ import {
   TEST_DATE_TIME,
 } from './recordFixtures';
 
-/** A task whose user gives answersByKind[question.kind], and otherwise confirms. */
+/** A task whose user gives answersByKind[question.kind], and otherwise confirms, but prefers replacing to merging. */
 export function createTestTask(answersByKind = {}) {
   const controller = new AbortController();
   const questions = [];
@@ -39,7 +42,9 @@ export function createTestTask(answersByKind = {}) {
     onProgress: progress => progressEvents.push(progress),
     async askUser(question) {
       questions.push(question);
-      const answer = answersByKind[question.kind];
+      const answer = { restoreMode: 'alternative', ...answersByKind }[
+        question.kind
+      ];
       return (Array.isArray(answer) ? answer.shift() : answer) ?? 'confirm';
     },
   };
@@ -59,6 +64,13 @@ export function restoreTestArchive(
 ) {
   services.adapters.documents.pickedPaths = [archivePath];
   return restoreFromFile(createRestoreTarget(services), task);
+}
+
+/** Returns the questions that the merge asked. */
+export async function mergeTestArchive(services, archivePath, answersByKind) {
+  const task = createTestTask({ restoreMode: 'confirm', ...answersByKind });
+  await restoreTestArchive(services, archivePath, task);
+  return task.questions;
 }
 
 export function buildTestOverlay(
@@ -100,18 +112,19 @@ export async function populateUserData(services, photoSizeBytes = 100) {
     services.database,
     buildTestDraft('rescue', { photos: [await addPhoto()] }),
   );
-  await services.database.runTransaction(sql =>
-    writeMapOverlay(sql, buildTestOverlay()),
-  );
+  await addMapOverlay(services, buildTestOverlay());
   await updatePreferences(services, { girthUnit: 'm', language: 'gu' });
   return { tree, photos };
 }
 
 /** Returns all user data, with the hash of each photo's file (null when it is missing). */
-export async function readUserData({ database, photoStore, adapters }) {
-  const photos = await database.execute(
-    'SELECT * FROM photos ORDER BY record_id, sort_index',
+export async function readUserData(services) {
+  const { database, fileStore, adapters } = services;
+  const records = await selectJsonRows(
+    database,
+    'SELECT data FROM records ORDER BY type, row_id',
   );
+  const photos = records.flatMap(record => record.photos ?? []);
   const drafts = await listDrafts(database);
   const overlays = await listMapOverlays(database);
   return {
@@ -119,22 +132,27 @@ export async function readUserData({ database, photoStore, adapters }) {
     drafts,
     profile: await loadProfile(database),
     postings: await listPostings(database),
-    records: await selectJsonRows(
-      database,
-      'SELECT data FROM records ORDER BY type, row_id',
+    records,
+    rowStates: await database.execute(
+      "SELECT table_name, id, is_deleted, ancestry FROM row_states WHERE ancestry <> ''",
     ),
     recordCounts: await countRecordsByType(database),
     searchTerms: await database.execute(
       'SELECT type, term FROM search_terms ORDER BY 1, 2',
     ),
     overlays: await Promise.all(
-      overlays.map(({ id }) => loadMapOverlay(database, id)),
+      overlays.map(async overlay => ({
+        ...overlay,
+        geoJson: await loadOverlayGeometry(services, overlay).catch(
+          ({ code }) => code,
+        ),
+      })),
     ),
     preferences: await loadPreferences(adapters.preferences),
     fileHashes: await Promise.all(
       [...photos, ...drafts.flatMap(draft => draft.photos)].map(({ id }) =>
         adapters.files
-          .hashFile(photoStore.getPhotoPath(id), 'sha256')
+          .hashFile(fileStore.getFilePath('photo', id), 'sha256')
           .catch(() => null),
       ),
     ),

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createInitialValues } from '../../src/domain/forms/draft';
 import { parseRecord } from '../../src/domain/records/record';
-import { saveRecord } from '../../src/usecases/saveRecord';
+import { saveRecord } from '../../src/usecases/records/saveRecord';
 
 export const TEST_DATE_TIME = '2026-03-10T09:30:00+05:30';
 export const TEST_LOCATION = {
@@ -85,12 +85,12 @@ export function buildTestDraft(recordType, overrides = {}) {
 }
 
 /** Adds a photo file with the given bytes, which need not be an image. */
-export function addTestPhoto(
-  { photoStore, adapters },
+export async function addTestPhoto(
+  { fileStore, adapters },
   bytes = Buffer.from(randomUUID()),
 ) {
-  return photoStore.addPhoto(
-    { lat: null, lng: null, takenAt: TEST_DATE_TIME },
-    path => adapters.files.writeBase64(path, bytes.toString('base64')),
+  const file = await fileStore.addFile('photo', path =>
+    adapters.files.writeBase64(path, bytes.toString('base64')),
   );
+  return { ...file, lat: null, lng: null, takenAt: TEST_DATE_TIME };
 }

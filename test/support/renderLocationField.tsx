@@ -1,25 +1,22 @@
-import { NavigationContext } from '@react-navigation/native';
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { act, render, screen } from '@testing-library/react-native';
-import { useState } from 'react';
+import { QueryClient } from '@tanstack/react-query';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { useEffect, useState } from 'react';
 import { LocationField } from '../../src/components/location/LocationField';
-import { GpsProvider } from '../../src/context/GpsContext';
-import { PreferencesProvider } from '../../src/context/PreferencesContext';
-import { ScreenResultProvider } from '../../src/context/ScreenResultContext';
-import { AdaptersContext } from '../../src/context/ServicesContext';
-import { createLocationInput } from '../../src/domain/geo/location';
+import { createLocationInput } from '../../src/domain/location/location';
+import { bindGpsToAppState } from '../../src/hooks/location/useGps';
+import { createGpsTracker } from '../../src/services/location/createGpsTracker';
 import { createFakeDevice } from '../adapters/createFakeDevice';
 import { createMemoryStore } from '../adapters/createMemoryStore';
 import { createFakeGps } from '../adapters/location/createFakeGps';
 import { createReading } from './createReading';
+import { ScreenProviders } from './ScreenProviders';
 
-const FOCUSED_NAVIGATION = {
-  isFocused: () => true,
-  addListener: () => () => undefined,
-};
-
-/** Renders the required location of a new form; input and props override that. */
-export async function renderLocationField({ input, ...props } = {}) {
+/** Renders the required location of a new form, expanded; the options override that. */
+export async function renderLocationField({
+  input,
+  isCollapsed,
+  ...props
+} = {}) {
   const gps = createFakeGps();
   const queryClient = new QueryClient();
   const adapters = {
@@ -27,6 +24,7 @@ export async function renderLocationField({ input, ...props } = {}) {
     device: createFakeDevice(),
     preferences: createMemoryStore(),
   };
+  const services = { adapters, gpsTracker: createGpsTracker(gps) };
   const field = {
     gps,
     input: null,
@@ -55,22 +53,18 @@ export async function renderLocationField({ input, ...props } = {}) {
   }
 
   function Providers({ children }) {
+    useEffect(() => bindGpsToAppState(services.gpsTracker), []);
     return (
-      <AdaptersContext value={adapters}>
-        <QueryClientProvider client={queryClient}>
-          <PreferencesProvider>
-            <NavigationContext value={FOCUSED_NAVIGATION}>
-              <GpsProvider>
-                <ScreenResultProvider>{children}</ScreenResultProvider>
-              </GpsProvider>
-            </NavigationContext>
-          </PreferencesProvider>
-        </QueryClientProvider>
-      </AdaptersContext>
+      <ScreenProviders services={services} queryClient={queryClient}>
+        {children}
+      </ScreenProviders>
     );
   }
 
   render(<Form />, { wrapper: Providers });
   await act(() => jest.advanceTimersByTimeAsync(0));
+  if (!isCollapsed) {
+    fireEvent.press(screen.getByTestId('location-line'));
+  }
   return field;
 }

@@ -1,7 +1,7 @@
-import { readFileSync } from 'node:fs';
 import { DOMParser } from '@xmldom/xmldom';
+import { readFileSync } from 'node:fs';
 import { insertSampleRecords } from '../../dev/sampleData/insertSampleRecords';
-import { generateReport } from '../../src/usecases/generateReport';
+import { generateReport } from '../../src/usecases/reports/generateReport';
 import { buildTestRecord } from './recordFixtures';
 
 export const MARCH_2026 = { startDate: '2026-03-01', endDate: '2026-03-31' };
@@ -35,6 +35,12 @@ function listElements(parent, tagName) {
   return Array.from(parent.getElementsByTagName(tagName));
 }
 
+function findSection({ parentNode }) {
+  return parentNode.nodeName === 'section'
+    ? parentNode
+    : findSection(parentNode);
+}
+
 /** Joins the lines of a cell with " / ". */
 function readCell(cell) {
   return Array.from((listElements(cell, 'div')[0] ?? cell).childNodes)
@@ -51,15 +57,27 @@ function readCell(cell) {
 export function readPrintedHtml({ path }) {
   const html = readFileSync(path, 'utf8').replace(/<style>.*?<\/style>/s, '');
   const root = new DOMParser().parseFromString(html, 'text/html');
-  const sections = listElements(root, 'section').map(section => ({
-    title: listElements(section, 'h2')[0]?.textContent ?? '',
-    rows: listElements(section, 'tr').map(row =>
-      Array.from(row.childNodes).map(readCell).join(' | '),
-    ),
-  }));
+  // Signatures are a section inside the last rows of the one that they sign.
+  const sections = listElements(root, 'section').map(section => {
+    const listOwnElements = tagName =>
+      listElements(section, tagName).filter(
+        element => findSection(element) === section,
+      );
+    return {
+      title: listOwnElements('h2')[0]?.textContent ?? '',
+      rows: listOwnElements('tr')
+        .filter(row => row.getAttribute('class') !== 'trailer')
+        .map(row => Array.from(row.childNodes).map(readCell).join(' | ')),
+    };
+  });
   return {
     html,
     sections,
+    /** The title and subtitles of each document. */
+    headers: listElements(root, 'h1').map(
+      title =>
+        `${title.textContent} / ${readCell(listElements(title.parentNode.parentNode, 'td')[1])}`,
+    ),
     listElements: tagName => listElements(root, tagName),
     /** Returns the rows, as "cell | cell", of the section whose title starts with titlePrefix. */
     getRows: titlePrefix =>

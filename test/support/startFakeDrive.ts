@@ -8,11 +8,26 @@ import {
 import type { BackupAdapters } from '../../src/adapters/backup';
 import { startLoopbackServer } from './startLoopbackServer';
 
+export function createTestEndpoint(
+  { http }: BackupAdapters,
+  apiUrl: string,
+  accountName: string,
+) {
+  return {
+    apiUrl,
+    oauth: createTestLogin(http, apiUrl, () => accountName),
+    stallTimeoutMs: 60_000,
+    retryDelayMs: 0,
+    chunkSizeBytes: CHUNK_UNIT_BYTES,
+  };
+}
+
 export async function startFakeDrive() {
   const drive = createFakeDrive();
   const { origin, stopServer } = await startLoopbackServer(drive.handleRequest);
   const apiUrl = origin + FAKE_DRIVE_PATH;
   return {
+    apiUrl,
     createAccount: () => drive.getAccount(randomUUID()),
     /** Makes the sign-in of adapters lead to account. */
     connectAdapters(
@@ -21,11 +36,8 @@ export async function startFakeDrive() {
       endpointOverrides = {},
     ) {
       adapters.getDriveEndpoint = () => ({
-        apiUrl,
-        oauth: createTestLogin(adapters.http, apiUrl, () => account.name),
-        stallTimeoutMs: account.mode === 'stall' ? 100 : 60_000,
-        retryDelayMs: 0,
-        chunkSizeBytes: CHUNK_UNIT_BYTES,
+        ...createTestEndpoint(adapters, apiUrl, account.name),
+        ...(account.mode === 'stall' && { stallTimeoutMs: 100 }),
         ...endpointOverrides,
       });
     },

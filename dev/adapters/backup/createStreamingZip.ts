@@ -1,15 +1,19 @@
-import { Reader, ZipReader, ZipWriter, type FileEntry } from '@zip.js/zip.js';
+import type { FileEntry } from '@zip.js/zip.js';
 import type { Zip } from '../../../src/adapters/backup';
 import type { FileSystem } from '../../../src/adapters/files';
 import { getParentDirectory } from '../../../src/adapters/paths';
+import { defineDeferredAsset } from '../deferredAssets';
 import type { BinaryFiles } from './binaryFiles';
+
+const importZipJs = defineDeferredAsset(() => import('@zip.js/zip.js'));
 
 /** zip.js over ranged reads and streamed writes, so memory does not grow with the archive. */
 export function createStreamingZip(
   files: FileSystem,
   binaryFiles: BinaryFiles,
 ): Zip {
-  async function openReader(path: string): Promise<Reader<string>> {
+  async function openReader(path: string) {
+    const { Reader } = await importZipJs();
     const size = await files.getFileSize(path);
     if (size === null) {
       throw new Error(`ENOENT: path is missing: ${path}`);
@@ -22,6 +26,7 @@ export function createStreamingZip(
   }
 
   async function readFileEntries(archivePath: string): Promise<FileEntry[]> {
+    const { ZipReader } = await importZipJs();
     const zipReader = new ZipReader(await openReader(archivePath), {
       useWebWorkers: false,
       checkCrc32: true,
@@ -49,11 +54,12 @@ export function createStreamingZip(
     createArchive: (
       sourceDirectory,
       archivePath,
-      { signal, onProgress } = {},
+      { isCompressed, signal, onProgress } = {},
     ) =>
       writeStream(archivePath, async writable => {
+        const { ZipWriter } = await importZipJs();
         const zipWriter = new ZipWriter(writable, {
-          level: 0,
+          level: isCompressed ? undefined : 0,
           useWebWorkers: false,
         });
         let writtenBytes = 0;

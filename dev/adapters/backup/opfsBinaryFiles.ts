@@ -1,10 +1,8 @@
 import {
+  appendToOpfsFile,
   createOpfsWritable,
   getOpfsDirectory,
   getOpfsFile,
-  getOpfsFileHandle,
-  ignoreMissing,
-  writeOpfsFile,
 } from '../opfs';
 import type { BinaryFiles } from './binaryFiles';
 
@@ -32,14 +30,5 @@ export const opfsBinaryFiles: BinaryFiles = {
       await file.slice(startOffset, endOffset).arrayBuffer(),
     );
   },
-  async appendBytes(path, bytes) {
-    const handle = await ignoreMissing(getOpfsFileHandle(path));
-    if (!handle) {
-      return writeOpfsFile(path, bytes);
-    }
-    const { size } = await handle.getFile();
-    const writable = await handle.createWritable({ keepExistingData: true });
-    await writable.write({ type: 'write', position: size, data: bytes });
-    await writable.close();
-  },
+  appendBytes: appendToOpfsFile,
 };

@@ -1,13 +1,15 @@
 import type { LocationAdapters } from '../../../src/adapters/location';
-import type { PlatformAdapters } from '../../../src/adapters/platform';
 import { getSimulation, updateSimulation } from '../../controls/simulation';
 import { watchBrowserPosition } from './watchBrowserPosition';
 
 /** The permission control answers each prompt. A visit to the phone's settings always succeeds. */
-export async function createBrowserLocationAdapters(
-  _platform: PlatformAdapters,
-): Promise<LocationAdapters> {
+export async function createBrowserLocationAdapters(): Promise<LocationAdapters> {
   return {
+    backgroundLocation: {
+      startUpdates: async () =>
+        getSimulation().locationPermission === 'granted',
+      stopUpdates: async () => undefined,
+    },
     gps: {
       checkPermission: async () => getSimulation().locationPermission,
       requestPermission: async () => ({

@@ -1,9 +1,15 @@
 import type { GpsWatchOptions } from '../../../src/adapters/location';
 import type { Unsubscribe } from '../../../src/adapters/platform';
 import {
+  calculateBearingDeg,
+  calculateDistanceM,
+} from '../../../src/domain/location/distance';
+import type { Coordinates } from '../../../src/domain/location/location';
+import {
   getSimulation,
   subscribeToSimulation,
 } from '../../controls/simulation';
+import { subscribeToGpsReadings } from '../../patrol/routeWalker';
 
 const FIX_INTERVAL_MS = 1000;
 /** What Android reports under the approximate permission. */
@@ -18,6 +24,7 @@ export function watchBrowserPosition({
   const initialState = getSimulation();
   const usesBrowser = initialState.gpsMode === 'browser';
   let browserCoordinates: GeolocationCoordinates | undefined;
+  let previousPosition: Coordinates | undefined;
 
   function emitReading() {
     const state = getSimulation();
@@ -27,10 +34,19 @@ export function watchBrowserPosition({
       state.locationPermission !== initialState.locationPermission
     ) {
       onInterrupted();
-    } else if (state.gpsMode !== 'noFix') {
-      onReading({
+    } else if (state.gpsMode !== 'noFix' && state.gpsTravel === 'rest') {
+      const position = {
         lat: browserCoordinates?.latitude ?? state.gpsLat,
         lng: browserCoordinates?.longitude ?? state.gpsLng,
+      };
+      const origin = previousPosition ?? position;
+      previousPosition = position;
+      onReading({
+        ...position,
+        // 0 stands for no course, so north is 360.
+        courseDeg: calculateBearingDeg(origin, position) || 360,
+        speedMps:
+          (1000 * calculateDistanceM(origin, position)) / FIX_INTERVAL_MS,
         accuracyM: isPrecise
           ? (browserCoordinates?.accuracy ?? state.gpsAccuracyM)
           : APPROXIMATE_ACCURACY_M,
@@ -54,7 +70,9 @@ export function watchBrowserPosition({
   const firstTimer = usesBrowser ? undefined : setTimeout(emitReading);
   const intervalTimer = setInterval(emitReading, FIX_INTERVAL_MS);
   const unsubscribe = subscribeToSimulation(emitReading);
+  const unsubscribeFromReadings = subscribeToGpsReadings(onReading);
   return () => {
+    unsubscribeFromReadings();
     clearTimeout(firstTimer);
     clearInterval(intervalTimer);
     unsubscribe();

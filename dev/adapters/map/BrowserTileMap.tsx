@@ -2,9 +2,13 @@ import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import type { TileMapProps } from '../../../src/adapters/map';
 import { GestureMap } from '../../../src/components/map/GestureMap';
 import {
-  createWorldProjection,
+  formatTile,
+  getTileFrame,
+  getVisibleRange,
+  listTiles,
+} from '../../../src/domain/map/tiles';
+import {
   expandViewport,
-  WORLD_WIDTH_PX,
   type Viewport,
 } from '../../../src/domain/map/viewport';
 import { downloadTiles, loadCachedTileIds } from './tileCache';
@@ -30,41 +34,34 @@ const TILE_COLORS = {
   },
 };
 
-function listTiles({ center, zoom, width, height }: Viewport) {
-  const tileZoom = Math.round(zoom);
-  const sizePx = WORLD_WIDTH_PX * 2 ** (zoom - tileZoom);
-  const centerPoint = createWorldProjection(zoom).toPoint(center);
-  const left = centerPoint.x - width / 2;
-  const top = centerPoint.y - height / 2;
-  const tiles = [];
-  for (let y = Math.floor(top / sizePx); y * sizePx < top + height; y++) {
-    for (let x = Math.floor(left / sizePx); x * sizePx < left + width; x++) {
-      tiles.push({
-        id: `${tileZoom}/${x}/${y}`,
-        transform: `translate(${x * sizePx - left} ${y * sizePx - top}) scale(${sizePx / 100})`,
-      });
-    }
-  }
-  return tiles;
+function layOutTiles(viewport: Viewport, layer: string) {
+  return listTiles(getVisibleRange(viewport, Math.round(viewport.zoom))).map(
+    tile => {
+      const { left, top, width } = getTileFrame(tile, viewport);
+      return {
+        id: `${layer}/${formatTile(tile)}`,
+        transform: `translate(${left} ${top}) scale(${width / 100})`,
+      };
+    },
+  );
 }
 
 /** Stands in for the Google map with tiles that are drawn locally. It contacts no host. */
 export function BrowserTileMap({
   layer,
   colorScheme,
+  onReady,
   onTilesLoaded,
   ...rendererProps
 }: TileMapProps) {
   const { viewport } = rendererProps;
   const [cachedIds, setCachedIds] = useState(loadCachedTileIds);
   const tiles = useMemo(
-    () =>
-      listTiles(expandViewport(viewport)).map(tile => ({
-        ...tile,
-        id: `${layer}/${tile.id}`,
-      })),
+    () => layOutTiles(expandViewport(viewport), layer),
     [viewport, layer],
   );
+  const reportReady = useEffectEvent(onReady);
+  useEffect(() => reportReady(), []);
   // Like the Android SDK, it reports only the first complete view.
   const hasReportedRef = useRef(false);
   const reportTilesLoaded = useEffectEvent(onTilesLoaded);

@@ -6,7 +6,7 @@ import {
   type CSSProperties,
 } from 'react';
 import type { CameraPreviewProps } from '../../../src/adapters/photos';
-import { rotateSize } from '../../../src/domain/images/imageSize';
+import { rotateSize } from '../../../src/domain/photos/imageSize';
 import {
   getSimulation,
   subscribeToSimulation,
@@ -26,6 +26,23 @@ const CONTAINER_STYLE: CSSProperties = {
   inset: 0,
   containerType: 'size',
 };
+
+let frameCount = 0;
+
+/** Two frames of a real sensor always differ. The app shows and sends equal photos only once. */
+function addSensorNoise(canvas: HTMLCanvasElement): void {
+  const context = canvas.getContext('2d')!;
+  context.save();
+  context.resetTransform();
+  context.fillStyle = 'rgba(0, 0, 0, 0.15)';
+  context.fillRect(
+    canvas.width / 2 + 8 * (frameCount++ % 32),
+    canvas.height / 2,
+    8,
+    8,
+  );
+  context.restore();
+}
 
 /** The canvas holds the upright frame, and is turned as the scene is on a phone held sideways. */
 export function BrowserCameraPreview({
@@ -85,6 +102,7 @@ export function BrowserCameraPreview({
 
   useImperativeHandle(ref, () => ({
     async captureFrame(targetPath) {
+      addSensorNoise(canvasRef.current!);
       const dataUrl = canvasRef.current!.toDataURL('image/jpeg', 0.9);
       await writeOpfsFile(targetPath, await (await fetch(dataUrl)).blob());
     },

@@ -9,10 +9,10 @@ const MARKERS = [
   { color: '#FF00FF', x: 0.25, y: 0.6 },
 ];
 
-/** Draws a tree in a landscape, with four markers by which a test checks the crop. */
+/** Draws a tree in a landscape. hasMarkers adds four discs by which a test checks the crop. */
 export function drawTestScene(
   context: CanvasRenderingContext2D,
-  position: CameraPosition,
+  { position, hasMarkers }: { position: CameraPosition; hasMarkers: boolean },
 ): void {
   const { width, height } = context.canvas;
   const shortEdge = Math.min(width, height);
@@ -48,5 +48,7 @@ export function drawTestScene(
   drawDisc('#3F7D45', 0.41, 0.42, 0.12);
   drawDisc('#356E3C', 0.59, 0.41, 0.12);
   drawDisc('#4A8C4F', 0.5, 0.34, 0.14);
-  MARKERS.forEach(({ color, x, y }) => drawDisc(color, x, y, 0.025));
+  if (hasMarkers) {
+    MARKERS.forEach(({ color, x, y }) => drawDisc(color, x, y, 0.025));
+  }
 }

@@ -1,20 +1,20 @@
-import { createDocumentImagePicker } from '../../../src/adapters/createDocumentImagePicker';
-import type { PhotoAdapters } from '../../../src/adapters/photos';
+import type { ImagePicker, PhotoAdapters } from '../../../src/adapters/photos';
 import type { PlatformAdapters } from '../../../src/adapters/platform';
 import { createBrowserCamera } from './createBrowserCamera';
 import { createImageUriCache } from './createImageUriCache';
-import { createSkiaLoader } from './createSkiaLoader';
+import { loadSkia } from './loadSkia';
 import { resizeImageOnCanvas } from './resizeImageOnCanvas';
 
 export async function createBrowserPhotoAdapters({
   documents,
 }: PlatformAdapters): Promise<PhotoAdapters> {
-  const pickImages = createDocumentImagePicker(documents);
+  const pickImages: ImagePicker = options =>
+    documents.pickFiles({ kind: 'image', ...options });
   return {
     camera: createBrowserCamera(),
     gallery: { pickFromGallery: pickImages, pickFromFiles: pickImages },
     imageResizer: { resizeImage: resizeImageOnCanvas },
-    loadSkia: createSkiaLoader(),
+    loadSkia,
     getImageUri: createImageUriCache(),
   };
 }

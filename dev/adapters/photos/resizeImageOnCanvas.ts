@@ -1,5 +1,5 @@
 import type { ResizeOptions } from '../../../src/adapters/photos';
-import { limitLongEdge } from '../../../src/domain/images/imageSize';
+import { limitLongEdge } from '../../../src/domain/photos/imageSize';
 import { getOpfsFile, writeOpfsFile } from '../opfs';
 
 export async function resizeImageOnCanvas({

@@ -1,5 +1,5 @@
 import type { CameraPosition } from '../../../src/adapters/photos';
-import { calculateContainedRect } from '../../../src/domain/images/imageSize';
+import { calculateContainedRect } from '../../../src/domain/photos/imageSize';
 import { drawTestScene } from './drawTestScene';
 
 async function openWebcam(position: CameraPosition, signal: AbortSignal) {
@@ -30,7 +30,7 @@ export async function startCameraFeed(
   signal: AbortSignal,
 ): Promise<void> {
   const context = canvas.getContext('2d')!;
-  drawTestScene(context, position);
+  drawTestScene(context, { position, hasMarkers: !usesWebcam });
   const video =
     usesWebcam && (await openWebcam(position, signal).catch(() => null));
   while (video && !signal.aborted) {

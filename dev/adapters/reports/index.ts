@@ -1,12 +1,9 @@
-import type { PlatformAdapters } from '../../../src/adapters/platform';
 import type { ReportAdapters } from '../../../src/adapters/reports';
-import { decodeBase64 } from '../base64';
-import { getOpfsFileHandle, writeOpfsFile } from '../opfs';
+import { writeOpfsFile } from '../opfs';
+import { BrowserPdfViewer } from './BrowserPdfViewer';
 import { PDF_ENDPOINT_PATH } from './pdfEndpoint';
 
-export async function createBrowserReportAdapters(
-  _platform: PlatformAdapters,
-): Promise<ReportAdapters> {
+export async function createBrowserReportAdapters(): Promise<ReportAdapters> {
   return {
     pdfPrinter: {
       async printPdf(html, targetPath) {
@@ -21,20 +18,6 @@ export async function createBrowserReportAdapters(
         await writeOpfsFile(targetPath, await response.blob());
       },
     },
-    fileAppender: {
-      async appendToFile(path, content, encoding) {
-        const handle = await getOpfsFileHandle(path);
-        const { size } = await handle.getFile();
-        const writable = await handle.createWritable({
-          keepExistingData: true,
-        });
-        await writable.write({
-          type: 'write',
-          position: size,
-          data: encoding === 'base64' ? decodeBase64(content) : content,
-        });
-        await writable.close();
-      },
-    },
+    getPdfViewer: () => BrowserPdfViewer,
   };
 }

@@ -1,6 +1,6 @@
-import type { SqlDriver } from '../../../src/adapters/sql';
+import type { SqlConnection, SqlDriver } from '../../../src/adapters/sql';
 import { getSimulation } from '../../controls/simulation';
-import { writeOpfsFile } from '../opfs';
+import { getOpfsFile, writeOpfsFile } from '../opfs';
 import { assertPortableStatement } from './assertPortableStatement';
 import { startSqliteWorker } from './startSqliteWorker';
 
@@ -9,6 +9,8 @@ const WRITE_STATEMENT =
 const COMMIT_STATEMENT = /^\s*(COMMIT|END)\b/i;
 
 export interface BrowserSqlDriver extends SqlDriver {
+  /** Opens a copy of the file at path: the pool reads only its own files. */
+  openFileCopy(path: string): Promise<SqlConnection>;
   /** Closes every connection and deletes every database. */
   removeDatabases(): Promise<void>;
 }
@@ -39,7 +41,7 @@ export async function createBrowserSqlDriver(): Promise<BrowserSqlDriver> {
     }
   }
 
-  return {
+  const driver: BrowserSqlDriver = {
     async openConnection(databaseName) {
       const connectionId = await callWorker('openConnection', databaseName);
       return {
@@ -56,6 +58,18 @@ export async function createBrowserSqlDriver(): Promise<BrowserSqlDriver> {
         close: () => callWorker('closeConnection', connectionId),
       };
     },
+    async openFileCopy(path) {
+      const file = await getOpfsFile(path);
+      await callWorker('importFile', file.name, file).catch(cause => {
+        throw new Error('file is not a database', { cause });
+      });
+      const { execute, close } = await driver.openConnection(file.name);
+      return {
+        execute,
+        close: () =>
+          close().then(() => callWorker('removeFile', `/${file.name}`)),
+      };
+    },
     copyDatabaseFiles,
     async moveDatabaseFiles(databaseName, outputDirectory) {
       await copyDatabaseFiles(databaseName, outputDirectory);
@@ -65,4 +79,5 @@ export async function createBrowserSqlDriver(): Promise<BrowserSqlDriver> {
     },
     removeDatabases: () => callWorker('removeAllFiles'),
   };
+  return driver;
 }

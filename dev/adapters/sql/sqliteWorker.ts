@@ -2,6 +2,9 @@ import type { Database } from '@sqlite.org/sqlite-wasm';
 import type { SqlRow, SqlValue } from '../../../src/adapters/sql';
 import { installPool } from './installPool';
 
+/** Room for an imported file and for journals. */
+const SPARE_FILE_COUNT = 6;
+
 const poolPromise = installPool();
 const connections = new Map<
   number,
@@ -54,6 +57,11 @@ const methods = {
   },
   async readFile(path: string) {
     return new Uint8Array(await (await poolPromise).exportFile(path));
+  },
+  async importFile(databaseName: string, file: File) {
+    const pool = await poolPromise;
+    await pool.reserveMinimumCapacity(pool.getFileCount() + SPARE_FILE_COUNT);
+    await pool.importDb(`/${databaseName}`, await file.arrayBuffer());
   },
   async removeFile(path: string) {
     (await poolPromise).unlink(path);

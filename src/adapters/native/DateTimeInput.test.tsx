@@ -1,6 +1,5 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { setI18n } from 'react-i18next';
 import { createI18n } from '../../i18n/createI18n';
 import { AndroidDateTimeInput } from './AndroidDateTimeInput';
 import { IosDateTimeInput } from './IosDateTimeInput';
@@ -11,7 +10,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 
-setI18n(createI18n('en'));
+const { t } = createI18n('en');
 
 // In UTC, this is still 31 March.
 const SELECTED_DATE = new Date('2027-04-01T00:15:00+05:30');
@@ -20,7 +19,7 @@ function openPicker(Input, mode, value) {
   const onChange = jest.fn();
   render(
     <Input
-      {...{ mode, value, onChange }}
+      {...{ mode, value, onChange, t }}
       testID="field"
       accessibilityLabel="Date"
     />,

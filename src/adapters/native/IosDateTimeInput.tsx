@@ -1,7 +1,6 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useContext, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Button, Modal, StyleSheet, View } from 'react-native';
+import { Button, Modal, View } from 'react-native';
 import { radius, sizes, spacing } from '../../theme/tokens';
 import {
   createStyleHook,
@@ -14,8 +13,7 @@ import { formatInputValue, parseInputValue } from './dateTimeValues';
 
 /** iOS has no picker dialog, so this shows the wheel in a sheet. */
 export function IosDateTimeInput(props: DateTimeInputProps) {
-  const { mode, value, onChange, testID } = props;
-  const { t } = useTranslation();
+  const { mode, value, onChange, testID, t } = props;
   const paletteName = useContext(PaletteNameContext);
   const { accent } = usePalette();
   const styles = useStyles();
@@ -66,27 +64,25 @@ export function IosDateTimeInput(props: DateTimeInputProps) {
   );
 }
 
-const useStyles = createStyleHook(colors =>
-  StyleSheet.create({
-    scrim: {
-      flex: 1,
-      justifyContent: 'flex-end',
-      backgroundColor: colors.scrim,
-    },
-    sheet: {
-      alignItems: 'center',
-      padding: spacing.sm,
-      paddingBottom: spacing.xl,
-      borderTopLeftRadius: radius.sheet,
-      borderTopRightRadius: radius.sheet,
-      backgroundColor: colors.background,
-    },
-    toolbar: {
-      alignSelf: 'stretch',
-      flexDirection: 'row',
-      alignItems: 'center',
-      justifyContent: 'space-between',
-      minHeight: sizes.touchTarget,
-    },
-  }),
-);
+const useStyles = createStyleHook(colors => ({
+  scrim: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    backgroundColor: colors.scrim,
+  },
+  sheet: {
+    alignItems: 'center',
+    padding: spacing.sm,
+    paddingBottom: spacing.xl,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.background,
+  },
+  toolbar: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: sizes.touchTarget,
+  },
+}));

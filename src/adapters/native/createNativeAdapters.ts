@@ -9,6 +9,7 @@ import { createNativeDevice } from './createNativeDevice';
 import { createNativeDocuments } from './createNativeDocuments';
 import { createNativeFileSystem } from './createNativeFileSystem';
 import { createNativeSqlDriver } from './createNativeSqlDriver';
+import { createNativeIncomingFiles } from './incomingFiles/createNativeIncomingFiles';
 import { IosDateTimeInput } from './IosDateTimeInput';
 import { createNativeLocationAdapters } from './location';
 import { createNativeMapAdapters } from './map';
@@ -23,13 +24,14 @@ export function createNativeAdapters(): Adapters {
     preferences: AsyncStorage,
     connectivity: createNativeConnectivity(),
     documents: createNativeDocuments(files),
+    incomingFiles: createNativeIncomingFiles(files),
     device: createNativeDevice(files),
     DateTimeInput:
       Platform.OS === 'android' ? AndroidDateTimeInput : IosDateTimeInput,
   };
   return {
     ...platform,
-    ...createNativeLocationAdapters(platform),
+    ...createNativeLocationAdapters(),
     ...createNativePhotoAdapters(platform),
     ...createNativeMapAdapters(platform),
     ...createNativeReportAdapters(platform),

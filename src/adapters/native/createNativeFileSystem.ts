@@ -4,6 +4,8 @@ import RNFS from 'react-native-fs';
 import { v4 as generateUuid } from 'uuid';
 import type { FileSystem } from '../files';
 import { getParentDirectory } from '../paths';
+import { createSymbolicLink } from './createSymbolicLink';
+import { readFreeBytes } from './readFreeBytes';
 
 /** Relative to the documents directory, which is also nitro-sqlite's base directory. */
 export const DATA_DIRECTORY_NAME = 'data';
@@ -19,7 +21,10 @@ async function assertCreatable(path: string) {
 }
 
 /** Removes the partial file that a failed write leaves behind. */
-async function createFile(path: string, writeContent: () => Promise<unknown>) {
+export async function createFile(
+  path: string,
+  writeContent: () => Promise<unknown>,
+) {
   await assertCreatable(path);
   try {
     await writeContent();
@@ -40,20 +45,27 @@ async function removePath(path: string) {
 }
 
 /** On Android, copyFile parses each path as a URI without encoding it first. */
-function escapeCopyPath(path: string): string {
+export function escapeCopyPath(path: string): string {
   return Platform.OS === 'android'
     ? path.replace(/[%#?]/g, encodeURIComponent)
     : path;
 }
 
+function copyFile(sourcePath: string, targetPath: string) {
+  return createFile(targetPath, () =>
+    RNFS.copyFile(escapeCopyPath(sourcePath), escapeCopyPath(targetPath)),
+  );
+}
+
 /** RNFS.read fails on an empty file on Android, and declares its numbers as pointers on iOS. */
-async function readLeadingBase64(
+export async function readBase64Range(
   path: string,
-  maxBytes: number,
+  startOffset: number,
+  endOffset: number,
 ): Promise<string> {
   const slicePath = `${RNFS.CachesDirectoryPath}/${generateUuid()}.slice`;
   try {
-    await BlobUtil.fs.slice(path, slicePath, 0, maxBytes);
+    await BlobUtil.fs.slice(path, slicePath, startOffset, endOffset);
     return await BlobUtil.fs.readFile(slicePath, 'base64');
   } finally {
     await removePath(slicePath);
@@ -77,22 +89,28 @@ export function createNativeFileSystem(): FileSystem {
     readText: path => BlobUtil.fs.readFile(path, 'utf8'),
     writeText: (path, text) =>
       createFile(path, () => BlobUtil.fs.writeFile(path, text, 'utf8')),
-    readBase64: async (path, maxBytes) =>
-      maxBytes !== undefined && (await RNFS.stat(path)).size > maxBytes
-        ? readLeadingBase64(path, maxBytes)
+    readBase64: async (path, maxBytes, startOffset = 0) =>
+      maxBytes !== undefined &&
+      (startOffset > 0 || (await RNFS.stat(path)).size > maxBytes)
+        ? readBase64Range(path, startOffset, startOffset + maxBytes)
         : BlobUtil.fs.readFile(path, 'base64'),
     writeBase64: (path, base64) =>
       createFile(path, () => BlobUtil.fs.writeFile(path, base64, 'base64')),
-    copyFile: (sourcePath, targetPath) =>
-      createFile(targetPath, () =>
-        RNFS.copyFile(escapeCopyPath(sourcePath), escapeCopyPath(targetPath)),
-      ),
+    async appendToFile(path, content, encoding) {
+      await BlobUtil.fs.appendFile(path, content, encoding);
+    },
+    copyFile,
+    async linkFile(sourcePath, targetPath) {
+      if (!(await createSymbolicLink(sourcePath, targetPath))) {
+        await copyFile(sourcePath, targetPath);
+      }
+    },
     async moveFile(sourcePath, targetPath) {
       await assertCreatable(targetPath);
       await RNFS.moveFile(sourcePath, targetPath);
     },
     removePath,
     hashFile: (path, algorithm) => BlobUtil.fs.hash(path, algorithm),
-    getFreeBytes: async () => (await RNFS.getFSInfo()).freeSpace,
+    getFreeBytes: () => readFreeBytes(),
   };
 }

@@ -16,10 +16,15 @@ function closeOrphanedConnection(databaseName: string) {
   }
 }
 
-function openNitroConnection(databaseName: string): SqlConnection {
+/** directoryName is relative to the data directory. */
+export function openNitroConnection(
+  databaseName: string,
+  directoryName: string,
+): SqlConnection {
+  closeOrphanedConnection(databaseName);
   NitroSQLite.native.open(
     databaseName,
-    `${DATA_DIRECTORY_NAME}/${DATABASE_DIRECTORY_NAME}`,
+    `${DATA_DIRECTORY_NAME}/${directoryName}`,
   );
   // executeAsync runs on a thread pool, which does not keep the order of calls.
   const mutex = new Mutex();
@@ -58,8 +63,10 @@ export function createNativeSqlDriver(files: FileSystem): SqlDriver {
       // Also renews the directory's exclusion from iCloud backup.
       await files.createDirectory(files.dataDirectory);
       await connections.get(databaseName)?.close();
-      closeOrphanedConnection(databaseName);
-      const connection = openNitroConnection(databaseName);
+      const connection = openNitroConnection(
+        databaseName,
+        DATABASE_DIRECTORY_NAME,
+      );
       connections.set(databaseName, connection);
       return connection;
     },

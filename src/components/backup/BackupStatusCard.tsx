@@ -1,24 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useBackupTaskRunner } from '../../context/BackupTaskContext';
 import { useFormatContext } from '../../context/PreferencesContext';
 import {
   BACKUP_DESTINATIONS,
+  describeChanges,
+  describeDestinationLag,
+  formatLastBackupTime,
   isBackupOverdue,
 } from '../../domain/backup/backupStatus';
-import {
-  describeChanges,
-  formatLastBackupTime,
-} from '../../domain/backup/describeStatus';
+import { describeProgress } from '../../domain/backup/describeBackup';
 import { formatDateTime } from '../../domain/time/formatDate';
 import { useBackupStatus } from '../../hooks/backup/useBackupStatus';
-import { sizes, spacing } from '../../theme/tokens';
+import { useToday } from '../../hooks/ui/useToday';
+import { spacing } from '../../theme/tokens';
 import { createStyleHook } from '../../theme/usePalette';
-import { AppText } from '../ui/AppText';
+import { AppText, WarningText } from '../ui/AppText';
 import { TouchableCard } from '../ui/Card';
-import { Icon } from '../ui/Icon';
+import { Chevron, Icon } from '../ui/Icon';
+import { Fill, Row } from '../ui/Layout';
+import { ProgressBar } from '../ui/ProgressBar';
 import { ValueRow } from '../ui/ValueRow';
-import { BackupProgressBar } from './BackupProgressBar';
 import { DatabaseDamageBanner } from './DatabaseDamageBanner';
 
 /** Home's card for the last backup. */
@@ -29,6 +31,8 @@ export function BackupStatusCard() {
   const styles = useStyles();
   const status = useBackupStatus();
   const { backgroundProgress } = useBackupTaskRunner();
+  // Renders again on a new day, when the backup may have become overdue.
+  useToday();
   if (!status) {
     return <DatabaseDamageBanner />;
   }
@@ -42,12 +46,12 @@ export function BackupStatusCard() {
         style={[styles.card, isOverdue && styles.overdue]}
         testID="backup-status"
       >
-        <View style={styles.header}>
+        <Row gap="gap">
           <Icon
             name={isOverdue ? 'warning-outline' : 'cloud-upload-outline'}
             color={isOverdue ? 'warning' : 'accent'}
           />
-          <View style={styles.texts}>
+          <Fill>
             <AppText
               variant="bodyStrong"
               color={isOverdue ? 'warning' : 'text'}
@@ -60,45 +64,47 @@ export function BackupStatusCard() {
             >
               {describeChanges(status, context)}
             </AppText>
-          </View>
-          <Icon
-            name="chevron-forward"
-            color="mutedText"
-            size={sizes.iconSmall}
-          />
-        </View>
+          </Fill>
+          <Chevron />
+        </Row>
         {status.lastBackups.length > 0 && (
           <View>
-            {BACKUP_DESTINATIONS.map(destination => (
-              <ValueRow
-                key={destination}
-                label={t(`backup.${destination}`)}
-                text={formatLastBackupTime(status, destination, context)}
-              />
-            ))}
+            {BACKUP_DESTINATIONS.map(destination => {
+              const lag = describeDestinationLag(status, destination, context);
+              return (
+                <View key={destination}>
+                  <ValueRow
+                    label={t(`backup.${destination}`)}
+                    text={formatLastBackupTime(status, destination, context)}
+                  />
+                  <WarningText>{lag}</WarningText>
+                </View>
+              );
+            })}
           </View>
         )}
-        {backgroundProgress && <BackupProgressBar {...backgroundProgress} />}
+        {backgroundProgress && (
+          <ProgressBar
+            label={describeProgress(backgroundProgress, context)}
+            fraction={backgroundProgress.fraction}
+          />
+        )}
         {!backgroundProgress && status.pendingArchive && (
-          <AppText variant="small" color="warning">
+          <WarningText>
             {t('backup.pendingNotice', {
               time: formatDateTime(status.pendingArchive.createdAt, language),
             })}
-          </AppText>
+          </WarningText>
         )}
       </TouchableCard>
     </>
   );
 }
 
-const useStyles = createStyleHook(colors =>
-  StyleSheet.create({
-    card: { gap: spacing.sm, paddingVertical: spacing.gap },
-    overdue: {
-      borderColor: colors.warning,
-      backgroundColor: colors.warningSurface,
-    },
-    header: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
-    texts: { flex: 1 },
-  }),
-);
+const useStyles = createStyleHook(colors => ({
+  card: { gap: spacing.sm, paddingVertical: spacing.gap },
+  overdue: {
+    borderColor: colors.warning,
+    backgroundColor: colors.warningSurface,
+  },
+}));

@@ -1,16 +1,67 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useBackButton } from '../../hooks/useBackButton';
-import type { BackupProgress } from '../../domain/backup/backupTask';
-import type { RunningTask } from '../../hooks/backup/useRunningTask';
+import {
+  type BackupTaskName,
+  BACKUP_TASK_LABELS,
+} from '../../context/BackupTaskContext';
+import { useFormatContext } from '../../context/PreferencesContext';
+import type {
+  BackupAnswer,
+  BackupProgress,
+  BackupQuestion,
+} from '../../domain/backup/backupTask';
+import { describeProgress } from '../../domain/backup/describeBackup';
+import { useBackButton } from '../../hooks/ui/useBackButton';
 import { createStyleHook } from '../../theme/usePalette';
-import { AppText } from '../ui/AppText';
+import { TaskProgress } from '../tasks/TaskProgress';
+import { MutedText } from '../ui/AppText';
 import { FooterButton } from '../ui/Button';
 import { ScrollBody } from '../ui/Screen';
 import { SheetPanel } from '../ui/Sheet';
-import { BackupProgressBar } from './BackupProgressBar';
-import { BACKUP_TASK_LABELS } from './backupTaskLabels';
+import { BackupListPanel } from './BackupListPanel';
+import { ConflictPanel } from './ConflictPanel';
 import { FileDeliveryPanel } from './FileDeliveryPanel';
+import { MergePanel } from './MergePanel';
+import { TransferPanel } from './TransferPanel';
+
+/** The question that the task is waiting on. */
+export interface BackupPrompt {
+  question: BackupQuestion;
+  isDialog: boolean;
+  onAnswer(answer: BackupAnswer): void;
+}
+
+/** The questions that need more than a dialog's text and buttons. */
+function QuestionPanel({ question, onAnswer }: BackupPrompt) {
+  switch (question.kind) {
+    case 'deliverFile':
+      return <FileDeliveryPanel {...question} onAnswer={onAnswer} />;
+    case 'chooseBackup':
+      return <BackupListPanel {...question} onAnswer={onAnswer} />;
+    case 'restoreMode':
+      return <MergePanel {...question} onAnswer={onAnswer} />;
+    case 'conflict':
+      return (
+        <ConflictPanel
+          key={question.conflictIndex}
+          {...question}
+          onAnswer={onAnswer}
+        />
+      );
+    case 'transfer':
+      return <TransferPanel {...question} onAnswer={onAnswer} />;
+    default:
+      return null;
+  }
+}
+
+interface BackupTaskPanelProps {
+  name: BackupTaskName;
+  progress: BackupProgress;
+  prompt: BackupPrompt | null;
+  isCancelling: boolean;
+  onCancel(): void;
+  onMoveToBackground(): void;
+}
 
 /** Covers the app while a task runs. It is no native modal, because its dialogs must lie above it. */
 export function BackupTaskPanel({
@@ -18,39 +69,29 @@ export function BackupTaskPanel({
   progress,
   prompt,
   isCancelling,
-  cancelTask,
-  moveToBackground,
-}: RunningTask & { progress: BackupProgress }) {
-  const { t } = useTranslation();
+  onCancel,
+  onMoveToBackground,
+}: BackupTaskPanelProps) {
+  const context = useFormatContext();
+  const { t } = context;
   const styles = useStyles();
   const title = t(BACKUP_TASK_LABELS[name].titleKey);
   // An upload reads only its finished archive. Every other phase needs the records to stay as they are.
   const canRunInBackground = progress.phase === 'uploading' && !isCancelling;
 
   useBackButton(() => {
-    prompt?.sendAnswer('cancel');
+    prompt?.onAnswer('cancel');
     if (canRunInBackground) {
-      moveToBackground();
+      onMoveToBackground();
     }
   });
 
-  const footer = (
-    <>
-      <FooterButton
-        label={t(isCancelling ? 'backup.stopping' : 'common.cancel')}
-        variant="secondary"
-        isBusy={isCancelling}
-        onPress={cancelTask}
-        testID="backup-cancel"
-      />
-      {canRunInBackground && (
-        <FooterButton
-          label={t('backup.keepWorking')}
-          onPress={moveToBackground}
-          testID="backup-background"
-        />
-      )}
-    </>
+  const footer = canRunInBackground && (
+    <FooterButton
+      label={t('backup.keepWorking')}
+      onPress={onMoveToBackground}
+      testID="backup-background"
+    />
   );
   return (
     <View
@@ -60,15 +101,19 @@ export function BackupTaskPanel({
       style={[StyleSheet.absoluteFill, styles.scrim]}
       testID="backup-panel"
     >
-      {prompt?.question.kind === 'deliverFile' ? (
-        <FileDeliveryPanel {...prompt.question} onAnswer={prompt.sendAnswer} />
+      {prompt ? (
+        <QuestionPanel {...prompt} />
       ) : (
         <SheetPanel title={title} footer={footer}>
           <ScrollBody>
-            <BackupProgressBar {...progress} />
-            <AppText variant="small" color="mutedText">
-              {t('backup.keepOpen')}
-            </AppText>
+            <TaskProgress
+              label={describeProgress(progress, context)}
+              fraction={progress.fraction}
+              isCancelling={isCancelling}
+              onCancel={onCancel}
+              cancelTestID="backup-cancel"
+            />
+            <MutedText>{t('backup.keepOpen')}</MutedText>
           </ScrollBody>
         </SheetPanel>
       )}
@@ -76,6 +121,6 @@ export function BackupTaskPanel({
   );
 }
 
-const useStyles = createStyleHook(colors =>
-  StyleSheet.create({ scrim: { backgroundColor: colors.scrim } }),
-);
+const useStyles = createStyleHook(colors => ({
+  scrim: { backgroundColor: colors.scrim },
+}));

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import {
+  BACKUP_TASK_LABELS,
   useBackupTaskRunner,
   type BackupTaskName,
 } from '../../context/BackupTaskContext';
@@ -10,7 +11,6 @@ import { toAppError, type ErrorCode } from '../../domain/errors';
 import { Banner, ErrorBanner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { LinkRow } from '../ui/LinkRow';
-import { BACKUP_TASK_LABELS } from './backupTaskLabels';
 
 const PERMANENT_ERROR_CODES: ErrorCode[] = [
   'driveNotConfigured',
@@ -38,24 +38,22 @@ export function BackupTaskRow({
   const { titleKey, icon } = BACKUP_TASK_LABELS[name];
   useEffect(() => clearOutcome, [clearOutcome]);
 
-  async function runTask(isRetry: boolean) {
-    if (await startTask(name, task => runUseCase(task, isRetry))) {
-      onSuccess?.();
-    }
-  }
+  const runTask = (isRetry: boolean) =>
+    startTask(
+      { name, runUseCase: task => runUseCase(task, isRetry) },
+      onSuccess,
+    );
 
   return (
     <>
-      {outcome?.name === name && 'result' in outcome && (
+      {outcome?.name === name && outcome.result && (
         <Banner
-          tone={
-            outcome.result.damagedPhotos.photoCount > 0 ? 'warning' : 'info'
-          }
+          tone={outcome.result.damagedFiles.fileCount > 0 ? 'warning' : 'info'}
           message={describeResult(outcome.result, context)}
           testID="backup-result"
         />
       )}
-      {outcome?.name === name && 'error' in outcome && (
+      {outcome?.name === name && outcome.error && (
         <ErrorBanner error={outcome.error}>
           {!PERMANENT_ERROR_CODES.includes(toAppError(outcome.error).code) && (
             <Button

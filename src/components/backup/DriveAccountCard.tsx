@@ -1,21 +1,21 @@
 import { useQuery } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useBackupTaskRunner } from '../../context/BackupTaskContext';
+import { useFormatContext } from '../../context/PreferencesContext';
 import { useAdapters } from '../../context/ServicesContext';
-import { useNotices } from '../../hooks/useNotices';
+import { useNotices } from '../../hooks/ui/useNotices';
 import {
   deleteDriveAccount,
   loadDriveAccount,
-} from '../../repositories/driveAccountRepository';
+} from '../../repositories/backup/driveAccountRepository';
 import { spacing } from '../../theme/tokens';
-import { AppText } from '../ui/AppText';
+import { AppText, MutedText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 
 /** The signed-in Google account, with a button to sign out. */
 export function DriveAccountCard() {
-  const { t } = useTranslation();
+  const { t } = useFormatContext();
   const { secrets } = useAdapters();
   const { backgroundProgress } = useBackupTaskRunner();
   const { showError, showNotice } = useNotices();
@@ -36,9 +36,7 @@ export function DriveAccountCard() {
   return (
     <Card style={styles.card} testID="drive-account">
       <View style={styles.texts}>
-        <AppText variant="small" color="mutedText">
-          {t('backup.signedIn')}
-        </AppText>
+        <MutedText>{t('backup.signedIn')}</MutedText>
         <AppText variant="smallStrong">{email}</AppText>
       </View>
       <Button

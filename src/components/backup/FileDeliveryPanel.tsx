@@ -1,42 +1,26 @@
 import { View } from 'react-native';
+import type { QuestionProps } from '../../context/BackupTaskContext';
 import { useFormatContext } from '../../context/PreferencesContext';
-import type { BackupAnswer } from '../../domain/backup/backupTask';
 import { formatTransferSize } from '../../domain/backup/describeBackup';
-import { AppText } from '../ui/AppText';
+import { AppText, MutedText } from '../ui/AppText';
 import { Banner } from '../ui/Banner';
-import { FooterButton } from '../ui/Button';
+import { DeliveryButtons } from '../ui/Button';
 import { ScrollBody } from '../ui/Screen';
 import { SheetPanel } from '../ui/Sheet';
-
-interface FileDeliveryPanelProps {
-  fileName: string;
-  sizeBytes: number;
-  onAnswer(answer: BackupAnswer): void;
-}
 
 export function FileDeliveryPanel({
   fileName,
   sizeBytes,
   onAnswer,
-}: FileDeliveryPanelProps) {
+}: QuestionProps<'deliverFile'>) {
   const context = useFormatContext();
   const { t } = context;
   const footer = (
-    <>
-      <FooterButton
-        label={t('common.save')}
-        icon="download-outline"
-        variant="secondary"
-        onPress={() => onAnswer('confirm')}
-        testID="file-save"
-      />
-      <FooterButton
-        label={t('common.share')}
-        icon="share-social-outline"
-        onPress={() => onAnswer('alternative')}
-        testID="file-share"
-      />
-    </>
+    <DeliveryButtons
+      name="file"
+      onSave={() => onAnswer('confirm')}
+      onShare={() => onAnswer('alternative')}
+    />
   );
   return (
     <SheetPanel
@@ -48,9 +32,7 @@ export function FileDeliveryPanel({
         <Banner tone="warning" message={t('backup.fileWarning')} />
         <View>
           <AppText variant="smallStrong">{fileName}</AppText>
-          <AppText variant="small" color="mutedText">
-            {formatTransferSize(sizeBytes, context)}
-          </AppText>
+          <MutedText>{formatTransferSize(sizeBytes, context)}</MutedText>
         </View>
       </ScrollBody>
     </SheetPanel>

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
+import { useFormatContext } from '../../context/PreferencesContext';
 import { useAdapters } from '../../context/ServicesContext';
-import type { RestoreTarget } from '../../services/backup/restoreTarget';
-import { restoreFromDrive } from '../../usecases/restoreFromDrive';
-import { restoreFromFile } from '../../usecases/restoreFromFile';
+import type { RestoreTarget } from '../../services/backup/restore/restoreTarget';
+import { restoreFromDrive } from '../../usecases/backup/restoreFromDrive';
+import { restoreFromFile } from '../../usecases/backup/restoreFromFile';
 import { BackupTaskRow } from './BackupTaskRow';
 import { DriveAccountCard } from './DriveAccountCard';
 
@@ -12,21 +12,18 @@ interface RestoreRowsProps {
 }
 
 export function RestoreRows({ target, onRestored }: RestoreRowsProps) {
-  const { t } = useTranslation();
+  const { t } = useFormatContext();
   const hasDrive = useAdapters().getDriveEndpoint() !== null;
   return (
     <>
       <BackupTaskRow
         name="restore-drive"
-        subtitle={t(
-          hasDrive ? 'backup.restoreFromDriveHint' : 'backup.unavailable',
-        )}
+        subtitle={hasDrive ? undefined : t('backup.unavailable')}
         runUseCase={task => restoreFromDrive(target, task)}
         onSuccess={onRestored}
       />
       <BackupTaskRow
         name="restore-file"
-        subtitle={t('backup.restoreFromFileHint')}
         runUseCase={task => restoreFromFile(target, task)}
         onSuccess={onRestored}
       />

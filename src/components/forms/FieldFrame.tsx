@@ -1,12 +1,14 @@
-import type { PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { radius, sizes, spacing } from '../../theme/tokens';
+import { createContext, memo, useContext, type PropsWithChildren } from 'react';
+import type { ColorName } from '../../theme/palettes';
+import { radius, sizes } from '../../theme/tokens';
 import { createStyleHook } from '../../theme/usePalette';
-import { AppText } from '../ui/AppText';
+import { AppText, MutedText } from '../ui/AppText';
+import type { IconName } from '../ui/Icon';
+import { Column } from '../ui/Layout';
 
 const REQUIRED_MARK = '\u00A0*';
 
-export interface FieldFrameProps {
+interface FieldFrameProps {
   /** Gives the test ids `field-<name>` and `error-<name>`. */
   name: string;
   label: string;
@@ -20,10 +22,52 @@ export interface FieldProps<Value> extends FieldFrameProps {
   onChange(value: Value): void;
 }
 
-export interface FieldOption<Value extends string> {
+interface FieldOption<Value extends string> {
   value: Value;
   label: string;
+  /** Only chips show an icon and a colour. */
+  icon?: IconName;
+  color?: ColorName;
 }
+
+export interface ChoiceProps<Value extends string> extends FieldProps<Value> {
+  options: readonly FieldOption<Value>[];
+}
+
+/** False inside a row that shows the errors of its narrow fields across its own width. */
+export const InlineErrorContext = createContext(true);
+
+/** label names the field, for an error that is not directly below it. */
+export function FieldError({
+  name,
+  error,
+  label,
+}: Pick<FieldFrameProps, 'name' | 'error'> & { label?: string }) {
+  return useContext(InlineErrorContext) && error ? (
+    <AppText role="alert" variant="small" color="danger">
+      {label && `${label}: `}
+      <AppText variant="small" color="danger" testID={`error-${name}`}>
+        {error}
+      </AppText>
+    </AppText>
+  ) : null;
+}
+
+const FieldLabel = memo(function FieldLabelContent({
+  label,
+  isRequired,
+}: Pick<FieldFrameProps, 'label' | 'isRequired'>) {
+  return (
+    <AppText variant="label" color="secondaryText">
+      {label}
+      {isRequired && (
+        <AppText variant="label" color="danger">
+          {REQUIRED_MARK}
+        </AppText>
+      )}
+    </AppText>
+  );
+});
 
 /** The label above a control, and its hint and error below. */
 export function FieldFrame({
@@ -34,34 +78,15 @@ export function FieldFrame({
   error,
   children,
 }: PropsWithChildren<FieldFrameProps>) {
-  const styles = useStyles();
   return (
-    <View style={styles.frame}>
-      <AppText variant="label" color="secondaryText">
-        {label}
-        {isRequired && (
-          <AppText variant="label" color="danger">
-            {REQUIRED_MARK}
-          </AppText>
-        )}
-      </AppText>
+    <Column gap="xs">
+      <FieldLabel label={label} isRequired={isRequired} />
       {children}
-      {error ? (
-        <AppText
-          role="alert"
-          variant="small"
-          color="danger"
-          testID={`error-${name}`}
-        >
-          {error}
-        </AppText>
-      ) : null}
-      {hint ? (
-        <AppText variant="small" color="mutedText" testID={`hint-${name}`}>
-          {hint}
-        </AppText>
-      ) : null}
-    </View>
+      <FieldError name={name} error={error} />
+      <MutedText variant="caption" testID={`hint-${name}`}>
+        {hint}
+      </MutedText>
+    </Column>
   );
 }
 
@@ -71,16 +96,13 @@ export function useInputBoxStyle(error: string | undefined) {
   return [styles.box, Boolean(error) && styles.invalidBox];
 }
 
-const useStyles = createStyleHook(colors =>
-  StyleSheet.create({
-    frame: { gap: spacing.xs },
-    box: {
-      minHeight: sizes.touchTarget,
-      borderRadius: radius.md,
-      borderWidth: sizes.border,
-      borderColor: colors.inputBorder,
-      backgroundColor: colors.background,
-    },
-    invalidBox: { borderWidth: 2 * sizes.border, borderColor: colors.danger },
-  }),
-);
+const useStyles = createStyleHook(colors => ({
+  box: {
+    minHeight: sizes.touchTarget,
+    borderRadius: radius.md,
+    borderWidth: sizes.border,
+    borderColor: colors.inputBorder,
+    backgroundColor: colors.background,
+  },
+  invalidBox: { borderWidth: 2 * sizes.border, borderColor: colors.danger },
+}));

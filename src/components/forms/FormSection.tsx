@@ -1,88 +1,121 @@
 import { useState, type PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { radius, spacing } from '../../theme/tokens';
+import { View } from 'react-native';
+import { useFormatContext } from '../../context/PreferencesContext';
+import { radius, sizes, spacing } from '../../theme/tokens';
 import { createStyleHook } from '../../theme/usePalette';
-import { AppText } from '../ui/AppText';
+import { AppText, Heading } from '../ui/AppText';
 import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
+import { Chevron } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
-interface FormSectionProps {
-  sectionNumber: number;
+export function SectionCard({ children }: PropsWithChildren) {
+  return <Card style={useStyles().card}>{children}</Card>;
+}
+
+interface SectionTitleProps {
+  sectionNumber?: number;
   title: string;
 }
 
-export function FormSection({
-  sectionNumber,
-  title,
-  children,
-}: PropsWithChildren<FormSectionProps>) {
+function SectionTitle({ sectionNumber, title }: SectionTitleProps) {
   const styles = useStyles();
   return (
-    <Card style={styles.card}>
-      <View style={styles.header}>
+    <>
+      {sectionNumber !== undefined && (
         <View style={styles.disc}>
-          <AppText variant="smallStrong" color="onAccent">
+          <AppText variant="label" color="onAccent">
             {sectionNumber}
           </AppText>
         </View>
-        <AppText role="heading" variant="bodyStrong" style={styles.title}>
-          {title}
-        </AppText>
-      </View>
-      {children}
-    </Card>
+      )}
+      <Heading style={styles.title}>{title}</Heading>
+    </>
   );
 }
 
-/** Optional fields, collapsed until a tap, or until hasContent says that one is filled or invalid. */
-export function MoreDetailsSection({
-  hasContent,
+export function FormSection({
   children,
-}: PropsWithChildren<{ hasContent: boolean }>) {
+  ...titleProps
+}: PropsWithChildren<SectionTitleProps>) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  return (
+    <SectionCard>
+      <View style={[styles.header, styles.staticHeader]}>
+        <SectionTitle {...titleProps} />
+      </View>
+      <View style={styles.body}>{children}</View>
+    </SectionCard>
+  );
+}
+
+interface MoreDetailsProps extends Partial<SectionTitleProps> {
+  /** Opens the section, which then stays open until a tap. */
+  isForcedOpen: boolean;
+  /** How many of its fields hold a value. */
+  filledCount?: number;
+  onToggle?(): void;
+}
+
+/** Optional fields, collapsed until a tap. */
+export function MoreDetailsSection({
+  sectionNumber,
+  title,
+  isForcedOpen,
+  filledCount = 0,
+  onToggle,
+  children,
+}: PropsWithChildren<MoreDetailsProps>) {
+  const styles = useStyles();
+  const { t } = useFormatContext();
   const [isExpanded, setIsExpanded] = useState(false);
-  if (hasContent && !isExpanded) {
+  if (isForcedOpen && !isExpanded) {
     setIsExpanded(true);
   }
   return (
-    <Card style={[styles.card, !isExpanded && styles.collapsedCard]}>
+    <SectionCard>
       <Touchable
         aria-expanded={isExpanded}
-        onPress={() => setIsExpanded(!isExpanded)}
+        onPress={() => {
+          setIsExpanded(!isExpanded);
+          onToggle?.();
+        }}
         style={styles.header}
         testID="more-details"
       >
-        <AppText variant="bodyStrong" style={styles.title}>
-          {t('form.more')}
-        </AppText>
-        {!hasContent && (
-          <Icon
-            name={isExpanded ? 'chevron-up' : 'chevron-down'}
-            color="mutedText"
-          />
+        <SectionTitle
+          sectionNumber={sectionNumber}
+          title={title ?? t('form.more')}
+        />
+        {filledCount > 0 && (
+          <AppText variant="smallStrong" color="accent">
+            {t('form.filledCount', { filledCount })}
+          </AppText>
         )}
+        {!isForcedOpen && <Chevron direction={isExpanded ? 'up' : 'down'} />}
       </Touchable>
-      {isExpanded && children}
-    </Card>
+      {isExpanded && <View style={styles.body}>{children}</View>}
+    </SectionCard>
   );
 }
 
-const useStyles = createStyleHook(colors =>
-  StyleSheet.create({
-    card: { padding: spacing.gap, borderRadius: radius.lg },
-    collapsedCard: { paddingVertical: spacing.xs },
-    header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-    disc: {
-      minWidth: spacing.xl,
-      minHeight: spacing.xl,
-      alignItems: 'center',
-      justifyContent: 'center',
-      borderRadius: spacing.xl,
-      backgroundColor: colors.accent,
-    },
-    title: { flex: 1 },
-  }),
-);
+const useStyles = createStyleHook(colors => ({
+  card: {
+    gap: 0,
+    paddingHorizontal: spacing.gap,
+    paddingVertical: 0,
+    borderRadius: radius.lg,
+  },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  staticHeader: { paddingVertical: spacing.sm },
+  body: { gap: spacing.sm, paddingBottom: spacing.gap },
+  disc: {
+    minWidth: sizes.icon,
+    minHeight: sizes.icon,
+    paddingHorizontal: spacing.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: sizes.icon,
+    backgroundColor: colors.accent,
+  },
+  title: { flex: 1 },
+}));

@@ -1,20 +1,14 @@
 import { Picker } from '@react-native-picker/picker';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { useFormatContext } from '../../context/PreferencesContext';
 import { sizes, spacing, typography } from '../../theme/tokens';
 import { createStyleHook, usePalette } from '../../theme/usePalette';
-import {
-  FieldFrame,
-  useInputBoxStyle,
-  type FieldOption,
-  type FieldProps,
-} from './FieldFrame';
+import { FieldFrame, useInputBoxStyle, type ChoiceProps } from './FieldFrame';
 
 /** iOS draws the picker as an inline wheel; this height shows three rows. */
 const WHEEL_HEIGHT = 120;
 
-interface PickerFieldProps<Value extends string> extends FieldProps<Value> {
-  options: readonly FieldOption<Value>[];
+interface PickerFieldProps<Value extends string> extends ChoiceProps<Value> {
   /** Adds a first option whose value is the empty string. */
   hasEmptyOption?: boolean;
 }
@@ -28,7 +22,7 @@ export function PickerField<Value extends string>({
 }: PickerFieldProps<Value>) {
   const styles = useStyles();
   const colors = usePalette();
-  const { t } = useTranslation();
+  const { t } = useFormatContext();
   const boxStyle = useInputBoxStyle(frameProps.error);
   const items = hasEmptyOption
     ? [{ value: '', label: t('common.choose') }, ...options]
@@ -60,21 +54,19 @@ export function PickerField<Value extends string>({
   );
 }
 
-const useStyles = createStyleHook(colors =>
-  StyleSheet.create({
-    box: { overflow: 'hidden', paddingHorizontal: spacing.sm },
-    picker: {
-      minHeight: sizes.touchTarget,
-      borderWidth: 0,
-      fontSize: typography.body.fontSize,
-      color: colors.text,
-      backgroundColor: colors.background,
-    },
-    item: {
-      fontSize: typography.body.fontSize,
-      color: colors.text,
-      backgroundColor: colors.background,
-    },
-    wheel: { height: WHEEL_HEIGHT },
-  }),
-);
+const useStyles = createStyleHook(colors => ({
+  box: { overflow: 'hidden', paddingHorizontal: spacing.sm },
+  picker: {
+    minHeight: sizes.touchTarget,
+    borderWidth: 0,
+    fontSize: typography.body.fontSize,
+    color: colors.text,
+    backgroundColor: colors.background,
+  },
+  item: {
+    fontSize: typography.body.fontSize,
+    color: colors.text,
+    backgroundColor: colors.background,
+  },
+  wheel: { height: WHEEL_HEIGHT },
+}));

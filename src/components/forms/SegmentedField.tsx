@@ -1,18 +1,9 @@
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme/tokens';
+import { View } from 'react-native';
+import { sizes, spacing } from '../../theme/tokens';
 import { createStyleHook } from '../../theme/usePalette';
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
-import {
-  FieldFrame,
-  useInputBoxStyle,
-  type FieldOption,
-  type FieldProps,
-} from './FieldFrame';
-
-interface SegmentedFieldProps<Value extends string> extends FieldProps<Value> {
-  options: readonly FieldOption<Value>[];
-}
+import { FieldFrame, useInputBoxStyle, type ChoiceProps } from './FieldFrame';
 
 /** A choice of two or three short options. Each has the test id `field-<name>-<value>`. */
 export function SegmentedField<Value extends string>({
@@ -20,7 +11,7 @@ export function SegmentedField<Value extends string>({
   onChange,
   options,
   ...frameProps
-}: SegmentedFieldProps<Value>) {
+}: ChoiceProps<Value>) {
   const styles = useStyles();
   const boxStyle = useInputBoxStyle(frameProps.error);
   const testID = `field-${frameProps.name}`;
@@ -32,7 +23,7 @@ export function SegmentedField<Value extends string>({
         style={[boxStyle, styles.group]}
         testID={testID}
       >
-        {options.map(option => {
+        {options.map((option, index) => {
           const isSelected = option.value === value;
           return (
             <Touchable
@@ -40,7 +31,11 @@ export function SegmentedField<Value extends string>({
               role="radio"
               aria-checked={isSelected}
               onPress={() => onChange(option.value)}
-              style={[styles.segment, isSelected && styles.selected]}
+              style={[
+                styles.segment,
+                index > 0 && styles.divided,
+                isSelected && styles.selected,
+              ]}
               testID={`${testID}-${option.value}`}
             >
               <AppText
@@ -58,16 +53,15 @@ export function SegmentedField<Value extends string>({
   );
 }
 
-const useStyles = createStyleHook(colors =>
-  StyleSheet.create({
-    group: { flexDirection: 'row', overflow: 'hidden' },
-    segment: {
-      flexGrow: 1,
-      flexShrink: 1,
-      justifyContent: 'center',
-      padding: spacing.xs,
-    },
-    selected: { backgroundColor: colors.accent },
-    label: { textAlign: 'center' },
-  }),
-);
+const useStyles = createStyleHook(colors => ({
+  group: { flexDirection: 'row', overflow: 'hidden' },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'center',
+    padding: spacing.xs,
+  },
+  divided: { borderLeftWidth: sizes.border, borderColor: colors.inputBorder },
+  selected: { backgroundColor: colors.accent },
+  label: { textAlign: 'center' },
+}));

@@ -1,8 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { sizes, spacing } from '../../theme/tokens';
 import { createStyleHook } from '../../theme/usePalette';
-import { AppText } from '../ui/AppText';
+import { AppText, MutedText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
+import { Fill } from '../ui/Layout';
 import { Touchable } from '../ui/Touchable';
 import type { FieldProps } from './FieldFrame';
 
@@ -23,14 +24,10 @@ export function SwitchField({
       style={styles.row}
       testID={`field-${name}`}
     >
-      <View style={styles.texts}>
+      <Fill>
         <AppText>{label}</AppText>
-        {hint ? (
-          <AppText variant="small" color="mutedText">
-            {hint}
-          </AppText>
-        ) : null}
-      </View>
+        <MutedText>{hint}</MutedText>
+      </Fill>
       <View style={[styles.track, value && styles.activeTrack]}>
         <View style={styles.thumb}>
           {value && (
@@ -42,24 +39,21 @@ export function SwitchField({
   );
 }
 
-const useStyles = createStyleHook(colors =>
-  StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
-    texts: { flex: 1 },
-    track: {
-      width: sizes.touchTarget + spacing.xs,
-      padding: spacing.xs,
-      borderRadius: sizes.icon,
-      backgroundColor: colors.inputBorder,
-    },
-    activeTrack: { alignItems: 'flex-end', backgroundColor: colors.accent },
-    thumb: {
-      width: sizes.icon,
-      height: sizes.icon,
-      alignItems: 'center',
-      justifyContent: 'center',
-      borderRadius: sizes.icon / 2,
-      backgroundColor: colors.background,
-    },
-  }),
-);
+const useStyles = createStyleHook(colors => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
+  track: {
+    width: sizes.touchTarget + spacing.xs,
+    padding: spacing.xs,
+    borderRadius: sizes.icon,
+    backgroundColor: colors.inputBorder,
+  },
+  activeTrack: { alignItems: 'flex-end', backgroundColor: colors.accent },
+  thumb: {
+    width: sizes.icon,
+    height: sizes.icon,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: sizes.icon / 2,
+    backgroundColor: colors.background,
+  },
+}));

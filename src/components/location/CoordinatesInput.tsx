@@ -1,23 +1,22 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useFormatContext } from '../../context/PreferencesContext';
-import { formatCoordinates } from '../../domain/geo/formatCoordinates';
+import { formatCoordinates } from '../../domain/location/formatCoordinates';
 import {
   isInGujarat,
   swapIntoGujarat,
   type Coordinates,
-} from '../../domain/geo/location';
+} from '../../domain/location/location';
 import type { ParseResult } from '../../domain/parsing/parseResult';
 import type { FieldProps } from '../forms/FieldFrame';
 import { TextField } from '../forms/TextField';
-import { AppText } from '../ui/AppText';
+import { AppText, MutedText } from '../ui/AppText';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
-import { CoordinatesText } from './CoordinatesText';
 
 interface CoordinatesInputProps extends FieldProps<string> {
   /** The result of parsing value; null while value is blank. */
-  result: ParseResult<Coordinates | null> | null;
+  result: ParseResult<Coordinates | undefined> | null;
 }
 
 /** The box for typed or pasted coordinates, with the point that was read or the cause of refusal. */
@@ -57,10 +56,14 @@ export function CoordinatesInput({
     >
       {point && (
         <View aria-live="polite">
-          <AppText variant="small" color="mutedText">
-            {t('location.understood')}
+          <MutedText>{t('location.understood')}</MutedText>
+          <AppText
+            selectable
+            variant="bodyStrong"
+            testID={`${name}-understood`}
+          >
+            {formatCoordinates(point, coordinateFormat)}
           </AppText>
-          <CoordinatesText coordinates={point} testID={`${name}-understood`} />
         </View>
       )}
       {point && !isInGujarat(point) && (

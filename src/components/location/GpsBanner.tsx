@@ -1,13 +1,13 @@
-import { useTranslation } from 'react-i18next';
-import { useGpsTracker } from '../../context/GpsContext';
-import type { GpsStatus } from '../../domain/geo/gpsFix';
-import { useNotices } from '../../hooks/useNotices';
+import { useFormatContext } from '../../context/PreferencesContext';
+import type { GpsStatus } from '../../domain/location/gpsFix';
+import { useGpsTracker } from '../../hooks/location/useGps';
+import { useNotices } from '../../hooks/ui/useNotices';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 
 /** Says why there is no precise fix, with a button for the next step. Renders nothing when fixed. */
 export function GpsBanner({ status }: { status: GpsStatus }) {
-  const { t } = useTranslation();
+  const { t } = useFormatContext();
   const { requestAccess } = useGpsTracker();
   const { showError } = useNotices();
   if (status === 'fixed') {

@@ -1,20 +1,39 @@
-import { useTranslation } from 'react-i18next';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { canBeSamePoint } from '../../domain/geo/gpsLocation';
-import { isPoorAccuracy, type Location } from '../../domain/geo/location';
+import { useFormatContext } from '../../context/PreferencesContext';
+import { canBeSamePoint } from '../../domain/location/gpsLocation';
+import { isPoorAccuracy, type Location } from '../../domain/location/location';
+import { useGpsSelector } from '../../hooks/location/useGps';
+import { useGpsTask } from '../../hooks/location/useGpsTask';
 import type { LocationActions } from '../../hooks/location/useLocationActions';
-import { useGpsSelector } from '../../hooks/useGps';
+import { useNotices } from '../../hooks/ui/useNotices';
+import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { WrapRow } from '../ui/Chip';
 import { AverageTask } from './tasks/AverageTask';
 import { BetterFixTask } from './tasks/BetterFixTask';
-import { FirstFixTask } from './tasks/FirstFixTask';
+import { GpsProgress } from './tasks/GpsProgress';
 
 interface GpsControlsProps {
   name: string;
   location: Location | null;
   isAccuracyAccepted: boolean;
+  /** False leaves only what needs the user's attention. */
+  isExpanded: boolean;
   actions: LocationActions;
+}
+
+/** Takes the next fix, after "Use current GPS" found none. */
+function FirstFixTask({ actions }: { actions: LocationActions }) {
+  const { t } = useFormatContext();
+  const { showNotice } = useNotices();
+  useGpsTask(actions.takeFix, () => {
+    actions.stopTask();
+    showNotice(t('location.noFix'));
+  });
+  return (
+    <GpsProgress message={t('location.locating')} onCancel={actions.stopTask} />
+  );
 }
 
 /** Shows the GPS task in progress, or the buttons that start one. */
@@ -22,9 +41,11 @@ export function GpsControls({
   name,
   location,
   isAccuracyAccepted,
+  isExpanded,
   actions,
 }: GpsControlsProps) {
-  const { t } = useTranslation();
+  const { t } = useFormatContext();
+  const [timedOutLocation, setTimedOutLocation] = useState<Location>();
   // Null without a fix. Elsewhere, as in an edit at home, GPS cannot improve the location.
   const isAtLocation = useGpsSelector(
     ({ fix }) => fix && location && canBeSamePoint(location, fix),
@@ -49,7 +70,11 @@ export function GpsControls({
   );
   if (actions.taskName === 'betterFix') {
     return (
-      <BetterFixTask location={location} actions={actions}>
+      <BetterFixTask
+        location={location}
+        actions={actions}
+        onTimeout={() => setTimedOutLocation(location)}
+      >
         {acceptButton}
       </BetterFixTask>
     );
@@ -57,6 +82,13 @@ export function GpsControls({
   if (isPoorAccuracy(location.accuracyM) && !isAccuracyAccepted) {
     return (
       <WrapRow>
+        {timedOutLocation && canBeSamePoint(timedOutLocation, location) && (
+          <Banner
+            tone="warning"
+            message={t('location.waitTimedOut')}
+            testID={`${name}-wait-timeout`}
+          />
+        )}
         {isAtLocation !== false && (
           <Button
             label={t('location.wait')}
@@ -69,7 +101,7 @@ export function GpsControls({
       </WrapRow>
     );
   }
-  return isAtLocation ? (
+  return isExpanded && isAtLocation ? (
     <Button
       variant="plain"
       icon="contract-outline"

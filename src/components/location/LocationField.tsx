@@ -1,44 +1,48 @@
-import { useTranslation } from 'react-i18next';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { parseLocationInput } from '../../domain/forms/formSchema';
+import { useFormatContext } from '../../context/PreferencesContext';
+import { parseLocationInput } from '../../domain/fields/locationCodec';
+import { isGpsUnavailable } from '../../domain/location/gpsFix';
 import {
   isPoorAccuracy,
-  type Coordinates,
+  type Location,
   type LocationInput,
-} from '../../domain/geo/location';
+} from '../../domain/location/location';
 import { normalizeText } from '../../domain/parsing/normalizeText';
+import { useGpsSelector } from '../../hooks/location/useGps';
 import { useLocationActions } from '../../hooks/location/useLocationActions';
-import { useGpsSelector } from '../../hooks/useGps';
 import { spacing } from '../../theme/tokens';
-import { FieldFrame, type FieldProps } from '../forms/FieldFrame';
-import { Button } from '../ui/Button';
+import { type FieldProps } from '../forms/FieldFrame';
+import { SourceButton } from '../forms/SourceButton';
 import { CoordinatesInput } from './CoordinatesInput';
 import { GpsBanner } from './GpsBanner';
 import { GpsControls } from './GpsControls';
 import { LiveGpsStatus } from './LiveGpsStatus';
-import { SelectedLocation } from './SelectedLocation';
-import { SourceButton } from './SourceButton';
+import { LocationLine } from './LocationLine';
 
 interface LocationFieldProps extends FieldProps<LocationInput> {
   /** True only for the main location of a new form. Automatic values have isAutomatic set. */
   canFillAutomatically: boolean;
-  /** The coordinates of the form's first photo that has any; offered while there is no location. */
-  photoCoordinates?: Coordinates;
+  renderCaption?(location: Location): ReactNode;
 }
 
+/** One line, which expands to the sources of a location on a tap, or when GPS cannot supply one. */
 export function LocationField({
+  name,
+  label,
+  isRequired,
   value,
   onChange,
   canFillAutomatically,
-  photoCoordinates,
   error,
-  ...frameProps
+  renderCaption,
 }: LocationFieldProps) {
-  const { name, label, isRequired } = frameProps;
-  const { t } = useTranslation();
+  const { t } = useFormatContext();
   const status = useGpsSelector(state => state.status);
   const actions = useLocationActions(value, onChange, canFillAutomatically);
+  const [isOpened, setIsOpened] = useState(false);
   const result = parseLocationInput(value);
+  const parsedLocation = (result.ok && result.value) || null;
   const isTyped = normalizeText(value.typedText) !== '';
   const location = isTyped ? null : value.location;
   const isEmpty = !isTyped && !location;
@@ -46,65 +50,100 @@ export function LocationField({
   const needsFix =
     actions.taskName !== null ||
     (!value.location && (isRequired || canFillAutomatically));
+  const isWaitingForFix = actions.isAwaitingFix && !isGpsUnavailable(status);
   const isLimitedByPermission =
     status === 'approximate' && isPoorAccuracy(location?.accuracyM ?? null);
+  const isTaskBlocked = actions.taskName !== null && isGpsUnavailable(status);
+  const isExpanded =
+    isOpened ||
+    (needsFix && isEmpty && !isWaitingForFix) ||
+    Boolean(error) ||
+    !result.ok;
+
+  function requestFix() {
+    // The other sources stay in view while the request waits.
+    setIsOpened(status !== 'fixed');
+    actions.requestFix();
+  }
+
+  function typeText(text: string) {
+    // Text that becomes valid must not collapse the box under the cursor.
+    setIsOpened(true);
+    actions.typeText(text);
+  }
+
   return (
-    <FieldFrame {...frameProps}>
-      <View style={styles.content} testID={`field-${name}`}>
-        {location && (
-          <SelectedLocation
-            name={name}
-            location={location}
-            onClear={isRequired ? undefined : actions.clearLocation}
-          />
-        )}
-        {(needsFix || isLimitedByPermission) && <GpsBanner status={status} />}
-        {!isTyped && (needsFix || location?.source === 'gps') && (
-          <LiveGpsStatus name={name} location={location} />
-        )}
-        <GpsControls
-          name={name}
-          location={location}
-          isAccuracyAccepted={value.isAccuracyAccepted}
-          actions={actions}
-        />
-        <View style={styles.sources}>
-          <SourceButton
-            icon="locate-outline"
-            label={t('location.useGps')}
-            onPress={actions.requestFix}
-            testID={`${name}-use-gps`}
-          />
-          <SourceButton
-            icon="map-outline"
-            label={t('location.pickOnMap')}
-            onPress={() => actions.openMap(result.ok ? result.value : null)}
-            testID={`${name}-pick-on-map`}
-          />
-        </View>
-        {photoCoordinates && isEmpty && (
-          <Button
-            variant="secondary"
-            icon="image-outline"
-            label={t('location.usePhoto')}
-            onPress={() => actions.setPoint(photoCoordinates, 'manual')}
-            testID={`${name}-use-photo`}
-          />
-        )}
-        <CoordinatesInput
+    <View style={styles.content} testID={`field-${name}`}>
+      <View style={styles.line}>
+        <LocationLine
           name={name}
           label={label}
-          error={error}
-          value={value.typedText}
-          onChange={actions.typeText}
-          result={isTyped ? result : null}
-        />
+          location={parsedLocation}
+          isWaitingForFix={isEmpty && isWaitingForFix}
+          isExpanded={isExpanded}
+          onPress={() => setIsOpened(!isExpanded)}
+        >
+          {parsedLocation && renderCaption?.(parsedLocation)}
+        </LocationLine>
       </View>
-    </FieldFrame>
+      {((isExpanded && needsFix) || isLimitedByPermission || isTaskBlocked) && (
+        <GpsBanner status={status} />
+      )}
+      {!isTyped && (needsFix || location?.source === 'gps') && (
+        <LiveGpsStatus
+          name={name}
+          location={location}
+          isExpanded={isExpanded}
+        />
+      )}
+      <GpsControls
+        name={name}
+        location={location}
+        isAccuracyAccepted={value.isAccuracyAccepted}
+        isExpanded={isExpanded}
+        actions={actions}
+      />
+      {isExpanded && (
+        <>
+          <View style={styles.sources}>
+            <SourceButton
+              icon="locate-outline"
+              label={t('location.useGps')}
+              onPress={requestFix}
+              testID={`${name}-use-gps`}
+            />
+            <SourceButton
+              icon="map-outline"
+              label={t('location.pickOnMap')}
+              onPress={() => actions.openMap(parsedLocation)}
+              testID={`${name}-pick-on-map`}
+            />
+            {location && !isRequired && (
+              <SourceButton
+                icon="close-outline"
+                label={t('common.clear')}
+                onPress={actions.clearLocation}
+                testID={`${name}-clear`}
+              />
+            )}
+          </View>
+          <CoordinatesInput
+            name={name}
+            label={label}
+            error={error}
+            value={value.typedText}
+            onChange={typeText}
+            result={isTyped ? result : null}
+          />
+        </>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm },
+  content: { gap: spacing.sm, paddingBottom: spacing.sm },
+  // The touch target of the line already holds the space below its text.
+  line: { marginBottom: -spacing.sm },
   sources: { flexDirection: 'row', gap: spacing.sm },
 });

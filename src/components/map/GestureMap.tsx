@@ -1,11 +1,15 @@
 import { useMemo, type PropsWithChildren } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import { Animated, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { MapRendererProps } from '../../adapters/map';
 import { expandViewport } from '../../domain/map/viewport';
 import { useMapGestures } from '../../hooks/map/useMapGestures';
-import { MarkerLayer } from './MarkerLayer';
-import { ShapeLayer } from './ShapeLayer';
+import { sizes } from '../../theme/tokens';
+import { createStyleHook } from '../../theme/usePalette';
+import { GroupLayers } from './GroupLayers';
+
+/** Wider than the finger that covers its centre. */
+const HOLD_RING_RADIUS = sizes.touchTarget;
 
 /** A map that the app draws itself. children is its background, drawn for expandViewport(viewport). */
 export function GestureMap({
@@ -14,8 +18,10 @@ export function GestureMap({
   children,
   ...cameraProps
 }: PropsWithChildren<MapRendererProps & { testID: string }>) {
+  const styles = useStyles();
   const { viewport } = cameraProps;
-  const { gesture, transform, isDraggingRef } = useMapGestures(cameraProps);
+  const { gesture, transform, isDraggingRef, heldPoint } =
+    useMapGestures(cameraProps);
   const layerViewport = useMemo(() => expandViewport(viewport), [viewport]);
   const { width, height } = layerViewport;
   const left = (viewport.width - width) / 2;
@@ -28,29 +34,38 @@ export function GestureMap({
           testID="map-layer"
         >
           {children}
-          {groups.map(({ key, shapes }) => (
-            <ShapeLayer
-              key={key}
-              name={key}
-              shapes={shapes}
-              viewport={layerViewport}
-            />
-          ))}
-          {groups.map(({ key, markers }) => (
-            <MarkerLayer
-              key={key}
-              markers={markers}
-              viewport={layerViewport}
-              isDraggingRef={isDraggingRef}
-            />
-          ))}
+          <GroupLayers
+            groups={groups}
+            viewport={layerViewport}
+            isDraggingRef={isDraggingRef}
+          />
         </Animated.View>
+        {heldPoint && (
+          <View
+            style={[styles.holdRing, { left: heldPoint.x, top: heldPoint.y }]}
+            testID="map-hold-ring"
+          />
+        )}
       </View>
     </GestureDetector>
   );
 }
 
-const styles = StyleSheet.create({
-  frame: { flex: 1, overflow: 'hidden' },
+const useStyles = createStyleHook(colors => ({
+  frame: {
+    flex: 1,
+    overflow: 'hidden',
+    backgroundColor: colors.secondSurface,
+  },
   layer: { position: 'absolute' },
-});
+  holdRing: {
+    position: 'absolute',
+    width: 2 * HOLD_RING_RADIUS,
+    height: 2 * HOLD_RING_RADIUS,
+    margin: -HOLD_RING_RADIUS,
+    borderRadius: HOLD_RING_RADIUS,
+    borderWidth: sizes.accentEdge,
+    borderColor: colors.accent,
+    pointerEvents: 'none',
+  },
+}));

@@ -9,7 +9,7 @@ import {
 } from '../../domain/map/viewport';
 import { sizes, spacing } from '../../theme/tokens';
 import { createStyleHook } from '../../theme/usePalette';
-import { MapText } from './MapText';
+import { MapText } from './MapSymbols';
 
 const LINE_OPACITY = 0.3;
 /** Keeps a parallel's label above the meridians' labels and the scale bar. */
@@ -43,13 +43,13 @@ export const GridLayer = memo(function GridLayerContent({
     >
       {parallels.map(({ degrees, label }) => {
         const top = toPoint({ lat: degrees, lng: 0 }).y;
-        const hasRoomForLabel =
+        const isLabelInBounds =
           top >= bottom &&
           top < layerViewport.height - bottom - BOTTOM_CLEARANCE;
         return (
           <Fragment key={label}>
             <View style={[styles.line, styles.parallel, { top }]} />
-            {hasRoomForLabel && (
+            {isLabelInBounds && (
               <MapText
                 color="secondaryText"
                 style={[styles.label, { top, left }]}
@@ -80,16 +80,14 @@ export const GridLayer = memo(function GridLayerContent({
   );
 });
 
-const useStyles = createStyleHook(colors =>
-  StyleSheet.create({
-    layer: { pointerEvents: 'none' },
-    line: {
-      position: 'absolute',
-      opacity: LINE_OPACITY,
-      backgroundColor: colors.inputBorder,
-    },
-    parallel: { width: '100%', height: sizes.border },
-    meridian: { width: sizes.border, height: '100%' },
-    label: { position: 'absolute' },
-  }),
-);
+const useStyles = createStyleHook(colors => ({
+  layer: { pointerEvents: 'none' },
+  line: {
+    position: 'absolute',
+    opacity: LINE_OPACITY,
+    backgroundColor: colors.inputBorder,
+  },
+  parallel: { width: '100%', height: sizes.border },
+  meridian: { width: sizes.border, height: '100%' },
+  label: { position: 'absolute' },
+}));

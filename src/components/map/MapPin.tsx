@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import type { RecordCluster } from '../../domain/map/clusters';
-import type { ColorName } from '../../theme/palettes';
-import { radius, sizes, spacing } from '../../theme/tokens';
+import type { RecordType } from '../../domain/records/record';
+import { RECORD_ICONS, radius, sizes, spacing } from '../../theme/tokens';
 import { createStyleHook, usePalette } from '../../theme/usePalette';
-import { Icon, type IconName } from '../ui/Icon';
-import { MapText } from './MapText';
+import { Icon } from '../ui/Icon';
+import { MapText } from './MapSymbols';
 
 /** The frame of MapPin and ClusterPin, whose tips touch its bottom edge. */
 export const PIN_LAYOUT = {
@@ -14,7 +14,15 @@ export const PIN_LAYOUT = {
 
 const HEAD_SIZE = 34;
 
-export function MapPin({ icon, color }: { icon: IconName; color: ColorName }) {
+interface MapPinProps {
+  recordType: RecordType;
+  /** Marks where the animal of a rescue was released. */
+  isRelease: boolean;
+  isDamaged?: boolean;
+}
+
+export function MapPin({ recordType, isRelease, isDamaged }: MapPinProps) {
+  const icon = isRelease ? 'flag-outline' : RECORD_ICONS[recordType];
   const styles = useStyles();
   return (
     <View style={styles.frame}>
@@ -23,10 +31,16 @@ export function MapPin({ icon, color }: { icon: IconName; color: ColorName }) {
           style={[
             StyleSheet.absoluteFill,
             styles.headShape,
-            { backgroundColor: usePalette()[color] },
+            {
+              backgroundColor: usePalette()[isDamaged ? 'warning' : recordType],
+            },
           ]}
         />
-        <Icon name={icon} color="onAccent" size={sizes.iconSmall} />
+        <Icon
+          name={isDamaged ? 'warning-outline' : icon}
+          color="onAccent"
+          size={sizes.iconSmall}
+        />
       </View>
     </View>
   );
@@ -63,39 +77,37 @@ export function ClusterPin({
   );
 }
 
-const useStyles = createStyleHook(colors =>
-  StyleSheet.create({
-    frame: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
-    head: {
-      width: HEAD_SIZE,
-      height: HEAD_SIZE,
-      alignItems: 'center',
-      justifyContent: 'center',
-      // The corner of the rotated square extends this far below it.
-      marginBottom: (HEAD_SIZE * (Math.SQRT2 - 1)) / 2,
-    },
-    headShape: {
-      borderRadius: HEAD_SIZE / 2,
-      borderBottomRightRadius: 0,
-      borderWidth: 2 * sizes.border,
-      borderColor: colors.background,
-      transform: [{ rotate: '45deg' }],
-    },
-    box: {
-      minWidth: HEAD_SIZE,
-      overflow: 'hidden',
-      borderRadius: radius.sm,
-      borderWidth: sizes.border,
-      borderColor: colors.secondaryText,
-      backgroundColor: colors.background,
-    },
-    count: { padding: sizes.border, textAlign: 'center' },
-    segments: { flexDirection: 'row' },
-    segment: { flex: 1, height: sizes.accentEdge },
-    stem: {
-      width: 2 * sizes.border,
-      height: spacing.sm,
-      backgroundColor: colors.secondaryText,
-    },
-  }),
-);
+const useStyles = createStyleHook(colors => ({
+  frame: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  head: {
+    width: HEAD_SIZE,
+    height: HEAD_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    // The corner of the rotated square extends this far below it.
+    marginBottom: (HEAD_SIZE * (Math.SQRT2 - 1)) / 2,
+  },
+  headShape: {
+    borderRadius: HEAD_SIZE / 2,
+    borderBottomRightRadius: 0,
+    borderWidth: 2 * sizes.border,
+    borderColor: colors.background,
+    transform: [{ rotate: '45deg' }],
+  },
+  box: {
+    minWidth: HEAD_SIZE,
+    overflow: 'hidden',
+    borderRadius: radius.sm,
+    borderWidth: sizes.border,
+    borderColor: colors.secondaryText,
+    backgroundColor: colors.background,
+  },
+  count: { padding: sizes.border, textAlign: 'center' },
+  segments: { flexDirection: 'row' },
+  segment: { flex: 1, height: sizes.accentEdge },
+  stem: {
+    width: 2 * sizes.border,
+    height: spacing.sm,
+    backgroundColor: colors.secondaryText,
+  },
+}));

@@ -1,115 +1,75 @@
 import { useNavigation } from '@react-navigation/native';
-import { useContext, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import type { Location } from '../../domain/geo/location';
-import type { Viewport } from '../../domain/map/viewport';
-import type { RecordType } from '../../domain/records/record';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { MAP_COLORS } from '../../theme/mapColors';
-import { RECORD_ICONS } from '../../theme/recordIcons';
-import { radius, sizes, spacing } from '../../theme/tokens';
-import { createStyleHook, PaletteNameContext } from '../../theme/usePalette';
+import { useCallback } from 'react';
+import { useFormatContext } from '../../context/PreferencesContext';
+import type { Coordinates } from '../../domain/location/location';
+import type { FieldRecord } from '../../domain/records/record';
+import { useDeviceState } from '../../hooks/settings/useDeviceState';
+import { GUIDANCE_TARGET_ENTRY } from '../../repositories/settings/deviceStateRepository';
 import { Button } from '../ui/Button';
-import { Touchable } from '../ui/Touchable';
-import { GridLayer } from './GridLayer';
+import { GroupLayers } from './GroupLayers';
 import { MapPin, PIN_LAYOUT } from './MapPin';
-import { MarkerLayer } from './MarkerLayer';
-import { ScaleBar } from './ScaleBar';
-import { ShapeLayer } from './ShapeLayer';
-import { useOverlayGroup } from './useOverlayGroup';
+import { MapPreview } from './MapPreview';
 
 const MAP_HEIGHT = 168;
 const MINI_MAP_ZOOM = 15;
-/** Indexing a larger overlay would delay Detail; the Map screen draws it. */
-const OVERLAY_LIMITS = { maxVertexCount: 20_000, maxMarkerCount: 6 };
 
-function MiniMapLayers({
-  viewport,
-  recordType,
-}: {
-  viewport: Viewport;
-  recordType: RecordType;
-}) {
-  const colors = MAP_COLORS[useContext(PaletteNameContext)];
-  const overlayGroup = useOverlayGroup(
-    viewport,
-    colors.overlay,
-    OVERLAY_LIMITS,
-  );
-  const pin = {
-    ...PIN_LAYOUT,
-    key: recordType,
-    coordinates: viewport.center,
-    view: <MapPin icon={RECORD_ICONS[recordType]} color={recordType} />,
-  };
+function GoToButton(target: { recordId: string; isRelease: boolean }) {
+  const { t } = useFormatContext();
+  const navigation = useNavigation();
+  const [, startGuidance] = useDeviceState(GUIDANCE_TARGET_ENTRY);
   return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
-      <GridLayer viewport={viewport} layerScale={1} />
-      <ShapeLayer
-        name={overlayGroup.key}
-        shapes={overlayGroup.shapes}
-        viewport={viewport}
-      />
-      <MarkerLayer
-        markers={[...overlayGroup.markers, pin]}
-        viewport={viewport}
-      />
-      <ScaleBar camera={viewport} style={useStyles().scaleBar} />
-    </View>
+    <Button
+      label={t('map.goToThisPoint')}
+      icon="navigate-outline"
+      variant="secondary"
+      onPress={() => {
+        startGuidance(target);
+        navigation.navigate('Map');
+      }}
+      testID="record-go-to"
+    />
   );
 }
 
 /** An offline map of one location that opens the Map screen, with a "Go to" button. */
 export function MiniMap({
   location: { lat, lng },
-  recordType,
+  record,
+  fieldName,
 }: {
-  location: Location;
-  recordType: RecordType;
+  location: Coordinates;
+  record: FieldRecord;
+  /** The field of record that holds location. */
+  fieldName: string;
 }) {
-  const styles = useStyles();
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const [size, onLayout] = useLayoutSize();
-  const viewport = useMemo(
-    () => size && { ...size, center: { lat, lng }, zoom: MINI_MAP_ZOOM },
-    [size, lat, lng],
+  const isRelease = fieldName === 'releaseLocation';
+  const getCamera = useCallback(
+    () => ({ center: { lat, lng }, zoom: MINI_MAP_ZOOM }),
+    [lat, lng],
   );
+  const pin = {
+    ...PIN_LAYOUT,
+    key: record.type,
+    coordinates: { lat, lng },
+    view: <MapPin recordType={record.type} isRelease={isRelease} />,
+  };
   return (
     <>
-      <Touchable
-        accessibilityLabel={t('map.openMap')}
-        onLayout={onLayout}
+      <MapPreview
+        height={MAP_HEIGHT}
+        getCamera={getCamera}
         onPress={() => navigation.navigate('Map', { center: { lat, lng } })}
-        style={styles.frame}
         testID="mini-map"
       >
-        {viewport && (
-          <MiniMapLayers viewport={viewport} recordType={recordType} />
+        {viewport => (
+          <GroupLayers
+            groups={[{ key: 'records', markers: [pin] }]}
+            viewport={viewport}
+          />
         )}
-      </Touchable>
-      <Button
-        label={t('map.goToThisPoint')}
-        icon="navigate-outline"
-        variant="secondary"
-        onPress={() => navigation.navigate('Map', { target: { lat, lng } })}
-        testID="record-go-to"
-      />
+      </MapPreview>
+      <GoToButton recordId={record.id} isRelease={isRelease} />
     </>
   );
 }
-
-const useStyles = createStyleHook(colors =>
-  StyleSheet.create({
-    frame: {
-      height: MAP_HEIGHT,
-      overflow: 'hidden',
-      borderRadius: radius.tile,
-      borderWidth: sizes.border,
-      borderColor: colors.cardBorder,
-      backgroundColor: colors.secondSurface,
-    },
-    scaleBar: { top: spacing.sm, right: spacing.sm },
-  }),
-);

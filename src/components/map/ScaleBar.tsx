@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { formatDistance } from '../../domain/geo/formatDistance';
-import { calculateScaleBar } from '../../domain/map/scaleBar';
-import type { MapCamera } from '../../domain/map/viewport';
+import { View, type ViewStyle } from 'react-native';
+import { useFormatContext } from '../../context/PreferencesContext';
+import { formatDistance } from '../../domain/location/describeLocation';
+import { calculateScaleBar, type MapCamera } from '../../domain/map/viewport';
 import { radius, sizes, spacing } from '../../theme/tokens';
 import { createStyleHook } from '../../theme/usePalette';
-import { MapText } from './MapText';
+import { MapText } from './MapSymbols';
 
 /** style positions the bar over the map. */
 export function ScaleBar({
@@ -16,7 +15,7 @@ export function ScaleBar({
   style: ViewStyle;
 }) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const { t } = useFormatContext();
   const { distanceM, widthPx } = calculateScaleBar(camera);
   return (
     <View style={[styles.container, style]} testID="map-scale">
@@ -26,23 +25,21 @@ export function ScaleBar({
   );
 }
 
-const useStyles = createStyleHook(colors =>
-  StyleSheet.create({
-    container: {
-      position: 'absolute',
-      pointerEvents: 'none',
-      padding: spacing.xs,
-      paddingTop: 0,
-      borderRadius: radius.xs,
-      borderWidth: sizes.border,
-      borderColor: colors.cardBorder,
-      backgroundColor: colors.surface,
-    },
-    bar: {
-      height: spacing.xs + sizes.border,
-      borderWidth: 2 * sizes.border,
-      borderTopWidth: 0,
-      borderColor: colors.text,
-    },
-  }),
-);
+const useStyles = createStyleHook(colors => ({
+  container: {
+    position: 'absolute',
+    pointerEvents: 'none',
+    padding: spacing.xs,
+    paddingTop: 0,
+    borderRadius: radius.xs,
+    borderWidth: sizes.border,
+    borderColor: colors.cardBorder,
+    backgroundColor: colors.surface,
+  },
+  bar: {
+    height: spacing.xs + sizes.border,
+    borderWidth: 2 * sizes.border,
+    borderTopWidth: 0,
+    borderColor: colors.text,
+  },
+}));

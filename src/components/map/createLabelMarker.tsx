@@ -1,23 +1,30 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { MapMarker } from '../../adapters/map';
-import type { OverlayLabel } from '../../domain/map/overlayLabels';
+import { splitLabel, type OverlayLabel } from '../../domain/map/overlayLabels';
 import { radius, spacing, typography } from '../../theme/tokens';
 import { createStyleHook } from '../../theme/usePalette';
-import { MapDot } from './MapDot';
-import { MapText } from './MapText';
+import { MapDot, MapText } from './MapSymbols';
 
 const DOT_SIZE = 14;
-const NAME_HEIGHT = typography.caption.lineHeight;
-const LABEL_SIZE = { width: 112, height: DOT_SIZE + NAME_HEIGHT };
+/** Fits one line of splitLabel in capitals. */
+const LABEL_WIDTH = 160;
 
 function LabelView({ label, color }: { label: OverlayLabel; color: string }) {
   const styles = useStyles();
   return (
     <View style={styles.frame}>
-      {label.kind === 'point' && (
+      {label.hasDot && (
         <MapDot size={DOT_SIZE} color={color} testID="map-overlay-point" />
       )}
-      {label.name ? <MapText style={styles.name}>{label.name}</MapText> : null}
+      {label.name ? (
+        <View style={styles.name} testID="map-overlay-label">
+          {splitLabel(label.name).map((line, index) => (
+            <MapText key={index} style={styles.line}>
+              {line}
+            </MapText>
+          ))}
+        </View>
+      ) : null}
     </View>
   );
 }
@@ -26,26 +33,26 @@ export function createLabelMarker(
   label: OverlayLabel,
   color: string,
 ): MapMarker {
-  const { coordinates, name } = label;
+  const { coordinates, name, hasDot } = label;
+  const height =
+    (hasDot ? DOT_SIZE : 0) +
+    splitLabel(name).length * typography.caption.lineHeight;
   return {
-    key: [coordinates.lat, coordinates.lng, name, color].join(),
+    key: [coordinates.lat, coordinates.lng, name, hasDot, color].join(),
     coordinates,
     view: <LabelView label={label} color={color} />,
-    size: LABEL_SIZE,
-    anchorY: DOT_SIZE / 2 / LABEL_SIZE.height,
+    size: { width: name ? LABEL_WIDTH : DOT_SIZE, height },
+    anchorY: hasDot ? DOT_SIZE / 2 / height : 0.5,
   };
 }
 
-const useStyles = createStyleHook(colors =>
-  StyleSheet.create({
-    frame: { alignItems: 'center' },
-    name: {
-      position: 'absolute',
-      top: DOT_SIZE,
-      maxWidth: '100%',
-      paddingHorizontal: spacing.xs,
-      borderRadius: radius.xs,
-      backgroundColor: colors.background,
-    },
-  }),
-);
+const useStyles = createStyleHook(colors => ({
+  frame: { alignItems: 'center' },
+  name: {
+    maxWidth: '100%',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.xs,
+    backgroundColor: colors.background,
+  },
+  line: { textAlign: 'center' },
+}));

@@ -1,43 +1,38 @@
 import { useMemo } from 'react';
 import type { MapGroup } from '../../adapters/map';
-import { queryOverlayGeometry } from '../../domain/map/overlayIndex';
+import { queryOverlayGeometry } from '../../domain/map/overlayGeometry';
 import { selectVisibleLabels } from '../../domain/map/overlayLabels';
 import { getViewportBounds, type Viewport } from '../../domain/map/viewport';
-import { useOverlayIndexes } from '../../hooks/map/useMapOverlays';
+import { useIndexedOverlays } from '../../hooks/map/useMapOverlays';
 import type { ShapeColors } from '../../theme/mapColors';
 import { createLabelMarker } from './createLabelMarker';
 
 const STROKE_WIDTH = 2;
+/** With more lines in view, strokes of the full width would merge into a blot. */
+const MAX_WIDE_LINE_COUNT = 500;
 
 /** Returns the visible overlays in viewport, which must keep its identity between renders. */
 export function useOverlayGroup(
   viewport: Viewport,
   colors: ShapeColors,
-  {
-    maxMarkerCount,
-    maxVertexCount = Infinity,
-  }: { maxMarkerCount: number; maxVertexCount?: number },
+  maxMarkerCount: number,
 ): MapGroup {
-  const indexes = useOverlayIndexes(
-    getViewportBounds(viewport),
-    maxVertexCount,
-  );
-  const shapes = useMemo(
-    () => ({
-      ...queryOverlayGeometry(indexes, viewport),
+  const overlays = useIndexedOverlays(getViewportBounds(viewport));
+  const shapes = useMemo(() => {
+    const geometry = queryOverlayGeometry(overlays, viewport);
+    const isDense = geometry.lines.length > MAX_WIDE_LINE_COUNT;
+    return {
+      ...geometry,
       ...colors,
-      strokeWidth: STROKE_WIDTH,
-    }),
-    [indexes, viewport, colors],
-  );
+      strokeWidth: isDense ? STROKE_WIDTH / 2 : STROKE_WIDTH,
+    };
+  }, [overlays, viewport, colors]);
   const markers = useMemo(
     () =>
-      selectVisibleLabels(
-        indexes.flatMap(({ labels }) => labels),
-        viewport,
-        maxMarkerCount,
-      ).map(label => createLabelMarker(label, colors.strokeColor)),
-    [indexes, viewport, colors, maxMarkerCount],
+      selectVisibleLabels(overlays, viewport, maxMarkerCount).map(label =>
+        createLabelMarker(label, colors.strokeColor),
+      ),
+    [overlays, viewport, colors, maxMarkerCount],
   );
   return { key: 'overlays', shapes, markers };
 }

@@ -1,6 +1,7 @@
 import { useFormatContext } from '../../context/PreferencesContext';
-import { usePreferenceUpdater } from '../../hooks/usePreferenceUpdater';
-import { LANGUAGE_NAMES, LANGUAGES } from '../../i18n/messages';
+import { usePreferenceUpdater } from '../../hooks/settings/usePreferenceUpdater';
+import { LANGUAGE_NAMES, LANGUAGES, type Language } from '../../i18n/messages';
+import type { FieldProps } from '../forms/FieldFrame';
 import { SegmentedField } from '../forms/SegmentedField';
 
 const LANGUAGE_OPTIONS = LANGUAGES.map(value => ({
@@ -18,6 +19,20 @@ export function LanguageField() {
       options={LANGUAGE_OPTIONS}
       value={language}
       onChange={value => updatePreferences({ language: value })}
+    />
+  );
+}
+
+export function ReportLanguageField(
+  props: Pick<FieldProps<Language>, 'value' | 'onChange'>,
+) {
+  const { t } = useFormatContext();
+  return (
+    <SegmentedField
+      {...props}
+      name="reportLanguage"
+      label={t('reports.language')}
+      options={LANGUAGE_OPTIONS}
     />
   );
 }

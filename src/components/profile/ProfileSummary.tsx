@@ -1,26 +1,25 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useProfile } from '../../hooks/useProfile';
-import { AppText } from '../ui/AppText';
+import { useFormatContext } from '../../context/PreferencesContext';
+import { joinDetails } from '../../domain/collections';
+import { useProfile } from '../../hooks/profile/useProfile';
+import { Heading, MutedText } from '../ui/AppText';
 
 /** The user's name over their designation and smallest unit of posting. */
 export function ProfileSummary() {
-  const { t } = useTranslation();
+  const { t } = useFormatContext();
   const { data: profile } = useProfile();
   return profile ? (
     <View testID="profile-summary">
-      <AppText role="heading" variant="title" numberOfLines={2}>
+      <Heading variant="title" numberOfLines={2}>
         {profile.name}
-      </AppText>
-      <AppText variant="small" color="mutedText" numberOfLines={2}>
-        {[
+      </Heading>
+      <MutedText numberOfLines={2}>
+        {joinDetails([
           t(`designations.${profile.designation}`),
           profile.beat || profile.range,
           profile.division,
-        ]
-          .filter(Boolean)
-          .join(' · ')}
-      </AppText>
+        ])}
+      </MutedText>
     </View>
   ) : null;
 }

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
-import { summarizeDraft } from '../../domain/forms/summarizeDraft';
-import { isTourRunning } from '../../domain/forms/tourTimes';
+import { useFormatContext } from '../../context/PreferencesContext';
+import { summarizeDraft } from '../../domain/forms/draft';
+import { isTourRunning } from '../../domain/diary/tourTimes';
 import type { RecordType } from '../../domain/records/record';
-import { useDrafts } from '../../hooks/useDrafts';
+import { useDrafts } from '../../hooks/forms/useDrafts';
 import { LinkRow } from '../ui/LinkRow';
 
 /** Offers the drafts of recordType, or of all types. A single draft opens directly. */
 export function DraftsLink({ recordType }: { recordType?: RecordType }) {
-  const { t } = useTranslation();
+  const { t } = useFormatContext();
   const navigation = useNavigation();
   const drafts =
     useDrafts().data?.filter(

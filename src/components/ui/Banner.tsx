@@ -1,12 +1,12 @@
-import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { describeError } from '../../hooks/useNotices';
+import { useErrorMessage } from '../../hooks/errorLog/useErrorLog';
 import { radius, sizes, spacing } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 import { AppText } from './AppText';
 import { WrapRow } from './Chip';
 import { Icon } from './Icon';
+import { Row } from './Layout';
 
 const TONES = {
   info: {
@@ -29,6 +29,8 @@ const TONES = {
 interface BannerProps {
   tone: keyof typeof TONES;
   message: string;
+  /** A short button beside the message. */
+  inlineAction?: ReactNode;
   testID?: string;
 }
 
@@ -36,6 +38,7 @@ interface BannerProps {
 export function Banner({
   tone,
   message,
+  inlineAction,
   testID,
   children,
 }: PropsWithChildren<BannerProps>) {
@@ -49,7 +52,7 @@ export function Banner({
         { backgroundColor: colors[surface], borderColor: colors[color] },
       ]}
     >
-      <View style={styles.row}>
+      <Row gap="sm">
         <Icon name={icon} color={color} />
         <AppText
           aria-live="polite"
@@ -59,7 +62,8 @@ export function Banner({
         >
           {message}
         </AppText>
-      </View>
+        {inlineAction}
+      </Row>
       {children ? <WrapRow>{children}</WrapRow> : null}
     </View>
   );
@@ -69,13 +73,9 @@ export function ErrorBanner({
   error,
   children,
 }: PropsWithChildren<{ error: unknown }>) {
-  const { t } = useTranslation();
+  const message = useErrorMessage(error);
   return (
-    <Banner
-      tone="error"
-      message={describeError(error, t)}
-      testID="error-banner"
-    >
+    <Banner tone="error" message={message} testID="error-banner">
       {children}
     </Banner>
   );
@@ -89,6 +89,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
     borderWidth: sizes.border,
   },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   message: { flex: 1 },
 });

@@ -1,7 +1,9 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator } from 'react-native';
+import { useFormatContext } from '../../context/PreferencesContext';
 import { radius, sizes, spacing } from '../../theme/tokens';
 import { createStyleHook, usePalette } from '../../theme/usePalette';
 import { AppText } from './AppText';
+import { ErrorBanner } from './Banner';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -14,7 +16,7 @@ const LABEL_COLORS = {
 
 export interface ButtonProps extends Pick<
   TouchableProps,
-  'style' | 'testID' | 'accessibilityLabel'
+  'style' | 'testID' | 'accessibilityLabel' | 'isRepeatable'
 > {
   label: string;
   onPress(): void;
@@ -61,27 +63,81 @@ export function FooterButton(props: Omit<ButtonProps, 'style'>) {
   return <Button {...props} style={useStyles().footerButton} />;
 }
 
-const useStyles = createStyleHook(colors =>
-  StyleSheet.create({
-    button: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      justifyContent: 'center',
-      gap: spacing.sm,
-      maxWidth: '100%',
-      paddingHorizontal: spacing.gap,
-      paddingVertical: spacing.xs,
-      borderRadius: radius.md,
-    },
-    primary: { backgroundColor: colors.accent },
-    secondary: {
-      borderWidth: sizes.border,
-      borderColor: colors.accent,
-      backgroundColor: colors.background,
-    },
-    danger: { backgroundColor: colors.danger },
-    plain: {},
-    label: { flexShrink: 1, textAlign: 'center' },
-    footerButton: { flexGrow: 1, minHeight: sizes.footerButton },
-  }),
-);
+/** The main FooterButton of a form, by default Save, below the error of its last attempt. */
+export function SubmitButton({
+  error,
+  ...buttonProps
+}: Omit<ButtonProps, 'style' | 'label'> & {
+  label?: string;
+  error: Error | null;
+}) {
+  const { t } = useFormatContext();
+  return (
+    <>
+      {error && <ErrorBanner error={error} />}
+      <FooterButton label={t('common.save')} {...buttonProps} />
+    </>
+  );
+}
+
+interface DeliveryButtonsProps {
+  /** Gives the test ids `<name>-save` and `<name>-share`. */
+  name: string;
+  shareLabel?: string;
+  isDisabled?: boolean;
+  onSave(): void;
+  onShare(): void;
+}
+
+/** The footer buttons Save and Share for a file. */
+export function DeliveryButtons({
+  name,
+  shareLabel,
+  isDisabled,
+  onSave,
+  onShare,
+}: DeliveryButtonsProps) {
+  const { t } = useFormatContext();
+  return (
+    <>
+      <FooterButton
+        label={t('common.save')}
+        icon="download-outline"
+        variant="secondary"
+        isDisabled={isDisabled}
+        onPress={onSave}
+        testID={`${name}-save`}
+      />
+      <FooterButton
+        label={shareLabel ?? t('common.share')}
+        icon="share-social-outline"
+        isDisabled={isDisabled}
+        onPress={onShare}
+        testID={`${name}-share`}
+      />
+    </>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    maxWidth: '100%',
+    paddingHorizontal: spacing.gap,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.md,
+  },
+  primary: { backgroundColor: colors.accent },
+  secondary: {
+    borderWidth: sizes.border,
+    borderColor: colors.accent,
+    backgroundColor: colors.background,
+  },
+  danger: { backgroundColor: colors.danger },
+  plain: {},
+  label: { flexShrink: 1, textAlign: 'center' },
+  footerButton: { flexGrow: 1, minHeight: sizes.footerButton },
+}));

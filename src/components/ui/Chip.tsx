@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
-import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
+import { ScrollView, View, type ViewProps } from 'react-native';
+import { useFormatContext } from '../../context/PreferencesContext';
 import type { ColorName } from '../../theme/palettes';
 import { radius, sizes, spacing } from '../../theme/tokens';
 import { createStyleHook, usePalette } from '../../theme/usePalette';
@@ -7,27 +8,32 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-interface ChipProps {
+interface ChipProps extends Pick<ViewProps, 'style' | 'onLayout' | 'testID'> {
   label: string;
   onPress(): void;
   /** Undefined makes the chip a plain button. */
   isSelected?: boolean;
+  /** Draws an applied filter, which a press removes. */
+  isRemovable?: boolean;
   selectionRole?: 'radio' | 'checkbox';
   icon?: IconName;
   color?: ColorName;
-  testID?: string;
 }
 
 export function Chip({
   label,
   onPress,
   isSelected,
+  isRemovable,
   selectionRole = 'radio',
   icon,
   color = 'accent',
-  testID,
+  style,
+  ...viewProps
 }: ChipProps) {
   const styles = useStyles();
+  const { t } = useFormatContext();
+  const isFilled = isSelected || isRemovable;
   const fillColor = usePalette()[color];
   // Selection fills the chip and keeps its width, so that no neighbour moves under a finger.
   const iconName = icon && isSelected ? 'checkmark' : icon;
@@ -35,11 +41,13 @@ export function Chip({
     <Touchable
       role={isSelected === undefined ? 'button' : selectionRole}
       aria-checked={isSelected}
+      aria-label={isRemovable ? t('lists.removeFilter', { label }) : undefined}
       onPress={() => onPress()}
-      testID={testID}
+      {...viewProps}
       style={[
         styles.chip,
-        isSelected && { backgroundColor: fillColor, borderColor: fillColor },
+        isFilled && { backgroundColor: fillColor, borderColor: fillColor },
+        style,
       ]}
     >
       {iconName && (
@@ -51,12 +59,15 @@ export function Chip({
       )}
       <AppText
         variant="smallStrong"
-        color={isSelected ? 'onAccent' : 'secondaryText'}
+        color={isFilled ? 'onAccent' : 'secondaryText'}
         numberOfLines={2}
         style={styles.label}
       >
         {label}
       </AppText>
+      {isRemovable && (
+        <Icon name="close" size={sizes.iconSmall} color="onAccent" />
+      )}
     </Touchable>
   );
 }
@@ -82,23 +93,21 @@ export function ScrollRow({ children }: PropsWithChildren) {
   );
 }
 
-const useStyles = createStyleHook(colors =>
-  StyleSheet.create({
-    chip: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      justifyContent: 'center',
-      gap: spacing.xs,
-      flexShrink: 1,
-      paddingHorizontal: spacing.gap,
-      borderRadius: radius.pill,
-      borderWidth: sizes.border,
-      borderColor: colors.inputBorder,
-      backgroundColor: colors.background,
-    },
-    label: { flexShrink: 1 },
-    wrapRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-    scrollRow: { flexGrow: 0, flexShrink: 0 },
-    scrollContent: { gap: spacing.sm, paddingHorizontal: spacing.md },
-  }),
-);
+const useStyles = createStyleHook(colors => ({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    flexShrink: 1,
+    paddingHorizontal: spacing.gap,
+    borderRadius: radius.pill,
+    borderWidth: sizes.border,
+    borderColor: colors.inputBorder,
+    backgroundColor: colors.background,
+  },
+  label: { flexShrink: 1 },
+  wrapRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  scrollRow: { flexGrow: 0, flexShrink: 0 },
+  scrollContent: { gap: spacing.sm, paddingHorizontal: spacing.md },
+}));

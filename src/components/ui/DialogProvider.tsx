@@ -1,5 +1,4 @@
 import { useCallback, useState, type PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
@@ -8,12 +7,14 @@ import {
   type DialogRequest,
   type ShowDialog,
 } from '../../context/DialogContext';
-import { useBackButton } from '../../hooks/useBackButton';
+import { useFormatContext } from '../../context/PreferencesContext';
+import { useBackButton } from '../../hooks/ui/useBackButton';
 import { radius, sizes, spacing } from '../../theme/tokens';
 import { createStyleHook } from '../../theme/usePalette';
-import { AppText } from './AppText';
+import { AppText, Heading } from './AppText';
 import { Button } from './Button';
-import { CoverableContent } from './CoverableContent';
+import { CoverableContent, Fill } from './Layout';
+import { NoticeOutlet } from './NoticeOutlet';
 import { ScrollBody } from './Screen';
 
 const MAX_DIALOG_WIDTH = 420;
@@ -32,7 +33,7 @@ function Dialog({
   sendAnswer,
 }: OpenDialog) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const { t } = useFormatContext();
   const { top, bottom } = useSafeAreaInsets();
   useBackButton(() => sendAnswer('cancel'));
   return (
@@ -43,6 +44,7 @@ function Dialog({
         { paddingTop: top, paddingBottom: bottom },
       ]}
     >
+      <NoticeOutlet layer="dialog" />
       <View
         role="alertdialog"
         aria-modal
@@ -51,9 +53,7 @@ function Dialog({
         testID="dialog"
       >
         <ScrollBody>
-          <AppText role="heading" variant="title">
-            {title}
-          </AppText>
+          <Heading variant="title">{title}</Heading>
           <AppText color="secondaryText">{message}</AppText>
         </ScrollBody>
         <View style={styles.buttons}>
@@ -79,6 +79,7 @@ function Dialog({
           />
         </View>
       </View>
+      <Fill />
     </View>
   );
 }
@@ -115,24 +116,21 @@ export function DialogProvider({ children }: PropsWithChildren) {
   );
 }
 
-const useStyles = createStyleHook(colors =>
-  StyleSheet.create({
-    content: { flex: 1, backgroundColor: colors.background },
-    scrim: {
-      alignItems: 'center',
-      justifyContent: 'center',
-      paddingHorizontal: spacing.md,
-      backgroundColor: colors.scrim,
-    },
-    buttons: { gap: spacing.sm, padding: spacing.md, paddingTop: spacing.xs },
-    dialog: {
-      width: '100%',
-      maxWidth: MAX_DIALOG_WIDTH,
-      maxHeight: '95%',
-      borderRadius: radius.lg,
-      borderWidth: sizes.border,
-      borderColor: colors.cardBorder,
-      backgroundColor: colors.surface,
-    },
-  }),
-);
+const useStyles = createStyleHook(colors => ({
+  content: { flex: 1, backgroundColor: colors.background },
+  scrim: {
+    alignItems: 'center',
+    paddingHorizontal: spacing.md,
+    backgroundColor: colors.scrim,
+  },
+  buttons: { gap: spacing.sm, padding: spacing.md, paddingTop: spacing.xs },
+  dialog: {
+    width: '100%',
+    maxWidth: MAX_DIALOG_WIDTH,
+    maxHeight: '95%',
+    borderRadius: radius.lg,
+    borderWidth: sizes.border,
+    borderColor: colors.cardBorder,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -27,12 +27,12 @@ export function EmptyState({
 }
 
 const styles = StyleSheet.create({
+  // Not centred vertically: a notice shortens the screen's body, which would move the button.
   container: {
-    flexGrow: 1,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: spacing.md,
     padding: spacing.lg,
+    paddingTop: spacing.xxl,
   },
   message: { textAlign: 'center' },
 });

@@ -1,4 +1,9 @@
 import { StyleSheet } from 'react-native';
+import { useFormatContext } from '../../context/PreferencesContext';
+import {
+  useDeleteQuestion,
+  type Deletion,
+} from '../../hooks/ui/useDestructiveQuestions';
 import type { ColorName } from '../../theme/palettes';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -19,6 +24,29 @@ export function IconButton({
     <Touchable {...touchableProps} style={[styles.button, style]}>
       <Icon name={icon} color={color} />
     </Touchable>
+  );
+}
+
+/** A trash icon that asks the user before it calls onDelete. */
+export function DeleteButton({
+  title,
+  message,
+  confirmLabel,
+  onDelete,
+  ...buttonProps
+}: Deletion & Partial<IconButtonProps>) {
+  const { t } = useFormatContext();
+  const confirmAndDelete = useDeleteQuestion();
+  return (
+    <IconButton
+      icon="trash-outline"
+      color="danger"
+      accessibilityLabel={confirmLabel ?? t('common.delete')}
+      onPress={() =>
+        confirmAndDelete({ title, message, confirmLabel, onDelete })
+      }
+      {...buttonProps}
+    />
   );
 }
 

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { useFormatContext } from '../../context/PreferencesContext';
 import { radius, spacing } from '../../theme/tokens';
 import { createStyleHook } from '../../theme/usePalette';
 import { Card } from './Card';
@@ -9,7 +9,7 @@ const SKELETON_CARD_COUNT = 3;
 /** Skeleton cards. They do not animate: local reads finish before a pulse would be seen. */
 export function LoadingState() {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const { t } = useFormatContext();
   return (
     <View
       accessible
@@ -28,19 +28,17 @@ export function LoadingState() {
   );
 }
 
-const useStyles = createStyleHook(colors =>
-  StyleSheet.create({
-    container: {
-      gap: spacing.gap,
-      padding: spacing.md,
-      overflow: 'hidden',
-      flexShrink: 1,
-    },
-    line: {
-      height: spacing.md,
-      borderRadius: radius.xs,
-      backgroundColor: colors.cardBorder,
-    },
-    shortLine: { width: '50%' },
-  }),
-);
+const useStyles = createStyleHook(colors => ({
+  container: {
+    gap: spacing.gap,
+    padding: spacing.md,
+    overflow: 'hidden',
+    flexShrink: 1,
+  },
+  line: {
+    height: spacing.md,
+    borderRadius: radius.xs,
+    backgroundColor: colors.cardBorder,
+  },
+  shortLine: { width: '50%' },
+}));

@@ -1,7 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { radius, spacing } from '../../theme/tokens';
 import { createStyleHook } from '../../theme/usePalette';
-import { AppText } from './AppText';
+import { SecondaryText } from './AppText';
 
 interface ProgressBarProps {
   label: string;
@@ -23,9 +23,7 @@ export function ProgressBar({ label, fraction }: ProgressBarProps) {
       style={styles.container}
       testID="progress"
     >
-      <AppText variant="small" color="secondaryText">
-        {label}
-      </AppText>
+      <SecondaryText>{label}</SecondaryText>
       <View style={styles.track}>
         <View style={[styles.fill, { width: `${percent}%` }]} />
       </View>
@@ -33,15 +31,13 @@ export function ProgressBar({ label, fraction }: ProgressBarProps) {
   );
 }
 
-const useStyles = createStyleHook(colors =>
-  StyleSheet.create({
-    container: { width: '100%', gap: spacing.sm },
-    track: {
-      height: spacing.sm,
-      borderRadius: radius.xs,
-      overflow: 'hidden',
-      backgroundColor: colors.cardBorder,
-    },
-    fill: { height: '100%', backgroundColor: colors.accent },
-  }),
-);
+const useStyles = createStyleHook(colors => ({
+  container: { width: '100%', gap: spacing.sm },
+  track: {
+    height: spacing.sm,
+    borderRadius: radius.xs,
+    overflow: 'hidden',
+    backgroundColor: colors.cardBorder,
+  },
+  fill: { height: '100%', backgroundColor: colors.accent },
+}));

@@ -1,6 +1,31 @@
 import type { ReactNode } from 'react';
-import { ErrorState } from './ErrorState';
+import { useFormatContext } from '../../context/PreferencesContext';
+import { useErrorMessage } from '../../hooks/errorLog/useErrorLog';
+import { OpenRecoveryButton } from '../backup/DatabaseDamageBanner';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
 import { LoadingState } from './LoadingState';
+
+export function ErrorState({
+  error,
+  onRetry,
+}: {
+  error: unknown;
+  onRetry(): void;
+}) {
+  const { t } = useFormatContext();
+  const message = useErrorMessage(error);
+  return (
+    <EmptyState icon="alert-circle-outline" message={message}>
+      <Button
+        label={t('common.retry')}
+        onPress={onRetry}
+        testID="error-retry"
+      />
+      <OpenRecoveryButton />
+    </EmptyState>
+  );
+}
 
 interface QueryStateProps<Data> {
   query: { data: Data | undefined; error: unknown; refetch(): unknown };

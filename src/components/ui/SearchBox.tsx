@@ -1,9 +1,11 @@
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { TextInput } from 'react-native';
+import { useFormatContext } from '../../context/PreferencesContext';
 import { radius, sizes, spacing, typography } from '../../theme/tokens';
 import { createStyleHook, usePalette } from '../../theme/usePalette';
+import { AUTO_CORRECT } from '../forms/TextField';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { Row } from './Layout';
 
 interface SearchBoxProps {
   value: string;
@@ -14,9 +16,9 @@ interface SearchBoxProps {
 export function SearchBox({ value, onChange, testID }: SearchBoxProps) {
   const styles = useStyles();
   const colors = usePalette();
-  const { t } = useTranslation();
+  const { t } = useFormatContext();
   return (
-    <View style={styles.box}>
+    <Row style={styles.box}>
       <Icon name="search-outline" color="mutedText" size={sizes.iconSmall} />
       <TextInput
         value={value}
@@ -25,7 +27,7 @@ export function SearchBox({ value, onChange, testID }: SearchBoxProps) {
         placeholder={t('records.search')}
         placeholderTextColor={colors.mutedText}
         autoCapitalize="none"
-        autoCorrect={false}
+        autoCorrect={AUTO_CORRECT}
         returnKeyType="search"
         style={styles.input}
         testID={testID}
@@ -38,28 +40,24 @@ export function SearchBox({ value, onChange, testID }: SearchBoxProps) {
           onPress={() => onChange('')}
         />
       )}
-    </View>
+    </Row>
   );
 }
 
-const useStyles = createStyleHook(colors =>
-  StyleSheet.create({
-    box: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      paddingLeft: spacing.gap,
-      borderRadius: radius.tile,
-      borderWidth: sizes.border,
-      borderColor: colors.inputBorder,
-      backgroundColor: colors.background,
-    },
-    input: {
-      flex: 1,
-      minWidth: 0,
-      minHeight: sizes.touchTarget,
-      paddingHorizontal: spacing.sm,
-      fontSize: typography.body.fontSize,
-      color: colors.text,
-    },
-  }),
-);
+const useStyles = createStyleHook(colors => ({
+  box: {
+    paddingLeft: spacing.gap,
+    borderRadius: radius.tile,
+    borderWidth: sizes.border,
+    borderColor: colors.inputBorder,
+    backgroundColor: colors.background,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.sm,
+    fontSize: typography.body.fontSize,
+    color: colors.text,
+  },
+}));

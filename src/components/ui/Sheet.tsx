@@ -4,16 +4,22 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useBackButton } from '../../hooks/useBackButton';
-import { useKeyboardInset } from '../../hooks/useKeyboardInset';
+import { useFormatContext } from '../../context/PreferencesContext';
+import { useBackButton } from '../../hooks/ui/useBackButton';
+import { useDiscardQuestion } from '../../hooks/ui/useDestructiveQuestions';
+import { useKeyboardInset } from '../../hooks/ui/useKeyboardInset';
+import { usePressGuard } from '../../hooks/ui/usePressGuard';
 import { radius, sizes, spacing } from '../../theme/tokens';
 import { createStyleHook } from '../../theme/usePalette';
-import { AppText } from './AppText';
+import { Heading } from './AppText';
+import { ErrorBanner } from './Banner';
+import { FooterButton } from './Button';
 import { IconButton } from './IconButton';
-import { Footer } from './Screen';
+import { Row } from './Layout';
+import { NoticeOutlet } from './NoticeOutlet';
+import { Footer, ScrollBody } from './Screen';
 import { useSheetSetter } from './SheetHost';
 
 interface SheetPanelProps {
@@ -31,7 +37,7 @@ export function SheetPanel({
   children,
 }: PropsWithChildren<SheetPanelProps>) {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const { t } = useFormatContext();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const keyboardInset = useKeyboardInset();
   return (
@@ -41,6 +47,7 @@ export function SheetPanel({
         { paddingTop: top, paddingBottom: keyboardInset },
       ]}
     >
+      <NoticeOutlet layer="sheet" />
       <View
         style={[
           styles.panel,
@@ -48,10 +55,10 @@ export function SheetPanel({
           keyboardInset > 0 ? styles.raisedPanel : { paddingBottom: bottom },
         ]}
       >
-        <View style={styles.header}>
-          <AppText role="heading" variant="header" style={styles.title}>
+        <Row style={styles.header}>
+          <Heading variant="header" style={styles.title}>
             {title}
-          </AppText>
+          </Heading>
           {onClose && (
             <IconButton
               icon="close"
@@ -60,7 +67,7 @@ export function SheetPanel({
               testID="sheet-close"
             />
           )}
-        </View>
+        </Row>
         {children}
         {footer ? <Footer>{footer}</Footer> : null}
       </View>
@@ -68,11 +75,24 @@ export function SheetPanel({
   );
 }
 
-type SheetProps = PropsWithChildren<SheetPanelProps & { onClose(): void }>;
+interface SheetProps extends PropsWithChildren<SheetPanelProps> {
+  /** True makes the close button, the scrim and Back ask before they call onClose. */
+  hasUnsavedInput?: boolean;
+  onClose(): void;
+}
 
-function SheetLayer(props: SheetProps) {
+function SheetLayer({ hasUnsavedInput, onClose, ...props }: SheetProps) {
   const styles = useStyles();
-  useBackButton(props.onClose);
+  const acceptPress = usePressGuard();
+  const confirmDiscard = useDiscardQuestion();
+
+  async function closeSheet() {
+    if (!hasUnsavedInput || (await confirmDiscard())) {
+      onClose();
+    }
+  }
+
+  useBackButton(closeSheet);
   return (
     <View
       role="dialog"
@@ -83,9 +103,9 @@ function SheetLayer(props: SheetProps) {
       <View
         style={[StyleSheet.absoluteFill, styles.scrim]}
         onStartShouldSetResponder={() => true}
-        onResponderRelease={() => props.onClose()}
+        onResponderRelease={event => acceptPress(event) && closeSheet()}
       />
-      <SheetPanel {...props} />
+      <SheetPanel {...props} onClose={closeSheet} />
     </View>
   );
 }
@@ -103,30 +123,59 @@ export function Sheet(props: SheetProps) {
   return null;
 }
 
-const useStyles = createStyleHook(colors =>
-  StyleSheet.create({
-    scrim: { backgroundColor: colors.scrim },
-    container: {
-      flex: 1,
-      justifyContent: 'flex-end',
-      pointerEvents: 'box-none',
-    },
-    panel: {
-      maxHeight: '85%',
-      overflow: 'hidden',
-      backgroundColor: colors.surface,
-      borderTopLeftRadius: radius.sheet,
-      borderTopRightRadius: radius.sheet,
-    },
-    raisedPanel: { maxHeight: '100%' },
-    header: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      paddingLeft: spacing.md,
-      paddingRight: spacing.xs,
-      borderBottomWidth: sizes.border,
-      borderColor: colors.cardBorder,
-    },
-    title: { flex: 1, paddingVertical: spacing.gap },
-  }),
-);
+/** A Sheet whose children scroll. A new error remounts them, so a sheet with a text input passes none. */
+export function ScrollSheet({
+  error,
+  children,
+  ...props
+}: SheetProps & { error?: Error | null }) {
+  return (
+    <Sheet {...props}>
+      {/* The key scrolls a long list back to the top, where a new error appears. */}
+      <ScrollBody key={String(error)}>
+        {error && <ErrorBanner error={error} />}
+        {children}
+      </ScrollBody>
+    </Sheet>
+  );
+}
+
+/** A ScrollSheet whose only button, Done, closes it. */
+export function DoneSheet({
+  doneTestID,
+  ...props
+}: Omit<SheetProps, 'footer' | 'hasUnsavedInput'> & { doneTestID: string }) {
+  const { t } = useFormatContext();
+  const footer = (
+    <FooterButton
+      label={t('common.done')}
+      onPress={props.onClose}
+      testID={doneTestID}
+    />
+  );
+  return <ScrollSheet {...props} footer={footer} />;
+}
+
+const useStyles = createStyleHook(colors => ({
+  scrim: { backgroundColor: colors.scrim },
+  container: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  panel: {
+    maxHeight: '85%',
+    overflow: 'hidden',
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  raisedPanel: { maxHeight: '100%' },
+  header: {
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+    borderBottomWidth: sizes.border,
+    borderColor: colors.cardBorder,
+  },
+  title: { flex: 1, paddingVertical: spacing.gap },
+}));

@@ -6,7 +6,7 @@ import {
   type SetStateAction,
 } from 'react';
 import { createRequiredContext } from '../../context/createRequiredContext';
-import { CoverableContent } from './CoverableContent';
+import { CoverableContent } from './Layout';
 
 const [SheetContext, useSheetSetter] =
   createRequiredContext<Dispatch<SetStateAction<ReactElement[]>>>(

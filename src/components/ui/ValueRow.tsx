@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme/tokens';
-import { AppText } from './AppText';
+import { AppText, MutedText } from './AppText';
+import { Row } from './Layout';
 
 const UNSET_MARK = '–';
 
@@ -13,10 +14,8 @@ interface ValueRowProps {
 /** A label opposite its value; a long value moves below the label. */
 export function ValueRow({ label, text, testID }: ValueRowProps) {
   return (
-    <View style={styles.row}>
-      <AppText variant="small" color="mutedText" style={styles.text}>
-        {label}
-      </AppText>
+    <Row style={styles.row}>
+      <MutedText style={styles.text}>{label}</MutedText>
       <AppText
         selectable
         color={text ? 'text' : 'mutedText'}
@@ -25,15 +24,24 @@ export function ValueRow({ label, text, testID }: ValueRowProps) {
       >
         {text || UNSET_MARK}
       </AppText>
-    </View>
+    </Row>
   );
+}
+
+/** Each row has the test id `value-<name>`. */
+export function FieldValueRows({
+  fields,
+}: {
+  fields: readonly (ValueRowProps & { name: string })[];
+}) {
+  return fields.map(({ name, label, text }) => (
+    <ValueRow key={name} label={label} text={text} testID={`value-${name}`} />
+  ));
 }
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },

@@ -1,16 +1,16 @@
 import type { ZipEntry } from '../../adapters/backup';
-import { AppError } from '../errors';
+import { AppError, assertAtMost } from '../errors';
+import { sumBy } from '../numbers';
 import type { RecordType } from '../records/record';
+import { parseFileId } from '../storage/storedFile';
 
 export const MANIFEST_PATH = 'manifest.json';
 export const DATA_DIRECTORY_PATH = 'data';
-export const PHOTO_DIRECTORY_PATH = 'photos';
 export const ARCHIVE_MIME_TYPE = 'application/zip';
-export const MAX_ROWS_PER_FILE = 1000;
 
 const MAX_RECORD_COUNT = 200_000;
 const MAX_ARCHIVE_BYTES = 20e9;
-/** A JSON file is read whole. 1,000 rows with every text field at its limit stay below this. */
+/** Version 1 put 1,000 rows of any size in one file, which stay below this. */
 const MAX_JSON_FILE_BYTES = 256e6;
 
 export const RECORD_TABLES = {
@@ -21,64 +21,60 @@ export const RECORD_TABLES = {
   rescue: 'rescues',
 } as const satisfies Record<RecordType, string>;
 
-/** A table follows those that it references. */
-export const ARCHIVE_TABLES = [
-  'profiles',
-  'postings',
-  ...Object.values(RECORD_TABLES),
-  'photos',
-  'drafts',
-  'mapOverlays',
-  'preferences',
-  'backupMeta',
-] as const;
-export type ArchiveTable = (typeof ARCHIVE_TABLES)[number];
+const DATA_PATH_PATTERN = /^data\/(\w+)-\d{4,6}\.json$/;
+const MANIFEST_PATH_PATTERN = /^([^./][^/]*\/)*manifest\.json$/;
+const SYSTEM_FILE_PATTERN =
+  /^__MACOSX\/|(^|\/)(\.DS_Store|\._[^/]*|Thumbs\.db|desktop\.ini)$/i;
 
-const DATA_PATH_PATTERN = new RegExp(
-  `^data/(${ARCHIVE_TABLES.join('|')})-\\d{4,6}\\.json$`,
-);
-const PHOTO_PATH_PATTERN = /^photos\/[\w-]{1,64}\.jpg$/;
-
-export function getDataEntryPath(table: ArchiveTable, fileNumber: number) {
-  return `${DATA_DIRECTORY_PATH}/${table}-${String(fileNumber).padStart(4, '0')}.json`;
+export function getDataEntryPath(archiveName: string, fileNumber: number) {
+  return `${DATA_DIRECTORY_PATH}/${archiveName}-${String(fileNumber).padStart(4, '0')}.json`;
 }
 
-export function getPhotoEntryPath(photoId: string): string {
-  return `${PHOTO_DIRECTORY_PATH}/${photoId}.jpg`;
+export function sumSizeBytes(items: readonly { sizeBytes: number }[]): number {
+  return sumBy(items, item => item.sizeBytes);
 }
 
-export function isPhotoEntryPath(path: string): boolean {
-  return PHOTO_PATH_PATTERN.test(path);
-}
-
-export function sumEntryBytes(entries: readonly ZipEntry[]): number {
-  return entries.reduce((total, { sizeBytes }) => total + sizeBytes, 0);
+/** Undoes what zipping again on a computer adds: enclosing directories and the system's own files. */
+export function normalizeEntries(zipEntries: readonly ZipEntry[]) {
+  const ownEntries = zipEntries.filter(
+    ({ path }) => !SYSTEM_FILE_PATTERN.test(path),
+  );
+  const manifestPath =
+    ownEntries.find(({ path }) => MANIFEST_PATH_PATTERN.test(path))?.path ?? '';
+  const prefix = manifestPath.slice(0, -MANIFEST_PATH.length);
+  const rootPrefix = ownEntries.every(({ path }) => path.startsWith(prefix))
+    ? prefix
+    : '';
+  return {
+    rootPrefix,
+    isRepacked: rootPrefix !== '' || ownEntries.length < zipEntries.length,
+    /** Their paths are relative to rootPrefix. */
+    entries: ownEntries.map(({ path, sizeBytes }) => ({
+      path: path.slice(rootPrefix.length),
+      sizeBytes,
+    })),
+  };
 }
 
 export function assertWithinLimits(recordCount: number, sizeBytes: number) {
-  if (recordCount > MAX_RECORD_COUNT || sizeBytes > MAX_ARCHIVE_BYTES) {
-    throw new AppError(
-      'archiveTooLarge',
-      `recordCount ${recordCount} exceeds ${MAX_RECORD_COUNT}, or sizeBytes ${sizeBytes} exceeds ${MAX_ARCHIVE_BYTES}`,
-    );
-  }
+  assertAtMost('archiveTooLarge', 'recordCount', recordCount, MAX_RECORD_COUNT);
+  assertAtMost('archiveTooLarge', 'sizeBytes', sizeBytes, MAX_ARCHIVE_BYTES);
 }
 
 export function assertJsonEntrySize({ path, sizeBytes }: ZipEntry): void {
-  if (sizeBytes > MAX_JSON_FILE_BYTES) {
-    throw new AppError(
-      'archiveTooLarge',
-      `${path} must have at most ${MAX_JSON_FILE_BYTES} bytes, received ${sizeBytes}`,
-    );
-  }
+  assertAtMost('archiveTooLarge', path, sizeBytes, MAX_JSON_FILE_BYTES);
 }
 
-/** Throws unless each entry is the manifest, a data file or a photo, and occurs once. */
-export function assertArchiveLayout(entries: readonly ZipEntry[]): void {
+/** Throws unless each entry is the manifest, a data file of archiveNames or a stored file, and occurs once. */
+export function assertArchiveLayout(
+  entries: readonly ZipEntry[],
+  archiveNames: readonly string[],
+): void {
   for (const entry of entries) {
-    if (entry.path === MANIFEST_PATH || DATA_PATH_PATTERN.test(entry.path)) {
+    const archiveName = DATA_PATH_PATTERN.exec(entry.path)?.[1] ?? '';
+    if (entry.path === MANIFEST_PATH || archiveNames.includes(archiveName)) {
       assertJsonEntrySize(entry);
-    } else if (!isPhotoEntryPath(entry.path)) {
+    } else if (!parseFileId(entry.path)) {
       const entryPath = entry.path.slice(0, 80);
       throw new AppError(
         'archiveUnexpectedEntry',

@@ -1,20 +1,65 @@
 import { z } from 'zod';
 import { AppError } from '../errors';
-import { dateTimeSchema } from '../schemas';
-import { ARCHIVE_TABLES, RECORD_TABLES } from './archiveLayout';
+import { sumBy, sumNumbers } from '../numbers';
+import { dateTimeSchema, idSchema } from '../schemas';
+import { preferencesSchema } from '../settings/preferences';
+import { ancestrySchema } from '../storage/ancestry';
+import { RECORD_TABLES } from './archiveLayout';
 import type { ArchiveSummary } from './backupTask';
 
 export const ARCHIVE_APPLICATION = 'van-nondh';
-export const ARCHIVE_SCHEMA_VERSION = 1;
+export const ARCHIVE_SCHEMA_VERSION = 2;
+
+const countSchema = z.int().min(0);
 
 const manifestSchema = z.object({
   application: z.literal(ARCHIVE_APPLICATION),
   schemaVersion: z.int().min(1),
   createdAt: dateTimeSchema,
-  rowCounts: z.partialRecord(z.enum(ARCHIVE_TABLES), z.int().min(0)),
+  rowCounts: z.record(z.string(), countSchema),
+  /** The distinct photos of all records. Version 1 has rowCounts.photos instead. */
+  photoCount: countSchema.optional(),
+  /** The SHA-256 of each data file, by its name. */
+  dataHashes: z.record(z.string(), z.string()).optional(),
 });
 
 export type ArchiveManifest = z.infer<typeof manifestSchema>;
+
+/** The tables that an archive has besides those of user data. */
+export const METADATA_SCHEMAS = {
+  deletedRows: z.object({
+    tableName: idSchema,
+    id: idSchema,
+    ancestry: ancestrySchema.default(''),
+  }),
+  preferences: preferencesSchema,
+  backupMeta: z.object({
+    lastBackupAt: dateTimeSchema.nullable().default(null),
+    lastFileBackupAt: dateTimeSchema.nullable().default(null),
+    driveFileId: z.string().nullable().default(null),
+    /** See logicalTimeSchema. */
+    generation: z.int32().min(0).default(0),
+    schemaVersion: z.int().min(1),
+  }),
+};
+
+export type MetadataTableName = keyof typeof METADATA_SCHEMAS;
+export type MetadataRow<Name extends MetadataTableName> = z.infer<
+  (typeof METADATA_SCHEMAS)[Name]
+>;
+export type DeletedRow = MetadataRow<'deletedRows'>;
+export const METADATA_TABLE_NAMES = Object.keys(
+  METADATA_SCHEMAS,
+) as MetadataTableName[];
+
+export function assertArchiveValid(
+  isValid: boolean,
+  requirement: string,
+): asserts isValid {
+  if (!isValid) {
+    throw new AppError('archiveDamaged', requirement);
+  }
+}
 
 export function assertSupportedVersion(schemaVersion: unknown): void {
   if (Number(schemaVersion) > ARCHIVE_SCHEMA_VERSION) {
@@ -50,17 +95,21 @@ export function parseManifest(text: string): ArchiveManifest {
   return manifest;
 }
 
+export function countArchiveRows({ rowCounts }: ArchiveManifest): number {
+  return sumNumbers(Object.values(rowCounts));
+}
+
 export function summarizeManifest(
-  { createdAt, rowCounts }: ArchiveManifest,
+  { createdAt, rowCounts, photoCount }: ArchiveManifest,
   sizeBytes: number,
 ): ArchiveSummary {
   return {
     createdAt,
     sizeBytes,
-    photoCount: rowCounts.photos ?? 0,
-    recordCount: Object.values(RECORD_TABLES).reduce(
-      (total, table) => total + (rowCounts[table] ?? 0),
-      0,
+    photoCount: photoCount ?? rowCounts.photos ?? 0,
+    recordCount: sumBy(
+      Object.values(RECORD_TABLES),
+      table => rowCounts[table] ?? 0,
     ),
   };
 }

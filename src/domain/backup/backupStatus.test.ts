@@ -12,9 +12,18 @@ it.each([
 ])(
   'a last backup at %s with %i changed records is overdue: %s',
   (createdAt, changedRecordCount, isOverdue) => {
-    const lastBackups = createdAt ? [{ createdAt }] : [];
-    expect(isBackupOverdue({ lastBackups, changedRecordCount }, NOW)).toBe(
-      isOverdue,
-    );
+    const lastBackups = createdAt ? [{ createdAt, revision: 1 }] : [];
+    expect(
+      isBackupOverdue(
+        { lastBackups, changedRecordCount, hasChanges: changedRecordCount > 0 },
+        NOW,
+      ),
+    ).toBe(isOverdue);
   },
 );
+
+it('is overdue after a week when only other data than records has changed', () => {
+  const lastBackups = [{ createdAt: '2026-03-01T09:30:00+05:30', revision: 1 }];
+  const status = { lastBackups, changedRecordCount: 0, hasChanges: true };
+  expect(isBackupOverdue(status, NOW)).toBe(true);
+});

@@ -1,4 +1,8 @@
-import type { ArchiveSummary, DamagedPhotos } from './backupTask';
+import type { FormatContext } from '../formatContext';
+import type { Preferences } from '../settings/preferences';
+import { formatDateTime } from '../time/formatDate';
+import type { ArchiveSummary, DamagedFiles } from './backupTask';
+import type { SupplementLink } from './driveArchive';
 
 const OVERDUE_AFTER_MS = 7 * 24 * 60 * 60 * 1000;
 
@@ -8,51 +12,114 @@ export type BackupDestination = (typeof BACKUP_DESTINATIONS)[number];
 export interface LastBackup {
   destination: BackupDestination;
   createdAt: string;
-  /** The archive holds every record write up to this revision. */
+  /** The archive holds every write up to this revision. With 0, its content is unknown. */
   revision: number;
-  /** The Drive file that this install wrote or restored. */
+  /** The whole archive or supplement that has the tables. */
   driveFileId: string | null;
 }
 
-/** An archive whose upload can be continued. */
-export interface PendingUpload {
-  /** The entry of the resumable directory that holds the archive. */
-  directoryName: string;
+export interface CreatedArchive {
   archive: ArchiveSummary;
-  damagedPhotos: DamagedPhotos;
+  /** The value of the revision counter in the snapshot. */
   revision: number;
+  preferences: Preferences;
+  /** The stored files that it holds intact. */
+  storedFileIds: string[];
+  damagedFiles: DamagedFiles;
+}
+
+/** An archive whose upload can be continued. */
+export interface PendingUpload extends CreatedArchive {
+  /** The entry of the transfer directory that holds the archive. */
+  directoryName: string;
+  /** Null for a whole archive. */
+  link: SupplementLink | null;
   md5: string;
   /** The Drive files that are deleted once the upload has been verified. */
   replacedFileIds: string[];
   session: { url: string; accountEmail: string } | null;
 }
 
-export interface BackupStatus {
-  /** The most complete backup comes first. */
-  lastBackups: LastBackup[];
-  /** The records that no backup holds in their present state. */
+export interface BackupChanges {
+  /** The records that the backup does not hold in their present state. */
   changedRecordCount: number;
+  /** True when any user data differs from the backup, also by a deletion. */
+  hasChanges: boolean;
+}
+
+/** Its own changes are those since the most complete backup. */
+export interface BackupStatus extends BackupChanges {
+  /** The most complete backup comes first. */
+  lastBackups: (LastBackup & BackupChanges)[];
   pendingArchive: ArchiveSummary | null;
 }
 
-export function findLastBackup(
-  lastBackups: readonly LastBackup[],
+export function findLastBackup<Backup extends LastBackup>(
+  lastBackups: readonly Backup[],
   destination: BackupDestination,
-): LastBackup | undefined {
+): Backup | undefined {
   return lastBackups.find(backup => backup.destination === destination);
 }
 
 export function isBackupOverdue(
-  { lastBackups: [lastBackup], changedRecordCount }: BackupStatus,
+  { lastBackups: [lastBackup], hasChanges }: BackupStatus,
   now: Date,
 ): boolean {
-  if (changedRecordCount === 0) {
-    return false;
+  if (!lastBackup?.revision) {
+    return hasChanges;
   }
   // A backup dated in the future was made with a wrong clock, and must not silence the reminder.
   return (
-    !lastBackup ||
+    hasChanges &&
     Math.abs(now.getTime() - Date.parse(lastBackup.createdAt)) >=
       OVERDUE_AFTER_MS
   );
+}
+
+export function formatLastBackupTime(
+  { lastBackups }: BackupStatus,
+  destination: BackupDestination,
+  { t, language }: FormatContext,
+): string {
+  const lastBackup = findLastBackup(lastBackups, destination);
+  return lastBackup
+    ? formatDateTime(lastBackup.createdAt, language)
+    : t('backup.never');
+}
+
+export function describeChanges(
+  { lastBackups, changedRecordCount: count, hasChanges }: BackupStatus,
+  { t }: FormatContext,
+): string {
+  if (lastBackups.length === 0) {
+    return count === 0
+      ? t(hasChanges ? 'backup.unprotectedFiles' : 'backup.nothingToBackUp')
+      : t('backup.unprotectedCount', { count });
+  }
+  if (count > 0) {
+    return t('backup.changedCount', { count });
+  }
+  return t(hasChanges ? 'backup.hasChanges' : 'backup.upToDate');
+}
+
+/** Says what the last backup at destination lacks, or returns null when describeChanges covers it. */
+export function describeDestinationLag(
+  status: BackupStatus,
+  destination: BackupDestination,
+  { t }: FormatContext,
+): string | null {
+  const backup = findLastBackup(status.lastBackups, destination);
+  if (
+    !backup ||
+    (backup.changedRecordCount === status.changedRecordCount &&
+      backup.hasChanges === status.hasChanges)
+  ) {
+    return null;
+  }
+  if (backup.revision === 0) {
+    return t('backup.contentUnknown');
+  }
+  return backup.changedRecordCount > 0
+    ? t('backup.lacksRecords', { count: backup.changedRecordCount })
+    : t('backup.lacksChanges');
 }

@@ -1,82 +1,62 @@
+import type { TFunction } from 'i18next';
 import { v4 as createUuid } from 'uuid';
-import { createLocationInput } from '../geo/location';
-import type { Photo } from '../photo';
-import type { GirthUnit } from '../preferences';
-import type {
-  FieldDefinition,
-  FieldInput,
-  FormValues,
+import { joinDetails } from '../collections';
+import type { StoredTrack } from '../patrol/storedTrack';
+import type { Photo } from '../photos/photo';
+import {
+  listInputFields,
+  type FormDefinition,
+  type FormValues,
+  type InputField,
 } from '../records/definition';
 import {
   getDefinition,
   getFieldValue,
   type FieldRecord,
-  type FieldValue,
   type RecordType,
 } from '../records/record';
-import { convertGirthToUnit } from '../records/tree';
-import { getLocalDate, getLocalTime, toDateTime } from '../time/dateTime';
-import type { Tally } from './tally';
+import type { GirthUnit } from '../settings/preferences';
+import { toDateTime } from '../time/dateTime';
 
-/** Unsaved form input. */
+const MAX_SUMMARY_TEXT_LENGTH = 40;
+
+/** Unsaved form input. A type's form can extend it; the added properties are stored with it. */
 export interface Draft {
   /** The id that the record has, or will have when it is saved. */
   recordId: string;
   recordType: RecordType;
   values: FormValues;
-  /** The unit in which values.girthCm was typed; the preference can change afterwards. */
+  /** The unit in which a girth was typed; the preference can change afterwards. */
   girthUnit: GirthUnit;
   photos: Photo[];
+  /** The route of the patrol that a new diary entry comes from. */
+  track?: StoredTrack;
+  /** The saved incident that a version 1 draft of a kill belongs to. */
+  incidentId?: string;
   /** When the form was first opened. */
   createdAt: string;
-  /** The tally that this tree continues, so that it survives a restart. */
-  tally?: Tally;
 }
 
-function toFieldInput(
-  field: FieldDefinition,
-  value: FieldValue,
-  girthUnit: GirthUnit,
-): FieldInput {
-  if (field.kind === 'location') {
-    return createLocationInput(typeof value === 'object' ? value : null);
-  }
-  if (field.kind === 'boolean') {
-    return value === true;
-  }
-  if (field.kind === 'girth' && typeof value === 'number') {
-    return String(convertGirthToUnit(value, girthUnit));
-  }
-  return String(value ?? '');
-}
-
-function getInitialValue(field: FieldDefinition, dateTime: string): FieldValue {
-  if (!field.isRequired) {
-    return null;
-  }
-  switch (field.kind) {
-    case 'dateTime':
-      return dateTime;
-    case 'date':
-      return getLocalDate(dateTime);
-    case 'time':
-      return getLocalTime(dateTime);
-    case 'picker':
-    case 'chips':
-      return field.defaultValue ?? null;
-    default:
-      return null;
-  }
+/** Returns the input of each field for the value that getValue gives, by default its defaultValue. */
+export function createFormValues(
+  definition: FormDefinition,
+  getValue = (field: InputField) => field.defaultValue,
+  girthUnit: GirthUnit = 'cm',
+): FormValues {
+  return Object.fromEntries(
+    listInputFields(definition).map(field => [
+      field.name,
+      field.codec.createInput(getValue(field) ?? null, { girthUnit }),
+    ]),
+  );
 }
 
 /** Returns the values of a new form: required dates and times are now, and measurements empty. */
 export function createInitialValues(type: RecordType, now: Date): FormValues {
-  const dateTime = toDateTime(now);
-  return Object.fromEntries(
-    getDefinition(type).fields.map(field => [
-      field.name,
-      toFieldInput(field, getInitialValue(field, dateTime), 'cm'),
-    ]),
+  return createFormValues(
+    getDefinition(type),
+    ({ codec, defaultValue, isRequired }) =>
+      defaultValue ?? (isRequired ? codec.getCurrentValue?.(now) : null),
   );
 }
 
@@ -101,10 +81,27 @@ export function convertRecordToValues(
   record: FieldRecord,
   girthUnit: GirthUnit,
 ): FormValues {
-  return Object.fromEntries(
-    getDefinition(record.type).fields.map(field => [
-      field.name,
-      toFieldInput(field, getFieldValue(record, field.name), girthUnit),
-    ]),
+  return createFormValues(
+    getDefinition(record.type),
+    field => getFieldValue(record, field),
+    girthUnit,
   );
+}
+
+/** Returns the draft's type, its first typed text and its photo count. */
+export function summarizeDraft(
+  { recordType, values, photos }: Draft,
+  t: TFunction,
+): string {
+  const definition = getDefinition(recordType);
+  const firstField = listInputFields(definition).find(
+    ({ name, codec }) =>
+      ['text', 'species'].includes(codec.control.type) && values[name],
+  );
+  return joinDetails([
+    definition.formatDraftTitle?.(values, t) ?? t(`recordNames.${recordType}`),
+    firstField &&
+      String(values[firstField.name]).slice(0, MAX_SUMMARY_TEXT_LENGTH),
+    photos.length > 0 && t('drafts.photoCount', { count: photos.length }),
+  ]);
 }

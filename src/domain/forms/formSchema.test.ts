@@ -1,15 +1,16 @@
 import { generateRecords } from '../../../dev/sampleData/generateRecords';
 import { createI18n } from '../../i18n/createI18n';
+import { listInputFields } from '../records/definition';
 import { getDefinition } from '../records/record';
-import { describeIssue } from './describeIssue';
 import { convertRecordToValues, createInitialValues } from './draft';
-import { createFormSchema } from './formSchema';
+import { createFormSchema, describeIssue } from './formSchema';
 
 function parseInputs(type, inputs) {
   const context = { t: createI18n('en').t, girthUnit: 'cm' };
-  return createFormSchema(type, 'cm').safeParse(
+  const definition = getDefinition(type);
+  return createFormSchema(definition, context).safeParse(
     { ...createInitialValues(type, new Date()), ...inputs },
-    { error: issue => describeIssue(issue, context) },
+    { error: issue => describeIssue(issue, context, definition.fields) },
   );
 }
 
@@ -52,10 +53,11 @@ it.each(['cm', 'm'])(
   'returns a saved record unchanged from an untouched form in %s',
   girthUnit => {
     for (const record of generateRecords(200, 7)) {
-      const fields = createFormSchema(record.type, girthUnit).parse(
+      const definition = getDefinition(record.type);
+      const fields = createFormSchema(definition, { girthUnit }).parse(
         convertRecordToValues(record, girthUnit),
       );
-      for (const { name } of getDefinition(record.type).fields) {
+      for (const { name } of listInputFields(definition)) {
         expect(fields[name]).toEqual(record[name]);
       }
     }

@@ -1,12 +1,19 @@
-import type { Coordinates } from '../geo/location';
+import { z } from 'zod';
+import {
+  latitudeSchema,
+  longitudeSchema,
+  type Coordinates,
+} from '../location/location';
 
 /** A rectangle in degrees, with west <= east. */
-export interface Bounds {
-  west: number;
-  south: number;
-  east: number;
-  north: number;
-}
+export const boundsSchema = z.object({
+  west: longitudeSchema,
+  south: latitudeSchema,
+  east: longitudeSchema,
+  north: latitudeSchema,
+});
+
+export type Bounds = z.infer<typeof boundsSchema>;
 
 /** points must not be empty. */
 export function calculateBounds(points: readonly Coordinates[]): Bounds {

@@ -1,11 +1,11 @@
+import type { Coordinates } from '../location/location';
 import { clampNumber } from '../numbers';
+import type { Point, Size } from '../pixels';
 import type { Bounds } from './bounds';
 import {
   createProjection,
   measureBounds,
   type MapCamera,
-  type MapPoint,
-  type MapSize,
   type Viewport,
 } from './viewport';
 
@@ -13,17 +13,30 @@ export const MIN_ZOOM = 3;
 export const MAX_ZOOM = 20;
 /** Shows about 800 m across a phone. */
 export const POINT_ZOOM = 16;
+/** One pixel is 18 m here. Further out, a picked point is worse than a poor GPS fix. */
+export const MIN_PICK_ZOOM = 13;
 const MAX_LATITUDE = 85;
 /** Keeps fitted pins clear of the buttons at the side and the badge at the top. */
 const FIT_MARGIN_PX = { x: 84, y: 124 };
 const MIN_FIT_FRACTION = 0.3;
+
+const GUJARAT_CAMERA: MapCamera = { center: { lat: 22.4, lng: 71.3 }, zoom: 6 };
+
+export interface MapSubject {
+  center?: Coordinates;
+  isPicking?: boolean;
+  /** The bounds of the records or, without any, of the visible overlays. */
+  contentBounds?: Bounds | null;
+  /** Applies even when contentBounds then overflows the view. */
+  minZoom?: number;
+}
 
 export function clampZoom(zoom: number): number {
   return clampNumber(zoom, MIN_ZOOM, MAX_ZOOM);
 }
 
 /** Returns the camera after the content of viewport is dragged by offset. */
-export function panCamera(viewport: Viewport, offset: MapPoint): MapCamera {
+export function panCamera(viewport: Viewport, offset: Point): MapCamera {
   const { lat, lng } = createProjection(viewport).toCoordinates({
     x: viewport.width / 2 - offset.x,
     y: viewport.height / 2 - offset.y,
@@ -41,7 +54,7 @@ export function panCamera(viewport: Viewport, offset: MapPoint): MapCamera {
 export function scaleCamera(
   viewport: Viewport,
   scale: number,
-  focalPoint: MapPoint,
+  focalPoint: Point,
 ): MapCamera {
   const zoom = clampZoom(viewport.zoom + Math.log2(scale));
   const growth = 2 ** (zoom - viewport.zoom) - 1;
@@ -59,14 +72,36 @@ function subtractMargins(lengthPx: number, marginPx: number): number {
 }
 
 /** Returns the closest camera that shows all of bounds, or POINT_ZOOM for a single point. */
-export function fitCamera(bounds: Bounds, size: MapSize): MapCamera {
+export function fitCamera(
+  bounds: Bounds,
+  size: Size,
+  marginPx = FIT_MARGIN_PX,
+): MapCamera {
   const { center, width, height } = measureBounds(bounds, 0);
   const scale = Math.min(
-    subtractMargins(size.width, FIT_MARGIN_PX.x) / width,
-    subtractMargins(size.height, FIT_MARGIN_PX.y) / height,
+    subtractMargins(size.width, marginPx.x) / width,
+    subtractMargins(size.height, marginPx.y) / height,
   );
   return {
     center,
     zoom: Number.isFinite(scale) ? clampZoom(Math.log2(scale)) : POINT_ZOOM,
   };
+}
+
+/** Returns the camera that shows what the map was opened for. */
+export function selectInitialCamera(
+  { center, isPicking, contentBounds, minZoom = 0 }: MapSubject,
+  position: Coordinates | null,
+  size: Size,
+): MapCamera {
+  if (center) {
+    return { center, zoom: POINT_ZOOM };
+  }
+  if (position && (isPicking || !contentBounds)) {
+    return { center: position, zoom: POINT_ZOOM };
+  }
+  const camera = contentBounds
+    ? fitCamera(contentBounds, size)
+    : GUJARAT_CAMERA;
+  return { ...camera, zoom: clampZoom(Math.max(camera.zoom, minZoom)) };
 }

@@ -1,14 +1,15 @@
-import type { Coordinates } from '../geo/location';
+import type { Coordinates } from '../location/location';
+import type { Point } from '../pixels';
 import { RECORD_TYPES, type RecordType } from '../records/record';
+import type { DateRange } from '../time/dateRange';
 import type { Bounds } from './bounds';
 import { clampZoom, fitCamera, MAX_ZOOM } from './camera';
 import { countCells } from './cellGrid';
 import {
-  createWorldProjection,
+  createProjection,
   getViewportBounds,
   measureBounds,
   type MapCamera,
-  type MapPoint,
   type Viewport,
 } from './viewport';
 
@@ -18,13 +19,27 @@ export const MAX_CLUSTER_COUNT = 180;
 /** Markers that are closer on both axes would cover each other. */
 const MIN_MARKER_DISTANCE_PX = 48;
 
+/** What the map shows. A release point is dated by the release. */
+export interface MapFilter {
+  recordTypes: readonly RecordType[];
+  /** Undefined means all dates. */
+  dateRange?: DateRange;
+}
+
+export const ALL_RECORDS: MapFilter = { recordTypes: RECORD_TYPES };
+
+export function hidesRecords({ recordTypes, dateRange }: MapFilter): boolean {
+  return recordTypes.length < RECORD_TYPES.length || dateRange !== undefined;
+}
+
 /** One or more records that are drawn as one marker. */
-export interface RecordCluster {
+export interface RecordCluster extends MapFilter {
   coordinates: Coordinates;
   recordCount: number;
-  recordTypes: RecordType[];
   /** Null unless recordCount is 1. */
   recordId: string | null;
+  /** True when it holds only release points. */
+  isRelease: boolean;
   /** The grid cells that hold the records. */
   cells: Bounds[];
 }
@@ -39,29 +54,30 @@ export function selectClusterLevel(viewport: Viewport): number {
   return level;
 }
 
-function combineClusters(
+export function combineClusters(
   larger: RecordCluster,
   smaller: RecordCluster,
 ): RecordCluster {
   return {
-    coordinates: larger.coordinates,
+    ...larger,
     recordCount: larger.recordCount + smaller.recordCount,
     recordTypes: RECORD_TYPES.filter(
       type =>
         larger.recordTypes.includes(type) || smaller.recordTypes.includes(type),
     ),
     recordId: null,
+    isRelease: larger.isRelease && smaller.isRelease,
     cells: [...larger.cells, ...smaller.cells],
   };
 }
 
-/** Merges clusters of adjacent cells whose markers would overlap at zoom. */
+/** Merges clusters of adjacent cells whose markers would overlap in viewport. */
 export function mergeOverlappingClusters(
   clusters: readonly RecordCluster[],
-  zoom: number,
+  viewport: Viewport,
 ): RecordCluster[] {
-  const { toPoint } = createWorldProjection(zoom);
-  const markers: (MapPoint & { cluster: RecordCluster })[] = [];
+  const { toPoint } = createProjection(viewport);
+  const markers: (Point & { cluster: RecordCluster })[] = [];
   const sortedClusters = [...clusters].sort(
     (first, second) => second.recordCount - first.recordCount,
   );

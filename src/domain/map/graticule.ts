@@ -1,5 +1,10 @@
-import type { CoordinateFormat } from '../preferences';
-import { getViewportBounds, WORLD_WIDTH_PX, type Viewport } from './viewport';
+import { formatMinutes, formatSeconds } from '../location/formatCoordinates';
+import type { CoordinateFormat } from '../settings/preferences';
+import {
+  calculatePixelsPerDegree,
+  getViewportBounds,
+  type Viewport,
+} from './viewport';
 
 /** Wider than the longest label. */
 const MIN_LINE_SPACING_PX = 96;
@@ -24,17 +29,8 @@ const STEPS_DEG: Record<CoordinateFormat, number[]> = {
   ],
 };
 
-export interface GridLine {
-  degrees: number;
-  label: string;
-}
-
-function formatToStep(value: number, step: number): string {
-  return value.toFixed(Math.max(0, Math.ceil(-Math.log10(step) - 1e-9)));
-}
-
-function padWholePart(text: string): string {
-  return text.replace(/^\d\b/, '0$&');
+function countDecimals(step: number): number {
+  return Math.max(0, Math.ceil(-Math.log10(step) - 1e-9));
 }
 
 function formatAngle(
@@ -43,21 +39,17 @@ function formatAngle(
   format: CoordinateFormat,
 ): string {
   if (format === 'decimalDegrees' || stepDeg >= 1) {
-    return `${formatToStep(degrees, stepDeg)}°`;
+    return `${degrees.toFixed(countDecimals(stepDeg))}°`;
   }
-  const totalSeconds = Math.round(degrees * 3600_000) / 1000;
-  const degreeText = `${Math.floor(totalSeconds / 3600)}°`;
-  const minutes = (totalSeconds % 3600) / 60;
-  if (format === 'decimalMinutes' || stepDeg >= 1 / 60) {
-    return `${degreeText}${padWholePart(formatToStep(minutes, stepDeg * 60))}'`;
-  }
-  return `${degreeText}${padWholePart(String(Math.floor(minutes)))}'${padWholePart(String(totalSeconds % 60))}"`;
+  return format === 'decimalMinutes' || stepDeg >= 1 / 60
+    ? formatMinutes(degrees, countDecimals(stepDeg * 60))
+    : formatSeconds(degrees, 0);
 }
 
 /** Returns the parallels and meridians in viewport, at a round interval of format. */
 export function createGraticule(viewport: Viewport, format: CoordinateFormat) {
   const minStepDeg =
-    (360 * MIN_LINE_SPACING_PX) / (WORLD_WIDTH_PX * 2 ** viewport.zoom);
+    MIN_LINE_SPACING_PX / calculatePixelsPerDegree(viewport.zoom);
   const stepDeg = STEPS_DEG[format].find(step => step >= minStepDeg) ?? 90;
 
   function listLines(
@@ -66,7 +58,7 @@ export function createGraticule(viewport: Viewport, format: CoordinateFormat) {
     positiveSuffix: string,
     negativeSuffix: string,
   ) {
-    const lines: GridLine[] = [];
+    const lines = [];
     for (
       let index = Math.ceil(minDeg / stepDeg);
       index * stepDeg <= maxDeg;

@@ -1,76 +1,106 @@
 import { z } from 'zod';
-import {
-  latitudeSchema,
-  longitudeSchema,
-  type Coordinates,
-} from '../geo/location';
+import type { Coordinates } from '../location/location';
+import { sumBy } from '../numbers';
 import { dateTimeSchema, idSchema, requiredTextSchema } from '../schemas';
-import type { Bounds } from './bounds';
+import { storedFileSchema } from '../storage/storedFile';
+import { boundsSchema, type Bounds } from './bounds';
 
-const positionSchema = z.tuple([longitudeSchema, latitudeSchema]);
+/** Selects the default label where an attribute key is expected. No attribute has this key. */
+export const NAME_COLUMN = '';
 
-/** An import splits multi-geometries and collections into these three kinds. */
-const overlayGeometrySchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('Point'), coordinates: positionSchema }),
-  z.object({
-    type: z.literal('LineString'),
-    coordinates: z.array(positionSchema).min(2),
-  }),
-  z.object({
-    type: z.literal('Polygon'),
-    coordinates: z.array(z.array(positionSchema).min(4)).min(1),
-  }),
-]);
+/** The attribute keys that the user chose. An overlay has no compartment or village until then. */
+const overlayColumnsSchema = z.object({
+  label: z.string().nullish(),
+  compartment: z.string().nullish(),
+  village: z.string().nullish(),
+});
 
 export const mapOverlaySchema = z.object({
   id: idSchema,
   name: requiredTextSchema,
   isVisible: z.boolean().default(true),
   createdAt: dateTimeSchema,
-  geoJson: z.object({
-    type: z.literal('FeatureCollection'),
-    features: z
-      .array(
-        z.object({
-          type: z.literal('Feature'),
-          properties: z.object({ name: z.string().optional() }),
-          geometry: overlayGeometrySchema,
-        }),
-      )
-      .min(1),
-  }),
+  columns: overlayColumnsSchema.optional(),
+  bounds: boundsSchema,
+  vertexCount: z.int().min(1),
+  /** The file of its OverlayCollection. */
+  geometry: storedFileSchema,
 });
 
 export type MapOverlay = z.infer<typeof mapOverlaySchema>;
-export type OverlayCollection = MapOverlay['geoJson'];
-export type OverlayFeature = OverlayCollection['features'][number];
-export type OverlayGeometry = OverlayFeature['geometry'];
-export type OverlayPosition = z.infer<typeof positionSchema>;
+export type OverlayColumns = z.infer<typeof overlayColumnsSchema>;
+export type OverlayPosition = [lng: number, lat: number];
 
-export interface MapOverlaySummary extends Omit<MapOverlay, 'geoJson'> {
-  bounds: Bounds;
-  vertexCount: number;
+/** An import splits multi-geometries and collections into these three kinds. */
+export type OverlayGeometry =
+  | { type: 'Point'; coordinates: OverlayPosition }
+  | { type: 'LineString'; coordinates: OverlayPosition[] }
+  | { type: 'Polygon'; coordinates: OverlayPosition[][] };
+
+export interface OverlayFeature {
+  type: 'Feature';
+  properties: {
+    /** The default label. */
+    name?: string;
+    /** The file's columns. Only the first part of a split feature has them. */
+    attributes?: Record<string, string>;
+    /** On the later parts of a split feature: the distance to its first part in the collection. */
+    partIndex?: number;
+  };
+  geometry: OverlayGeometry;
 }
 
-export type MapOverlayChanges = Partial<Pick<MapOverlay, 'name' | 'isVisible'>>;
-
-function listPositions(geometry: OverlayGeometry): OverlayPosition[] {
-  switch (geometry.type) {
-    case 'Point':
-      return [geometry.coordinates];
-    case 'LineString':
-      return geometry.coordinates;
-    case 'Polygon':
-      return geometry.coordinates.flat();
-  }
+export interface OverlayCollection {
+  type: 'FeatureCollection';
+  features: OverlayFeature[];
 }
+
+export type MapOverlayChanges = Partial<
+  Pick<MapOverlay, 'name' | 'isVisible' | 'columns'>
+>;
 
 export function convertPosition(position: OverlayPosition): Coordinates {
   return { lng: position[0], lat: position[1] };
 }
 
-export function listVertices({ features }: OverlayCollection): Coordinates[] {
-  return features
-    .flatMap(({ geometry }) => listPositions(geometry))
-    .map(convertPosition);
+/** A point is one line of one position. */
+export function listLines(geometry: OverlayGeometry): OverlayPosition[][] {
+  switch (geometry.type) {
+    case 'Point':
+      return [[geometry.coordinates]];
+    case 'LineString':
+      return [geometry.coordinates];
+    case 'Polygon':
+      return geometry.coordinates;
+  }
+}
+
+/** Allocates and calls nothing for a vertex, since an overlay can have a million. */
+export function calculateLineBounds(
+  lines: readonly OverlayPosition[][],
+): Bounds {
+  let west = 180;
+  let south = 90;
+  let east = -180;
+  let north = -90;
+  for (const line of lines) {
+    for (let index = 0; index < line.length; index++) {
+      const { 0: lng, 1: lat } = line[index]!;
+      west = lng < west ? lng : west;
+      south = lat < south ? lat : south;
+      east = lng > east ? lng : east;
+      north = lat > north ? lat : north;
+    }
+  }
+  return { west, south, east, north };
+}
+
+export function measureOverlay({
+  features,
+}: OverlayCollection): Pick<MapOverlay, 'bounds' | 'vertexCount'> {
+  const lines = features.flatMap(({ geometry }) => listLines(geometry));
+  return {
+    bounds: calculateLineBounds(lines),
+    vertexCount: sumBy(lines, line => line.length),
+  };
 }

@@ -1,87 +1,109 @@
-import isPointInPolygon from 'geolib/es/isPointInPolygon';
-import type { Coordinates } from '../geo/location';
-import { calculateBounds, isInBounds } from './bounds';
+import polylabel from 'polylabel';
+import type { Coordinates } from '../location/location';
+import type { Point, Size } from '../pixels';
+import { isInBounds } from './bounds';
+import { convertPosition } from './mapOverlay';
+import { getSpanDeg, thinShapes } from './overlayGeometry';
 import {
-  convertPosition,
-  type OverlayCollection,
-  type OverlayFeature,
-} from './mapOverlay';
+  getShapeCenter,
+  getShapeLabel,
+  type IndexedOverlay,
+  type OverlayShape,
+} from './overlayIndex';
+import { calculateFitZoom, listPathPositions } from './overlayPaths';
 import {
+  calculatePixelsPerDegree,
   createProjection,
   getViewportBounds,
-  measureBounds,
-  type MapPoint,
   type Viewport,
 } from './viewport';
 
-/** A polygon that is narrower on the screen has no room for its name. */
-const MIN_NAMED_POLYGON_PX = 64;
-const NAME_SPACING_PX = { x: 88, y: 32 };
-const DOT_SPACING_PX = { x: 12, y: 12 };
-/** The containment test for a name reads at most this many vertices of a ring. */
-const MAX_SAMPLE_LENGTH = 200;
+/** A shape that is smaller on the screen has room only for a name that is shorter still. */
+const MIN_NAMED_SHAPE_PX = 64;
+const DOT_SIZE = { width: 12, height: 12 };
+const CHARACTER_WIDTH_PX = 7;
+const LINE_HEIGHT_PX = 18;
+const LINE_LENGTH = 18;
+/** Bounds the label searches of one redraw. About this many names fill a screen. */
+const MAX_NAMED_SHAPE_COUNT = 60;
+/** A label is placed on its shape simplified to the first size that leaves room inside. */
+const SEARCH_SIZES_PX = [32, 256, 2048];
 
-/** A point of an overlay, or the name of one of its polygons. */
+/** A point of an overlay, or the name of a line or polygon. */
 export interface OverlayLabel {
-  kind: 'point' | 'polygon';
+  hasDot: boolean;
   coordinates: Coordinates;
   name: string;
-  minZoom: number;
 }
 
-function createLabel({
-  geometry,
-  properties: { name = '' },
-}: OverlayFeature): OverlayLabel | null {
-  if (geometry.type === 'Point') {
-    return {
-      kind: 'point',
-      coordinates: convertPosition(geometry.coordinates),
-      name,
-      minZoom: 0,
-    };
+/** Cuts a long name before its last words, which often tell it from its neighbours. */
+export function splitLabel(name: string): string[] {
+  if (name.length <= LINE_LENGTH) {
+    return name ? [name] : [];
   }
-  if (geometry.type !== 'Polygon' || !name) {
-    return null;
+  const boundaryPattern = /[ _\-/,.]+(?=.)/g;
+  const minOffset = Math.max(name.length - LINE_LENGTH, LINE_LENGTH / 2);
+  boundaryPattern.lastIndex = minOffset - 1;
+  const offset = boundaryPattern.test(name)
+    ? boundaryPattern.lastIndex
+    : minOffset + name.slice(minOffset).search(/\P{M}/u);
+  return [name.slice(0, offset), name.slice(offset)];
+}
+
+/** Returns a point on a line, or inside a polygon. A polygon that is too thin has none. */
+function findLabelPoint(shape: OverlayShape): Coordinates | null {
+  const spanDeg = getSpanDeg(shape);
+  for (const sizePx of SEARCH_SIZES_PX) {
+    const zoom = calculateFitZoom(spanDeg, sizePx);
+    const paths = shape.paths.map(path => listPathPositions(path, zoom));
+    if (shape.type === 'LineString') {
+      const line = paths[0]!;
+      const start = line[Math.floor((line.length - 1) / 2)]!;
+      const end = line[Math.floor(line.length / 2)]!;
+      return { lng: (start[0] + end[0]) / 2, lat: (start[1] + end[1]) / 2 };
+    }
+    // Simplifying moves the outline by at most one pixel.
+    const pixelDeg = spanDeg / sizePx;
+    const position = polylabel(paths, pixelDeg);
+    if (position.distance > pixelDeg) {
+      return convertPosition(position);
+    }
   }
-  const rings = geometry.coordinates.map(ring => {
-    const step = Math.ceil(ring.length / MAX_SAMPLE_LENGTH);
-    return ring.filter((_, index) => index % step === 0);
-  });
-  const { center, width } = measureBounds(
-    calculateBounds(rings.flat().map(convertPosition)),
-    0,
-  );
-  // The centre of a concave polygon can lie in its neighbour, where the name would mislead.
-  const isInside = rings.every(
-    (ring, index) =>
-      isPointInPolygon([center.lng, center.lat], ring) === (index === 0),
-  );
-  return isInside
-    ? {
-        kind: 'polygon',
-        coordinates: center,
-        name,
-        minZoom: Math.log2(MIN_NAMED_POLYGON_PX / width),
-      }
-    : null;
+  return null;
 }
 
-export function listOverlayLabels({
-  features,
-}: OverlayCollection): OverlayLabel[] {
-  return features.flatMap(feature => createLabel(feature) ?? []);
-}
-
-function hasNeighbor(
-  point: MapPoint,
-  others: readonly MapPoint[],
-  spacing: MapPoint,
+function hasOverlap(
+  box: Point & Size,
+  others: readonly (Point & Size)[],
 ): boolean {
   return others.some(
-    ({ x, y }) =>
-      Math.abs(x - point.x) < spacing.x && Math.abs(y - point.y) < spacing.y,
+    ({ x, y, width, height }) =>
+      Math.abs(x - box.x) * 2 < width + box.width &&
+      Math.abs(y - box.y) * 2 < height + box.height,
   );
+}
+
+function listCandidates(overlays: readonly IndexedOverlay[], view: Viewport) {
+  const pixelDeg = 1 / calculatePixelsPerDegree(view.zoom);
+  const bounds = getViewportBounds(view);
+  return overlays.flatMap(overlay => {
+    const shapes = overlay.index.listShapes(bounds).filter(shape => {
+      const spanPx = getSpanDeg(shape) / pixelDeg;
+      if (spanPx < 2 * LINE_HEIGHT_PX) {
+        return shape.type === 'Point';
+      }
+      const widthPx = getShapeLabel(overlay, shape).length * CHARACTER_WIDTH_PX;
+      return widthPx > 0 && spanPx >= Math.min(widthPx, MIN_NAMED_SHAPE_PX);
+    });
+    return thinShapes(shapes, DOT_SIZE.width * pixelDeg).map(shape => {
+      const { lat, lng } = getShapeCenter(shape);
+      return {
+        shape,
+        name: getShapeLabel(overlay, shape),
+        distanceDeg: Math.hypot(lat - view.center.lat, lng - view.center.lng),
+      };
+    });
+  });
 }
 
 /**
@@ -89,36 +111,45 @@ function hasNeighbor(
  * would overlap another keeps only its dot.
  */
 export function selectVisibleLabels(
-  labels: readonly OverlayLabel[],
+  overlays: readonly IndexedOverlay[],
   viewport: Viewport,
   maxCount: number,
 ): OverlayLabel[] {
   const bounds = getViewportBounds(viewport);
-  const { toPoint } = createProjection({ ...viewport, width: 0, height: 0 });
-  const candidates = labels
-    .filter(
-      ({ coordinates, minZoom }) =>
-        viewport.zoom >= minZoom && isInBounds(coordinates, bounds),
-    )
-    .map(label => {
-      const { x, y } = toPoint(label.coordinates);
-      return { label, x, y, distancePx: Math.hypot(x, y) };
-    })
-    .sort((first, second) => first.distancePx - second.distancePx);
-  const selection: (MapPoint & { label: OverlayLabel })[] = [];
-  for (const candidate of candidates) {
-    if (selection.length >= maxCount) {
+  const { toPoint } = createProjection(viewport);
+  const candidates = listCandidates(overlays, viewport).sort(
+    (first, second) => first.distanceDeg - second.distanceDeg,
+  );
+  const labels: OverlayLabel[] = [];
+  const dotBoxes: (Point & Size)[] = [];
+  const nameBoxes: (Point & Size)[] = [];
+  let searchCount = 0;
+  for (const { shape, name } of candidates) {
+    if (labels.length >= maxCount) {
       break;
     }
-    const { label } = candidate;
-    if (!hasNeighbor(candidate, selection, DOT_SPACING_PX)) {
-      const namedSelection = selection.filter(other => other.label.name);
-      if (!hasNeighbor(candidate, namedSelection, NAME_SPACING_PX)) {
-        selection.push(candidate);
-      } else if (label.kind === 'point') {
-        selection.push({ ...candidate, label: { ...label, name: '' } });
-      }
+    const hasDot = shape.type === 'Point';
+    const coordinates = hasDot
+      ? getShapeCenter(shape)
+      : searchCount++ < MAX_NAMED_SHAPE_COUNT &&
+        (shape.labelPoint ??= findLabelPoint(shape) ?? false);
+    if (!coordinates || !isInBounds(coordinates, bounds)) {
+      continue;
+    }
+    const dotBox = { ...toPoint(coordinates), ...DOT_SIZE };
+    const height = splitLabel(name).length * LINE_HEIGHT_PX;
+    const nameBox = {
+      x: dotBox.x,
+      y: dotBox.y + (hasDot ? (height + DOT_SIZE.height) / 2 : 0),
+      width: (Math.min(name.length, LINE_LENGTH) + 2) * CHARACTER_WIDTH_PX,
+      height: height + DOT_SIZE.height,
+    };
+    const hasName = name !== '' && !hasOverlap(nameBox, nameBoxes);
+    if (hasDot ? !hasOverlap(dotBox, dotBoxes) : hasName) {
+      labels.push({ hasDot, coordinates, name: hasName ? name : '' });
+      dotBoxes.push(...(hasDot ? [dotBox] : []));
+      nameBoxes.push(...(hasName ? [nameBox] : []));
     }
   }
-  return selection.map(({ label }) => label);
+  return labels;
 }

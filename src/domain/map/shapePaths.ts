@@ -1,40 +1,43 @@
-import type { Coordinates } from '../geo/location';
-import { calculateBounds } from './bounds';
-import type { MapGeometry } from './overlayIndex';
+import type { Coordinates } from '../location/location';
+import type { MapGeometry } from './overlayGeometry';
 import { createProjection, type Viewport } from './viewport';
 
-/** Returns SVG path data in the pixels of viewport and the frame it covers, or null when none is in view. */
+/** Path data is in tenths of a pixel, because whole numbers are much faster to format. */
+export const PATH_UNITS_PER_PX = 10;
+
+/** Returns SVG path data for viewport and the frame it covers, or null when none is in view. */
 export function createShapePaths(
   { polygons, lines }: MapGeometry,
   viewport: Viewport,
   marginPx: number,
 ) {
   const { toPoint } = createProjection(viewport);
-  const rings = polygons.flat();
-  const vertices = [...rings, ...lines].flat();
-  if (vertices.length === 0) {
-    return null;
-  }
-  const { west, south, east, north } = calculateBounds(vertices);
-  const start = toPoint({ lat: north, lng: west });
-  const end = toPoint({ lat: south, lng: east });
-  const left = Math.floor(Math.max(start.x - marginPx, 0));
-  const top = Math.floor(Math.max(start.y - marginPx, 0));
-  const width = Math.ceil(Math.min(end.x + marginPx, viewport.width)) - left;
-  const height = Math.ceil(Math.min(end.y + marginPx, viewport.height)) - top;
-  if (width <= 0 || height <= 0) {
-    return null;
-  }
+  let [minX, minY, maxX, maxY] = [Infinity, Infinity, -Infinity, -Infinity];
+  // An outline is usually the same array as its ring.
+  const texts = new Map<Coordinates[], string>();
 
   function formatVertex(vertex: Coordinates): string {
     const { x, y } = toPoint(vertex);
-    return `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`;
+    minX = x < minX ? x : minX;
+    minY = y < minY ? y : minY;
+    maxX = x > maxX ? x : maxX;
+    maxY = y > maxY ? y : maxY;
+    return `${Math.round(x * PATH_UNITS_PER_PX)} ${Math.round(y * PATH_UNITS_PER_PX)}`;
   }
-  const formatLine = (line: Coordinates[]) =>
-    `M${line.map(formatVertex).join('L')}`;
-  return {
-    frame: { left, top, width, height },
-    fillPath: rings.map(formatLine).join(''),
-    strokePath: lines.map(formatLine).join(''),
-  };
+
+  function formatLine(line: Coordinates[]): string {
+    const text = texts.get(line) ?? `M${line.map(formatVertex).join('L')}`;
+    texts.set(line, text);
+    return text;
+  }
+
+  const fillPath = polygons.flat().map(formatLine).join('');
+  const strokePath = lines.map(formatLine).join('');
+  const left = Math.floor(Math.max(minX - marginPx, 0));
+  const top = Math.floor(Math.max(minY - marginPx, 0));
+  const width = Math.ceil(Math.min(maxX + marginPx, viewport.width)) - left;
+  const height = Math.ceil(Math.min(maxY + marginPx, viewport.height)) - top;
+  return width > 0 && height > 0
+    ? { frame: { left, top, width, height }, fillPath, strokePath }
+    : null;
 }

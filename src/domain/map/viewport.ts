@@ -1,17 +1,7 @@
 import { SphericalMercator } from '@mapbox/sphericalmercator';
-import type { Coordinates } from '../geo/location';
+import type { Coordinates } from '../location/location';
+import type { Point, Size } from '../pixels';
 import type { Bounds } from './bounds';
-
-export interface MapSize {
-  width: number;
-  height: number;
-}
-
-/** Pixels from the top left corner of a viewport. */
-export interface MapPoint {
-  x: number;
-  y: number;
-}
 
 /** The world is 256 * 2^zoom pixels wide, as in the Google Maps SDK. */
 export interface MapCamera {
@@ -19,32 +9,36 @@ export interface MapCamera {
   zoom: number;
 }
 
-export interface Viewport extends MapCamera, MapSize {}
+export interface Viewport extends MapCamera, Size {}
 
-export const WORLD_WIDTH_PX = 256;
+const WORLD_WIDTH_PX = 256;
 const EQUATOR_LENGTH_M = 40075016.68557849;
 /** The drawn layer exceeds the view, so a pan uncovers content that is already there. */
 const LAYER_SCALE = 1.5;
 
-const mercator = new SphericalMercator();
+export const mercator = new SphericalMercator();
 
 /** Returns the Web Mercator metres in one pixel, which are ground metres only at the equator. */
-export function calculateResolution(zoom: number): number {
+function calculateResolution(zoom: number): number {
   return EQUATOR_LENGTH_M / (WORLD_WIDTH_PX * 2 ** zoom);
+}
+
+export function calculatePixelsPerDegree(zoom: number): number {
+  return (WORLD_WIDTH_PX * 2 ** zoom) / 360;
 }
 
 export function createProjection({ center, zoom, width, height }: Viewport) {
   const resolution = calculateResolution(zoom);
   const [centerX, centerY] = mercator.forward([center.lng, center.lat]);
   return {
-    toPoint({ lat, lng }: Coordinates): MapPoint {
+    toPoint({ lat, lng }: Coordinates): Point {
       const position = mercator.forward([lng, lat]);
       return {
         x: width / 2 + (position[0] - centerX) / resolution,
         y: height / 2 - (position[1] - centerY) / resolution,
       };
     },
-    toCoordinates({ x, y }: MapPoint): Coordinates {
+    toCoordinates({ x, y }: Point): Coordinates {
       const position = mercator.inverse([
         centerX + (x - width / 2) * resolution,
         centerY - (y - height / 2) * resolution,
@@ -54,15 +48,9 @@ export function createProjection({ center, zoom, width, height }: Viewport) {
   };
 }
 
-/** Returns a projection whose origin is the north-west corner of the world. */
-export function createWorldProjection(zoom: number) {
-  const width = WORLD_WIDTH_PX * 2 ** zoom;
-  return createProjection({
-    center: { lat: 0, lng: 0 },
-    zoom,
-    width,
-    height: width,
-  });
+/** Returns the pixels from the centre of camera to point. */
+export function calculateOffset(camera: MapCamera, point: Coordinates): Point {
+  return createProjection({ ...camera, width: 0, height: 0 }).toPoint(point);
 }
 
 export function getViewportBounds(viewport: Viewport): Bounds {
@@ -91,16 +79,28 @@ export function measureBounds(
   { west, south, east, north }: Bounds,
   zoom: number,
 ): Viewport {
-  const { toPoint, toCoordinates } = createWorldProjection(zoom);
-  const start = toPoint({ lat: north, lng: west });
-  const end = toPoint({ lat: south, lng: east });
+  const resolution = calculateResolution(zoom);
+  const [left, bottom] = mercator.forward([west, south]);
+  const [right, top] = mercator.forward([east, north]);
+  const [lng, lat] = mercator.inverse([(left + right) / 2, (bottom + top) / 2]);
   return {
-    center: toCoordinates({
-      x: (start.x + end.x) / 2,
-      y: (start.y + end.y) / 2,
-    }),
+    center: { lat, lng },
     zoom,
-    width: end.x - start.x,
-    height: end.y - start.y,
+    width: (right - left) / resolution,
+    height: (top - bottom) / resolution,
   };
+}
+
+const MAX_WIDTH_PX = 110;
+
+/** Returns the longest round distance that fits the scale bar at the centre of camera. */
+export function calculateScaleBar({ center, zoom }: MapCamera) {
+  const metersPerPixel =
+    calculateResolution(zoom) * Math.cos((center.lat * Math.PI) / 180);
+  const maxDistanceM = MAX_WIDTH_PX * metersPerPixel;
+  const magnitude = 10 ** Math.floor(Math.log10(maxDistanceM));
+  const distanceM =
+    magnitude *
+    ([5, 2].find(factor => factor * magnitude <= maxDistanceM) ?? 1);
+  return { distanceM, widthPx: distanceM / metersPerPixel };
 }

@@ -8,7 +8,7 @@ import {
 import { normalizeText } from './normalizeText';
 
 /** A message preview ends in an ellipsis. Below four decimals the lost digits exceed 11 m. */
-const ELIDED_NUMBER_PATTERN = /\d\.\d{1,3}(…|\.{3})/;
+const ELIDED_NUMBER_PATTERN = /\d\.\d[^.]{1,40}\.\d{1,3}(…|\.{3})/;
 
 /**
  * Reads the one point in typed or pasted text: decimal degrees, degrees and minutes, degrees,
@@ -22,13 +22,9 @@ export function parseCoordinates(text: string): PointResult {
   if (ELIDED_NUMBER_PATTERN.test(normalizedText)) {
     return createFailure('coordinatesTruncated');
   }
-  const results = [
+  // A shared message often holds a point beside a short link, or a link beside an address.
+  return mergeResults([
     ...(normalizedText.match(LINK_PATTERN) ?? []).map(parseMapLink),
     parseCoordinateText(normalizedText.replace(LINK_PATTERN, ' link ')),
-  ];
-  // A shared message often holds a point beside a short link, or a link beside an address.
-  const pointResults = results.filter(
-    result => result.ok || result.errorCode === 'coordinatesMultiple',
-  );
-  return mergeResults(pointResults.length > 0 ? pointResults : results);
+  ]);
 }

@@ -1,7 +1,7 @@
 import { normalizeText } from './normalizeText';
 import type { ParseResult } from './parseResult';
 
-const PLAIN_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
+const PLAIN_PATTERN = /^[+-]?(\d+([.,]\d*)?|[.,]\d+)$/;
 /** Western (1,000,000) or Indian (10,00,000) grouping, with an optional fraction. */
 const GROUPED_PATTERN =
   /^[+-]?([1-9]\d{0,2}(,\d{3})+|[1-9]\d?(,\d{2})+,\d{3})(\.\d*)?$/;

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { MESSAGES } from '../../i18n/messages';
-import { formatCoordinates } from '../geo/formatCoordinates';
-import { COORDINATE_FORMATS } from '../preferences';
+import { formatCoordinates } from '../location/formatCoordinates';
+import { COORDINATE_FORMATS } from '../settings/preferences';
 import { parseCoordinates } from './parseCoordinates';
 import { parseDecimal, parseInteger } from './parseNumber';
 

@@ -1,13 +1,14 @@
 import type { z } from 'zod';
 import type { Messages } from '../../i18n/messages';
+import type { ErrorCode } from '../errors';
+import type { FieldCodec, FieldFormat, FieldInput } from '../fields/codec';
 import type { FormatContext } from '../formatContext';
-import type { LocationInput } from '../geo/location';
-import type { SpeciesKind } from '../species/speciesCatalog';
 
 export type FieldName = keyof Messages['fields'];
 export type OptionValue = keyof Messages['options'];
-export type FormSectionName =
-  'details' | 'timeAndLocation' | 'outcome' | 'notes' | 'more';
+export type FormValues = Partial<Record<FieldName, FieldInput>>;
+/** The values that the schema of a form has accepted. */
+export type ValidFields = z.$brand<'ValidFields'>;
 
 /** Fields of one category offer each other's earlier values. The table history_fields lists them too. */
 export type HistoryCategory =
@@ -20,66 +21,90 @@ export type HistoryCategory =
   | 'compartment'
   | 'careCentre';
 
-type FieldKind =
-  | {
-      kind:
-        | 'text'
-        | 'multiline'
-        | 'decimal'
-        | 'integer'
-        | 'girth'
-        | 'boolean'
-        | 'date'
-        | 'time'
-        | 'dateTime'
-        | 'location';
-    }
-  | { kind: 'species'; speciesKind: SpeciesKind }
-  /** `chips` shows every option at once, for a field that is set on every record. */
-  | {
-      kind: 'picker' | 'chips';
-      options: readonly OptionValue[];
-      defaultValue?: OptionValue;
-    };
-
-export type FieldDefinition<Name = FieldName> = FieldKind & {
+/** A field that the user enters. */
+export interface InputField<Name = FieldName> {
   name: Name;
-  /** Defaults to `details`. */
-  section?: FormSectionName;
+  /** The field whose label it has, when a form repeats that field under other names. */
+  labelName?: FieldName;
+  codec: FieldCodec;
   isRequired?: boolean;
-  /** Shares a row of the form with its half-width neighbour. */
-  isHalfWidth?: boolean;
+  /** The value with which a new form starts. */
+  defaultValue?: unknown;
+  /** A value that Detail, captions and remarks leave out, like an unset one. */
+  impliedValue?: unknown;
+  /** Names an informant or a witness, so no chat caption has it. Nor has it any amount. */
+  isPrivate?: boolean;
+  /** An id that means nothing to a reader: only exported tables have it. */
+  isExportOnly?: boolean;
   historyCategory?: HistoryCategory;
-};
+  deriveValue?: undefined;
+}
 
-/** What the user has entered in one field: numbers, dates and options are still text. */
-export type FieldInput = string | boolean | LocationInput;
-export type FormValues = Partial<Record<FieldName, FieldInput>>;
+/** A field that follows from the others, and so is in no form. */
+interface DerivedField<Fields> extends Pick<
+  InputField,
+  'name' | 'isPrivate' | 'isExportOnly'
+> {
+  codec: FieldFormat;
+  deriveValue(fields: Fields): unknown;
+}
+
+export type FieldDefinition<Fields = object, Name = FieldName> =
+  InputField<Name> | DerivedField<Fields>;
 
 export interface RecordSummary {
   title: string;
   subtitle: string;
 }
 
-/** A computed value that is shown after the field afterField. */
-export interface DerivedField<Fields> {
+/** An edit of a saved record. */
+export interface RecordChange<Fields> {
+  previous: Fields;
+  /** ISO 8601. */
+  now: string;
+}
+
+export interface FieldConflict {
   name: FieldName;
-  afterField: FieldName;
-  formatValue(fields: Fields, context: FormatContext): string;
+  errorCode: ErrorCode;
+}
+
+/** What a form needs to parse, validate and question its inputs. */
+export interface FormDefinition<Fields = object, Name = FieldName> {
+  schema: z.ZodType<Fields>;
+  /** In the order of Detail, reports and export columns. Each form has its own layout. */
+  fields: readonly FieldDefinition<Fields, Name>[];
+  /** Returns an ISO 8601 string whose local date and time order and filter the record. */
+  getDateTime(fields: Fields): string;
+  /** Returns the last moment at which the user was at the location name. Defaults to getDateTime. */
+  getLocationTimeMs?(fields: Fields, name: FieldName): number;
+  /** Returns the inputs that values makes irrelevant. The form hides them and saves these. */
+  getFixedInputs?(values: FormValues): FormValues;
 }
 
 /** Forms, lists, details, search, reports and backups all read a type from its definition. */
-export interface RecordDefinition<Fields, Name = keyof Fields & FieldName> {
-  schema: z.ZodType<Fields>;
-  fields: readonly FieldDefinition<Name>[];
-  derivedFields?: readonly DerivedField<Fields>[];
-  /** Returns an ISO 8601 string whose local date and time order and filter the record. */
-  getDateTime(fields: Fields): string;
+export interface RecordDefinition<
+  Fields,
+  Name = keyof Fields & FieldName,
+> extends FormDefinition<Fields, Name> {
+  schema: z.ZodType<Fields> & { shape: Record<string, z.ZodType> };
+  /** The fields that Detail and a chat caption list first, in this order. */
+  leadingNames?: readonly FieldName[];
   getSummary(fields: Fields, context: FormatContext): RecordSummary;
+  /** Returns when the record happened. Defaults to the text of getDateTime. */
+  formatTime?(fields: Fields, context: FormatContext): string;
+  /** Returns a title for a draft in place of the name of the type. */
+  formatDraftTitle?(values: FormValues, t: FormatContext['t']): string | null;
   /** The field that lists and reports can filter by. */
   status?: { name: Name; options: readonly OptionValue[] };
   /** Returns the stored values that follow from the others. */
-  deriveValues?(fields: Fields): Partial<Fields>;
-  /** Returns the inputs that values makes irrelevant. The form hides them and saves these. */
-  getFixedInputs?(values: FormValues): FormValues;
+  deriveValues?(fields: Fields, change?: RecordChange<Fields>): Partial<Fields>;
+  /** The rules that only new input must meet, so that a stored record that breaks one still opens. */
+  listConflicts?(fields: Fields): FieldConflict[];
+  /** True when name holds a value only because the schema requires one. Reports leave it out. */
+  isPlaceholder?(fields: Fields, name: FieldName): boolean;
+}
+
+export function listInputFields({ fields }: FormDefinition): InputField[] {
+  return fields.filter(field => field.deriveValue === undefined);
 }

@@ -1,20 +1,13 @@
 import type { FormatContext } from '../formatContext';
-import { formatCoordinates } from '../geo/formatCoordinates';
-import { formatSpeciesName } from '../species/speciesCatalog';
-import { formatDate, formatDateTime } from '../time/formatDate';
-import type {
-  FieldDefinition,
-  FieldName,
-  OptionValue,
-  RecordSummary,
-} from './definition';
+import { convertRecordToValues } from '../forms/draft';
+import { formatDateTime } from '../time/formatDate';
+import type { FieldDefinition, FieldName, RecordSummary } from './definition';
 import {
   getDefinition,
   getFieldValue,
   getRecordDateTime,
   type FieldRecord,
 } from './record';
-import { convertGirthToUnit } from './tree';
 
 /** Returns the label of a field. A number's label names its unit, and its value does not. */
 export function formatFieldLabel(
@@ -26,67 +19,56 @@ export function formatFieldLabel(
 
 /** Returns the value of field as text for users, or an empty string when it is unset. */
 export function formatFieldValue(
-  record: FieldRecord,
+  fields: object,
   field: FieldDefinition,
   context: FormatContext,
 ): string {
-  const { t, language } = context;
-  const value = getFieldValue(record, field.name);
-  if (value === null) {
-    return '';
-  }
-  if (typeof value === 'object') {
-    return formatCoordinates(value, context.coordinateFormat);
-  }
-  switch (field.kind) {
-    case 'species':
-      return formatSpeciesName(String(value), field.speciesKind, language);
-    case 'picker':
-    case 'chips':
-      return t(`options.${value as OptionValue}`);
-    case 'boolean':
-      return t(value ? 'common.yes' : 'common.no');
-    case 'girth':
-      return String(convertGirthToUnit(Number(value), context.girthUnit));
-    case 'date':
-      return formatDate(String(value), language);
-    case 'dateTime':
-      return formatDateTime(String(value), language);
-    default:
-      return String(value);
-  }
+  const value = getFieldValue(fields, field);
+  return value === null ? '' : field.codec.formatValue(value, context);
 }
 
-export interface FormattedField {
-  name: FieldName;
-  kind: FieldDefinition['kind'] | 'derived';
-  label: string;
-  /** Empty when the field is unset. */
-  text: string;
+/** False for an unset field, empty text, a switch that is off and an implied value. */
+export function isFieldSet(fields: object, field: FieldDefinition): boolean {
+  const value = getFieldValue(fields, field);
+  return (
+    value !== null &&
+    value !== '' &&
+    value !== false &&
+    !('impliedValue' in field && value === field.impliedValue)
+  );
 }
 
-/** Returns every field of record, derived ones included, in display order. */
-export function formatRecordFields(
+export type FilledField = FieldDefinition & { label: string; text: string };
+
+/** Returns the set fields of record in reading order, without those that its form hides. */
+export function listFilledFields(
   record: FieldRecord,
   context: FormatContext,
-): FormattedField[] {
-  const { fields, derivedFields = [] } = getDefinition(record.type);
-  return fields
-    .flatMap((field): Omit<FormattedField, 'label'>[] => [
-      {
-        name: field.name,
-        kind: field.kind,
-        text: formatFieldValue(record, field, context),
-      },
-      ...derivedFields
-        .filter(({ afterField }) => afterField === field.name)
-        .map(({ name, formatValue }) => ({
-          name,
-          kind: 'derived' as const,
-          text: formatValue(record, context),
-        })),
-    ])
-    .map(field => ({ ...field, label: formatFieldLabel(field.name, context) }));
+): FilledField[] {
+  const {
+    fields,
+    leadingNames = [],
+    getFixedInputs,
+    isPlaceholder,
+  } = getDefinition(record.type);
+  const fixedInputs =
+    getFixedInputs?.(convertRecordToValues(record, context.girthUnit)) ?? {};
+  const leadingFields = leadingNames.flatMap(
+    leadingName => fields.find(({ name }) => name === leadingName) ?? [],
+  );
+  return [...new Set([...leadingFields, ...fields])]
+    .filter(
+      field =>
+        !field.isExportOnly &&
+        !isPlaceholder?.(record, field.name) &&
+        !(field.name in fixedInputs) &&
+        isFieldSet(record, field),
+    )
+    .map(field => ({
+      ...field,
+      label: formatFieldLabel(field.name, context),
+      text: formatFieldValue(record, field, context),
+    }));
 }
 
 export function summarizeRecord(
@@ -96,16 +78,12 @@ export function summarizeRecord(
   return getDefinition(record.type).getSummary(record, context);
 }
 
-/** Returns when record happened: a tour's date and hours, or any other record's date and time. */
 export function formatRecordTime(
   record: FieldRecord,
-  { language }: FormatContext,
+  context: FormatContext,
 ): string {
-  if (record.type !== 'tourDiary') {
-    return formatDateTime(getRecordDateTime(record), language);
-  }
-  const date = formatDate(record.date, language);
-  return record.isLeave
-    ? date
-    : `${date}, ${record.startTime}–${record.endTime}`;
+  return (
+    getDefinition(record.type).formatTime?.(record, context) ??
+    formatDateTime(getRecordDateTime(record), context.language)
+  );
 }

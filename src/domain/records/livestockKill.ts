@@ -1,11 +1,32 @@
 import { z } from 'zod';
-import { locationSchema } from '../geo/location';
+import {
+  booleanCodec,
+  createOptionCodec,
+  optionFormat,
+} from '../fields/choiceCodecs';
+import { countCodec, rupeeCodec } from '../fields/numberCodecs';
+import {
+  createSpeciesCodec,
+  stringCodec,
+  textCodec,
+} from '../fields/textCodecs';
+import { dateCodec, dateTimeCodec } from '../fields/timeCodecs';
+import { deriveClaimValues, listClaimConflicts } from '../incidents/claim';
+import { CLAIM_PAPERS, papersCodec } from '../incidents/claimPapers';
+import {
+  findCategoryKind,
+  formatKilledAnimals,
+} from '../incidents/livestockKind';
+import { requiredLocationSchema } from '../location/location';
 import {
   animalCountSchema,
-  dateTimeSchema,
+  dateSchema,
+  eventTimeSchema,
   flagSchema,
+  idSchema,
   nullableTextSchema,
   optionalTextSchema,
+  partialCountSchema,
   requiredTextSchema,
 } from '../schemas';
 import type { RecordDefinition } from './definition';
@@ -32,9 +53,11 @@ export const PENDING_COMPENSATION_STATUSES = [
 ] as const;
 const ANIMAL_CATEGORIES = ['milch', 'non_milch', 'draught', 'young'] as const;
 
-const livestockKillSchema = z.object({
-  observedAt: dateTimeSchema,
-  location: locationSchema,
+const amountSchema = z.number().min(0).max(1e9).nullable().default(null);
+
+export const livestockKillSchema = z.object({
+  observedAt: eventTimeSchema,
+  location: requiredLocationSchema,
   ownerName: requiredTextSchema,
   village: requiredTextSchema,
   livestockType: z.enum(LIVESTOCK_TYPES),
@@ -47,7 +70,15 @@ const livestockKillSchema = z.object({
   carcassCondition: nullableTextSchema,
   witnessNames: nullableTextSchema,
   claimNumber: nullableTextSchema,
-  claimAmountInr: z.number().min(0).max(1e9).nullable().default(null),
+  claimAmountInr: amountSchema,
+  injuredCount: partialCountSchema,
+  visitedAt: eventTimeSchema.nullable().default(null),
+  appliedDate: dateSchema.nullable().default(null),
+  decidedDate: dateSchema.nullable().default(null),
+  paidAmountInr: amountSchema,
+  papers: z.array(z.enum(CLAIM_PAPERS)).nullable().default(null),
+  /** Null stands for the record's own id. Read it through getIncidentId. */
+  incidentId: idSchema.nullable().default(null),
 });
 
 export type LivestockKillFields = z.infer<typeof livestockKillSchema>;
@@ -55,54 +86,67 @@ export type LivestockKillFields = z.infer<typeof livestockKillSchema>;
 export const livestockKillDefinition: RecordDefinition<LivestockKillFields> = {
   schema: livestockKillSchema,
   fields: [
-    { name: 'ownerName', kind: 'text', isRequired: true },
+    { name: 'ownerName', codec: textCodec, isRequired: true },
     {
       name: 'village',
-      kind: 'text',
+      codec: textCodec,
       historyCategory: 'village',
       isRequired: true,
     },
     {
       name: 'livestockType',
-      kind: 'picker',
-      options: LIVESTOCK_TYPES,
+      codec: createOptionCodec('picker', LIVESTOCK_TYPES),
       isRequired: true,
     },
-    { name: 'number', kind: 'integer', isRequired: true },
+    { name: 'number', codec: countCodec, isRequired: true },
     {
       name: 'suspectedPredator',
-      kind: 'species',
-      speciesKind: 'animal',
+      codec: createSpeciesCodec('animal'),
       historyCategory: 'predator',
     },
     OBSERVED_AT_FIELD,
     LOCATION_FIELD,
-    { name: 'verified', kind: 'boolean', section: 'outcome' },
+    { name: 'verified', codec: booleanCodec },
     {
       name: 'compensationStatus',
-      kind: 'picker',
-      options: COMPENSATION_STATUSES,
+      codec: createOptionCodec('picker', COMPENSATION_STATUSES),
       defaultValue: 'not_applied',
-      section: 'outcome',
       isRequired: true,
     },
     NOTES_FIELD,
     {
       name: 'animalCategory',
-      kind: 'picker',
-      options: ANIMAL_CATEGORIES,
-      section: 'more',
+      codec: createOptionCodec('picker', ANIMAL_CATEGORIES),
     },
-    { name: 'carcassCondition', kind: 'text', section: 'more' },
-    { name: 'witnessNames', kind: 'text', section: 'more' },
-    { name: 'claimNumber', kind: 'text', section: 'more' },
-    // Typed as whole rupees, so that "25,000" has one meaning.
-    { name: 'claimAmountInr', kind: 'integer', section: 'more' },
+    { name: 'carcassCondition', codec: textCodec },
+    { name: 'witnessNames', codec: textCodec, isPrivate: true },
+    { name: 'claimNumber', codec: textCodec },
+    { name: 'claimAmountInr', codec: rupeeCodec },
+    {
+      name: 'livestockKind',
+      codec: optionFormat,
+      deriveValue: findCategoryKind,
+    },
+    { name: 'injuredCount', codec: countCodec },
+    { name: 'visitedAt', codec: dateTimeCodec },
+    { name: 'appliedDate', codec: dateCodec },
+    { name: 'decidedDate', codec: dateCodec },
+    { name: 'paidAmountInr', codec: rupeeCodec },
+    { name: 'papers', codec: papersCodec },
+    { name: 'incidentId', codec: stringCodec, isExportOnly: true },
   ],
+  leadingNames: ['livestockKind', 'livestockType', 'animalCategory', 'number'],
   status: { name: 'compensationStatus', options: COMPENSATION_STATUSES },
   getDateTime: ({ observedAt }) => observedAt,
-  getSummary: ({ livestockType, number, ownerName, village }, { t }) => ({
-    title: `${t(`options.${livestockType}`)} × ${number}`,
-    subtitle: `${ownerName}, ${village}`,
+  getSummary: (claim, context) => ({
+    title: formatKilledAnimals(claim, context),
+    subtitle: `${claim.ownerName}, ${claim.village}`,
   }),
+  // livestockKind then says both.
+  getFixedInputs: ({ livestockType, animalCategory }) =>
+    findCategoryKind({ livestockType, animalCategory })
+      ? { livestockType, animalCategory }
+      : {},
+  deriveValues: deriveClaimValues,
+  listConflicts: listClaimConflicts,
 };

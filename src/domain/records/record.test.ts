@@ -2,7 +2,7 @@ import {
   buildTestRecord,
   TEST_LOCATION,
 } from '../../../test/support/recordFixtures';
-import { deriveRescueStatus } from './rescue';
+import { deriveRescueStatus } from '../rescues/rescueStatus';
 
 it.each([
   ['tree', { girthCm: 0.9 }, 'girthCm'],
@@ -56,6 +56,8 @@ it.each([
   ['died', releaseTime, 'in_care', 'died'],
   ['died', null, 'closed', 'closed'],
   ['other', null, 'died', 'open'],
+  ['other', null, 'in_care', 'in_care'],
+  [null, null, 'in_care', 'open'],
 ])(
   'action %s with releasedAt %s moves %s to %s',
   (action, releasedAt, status, expectedStatus) => {

@@ -1,8 +1,16 @@
 import { z } from 'zod';
 import { AppError } from '../errors';
-import type { Location } from '../geo/location';
-import { dateTimeSchema, idSchema } from '../schemas';
-import type { FieldName, OptionValue, RecordDefinition } from './definition';
+import { locationCodec } from '../fields/locationCodec';
+import type { Location } from '../location/location';
+import { createRowParser, dateTimeSchema, idSchema } from '../schemas';
+import type {
+  FieldDefinition,
+  FieldName,
+  OptionValue,
+  RecordDefinition,
+  ValidFields,
+} from './definition';
+import { createFieldParser } from './fieldParser';
 import {
   livestockKillDefinition,
   type LivestockKillFields,
@@ -44,8 +52,6 @@ export type FieldRecord<Type extends RecordType = RecordType> = {
     FieldsByType[Key];
 }[Type];
 
-export type FieldValue = string | number | boolean | Location | null;
-
 const DEFINITIONS: Record<
   RecordType,
   RecordDefinition<RecordFields, FieldName>
@@ -57,15 +63,33 @@ const DEFINITIONS: Record<
   rescue: rescueDefinition,
 };
 
+const parseMetadata = createRowParser(metadataSchema);
+const FIELD_PARSERS = Object.fromEntries(
+  RECORD_TYPES.map(type => [type, createFieldParser(DEFINITIONS[type].schema)]),
+) as Record<RecordType, ReturnType<typeof createFieldParser>>;
+
 export function getDefinition(type: RecordType) {
   return DEFINITIONS[type];
 }
 
+/** Returns the value that the codec of field formats, or null when it is unset. */
 export function getFieldValue(
-  fields: RecordFields,
-  name: FieldName,
-): FieldValue {
-  return (fields as Partial<Record<FieldName, FieldValue>>)[name] ?? null;
+  fields: object,
+  field: Pick<FieldDefinition, 'name' | 'deriveValue'>,
+): unknown {
+  return field.deriveValue
+    ? field.deriveValue(fields)
+    : ((fields as Record<string, unknown>)[field.name] ?? null);
+}
+
+/** Returns null when field is unset or is not a location. */
+export function getFieldLocation(
+  fields: object,
+  field: FieldDefinition,
+): Location | null {
+  return field.codec === locationCodec
+    ? (getFieldValue(fields, field) as Location | null)
+    : null;
 }
 
 export function getRecordDateTime(record: FieldRecord): string {
@@ -74,16 +98,20 @@ export function getRecordDateTime(record: FieldRecord): string {
 
 export function getRecordStatus(record: FieldRecord): OptionValue | null {
   const { status } = getDefinition(record.type);
-  return status ? (getFieldValue(record, status.name) as OptionValue) : null;
+  return status ? (getFieldValue(record, status) as OptionValue) : null;
 }
 
-/** Validates row as a record of type, fills in absent optional fields and drops unknown ones. */
+/**
+ * Validates row as a record of type, fills in absent optional fields and drops unknown ones.
+ * A field whose value is that of validFields is not validated again.
+ */
 export function parseRecord<Type extends RecordType>(
   type: Type,
   row: unknown,
+  validFields?: ValidFields | FieldRecord<Type>,
 ): FieldRecord<Type> {
-  const metadata = metadataSchema.safeParse(row);
-  const fields = getDefinition(type).schema.safeParse(row);
+  const metadata = parseMetadata(row);
+  const fields = FIELD_PARSERS[type](row, validFields);
   const error = metadata.error ?? fields.error;
   if (error) {
     const fieldPaths = error.issues.map(issue => issue.path.join('.'));

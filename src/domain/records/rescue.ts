@@ -1,17 +1,30 @@
-import { millisecondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
-import { locationSchema } from '../geo/location';
+import { createOptionCodec, optionFormat } from '../fields/choiceCodecs';
+import { locationCodec } from '../fields/locationCodec';
+import { countCodec } from '../fields/numberCodecs';
+import { textCodec } from '../fields/textCodecs';
+import { dateTimeCodec } from '../fields/timeCodecs';
+import { locationSchema, requiredLocationSchema } from '../location/location';
+import { deriveRescueValues } from '../rescues/deriveRescueValues';
+import { eventsCodec } from '../rescues/eventsCodec';
+import { rescueEventSchema } from '../rescues/rescueEvents';
+import { listEventConflicts } from '../rescues/rescueHistory';
 import {
   animalCountSchema,
   createFieldIssue,
-  dateTimeSchema,
+  eventTimeSchema,
   nullableTextSchema,
   optionalTextSchema,
   requiredTextSchema,
 } from '../schemas';
 import { formatSpeciesName } from '../species/speciesCatalog';
+import { isAtOrAfter } from '../time/dateTime';
 import type { RecordDefinition } from './definition';
-import { LOCATION_FIELD, NOTES_FIELD } from './sharedFields';
+import {
+  ANIMAL_SPECIES_FIELD,
+  LOCATION_FIELD,
+  NOTES_FIELD,
+} from './sharedFields';
 
 const RESCUE_REASONS = [
   'injured',
@@ -35,35 +48,27 @@ export const RESCUE_STATUSES = [
   'closed',
 ] as const;
 
-/** Compares whole minutes, because the time picker cannot set seconds. */
-function isAtOrAfter(
-  dateTime: string | null,
-  earliestDateTime: string,
-): boolean {
-  return (
-    dateTime === null ||
-    Math.floor(Date.parse(dateTime) / millisecondsInMinute) >=
-      Math.floor(Date.parse(earliestDateTime) / millisecondsInMinute)
-  );
-}
-
 const rescueSchema = z
   .object({
-    rescuedAt: dateTimeSchema,
-    location: locationSchema,
+    rescuedAt: eventTimeSchema,
+    location: requiredLocationSchema,
     species: requiredTextSchema,
     reason: z.enum(RESCUE_REASONS),
     condition: optionalTextSchema,
     action: z.enum(RESCUE_ACTIONS).nullable().default(null),
-    releasedAt: dateTimeSchema.nullable().default(null),
+    releasedAt: eventTimeSchema.nullable().default(null),
     releaseLocation: locationSchema.nullable().default(null),
     status: z.enum(RESCUE_STATUSES).default('open'),
     notes: optionalTextSchema,
     animalCount: animalCountSchema.nullable().default(null),
     informantName: nullableTextSchema,
     careCentre: nullableTextSchema,
-    shiftedAt: dateTimeSchema.nullable().default(null),
+    shiftedAt: eventTimeSchema.nullable().default(null),
     identificationMarks: nullableTextSchema,
+    diedAt: eventTimeSchema.nullable().default(null),
+    closedAt: eventTimeSchema.nullable().default(null),
+    /** Null while the other fields tell the whole history. Read it through listRescueEvents. */
+    events: z.array(rescueEventSchema).nullable().default(null),
   })
   .refine(
     ({ releasedAt, rescuedAt }) => isAtOrAfter(releasedAt, rescuedAt),
@@ -77,89 +82,53 @@ const rescueSchema = z
 export type RescueFields = z.infer<typeof rescueSchema>;
 export type RescueStatus = RescueFields['status'];
 
-/** The statuses of a rescue that still needs work. */
-export const ACTIVE_RESCUE_STATUSES: readonly RescueStatus[] = [
-  'open',
-  'in_care',
-];
-
-/** `status` is the saved status; `closed` closes the rescue, and `open` reopens it. */
-export function deriveRescueStatus({
-  action,
-  releasedAt,
-  status,
-}: Pick<RescueFields, 'action' | 'releasedAt' | 'status'>): RescueStatus {
-  if (status === 'closed') {
-    return 'closed';
-  }
-  if (action === 'died') {
-    return 'died';
-  }
-  if (action === 'treated_released' && releasedAt !== null) {
-    return 'released';
-  }
-  if (action === 'shifted_to_centre' || status === 'in_care') {
-    return 'in_care';
-  }
-  return 'open';
-}
-
 export const rescueDefinition: RecordDefinition<RescueFields> = {
   schema: rescueSchema,
   fields: [
-    {
-      name: 'species',
-      kind: 'species',
-      speciesKind: 'animal',
-      historyCategory: 'animal',
-      isRequired: true,
-    },
+    ANIMAL_SPECIES_FIELD,
     {
       name: 'reason',
-      kind: 'picker',
-      options: RESCUE_REASONS,
+      codec: createOptionCodec('picker', RESCUE_REASONS),
       isRequired: true,
     },
-    { name: 'condition', kind: 'text' },
-    {
-      name: 'rescuedAt',
-      kind: 'dateTime',
-      section: 'timeAndLocation',
-      isRequired: true,
-    },
+    { name: 'condition', codec: textCodec },
+    { name: 'rescuedAt', codec: dateTimeCodec, isRequired: true },
     LOCATION_FIELD,
-    {
-      name: 'action',
-      kind: 'picker',
-      options: RESCUE_ACTIONS,
-      section: 'outcome',
-    },
-    { name: 'releasedAt', kind: 'dateTime', section: 'outcome' },
-    { name: 'releaseLocation', kind: 'location', section: 'outcome' },
-    NOTES_FIELD,
-    { name: 'animalCount', kind: 'integer', section: 'more' },
-    { name: 'informantName', kind: 'text', section: 'more' },
-    {
-      name: 'careCentre',
-      kind: 'text',
-      historyCategory: 'careCentre',
-      section: 'more',
-    },
-    { name: 'shiftedAt', kind: 'dateTime', section: 'more' },
-    { name: 'identificationMarks', kind: 'text', section: 'more' },
-  ],
-  derivedFields: [
+    { name: 'action', codec: createOptionCodec('picker', RESCUE_ACTIONS) },
     {
       name: 'status',
-      afterField: 'action',
-      formatValue: ({ status }, { t }) => t(`options.${status}`),
+      codec: optionFormat,
+      deriveValue: ({ status }) => status,
     },
+    { name: 'releasedAt', codec: dateTimeCodec },
+    { name: 'releaseLocation', codec: locationCodec },
+    NOTES_FIELD,
+    { name: 'animalCount', codec: countCodec },
+    { name: 'informantName', codec: textCodec, isPrivate: true },
+    {
+      name: 'careCentre',
+      codec: textCodec,
+      historyCategory: 'careCentre',
+    },
+    { name: 'shiftedAt', codec: dateTimeCodec },
+    { name: 'identificationMarks', codec: textCodec },
+    { name: 'diedAt', codec: dateTimeCodec },
+    { name: 'closedAt', codec: dateTimeCodec },
+    { name: 'events', codec: eventsCodec },
   ],
   status: { name: 'status', options: RESCUE_STATUSES },
   getDateTime: ({ rescuedAt }) => rescuedAt,
+  getLocationTimeMs: ({ rescuedAt, releasedAt }, name) =>
+    Date.parse((name === 'releaseLocation' && releasedAt) || rescuedAt),
   getSummary: ({ species, reason }, { t, language }) => ({
     title: formatSpeciesName(species, 'animal', language),
     subtitle: t(`options.${reason}`),
   }),
-  deriveValues: fields => ({ status: deriveRescueStatus(fields) }),
+  getFixedInputs: ({ action }) => (action === 'died' ? {} : { diedAt: '' }),
+  isPlaceholder: ({ action, status, events }, name) =>
+    (name === 'diedAt' && action !== 'died') ||
+    (name === 'closedAt' && status !== 'closed') ||
+    (name === 'events' && (events?.length ?? 0) < 2),
+  deriveValues: deriveRescueValues,
+  listConflicts: listEventConflicts,
 };

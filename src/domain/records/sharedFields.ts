@@ -1,19 +1,24 @@
+import { locationCodec } from '../fields/locationCodec';
+import { createSpeciesCodec, multilineCodec } from '../fields/textCodecs';
+import { dateTimeCodec } from '../fields/timeCodecs';
+
 export const OBSERVED_AT_FIELD = {
   name: 'observedAt',
-  kind: 'dateTime',
-  section: 'timeAndLocation',
+  codec: dateTimeCodec,
   isRequired: true,
 } as const;
 
 export const LOCATION_FIELD = {
   name: 'location',
-  kind: 'location',
-  section: 'timeAndLocation',
+  codec: locationCodec,
   isRequired: true,
 } as const;
 
-export const NOTES_FIELD = {
-  name: 'notes',
-  kind: 'multiline',
-  section: 'notes',
+export const ANIMAL_SPECIES_FIELD = {
+  name: 'species',
+  codec: createSpeciesCodec('animal'),
+  historyCategory: 'animal',
+  isRequired: true,
 } as const;
+
+export const NOTES_FIELD = { name: 'notes', codec: multilineCodec } as const;

@@ -1,9 +1,14 @@
 import { z } from 'zod';
-import { locationSchema } from '../geo/location';
+import { createOptionCodec } from '../fields/choiceCodecs';
+import { createLengthCodec } from '../fields/lengthCodec';
+import { countCodec } from '../fields/numberCodecs';
+import { textCodec } from '../fields/textCodecs';
+import { DIRECTIONS } from '../location/distance';
+import { requiredLocationSchema } from '../location/location';
 import {
   animalCountSchema,
   createFieldIssue,
-  dateTimeSchema,
+  eventTimeSchema,
   nullableTextSchema,
   optionalTextSchema,
   partialCountSchema,
@@ -11,7 +16,12 @@ import {
 } from '../schemas';
 import { formatSpeciesName } from '../species/speciesCatalog';
 import type { RecordDefinition } from './definition';
-import { LOCATION_FIELD, NOTES_FIELD, OBSERVED_AT_FIELD } from './sharedFields';
+import {
+  ANIMAL_SPECIES_FIELD,
+  LOCATION_FIELD,
+  NOTES_FIELD,
+  OBSERVED_AT_FIELD,
+} from './sharedFields';
 
 export const EVIDENCE_KINDS = [
   'direct',
@@ -22,10 +32,30 @@ export const EVIDENCE_KINDS = [
   'other',
 ] as const;
 
+const PUGMARK_AGES = ['fresh', 'day_old', 'older'] as const;
+
+/** The counts that divide the total by age or sex. */
+export const PART_NAMES = [
+  'adults',
+  'subAdults',
+  'young',
+  'maleCount',
+  'femaleCount',
+] as const;
+
+const BLANK_PUGMARK_INPUTS = {
+  pugmarkLengthCm: '',
+  pugmarkWidthCm: '',
+  pugmarkFreshness: '',
+};
+
+/** A sloth bear's hind print, the longest, is under 30 cm, so the bound refuses millimetres. */
+const pugmarkSizeSchema = z.number().min(0.5).max(40).nullable().default(null);
+
 const sightingSchema = z
   .object({
-    observedAt: dateTimeSchema,
-    location: locationSchema,
+    observedAt: eventTimeSchema,
+    location: requiredLocationSchema,
     species: requiredTextSchema,
     count: animalCountSchema,
     adults: partialCountSchema,
@@ -36,9 +66,16 @@ const sightingSchema = z
     maleCount: partialCountSchema,
     femaleCount: partialCountSchema,
     identificationMarks: nullableTextSchema,
+    subAdults: partialCountSchema,
+    travelDirection: z.enum(DIRECTIONS).nullable().default(null),
+    placeName: nullableTextSchema,
+    pugmarkLengthCm: pugmarkSizeSchema,
+    pugmarkWidthCm: pugmarkSizeSchema,
+    pugmarkFreshness: z.enum(PUGMARK_AGES).nullable().default(null),
   })
   .refine(
-    ({ adults, young, count }) => (adults ?? 0) + (young ?? 0) <= count,
+    ({ adults, subAdults, young, count }) =>
+      (adults ?? 0) + (subAdults ?? 0) + (young ?? 0) <= count,
     createFieldIssue('count', 'ageCountsExceedTotal'),
   )
   .refine(
@@ -52,38 +89,53 @@ export type SightingFields = z.infer<typeof sightingSchema>;
 export const sightingDefinition: RecordDefinition<SightingFields> = {
   schema: sightingSchema,
   fields: [
-    {
-      name: 'species',
-      kind: 'species',
-      speciesKind: 'animal',
-      historyCategory: 'animal',
-      isRequired: true,
-    },
-    { name: 'count', kind: 'integer', isRequired: true },
+    ANIMAL_SPECIES_FIELD,
+    { name: 'count', codec: countCodec, isRequired: true },
     {
       name: 'evidence',
-      kind: 'chips',
-      options: EVIDENCE_KINDS,
+      codec: createOptionCodec('chips', EVIDENCE_KINDS),
+      defaultValue: 'direct',
       isRequired: true,
     },
-    { name: 'adults', kind: 'integer', isHalfWidth: true },
-    { name: 'young', kind: 'integer', isHalfWidth: true },
-    { name: 'behaviour', kind: 'text' },
+    { name: 'adults', codec: countCodec },
+    { name: 'young', codec: countCodec },
+    { name: 'behaviour', codec: textCodec },
     OBSERVED_AT_FIELD,
     LOCATION_FIELD,
     NOTES_FIELD,
-    { name: 'maleCount', kind: 'integer', section: 'more', isHalfWidth: true },
+    { name: 'maleCount', codec: countCodec },
+    { name: 'femaleCount', codec: countCodec },
+    { name: 'identificationMarks', codec: textCodec },
+    { name: 'subAdults', codec: countCodec },
+    { name: 'travelDirection', codec: createOptionCodec('picker', DIRECTIONS) },
+    { name: 'placeName', codec: textCodec, historyCategory: 'place' },
+    { name: 'pugmarkLengthCm', codec: createLengthCodec('cm') },
+    { name: 'pugmarkWidthCm', codec: createLengthCodec('cm') },
     {
-      name: 'femaleCount',
-      kind: 'integer',
-      section: 'more',
-      isHalfWidth: true,
+      name: 'pugmarkFreshness',
+      codec: createOptionCodec('picker', PUGMARK_AGES),
     },
-    { name: 'identificationMarks', kind: 'text', section: 'more' },
   ],
+  leadingNames: [
+    'species',
+    'count',
+    'adults',
+    'maleCount',
+    'femaleCount',
+    'subAdults',
+    'young',
+    'evidence',
+    'pugmarkLengthCm',
+    'pugmarkWidthCm',
+    'pugmarkFreshness',
+    'placeName',
+    'travelDirection',
+  ],
+  getFixedInputs: ({ evidence }) =>
+    evidence === 'pugmark' ? {} : BLANK_PUGMARK_INPUTS,
   getDateTime: ({ observedAt }) => observedAt,
-  getSummary: ({ species, count, evidence }, { t, language }) => ({
+  getSummary: ({ species, count, evidence, placeName }, { t, language }) => ({
     title: `${formatSpeciesName(species, 'animal', language)} × ${count}`,
-    subtitle: t(`options.${evidence}`),
+    subtitle: [t(`options.${evidence}`), placeName].filter(Boolean).join(', '),
   }),
 };

@@ -1,5 +1,19 @@
+import { millisecondsInMinute, minutesInDay } from 'date-fns/constants';
 import { z } from 'zod';
-import { createLocationInput, locationSchema } from '../geo/location';
+import { DAY_KINDS, getInputKind } from '../diary/dayKinds';
+import { isTourRunning } from '../diary/tourTimes';
+import { booleanCodec, createOptionCodec } from '../fields/choiceCodecs';
+import { locationCodec } from '../fields/locationCodec';
+import { createLengthCodec } from '../fields/lengthCodec';
+import { multilineCodec, textCodec } from '../fields/textCodecs';
+import { dateCodec, timeCodec } from '../fields/timeCodecs';
+import { createLocationInput, locationSchema } from '../location/location';
+import {
+  deriveTrackRemarks,
+  toDiaryKm,
+  trackRemarksFormat,
+} from '../patrol/describeTrack';
+import { storedTrackSchema } from '../patrol/storedTrack';
 import {
   createFieldIssue,
   createRequiredIssue,
@@ -9,13 +23,19 @@ import {
   optionalTextSchema,
   timeSchema,
 } from '../schemas';
-import type { FormValues, RecordDefinition } from './definition';
+import { formatDate } from '../time/formatDate';
+import type { FieldName, FormValues, RecordDefinition } from './definition';
+import type { FieldRecord } from './record';
 
 export const TRAVEL_MODES = ['foot', 'vehicle', 'other'] as const;
-const MINUTES_PER_DAY = 1440;
+export const TRACK_FIELD_NAMES: readonly FieldName[] = [
+  'measuredKm',
+  'trackRemarks',
+];
+const PLACE_FIELD = { codec: textCodec, historyCategory: 'place' } as const;
 
-/** What a leave day stores in the fields that a tour requires. */
-export const LEAVE_VALUES = {
+/** What a day without a tour stores in the fields that a tour requires. */
+export const MARK_VALUES = {
   startTime: '00:00',
   endTime: '00:00',
   fromPlace: '',
@@ -24,8 +44,8 @@ export const LEAVE_VALUES = {
   purpose: '',
 } as const;
 
-const LEAVE_INPUTS: FormValues = {
-  ...LEAVE_VALUES,
+const MARK_INPUTS: FormValues = {
+  ...MARK_VALUES,
   endsNextDay: false,
   distanceKm: '',
   nightHaltPlace: '',
@@ -33,11 +53,14 @@ const LEAVE_INPUTS: FormValues = {
   location: createLocationInput(null),
 };
 
+/** An imported row can lack both times. The form still requires them. */
+const optionalTimeSchema = timeSchema.or(z.literal(''));
+
 const tourDiarySchema = z
   .object({
     date: dateSchema,
-    startTime: timeSchema,
-    endTime: timeSchema,
+    startTime: optionalTimeSchema,
+    endTime: optionalTimeSchema,
     endsNextDay: flagSchema,
     fromPlace: optionalTextSchema,
     toPlace: optionalTextSchema,
@@ -49,18 +72,34 @@ const tourDiarySchema = z
     nightHaltPlace: nullableTextSchema,
     isHolidayDuty: flagSchema,
     isLeave: flagSchema,
+    dayKind: z.enum(DAY_KINDS).default('tour'),
+    track: storedTrackSchema.optional(),
   })
+  // Version 1 stored only isLeave, which is also a released export column.
+  .overwrite(entry =>
+    entry.isLeave || entry.dayKind === 'leave'
+      ? { ...entry, isLeave: true, dayKind: 'leave' as const }
+      : entry,
+  )
   .refine(
-    entry => entry.isLeave || Boolean(entry.fromPlace),
+    entry => entry.dayKind !== 'tour' || Boolean(entry.fromPlace),
     createRequiredIssue('fromPlace'),
   )
   .refine(
-    entry => entry.isLeave || Boolean(entry.toPlace),
+    entry => entry.dayKind !== 'tour' || Boolean(entry.toPlace),
     createRequiredIssue('toPlace'),
   )
   .refine(
-    entry => entry.isLeave || Boolean(entry.purpose),
+    entry => entry.dayKind !== 'tour' || Boolean(entry.purpose),
     createRequiredIssue('purpose'),
+  )
+  .refine(
+    entry => entry.startTime !== '' || !entry.endTime,
+    createRequiredIssue('startTime'),
+  )
+  .refine(
+    entry => entry.endTime !== '' || !entry.startTime,
+    createRequiredIssue('endTime'),
   )
   .refine(
     entry => entry.endsNextDay || entry.endTime >= entry.startTime,
@@ -68,6 +107,7 @@ const tourDiarySchema = z
   );
 
 export type TourDiaryFields = z.infer<typeof tourDiarySchema>;
+export type DiaryEntry = FieldRecord<'tourDiary'>;
 
 function getMinuteOfDay(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
@@ -78,55 +118,112 @@ export function calculateTourMinutes({
   endTime,
   endsNextDay,
 }: TourDiaryFields): number {
+  if (!startTime) {
+    return 0;
+  }
   return (
     getMinuteOfDay(endTime) -
     getMinuteOfDay(startTime) +
-    (endsNextDay ? MINUTES_PER_DAY : 0)
+    (endsNextDay ? minutesInDay : 0)
   );
+}
+
+/** Returns the tour's start and end in minutes of local time since 1970. */
+export function getTourSpan(tour: TourDiaryFields) {
+  const startMinute =
+    Date.parse(tour.date) / millisecondsInMinute +
+    getMinuteOfDay(tour.startTime);
+  return { startMinute, endMinute: startMinute + calculateTourMinutes(tour) };
 }
 
 export const tourDiaryDefinition: RecordDefinition<TourDiaryFields> = {
   schema: tourDiarySchema,
   fields: [
-    { name: 'date', kind: 'date', isRequired: true },
-    { name: 'startTime', kind: 'time', isRequired: true, isHalfWidth: true },
-    { name: 'endTime', kind: 'time', isRequired: true, isHalfWidth: true },
-    { name: 'endsNextDay', kind: 'boolean' },
+    { name: 'date', codec: dateCodec, isRequired: true },
+    { name: 'startTime', codec: timeCodec, isRequired: true },
+    { name: 'endTime', codec: timeCodec, isRequired: true },
+    { name: 'endsNextDay', codec: booleanCodec },
+    { name: 'fromPlace', ...PLACE_FIELD, isRequired: true },
+    { name: 'toPlace', ...PLACE_FIELD, isRequired: true },
     {
-      name: 'fromPlace',
-      kind: 'text',
-      historyCategory: 'place',
+      name: 'mode',
+      codec: createOptionCodec('picker', TRAVEL_MODES),
       isRequired: true,
     },
-    {
-      name: 'toPlace',
-      kind: 'text',
-      historyCategory: 'place',
-      isRequired: true,
-    },
-    { name: 'mode', kind: 'picker', options: TRAVEL_MODES, isRequired: true },
-    { name: 'distanceKm', kind: 'decimal' },
+    { name: 'distanceKm', codec: createLengthCodec('km') },
     {
       name: 'purpose',
-      kind: 'text',
+      codec: textCodec,
       historyCategory: 'purpose',
       isRequired: true,
     },
-    { name: 'workDone', kind: 'multiline' },
-    { name: 'location', kind: 'location', section: 'timeAndLocation' },
+    { name: 'workDone', codec: multilineCodec },
+    { name: 'location', codec: locationCodec },
+    { name: 'nightHaltPlace', ...PLACE_FIELD },
+    { name: 'isHolidayDuty', codec: booleanCodec },
+    { name: 'isLeave', codec: booleanCodec },
     {
-      name: 'nightHaltPlace',
-      kind: 'text',
-      historyCategory: 'place',
-      section: 'more',
+      name: 'dayKind',
+      codec: createOptionCodec('picker', DAY_KINDS),
+      defaultValue: 'tour',
+      impliedValue: 'tour',
     },
-    { name: 'isHolidayDuty', kind: 'boolean', section: 'more' },
-    { name: 'isLeave', kind: 'boolean', section: 'more' },
+    {
+      name: 'measuredKm',
+      codec: createLengthCodec('km'),
+      deriveValue: ({ track }) => (track ? toDiaryKm(track.distanceM) : null),
+    },
+    {
+      name: 'trackRemarks',
+      codec: trackRemarksFormat,
+      deriveValue: deriveTrackRemarks,
+    },
   ],
-  getDateTime: ({ date, startTime }) => `${date}T${startTime}:00`,
-  getSummary: ({ isLeave, fromPlace, toPlace, purpose, workDone }, { t }) =>
-    isLeave
-      ? { title: t('fields.isLeave'), subtitle: workDone }
-      : { title: `${fromPlace} – ${toPlace}`, subtitle: purpose },
-  getFixedInputs: ({ isLeave }) => (isLeave ? LEAVE_INPUTS : {}),
+  getDateTime: ({ date, startTime }) =>
+    startTime ? `${date}T${startTime}:00` : date,
+  getLocationTimeMs: entry =>
+    Date.parse(tourDiaryDefinition.getDateTime(entry)) +
+    calculateTourMinutes(entry) * millisecondsInMinute,
+  getSummary: ({ dayKind, fromPlace, toPlace, purpose, workDone }, { t }) =>
+    dayKind === 'tour'
+      ? { title: `${fromPlace} – ${toPlace}`, subtitle: purpose }
+      : { title: t(`options.${dayKind}`), subtitle: workDone },
+  formatTime: (
+    { date, startTime, endTime, endsNextDay, dayKind },
+    { t, language },
+  ) =>
+    formatDate(date, language) +
+    (dayKind === 'tour' && startTime ? `, ${startTime}–${endTime}` : '') +
+    (endsNextDay ? ` ${t('reports.nextDay')}` : ''),
+  formatDraftTitle: (values, t) =>
+    isTourRunning(values)
+      ? t('tour.running', { time: values.startTime })
+      : null,
+  isPlaceholder: ({ dayKind, track }, name) =>
+    TRACK_FIELD_NAMES.includes(name)
+      ? !track
+      : dayKind !== 'tour' && name in MARK_VALUES,
+  getFixedInputs(values) {
+    const dayKind = getInputKind(values);
+    return {
+      ...(dayKind !== 'tour' && MARK_INPUTS),
+      isLeave: dayKind === 'leave',
+    };
+  },
 };
+
+/** Returns the inputs of a tour like entry. What was measured or done on its date is left out. */
+export function createRepeatedInputs(entry: TourDiaryFields): FormValues {
+  const { startTime, endTime, endsNextDay, fromPlace, toPlace, mode, purpose } =
+    entry;
+  return {
+    startTime,
+    endTime,
+    endsNextDay,
+    fromPlace,
+    toPlace,
+    mode,
+    purpose,
+    distanceKm: entry.track ? '' : String(entry.distanceKm ?? ''),
+  };
+}

@@ -1,21 +1,19 @@
-import { describeLocationSource } from '../geo/describeLocation';
-import type { FieldName } from '../records/definition';
-import { formatRecordFields, formatRecordTime } from '../records/formatRecord';
-import type { FieldRecord } from '../records/record';
+import type { FieldDefinition } from '../records/definition';
+import { formatFieldValue, formatRecordTime } from '../records/formatRecord';
+import {
+  getDefinition,
+  getFieldValue,
+  type FieldRecord,
+} from '../records/record';
 import { createSerialColumn } from './registers/recordTable';
 import type {
   ReportBlock,
   ReportDocument,
   ReportPhoto,
+  SignaturesBlock,
   TableBlock,
-  TableCell,
 } from './reportDocument';
-import {
-  getFieldLocation,
-  groupRupeeDigits,
-  isFieldReported,
-  isPlaceholderField,
-} from './reportFields';
+import { listReportedFields } from './reportFields';
 import type { ReportContext } from './reportRequest';
 import {
   buildProfileBlock,
@@ -24,17 +22,24 @@ import {
   type ReportAuthor,
 } from './staffBlocks';
 
-/** Returns how a location field was obtained, or an empty string for any other field. */
-function formatLocationSource(
-  record: FieldRecord,
-  name: FieldName,
-  { t }: ReportContext,
-): string {
-  const location = getFieldLocation(record, name);
-  return location ? describeLocationSource(location, t) : '';
+/** What the report of one record has between the profile and the staff's signatures. */
+export interface RecordBody {
+  blocks: readonly ReportBlock[];
+  signatures?: Pick<SignaturesBlock, 'siteSignatories' | 'signedFacts'>;
 }
 
-function buildFieldTable(
+/** Returns the value of field, then its details. */
+export function formatFieldLines(
+  record: FieldRecord,
+  field: FieldDefinition,
+  context: ReportContext,
+): string[] {
+  const value = getFieldValue(record, field);
+  const lines = value !== null && field.codec.formatLines?.(value, context);
+  return lines || [formatFieldValue(record, field, context)];
+}
+
+export function buildFieldTable(
   record: FieldRecord,
   context: ReportContext,
 ): TableBlock {
@@ -46,39 +51,18 @@ function buildFieldTable(
       { heading: t('reports.particular'), widthPercent: 30 },
       { heading: t('reports.details') },
     ],
-    rows: formatRecordFields(record, context)
+    rows: listReportedFields(record.type, context)
       .filter(
-        field =>
-          isFieldReported(field, context) &&
-          !isPlaceholderField(record, field.name),
+        ({ name }) => !getDefinition(record.type).isPlaceholder?.(record, name),
       )
-      .map(({ name, label, text }, index) => ({
+      .map((field, index) => ({
         cells: [
           String(index + 1),
-          label,
-          [
-            groupRupeeDigits(name, text),
-            formatLocationSource(record, name, context),
-          ],
+          field.label,
+          formatFieldLines(record, field, context),
         ],
       })),
   };
-}
-
-function listSiteSignatories(
-  record: FieldRecord,
-  { t }: ReportContext,
-): TableCell[] {
-  if (record.type !== 'livestockKill') {
-    return [];
-  }
-  return [
-    [t('reports.ownerSignature'), record.ownerName],
-    ...[1, 2].map(witnessNumber => [
-      t('reports.witnessSignature', { witnessNumber }),
-      `${t('reports.staffName')}:`,
-    ]),
-  ];
 }
 
 export function buildRecordDocument(
@@ -86,6 +70,7 @@ export function buildRecordDocument(
   photos: readonly ReportPhoto[],
   author: ReportAuthor,
   context: ReportContext,
+  body: RecordBody,
 ): ReportDocument {
   const { t } = context;
   const posting = findRecordPosting(author, record);
@@ -100,14 +85,9 @@ export function buildRecordDocument(
     subtitles: [formatRecordTime(record, context)],
     blocks: [
       buildProfileBlock(author, posting, context),
-      buildFieldTable(record, context),
+      ...body.blocks,
+      { ...buildSignaturesBlock(author, posting, context), ...body.signatures },
       ...(photos.length > 0 ? [photosBlock] : []),
-      buildSignaturesBlock(
-        author,
-        posting,
-        context,
-        listSiteSignatories(record, context),
-      ),
     ],
   };
 }

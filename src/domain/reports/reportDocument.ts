@@ -3,7 +3,7 @@ export type TableCell = string | readonly string[];
 
 export interface TableColumn {
   heading: string;
-  /** Columns without a width share the remainder equally. */
+  /** Columns without a width share the remainder equally. A long word can widen its column. */
   widthPercent?: number;
   /** `narrative` prints the first line of a cell as the heading of the others. */
   style?: 'number' | 'narrative';
@@ -30,6 +30,8 @@ export interface TableBlock extends BlockHeading {
   kind: 'table';
   columns: readonly TableColumn[];
   rows: TableRow[];
+  /** A short table of totals moves to the next page whole. */
+  isTotals?: boolean;
 }
 
 export interface FactsBlock extends BlockHeading {
@@ -43,25 +45,37 @@ export interface ReportPhoto {
   jpegBase64: string | null;
 }
 
+/** One or two photos follow the preceding block; more start a page, four to each. */
 export interface PhotosBlock extends BlockHeading {
   kind: 'photos';
   photos: readonly ReportPhoto[];
   unreadableText: string;
 }
 
+export interface SvgBlock extends BlockHeading {
+  kind: 'svg';
+  /** Markup, in which the caller has escaped all text. It must fit one page. */
+  svg: string;
+}
+
+/** Repeats the document's title and period, and stays on the page of the preceding block's end. */
 export interface SignaturesBlock extends BlockHeading {
   kind: 'signatures';
   /** The lines below each blank space. */
   signatories: readonly TableCell[];
+  /** Those who sign first, in narrower spaces and rows of their own. */
+  siteSignatories?: readonly TableCell[];
+  /** Follow the title and period, because an earlier page can hold them. */
+  signedFacts?: readonly LabeledText[];
 }
 
 export type ReportBlock =
-  TableBlock | FactsBlock | PhotosBlock | SignaturesBlock;
+  TableBlock | FactsBlock | PhotosBlock | SvgBlock | SignaturesBlock;
 
-/** The content of one PDF file. No string in it is markup. */
+/** Starts a page, and heads each of its pages. No string in it but `svg` is markup. */
 export interface ReportDocument {
   title: string;
-  /** The period, then any filter and the part number. */
+  /** The period, then any filter and the adjacent parts. */
   subtitles: readonly string[];
   blocks: readonly ReportBlock[];
 }

@@ -1,13 +1,14 @@
+import { shiftDate } from '../diary/calendarDates';
 import {
   findPostingOnDate,
   type Posting,
   type PostingDetails,
   type Profile,
-} from '../profile';
+} from '../profile/profile';
 import { getRecordDateTime, type FieldRecord } from '../records/record';
+import type { DateRange } from '../time/dateRange';
 import { getLocalDate } from '../time/dateTime';
-import { formatDate } from '../time/formatDate';
-import type { FactsBlock, SignaturesBlock, TableCell } from './reportDocument';
+import type { FactsBlock, SignaturesBlock } from './reportDocument';
 import type { ReportContext } from './reportRequest';
 
 const POSTING_FIELD_NAMES = [
@@ -27,9 +28,9 @@ export interface ReportAuthor {
 
 export type RecordPosting = PostingDetails & Partial<Posting>;
 
-export interface PostingGroup {
+export interface PostingPeriod {
   posting: RecordPosting;
-  records: FieldRecord[];
+  dateRange: DateRange;
 }
 
 export function findRecordPosting(
@@ -40,39 +41,35 @@ export function findRecordPosting(
   return findPostingOnDate(postings, localDate) ?? profile;
 }
 
-/** Splits records, which are sorted oldest first, at each transfer. */
-export function groupByPosting(
-  author: ReportAuthor,
-  records: readonly FieldRecord[],
-): PostingGroup[] {
-  const groups: PostingGroup[] = [];
-  for (const record of records) {
-    const posting = findRecordPosting(author, record);
-    const lastGroup = groups.at(-1);
-    if (lastGroup?.posting === posting) {
-      lastGroup.records.push(record);
-    } else {
-      groups.push({ posting, records: [record] });
-    }
-  }
-  return groups;
+/** Returns the postings in effect during a range, each with its share of the dates. */
+export function splitAtTransfers(
+  { profile, postings }: ReportAuthor,
+  { startDate, endDate }: DateRange,
+): PostingPeriod[] {
+  const transferDates = postings
+    .flatMap(({ effectiveFrom }) => effectiveFrom ?? [])
+    .filter(date => date > startDate && date <= endDate);
+  return [...new Set([startDate, ...transferDates])].map(
+    (date, index, dates) => {
+      const nextDate = dates[index + 1];
+      return {
+        posting: findPostingOnDate(postings, date) ?? profile,
+        dateRange: {
+          startDate: date,
+          endDate: nextDate ? shiftDate(nextDate, -1) : endDate,
+        },
+      };
+    },
+  );
 }
 
-/** isTransfer titles the block with the date on which posting began. */
 export function buildProfileBlock(
   { profile }: ReportAuthor,
   posting: RecordPosting,
-  { t, language }: ReportContext,
-  isTransfer = false,
+  { t }: ReportContext,
 ): FactsBlock {
   return {
     kind: 'facts',
-    title:
-      isTransfer && posting.effectiveFrom
-        ? t('reports.postingFrom', {
-            date: formatDate(posting.effectiveFrom, language),
-          })
-        : undefined,
     facts: [
       { label: t('reports.staffName'), text: profile.name },
       {
@@ -88,12 +85,11 @@ export function buildProfileBlock(
   };
 }
 
-/** Returns spaces for otherSignatories, then for the author and two superiors. */
+/** Returns spaces for the author and two superiors. */
 export function buildSignaturesBlock(
   { profile }: ReportAuthor,
   { designation }: RecordPosting,
   { t }: ReportContext,
-  otherSignatories: readonly TableCell[] = [],
 ): SignaturesBlock {
   const dateLine = `${t('common.date')}:`;
   const blankLines = [
@@ -104,7 +100,6 @@ export function buildSignaturesBlock(
   return {
     kind: 'signatures',
     signatories: [
-      ...otherSignatories,
       [
         t('reports.staffSignature'),
         profile.name,

@@ -1,4 +1,5 @@
 import Fuse from 'fuse.js';
+import { hasDigit } from './words';
 
 const MAX_SIMILAR_TERM_COUNT = 8;
 /** Allows one edit in a three-letter word, and two in a five-letter word. */
@@ -9,9 +10,9 @@ export interface SearchTerm {
   term: string;
 }
 
-/** Returns the letter pairs of term, its edges included. A number has none: 124 is not a typo of 123. */
+/** Returns the letter pairs of term, its edges included. A number has none. */
 export function listBigrams(term: string): string[] {
-  if (/\d/.test(term)) {
+  if (hasDigit(term)) {
     return [];
   }
   const paddedTerm = ` ${term} `;
@@ -24,8 +25,7 @@ export function listBigrams(term: string): string[] {
   ];
 }
 
-/** Returns word with each pair of neighbouring letters swapped. Such a typo shares few bigrams with a short word. */
-export function listTranspositions(word: string): string[] {
+function swapAdjacentLetters(word: string): string[] {
   return Array.from(
     { length: word.length - 1 },
     (_, index) =>
@@ -34,6 +34,13 @@ export function listTranspositions(word: string): string[] {
       word.charAt(index) +
       word.slice(index + 2),
   );
+}
+
+/** Returns word with each pair of neighbouring letters swapped. Such a typo shares few bigrams with a short word. */
+export function listTranspositions(word: string): string[] {
+  // A swap can make ા and ે neighbours, which a comparison key composes to ો.
+  const decomposedWord = word.replace('\u0ACB', '\u0ABE\u0AC7');
+  return [...new Set([word, decomposedWord])].flatMap(swapAdjacentLetters);
 }
 
 function isOneEditApart(word: string, term: string): boolean {
@@ -48,15 +55,23 @@ function isOneEditApart(word: string, term: string): boolean {
   );
 }
 
+/** Returns the candidates that are one typing mistake from word. */
+export function selectOneEditTerms(
+  word: string,
+  candidates: readonly SearchTerm[],
+): SearchTerm[] {
+  const transpositions = listTranspositions(word);
+  return candidates.filter(
+    ({ term }) => transpositions.includes(term) || isOneEditApart(word, term),
+  );
+}
+
 /** Prefers terms that are one typing mistake from word, because fuse.js also admits looser matches. */
 export function selectSimilarTerms(
   word: string,
   candidates: readonly SearchTerm[],
 ): SearchTerm[] {
-  const transpositions = listTranspositions(word);
-  const closestTerms = candidates.filter(
-    ({ term }) => transpositions.includes(term) || isOneEditApart(word, term),
-  );
+  const closestTerms = selectOneEditTerms(word, candidates);
   if (closestTerms.length > 0) {
     return closestTerms;
   }

@@ -2,6 +2,7 @@ import { searchSuggestions } from '../suggestions/searchSuggestions';
 import { getSpeciesKey } from './speciesCatalog';
 import {
   createSpeciesSuggestion,
+  listInitialSuggestions,
   listSpeciesSuggestions,
 } from './speciesSuggestions';
 
@@ -39,6 +40,23 @@ it.each([
   expect(searchNames(text, kind)).toContain(expectedName);
 });
 
+it.each([
+  ['nim', 'tree', 'Neem'],
+  ['leemdo', 'tree', 'Neem'],
+  ['ટીક', 'tree', 'Teak'],
+  ['lion', 'animal', 'Asiatic lion'],
+  ['peac', 'animal', 'Indian peafowl'],
+  ['gidh', 'animal', 'Vulture'],
+  ['ગીધ', 'animal', 'Vulture'],
+])('ranks the species meant by "%s" first', (text, kind, expectedName) => {
+  expect(searchNames(text, kind)[0]).toBe(expectedName);
+});
+
+it('completes a name in the other script only when none matches in the typed script', () => {
+  expect(searchNames('લીમ')).toEqual(['Neem', 'Persian lilac']);
+  expect(searchNames('લીમોન')).toContain('Wood apple');
+});
+
 it('names a match in the language of the user', () => {
   expect(searchNames('teak', 'tree', 'gu')[0]).toBe('સાગ');
 });
@@ -68,5 +86,23 @@ it.each([
       ({ key, value }) => getSpeciesKey(value, kind) !== key,
     );
     expect(ambiguousSuggestions).toEqual([]);
+  },
+);
+
+it.each([
+  ['tree', 'tree', ['Teak', 'Neem', 'Babul']],
+  ['animal', 'animal', ['Asiatic lion', 'Leopard', 'Spotted deer']],
+  ['predator', 'animal', ['Asiatic lion', 'Leopard', 'Indian wolf']],
+])(
+  'starts a %s field with eight species that have Gujarati names',
+  (category, kind, expectedNames) => {
+    const listNames = language =>
+      listInitialSuggestions(category, kind, language).map(
+        ({ value }) => value,
+      );
+    expect(listNames('en').slice(0, 3)).toEqual(expectedNames);
+    expect(listNames('gu')).toEqual(
+      Array(8).fill(expect.not.stringMatching(/[a-z]/)),
+    );
   },
 );

@@ -1,54 +1,97 @@
 import type { Language } from '../../i18n/messages';
 import { toComparisonKey } from '../parsing/normalizeText';
+import type { HistoryCategory } from '../records/definition';
 import {
   createTextSuggestion,
   type Suggestion,
 } from '../suggestions/suggestion';
 import {
-  findSpecies,
-  getSpeciesName,
-  listSpecies,
-  listSpeciesAliases,
-  type Species,
+  findTaxon,
+  formatSpeciesName,
+  getTaxonKey,
+  isSpecies,
+  listAliases,
+  listTaxa,
   type SpeciesKind,
 } from './speciesCatalog';
 
-function convertToSuggestion(species: Species, language: Language): Suggestion {
-  const { scientificName, englishName, gujaratiName } = species;
-  const value = getSpeciesName(species, language);
-  return {
-    key: toComparisonKey(scientificName),
-    value,
-    detail: [gujaratiName, englishName, scientificName]
-      .filter(name => name && name !== value)
-      .join(' · '),
-    aliasKeys: listSpeciesAliases(species).map(toComparisonKey),
-  };
-}
+/** Stable objects let a search reuse their phonetic keys, between forms and between history and catalog. */
+const suggestionCache: Record<string, Suggestion> = {};
 
-/** Offers a known species under its name in language, and any other name as it was typed. */
+/** Offers a known name as formatSpeciesName prints it, and any other name as it was typed. */
 export function createSpeciesSuggestion(
   name: string,
   kind: SpeciesKind,
   language: Language,
 ): Suggestion {
-  const species = findSpecies(name, kind);
-  return species
-    ? convertToSuggestion(species, language)
-    : createTextSuggestion(name);
+  const taxon = findTaxon(name, kind);
+  if (!taxon) {
+    return createTextSuggestion(name);
+  }
+  const value = formatSpeciesName(name, kind, language);
+  const scientificName = isSpecies(taxon) ? taxon.scientificName : null;
+  return (suggestionCache[`${kind} ${taxon.englishName} ${value}`] ??= {
+    key: getTaxonKey(taxon),
+    value,
+    detail: [taxon.gujaratiName, taxon.englishName, scientificName]
+      .filter(otherName => otherName && otherName !== value)
+      .join(' · '),
+    aliasKeys: listAliases(taxon).map(toComparisonKey),
+  });
 }
+
+const catalogCache: Record<string, readonly Suggestion[]> = {};
 
 export function listSpeciesSuggestions(
   kind: SpeciesKind,
   language: Language,
-): Suggestion[] {
-  return listSpecies(kind).map(species =>
-    convertToSuggestion(species, language),
-  );
+): readonly Suggestion[] {
+  return (catalogCache[`${kind} ${language}`] ??= listTaxa(kind).map(
+    ({ englishName }) => createSpeciesSuggestion(englishName, kind, language),
+  ));
 }
 
-export function listPredatorSuggestions(language: Language): Suggestion[] {
-  return listSpecies('animal')
-    .filter(({ isLivestockPredator }) => isLivestockPredator)
-    .map(species => convertToSuggestion(species, language));
+/** English catalog names, those that staff in Gujarat are likeliest to record first. Model-labelled. */
+const INITIAL_NAMES: Partial<Record<HistoryCategory, string[]>> = {
+  tree: [
+    'Teak',
+    'Neem',
+    'Babul',
+    'Cutch tree',
+    'Flame of the forest',
+    'Indian laurel',
+    'Axlewood',
+    'Mahua',
+  ],
+  animal: [
+    'Asiatic lion',
+    'Leopard',
+    'Spotted deer',
+    'Nilgai',
+    'Sambar',
+    'Wild boar',
+    'Striped hyena',
+    'Mugger crocodile',
+  ],
+  predator: [
+    'Asiatic lion',
+    'Leopard',
+    'Indian wolf',
+    'Striped hyena',
+    'Golden jackal',
+    'Mugger crocodile',
+    'Indian rock python',
+    'Tiger',
+  ],
+};
+
+/** Returns the species that a field of category offers before the user has any history. */
+export function listInitialSuggestions(
+  category: HistoryCategory,
+  kind: SpeciesKind,
+  language: Language,
+): Suggestion[] {
+  return (INITIAL_NAMES[category] ?? []).map(name =>
+    createSpeciesSuggestion(name, kind, language),
+  );
 }

@@ -47,3 +47,22 @@ export function listDivisionSuggestions(
       })),
     );
 }
+
+/**
+ * Returns the circle to show once division is chosen. circleName stays when it is that circle in
+ * either language, or a name that the list lacks.
+ */
+export function resolveCircleName(
+  circleName: string,
+  { detail: divisionCircleName = circleName }: Suggestion,
+): string {
+  const findCircle = (name: string) =>
+    circles.find(circle =>
+      listAliasKeys(circle).includes(toComparisonKey(name)),
+    );
+  const currentCircle = findCircle(circleName);
+  const isReplaced = currentCircle
+    ? currentCircle !== findCircle(divisionCircleName)
+    : circleName.trim() === '';
+  return isReplaced ? divisionCircleName : circleName;
+}

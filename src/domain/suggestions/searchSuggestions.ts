@@ -1,9 +1,11 @@
 import { toComparisonKey } from '../parsing/normalizeText';
+import { isSameScript } from '../search/phoneticKeys';
 import {
   listBigrams,
   listTranspositions,
   selectSimilarTerms,
 } from '../search/similarTerms';
+import { matchPhonetically } from './matchPhonetically';
 import { deduplicateSuggestions, type Suggestion } from './suggestion';
 
 /** As many rows as fit between a field and the keyboard. */
@@ -65,17 +67,41 @@ function listFuzzyMatches(query: string, candidates: readonly Suggestion[]) {
   ];
 }
 
-/** Returns the best matches of text, or similar names when none matches. Ties keep their order. */
+function listMatches(query: string, candidates: readonly Suggestion[]) {
+  const prefixMatches = deduplicateSuggestions(
+    listPrefixMatches(query, candidates),
+  );
+  const sufficientCount = query.length < MIN_FUZZY_LENGTH ? 1 : MAX_MATCH_COUNT;
+  if (prefixMatches.length >= sufficientCount) {
+    return prefixMatches;
+  }
+  const { homophones, completions, listNearMatches } = matchPhonetically(
+    query,
+    candidates,
+  );
+  const matches = [...prefixMatches, ...homophones];
+  // Otherwise લીમ would offer Limonia, the wood apple, beside લીમડો.
+  const isOnlyInOtherScript = ({ aliasKeys }: Suggestion) =>
+    !aliasKeys.some(key => isSameScript(key, query));
+  return matches.length > 0
+    ? [...matches, ...completions.filter(isOnlyInOtherScript)]
+    : [
+        ...listFuzzyMatches(query, candidates),
+        ...listNearMatches(),
+        ...completions,
+      ];
+}
+
+/** Returns the names that start with text, then those that sound like it in either script. Ties keep their order. */
 export function searchSuggestions(
   text: string,
   candidates: readonly Suggestion[],
 ): Suggestion[] {
   const query = toComparisonKey(text);
-  if (query === '') {
-    return [];
-  }
-  const matches = listPrefixMatches(query, candidates);
-  return deduplicateSuggestions(
-    matches.length > 0 ? matches : listFuzzyMatches(query, candidates),
-  ).slice(0, MAX_MATCH_COUNT);
+  return query === ''
+    ? []
+    : deduplicateSuggestions(listMatches(query, candidates)).slice(
+        0,
+        MAX_MATCH_COUNT,
+      );
 }

@@ -1,3 +1,4 @@
+import { parseISO } from 'date-fns/parseISO';
 import { toLocalDate } from './dateTime';
 
 /** Local dates (`yyyy-MM-dd`); both ends are included. */
@@ -7,7 +8,15 @@ export interface DateRange {
 }
 
 export type DateRangePreset =
-  'today' | 'last7Days' | 'thisMonth' | 'lastMonth' | 'financialYear';
+  | 'today'
+  | 'last7Days'
+  | 'thisMonth'
+  | 'lastMonth'
+  | 'financialYear'
+  | 'lastFinancialYear';
+
+/** What a screen holds. A preset stays relative to today; a range is fixed. */
+export type Period = DateRangePreset | DateRange;
 
 const APRIL_MONTH_INDEX = 3;
 
@@ -32,6 +41,7 @@ export function getPresetDateRange(
 ): DateRange {
   const year = now.getFullYear();
   const monthIndex = now.getMonth();
+  const financialYear = monthIndex < APRIL_MONTH_INDEX ? year - 1 : year;
   switch (preset) {
     case 'today':
       return createDateRange(now, now);
@@ -45,10 +55,14 @@ export function getPresetDateRange(
     case 'lastMonth':
       return createMonthRange(year, monthIndex - 1, 1);
     case 'financialYear':
-      return createMonthRange(
-        monthIndex < APRIL_MONTH_INDEX ? year - 1 : year,
-        APRIL_MONTH_INDEX,
-        12,
-      );
+      return createMonthRange(financialYear, APRIL_MONTH_INDEX, 12);
+    case 'lastFinancialYear':
+      return createMonthRange(financialYear - 1, APRIL_MONTH_INDEX, 12);
   }
+}
+
+export function resolvePeriod(period: Period, today: string): DateRange {
+  return typeof period === 'string'
+    ? getPresetDateRange(period, parseISO(today))
+    : period;
 }

@@ -1,88 +1,126 @@
 import type { DialogRequest } from '../../context/DialogContext';
 import type {
+  ArchiveSummary,
   BackupQuestion,
-  DataCounts,
 } from '../../domain/backup/backupTask';
 import {
   describeArchive,
-  describeCounts,
-  describeDamagedPhotos,
+  describeDamagedFiles,
   formatTransferSize,
+  introduceArchive,
 } from '../../domain/backup/describeBackup';
+import { describeReplacement } from '../../domain/backup/describeMerge';
 import type { FormatContext } from '../../domain/formatContext';
 
-function describeReplacedData(
-  local: DataCounts | null,
-  context: FormatContext,
-): string {
-  const { t } = context;
-  if (!local) {
-    return t('backup.replacesUnreadableData');
-  }
-  return local.recordCount === 0
-    ? t('backup.replacesNoRecords')
-    : t('backup.replacesLocalData', {
-        localContents: describeCounts(local, context),
-      });
-}
+type SizeMessageKey = 'mobileDataMessage' | 'sendSupplement' | 'sendWhole';
 
+/** Returns null for the questions of QuestionPanel. */
 export function buildQuestionDialog(
-  question: Exclude<BackupQuestion, { kind: 'deliverFile' }>,
+  question: BackupQuestion,
   context: FormatContext,
-): DialogRequest {
+): DialogRequest | null {
   const { t } = context;
+  const describeSize = (key: SizeMessageKey, sizeBytes: number) =>
+    t(`backup.${key}`, { size: formatTransferSize(sizeBytes, context) });
+  const describeWith = (archive: ArchiveSummary, consequence: string) =>
+    `${introduceArchive(archive, context)}\n\n${consequence}`;
   switch (question.kind) {
     case 'mobileData':
       return {
         title: t('backup.mobileDataTitle'),
-        message: t('backup.mobileDataMessage', {
-          size: formatTransferSize(question.sizeBytes, context),
-        }),
+        message: describeSize('mobileDataMessage', question.sizeBytes),
         confirmLabel: t('backup.continue'),
       };
     case 'pendingUpload':
+      return {
+        title: t('backup.pendingUploadTitle'),
+        message: [
+          t(
+            'backup.pendingUploadMessage',
+            describeArchive(question.archive, context),
+          ),
+          ...(question.isOutdated ? [t('backup.pendingUploadOutdated')] : []),
+        ].join(' '),
+        confirmLabel: t('backup.pendingUploadConfirm'),
+        alternativeLabel: t('backup.pendingUploadAlternative'),
+      };
     case 'foreignArchive':
       return {
-        title: t(`backup.${question.kind}Title`),
-        message: t(
-          `backup.${question.kind}Message`,
-          describeArchive(question.archive, context),
+        title: t('backup.foreignArchiveTitle'),
+        message: describeWith(
+          question.archive,
+          t('backup.foreignArchiveMessage'),
         ),
-        confirmLabel: t(`backup.${question.kind}Confirm`),
-        alternativeLabel: t(`backup.${question.kind}Alternative`),
+        confirmLabel: t('backup.foreignArchiveConfirm'),
+        alternativeLabel: t('backup.keepPrevious'),
       };
-    case 'replaceArchive':
+    case 'supplement':
       return {
-        title: t('backup.replaceArchiveTitle'),
-        message: t('backup.replaceArchiveMessage', {
-          ...describeArchive(question.archive, context),
-          localContents: describeCounts(question.local, context),
-        }),
-        confirmLabel: t('backup.foreignArchiveAlternative'),
+        title: t('backup.supplementTitle'),
+        message: t('backup.supplementMessage'),
+        confirmLabel: describeSize('sendSupplement', question.supplementBytes),
+        alternativeLabel: describeSize('sendWhole', question.wholeBytes),
+      };
+    case 'deleteBackup':
+      return {
+        title: t('backup.deleteBackupTitle'),
+        message: [
+          describeWith(question.archive, t('backup.deleteBackupMessage')),
+          ...(question.isOnlyBackup ? [t('backup.onlyBackup')] : []),
+        ].join(' '),
+        confirmLabel: t('backup.deleteBackup'),
         isDestructive: true,
       };
-    case 'damagedLocalPhotos':
+    case 'otherOwner':
       return {
-        title: t('backup.damagedPhotosTitle'),
-        message: `${describeDamagedPhotos(question.damagedPhotos, context)}\n\n${t('backup.damagedLocalPhotosMessage')}`,
-        confirmLabel: t('backup.keepEarlier'),
-        alternativeLabel: t('backup.replaceEarlier'),
+        title: t('merge.otherOwnerTitle'),
+        message: t('merge.otherOwnerMessage', {
+          ownerName: question.owner.name,
+          ownerId: question.owner.staffId,
+          userName: question.user.name,
+          userId: question.user.staffId,
+        }),
+        confirmLabel: t('merge.otherOwnerConfirm'),
       };
-    case 'damagedArchivePhotos':
+    case 'shareSent':
       return {
-        title: t('backup.damagedPhotosTitle'),
-        message: `${describeDamagedPhotos(question.damagedPhotos, context)}\n\n${t('backup.damagedArchivePhotosMessage')}`,
+        title: t('backup.shareSentTitle'),
+        message: t('backup.shareSentMessage'),
+        confirmLabel: t('backup.shareSent'),
+        cancelLabel: t('backup.shareNotSent'),
+      };
+    case 'damagedLocalFiles':
+      return {
+        title: t('backup.damagedFilesTitle'),
+        message: `${describeDamagedFiles(question.damagedFiles, context)}\n\n${t('backup.damagedLocalFilesMessage')}`,
+        confirmLabel: t('backup.keepPrevious'),
+        alternativeLabel: t('backup.replacePrevious'),
+      };
+    case 'damagedLocalRecords':
+      return {
+        title: t('damage.title'),
+        message: t('backup.damagedLocalRecordsMessage'),
+        confirmLabel: t('backup.keepPrevious'),
+        alternativeLabel: t('backup.replacePrevious'),
+      };
+    case 'damagedArchiveFiles':
+      return {
+        title: t('backup.damagedFilesTitle'),
+        message: `${describeDamagedFiles(question.damagedFiles, context)}\n\n${t('backup.damagedArchiveFilesMessage')}`,
         confirmLabel: t('backup.restoreAnyway'),
       };
-    case 'restore':
+    case 'restore': {
+      const isDestructive = typeof question.local === 'object';
       return {
-        title: t('backup.confirmRestoreTitle'),
-        message: `${t('backup.archiveDescription', describeArchive(question.archive, context))}\n\n${describeReplacedData(question.local, context)}`,
-        confirmLabel: t('backup.restore'),
-        alternativeLabel: question.hasEarlierArchive
-          ? t('backup.showEarlier')
-          : undefined,
-        isDestructive: Boolean(question.local?.recordCount),
+        title: t(
+          isDestructive ? 'merge.replaceTitle' : 'backup.confirmRestoreTitle',
+        ),
+        message: describeReplacement(question, context),
+        confirmLabel: t(isDestructive ? 'merge.replace' : 'backup.restore'),
+        isDestructive,
       };
+    }
+    default:
+      return null;
   }
 }

@@ -1,6 +1,7 @@
-import { loadBackupStatus } from '../../repositories/backupRepository';
-import { useDatabaseQuery } from '../useDatabaseQuery';
+import { useQuery } from '@tanstack/react-query';
+import { useServices } from '../../context/ServicesContext';
+import { getBackupStatusQuery } from '../home/homeQueries';
 
 export function useBackupStatus() {
-  return useDatabaseQuery('backupStatus', loadBackupStatus).data;
+  return useQuery(getBackupStatusQuery(useServices().database)).data;
 }

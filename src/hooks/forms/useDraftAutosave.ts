@@ -1,72 +1,58 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useFormatContext } from '../../context/PreferencesContext';
 import { useServices } from '../../context/ServicesContext';
 import type { Draft } from '../../domain/forms/draft';
-import { DRAFTS_QUERY_NAME } from '../useDrafts';
-import { useNotices } from '../useNotices';
+import { subscribeToAppState } from '../ui/useIsScreenActive';
+import { useNotices } from '../ui/useNotices';
+import { reloadQueries } from '../useAction';
 
 /** Keeps a form's draft written: shortly after a change, and at once on leaving or backgrounding. */
 export function useDraftAutosave(getDraft: () => Draft) {
   const { draftWriter } = useServices();
   const queryClient = useQueryClient();
-  const { t } = useTranslation();
+  const { t } = useFormatContext();
   const { showNotice, showError } = useNotices();
-  const state = useRef({ isChanged: false, isStopped: false }).current;
+  const [session] = useState(() =>
+    draftWriter.openSession(getDraft().recordId),
+  );
+  const isChangedRef = useRef(false);
+  const hasDraft = () => isChangedRef.current && !session.isEnded;
 
   const flushDraft = () => draftWriter.flushWrites().catch(showError);
   const flushInBackground = useEffectEvent(flushDraft);
 
   const flushOnLeave = useEffectEvent(async () => {
-    if (!state.isChanged || state.isStopped) {
+    if (!hasDraft()) {
       return;
     }
     try {
       await draftWriter.flushWrites();
-      showNotice(t('drafts.kept'));
-      await queryClient.invalidateQueries({ queryKey: [DRAFTS_QUERY_NAME] });
+      // The flush waits for a save in progress, which ends the session.
+      if (hasDraft()) {
+        showNotice(t('drafts.kept'));
+      }
+      reloadQueries(queryClient);
     } catch (error) {
       showError(error);
     }
   });
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', () =>
-      flushInBackground(),
-    );
+    const unsubscribe = subscribeToAppState(() => flushInBackground());
     return () => {
-      subscription.remove();
+      unsubscribe();
       flushOnLeave();
     };
   }, []);
 
-  function scheduleWrite() {
-    if (state.isChanged && !state.isStopped) {
-      draftWriter.scheduleWrite(getDraft(), showError);
-    }
-  }
-
   return {
     flushDraft,
-    hasUserChange: () => state.isChanged,
     /** A change that the user did not make, such as a GPS fix, does not start a draft. */
     recordChange(isByUser: boolean) {
-      state.isChanged ||= isByUser;
-      scheduleWrite();
-    },
-    /**
-     * Runs the save or discard that ends the form. Autosave stops first, because a GPS fix that
-     * arrives meanwhile would write the draft again. It resumes if action rejects.
-     */
-    async runAndStop<Result>(action: () => Promise<Result>): Promise<Result> {
-      state.isStopped = true;
-      try {
-        return await action();
-      } catch (error) {
-        state.isStopped = false;
-        scheduleWrite();
-        throw error;
+      isChangedRef.current ||= isByUser;
+      if (hasDraft()) {
+        draftWriter.scheduleWrite(getDraft(), showError);
       }
     },
   };

@@ -1,16 +1,17 @@
-import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { TFunction } from 'i18next';
+import { useMemo } from 'react';
 import { Keyboard, type LayoutChangeEvent, type TextInput } from 'react-native';
-import { useFieldScroller } from './useFieldScroller';
+import { useFormatContext } from '../../context/PreferencesContext';
+import { createStore, useStore } from '../ui/useStore';
+import { createFieldScroller } from './createFieldScroller';
 
 export type FieldNavigation = ReturnType<typeof useFieldNavigation>;
 
-/** Moves the cursor between the fields of a form, and keeps the active one above the keyboard. */
-export function useFieldNavigation() {
-  const { t } = useTranslation();
-  const scroller = useFieldScroller();
-  const inputs = useRef(new Map<string, TextInput | null>()).current;
-  const [activeName, setActiveName] = useState('');
+function createFieldNavigation(t: TFunction) {
+  const scroller = createFieldScroller();
+  const inputs = new Map<string, TextInput | null>();
+  const activeNameStore = createStore('');
+  const [nextLabel, doneLabel] = [t('form.next'), t('common.done')];
 
   /** Focuses the text input of name. Any other field is shown with the keyboard closed. */
   function moveToField(name = '') {
@@ -19,7 +20,7 @@ export function useFieldNavigation() {
       input.focus();
     } else {
       Keyboard.dismiss();
-      setActiveName('');
+      activeNameStore.setValue('');
     }
     scroller.revealField(name);
   }
@@ -27,12 +28,13 @@ export function useFieldNavigation() {
   return {
     ...scroller,
     /** The input that was focused last. A blur keeps it, so the layout never shifts under a tap. */
-    activeName,
+    activeNameStore,
     moveToField,
     scrollProps: {
       ...scroller.scrollProps,
       onLayout(event: LayoutChangeEvent) {
         scroller.scrollProps.onLayout(event);
+        const activeName = activeNameStore.getValue();
         if (inputs.get(activeName)?.isFocused()) {
           scroller.revealField(activeName);
         }
@@ -45,15 +47,26 @@ export function useFieldNavigation() {
         ref(input: TextInput | null) {
           inputs.set(name, input);
         },
-        onFocus: () => setActiveName(name),
+        onFocus: () => activeNameStore.setValue(name),
         onSubmitEditing: () => moveToField(nextName),
         submitBehavior: 'submit',
         enterKeyHint: hasNextInput ? 'next' : 'done',
         // iOS number pads have no return key; React Native adds this button above them.
-        inputAccessoryViewButtonLabel: t(
-          hasNextInput ? 'form.next' : 'common.done',
-        ),
+        inputAccessoryViewButtonLabel: hasNextInput ? nextLabel : doneLabel,
       } as const;
     },
   };
+}
+
+/** Moves the cursor between the fields of a form, and keeps the active one above the keyboard. */
+export function useFieldNavigation() {
+  const { t } = useFormatContext();
+  return useMemo(() => createFieldNavigation(t), [t]);
+}
+
+export function useIsFieldActive(
+  { activeNameStore }: FieldNavigation,
+  name: string,
+): boolean {
+  return useStore(activeNameStore, activeName => activeName === name);
 }

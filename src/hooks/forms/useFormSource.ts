@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery } from '@tanstack/react-query';
 import { useId } from 'react';
 import { usePreferences } from '../../context/PreferencesContext';
 import { useServices } from '../../context/ServicesContext';
@@ -8,31 +8,29 @@ import {
   createBlankDraft,
   type Draft,
 } from '../../domain/forms/draft';
-import { applyRelease } from '../../domain/forms/release';
-import type { GirthUnit } from '../../domain/preferences';
-import type { FieldRecord } from '../../domain/records/record';
+import type { FormValues } from '../../domain/records/definition';
+import type { FieldRecord, RecordType } from '../../domain/records/record';
+import type { GirthUnit } from '../../domain/settings/preferences';
 import { toDateTime } from '../../domain/time/dateTime';
-import type { RouteParameters } from '../../navigation/routes';
-import { loadDraft } from '../../repositories/draftRepository';
-import { loadRecordPhotos } from '../../repositories/photoRepository';
-import { loadRecord } from '../../repositories/recordRepository';
-import { loadLastToPlace } from '../../repositories/tourRepository';
+import { loadDraft } from '../../repositories/forms/draftRepository';
+import { loadValidRecord } from '../../repositories/records/recordRepository';
 
 /** What a form starts from. */
 export interface FormSource {
-  /** `nextTree` continues a tally, and `release` shows only the release fields of a rescue. */
-  kind: 'blank' | 'nextTree' | 'resumedDraft' | 'edit' | 'release';
+  kind: 'blank' | 'resumedDraft' | 'edit';
   draft: Draft;
   savedRecord: FieldRecord | null;
 }
 
-function createBlankSource(
-  ...draftArguments: Parameters<typeof createBlankDraft>
+/** Returns source with values over its own. A form reads them once, when it mounts. */
+export function prefillSource(
+  source: FormSource,
+  values: FormValues,
 ): FormSource {
+  const { draft } = source;
   return {
-    kind: 'blank',
-    draft: createBlankDraft(...draftArguments),
-    savedRecord: null,
+    ...source,
+    draft: { ...draft, values: { ...draft.values, ...values } },
   };
 }
 
@@ -41,7 +39,8 @@ async function loadStoredSource(
   recordId: string,
   girthUnit: GirthUnit,
 ): Promise<FormSource | null> {
-  const savedRecord = await loadRecord(sql, recordId);
+  const { record: savedRecord = null, photos = [] } =
+    (await loadValidRecord(sql, recordId)) ?? {};
   const draft = await loadDraft(sql, recordId);
   if (draft) {
     return { kind: 'resumedDraft', draft, savedRecord };
@@ -55,49 +54,31 @@ async function loadStoredSource(
         recordType: savedRecord.type,
         values: convertRecordToValues(savedRecord, girthUnit),
         girthUnit,
-        photos: await loadRecordPhotos(sql, recordId),
+        photos,
         createdAt: toDateTime(new Date()),
       },
     }
   );
 }
 
-/** With an unsaved edit the whole form opens, so the edit is neither lost nor saved unseen. */
-function convertToRelease(source: FormSource): FormSource {
-  const { kind, draft } = source;
-  return {
-    ...source,
-    kind: kind === 'edit' ? 'release' : kind,
-    draft: { ...draft, values: applyRelease(draft.values, new Date()) },
-  };
-}
-
 /** Loads once for each form. Its data is null when recordId names neither a draft nor a record. */
-export function useFormSource({
-  recordType,
-  recordId,
-  mode,
-}: RouteParameters['RecordForm']) {
+export function useFormSource(recordType: RecordType, recordId?: string) {
   const { database } = useServices();
   const { girthUnit } = usePreferences();
-
-  async function loadSource(): Promise<FormSource | null> {
-    if (recordId === undefined) {
-      const fromPlace = await loadLastToPlace(database);
-      return createBlankSource(recordType, girthUnit, { fromPlace });
-    }
-    const source = await loadStoredSource(database, recordId, girthUnit);
-    return source && mode === 'release' ? convertToRelease(source) : source;
-  }
-
-  return useQuery({
+  return useQuery<FormSource | null>({
     queryKey: ['formSource', useId(), recordId],
-    queryFn: loadSource,
-    // Of the new forms only the diary reads the database, so the others open in the first frame.
+    queryFn: recordId
+      ? () => loadStoredSource(database, recordId, girthUnit)
+      : skipToken,
+    // A new form reads nothing, so it opens in the first frame.
     initialData: () =>
-      recordId === undefined && recordType !== 'tourDiary'
-        ? createBlankSource(recordType, girthUnit)
-        : undefined,
+      recordId
+        ? undefined
+        : {
+            kind: 'blank',
+            draft: createBlankDraft(recordType, girthUnit),
+            savedRecord: null,
+          },
     staleTime: 'static',
   });
 }

@@ -1,162 +1,169 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo, useRef, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import useLatestCallback from 'use-latest-callback';
 import { useFormatContext } from '../../context/PreferencesContext';
-import { describeIssue } from '../../domain/forms/describeIssue';
-import { createFormSchema } from '../../domain/forms/formSchema';
-import { RELEASE_FIELDS } from '../../domain/forms/release';
-import type { Photo } from '../../domain/photo';
-import type {
-  FieldInput,
-  FieldName,
-  FormValues,
-} from '../../domain/records/definition';
+import type { FieldInput } from '../../domain/fields/codec';
+import { locationCodec } from '../../domain/fields/locationCodec';
+import { createFormValues } from '../../domain/forms/draft';
 import {
-  getDefinition,
-  type FieldRecord,
-  type RecordFields,
-} from '../../domain/records/record';
-import { saveRecord } from '../../usecases/saveRecord';
-import { useAction } from '../useAction';
-import { useDraftDiscarder } from '../useDrafts';
+  createFormSchema,
+  describeIssue,
+  getBlankValue,
+} from '../../domain/forms/formSchema';
+import type { Photo } from '../../domain/photos/photo';
+import {
+  listInputFields,
+  type FieldName,
+  type FormValues,
+} from '../../domain/records/definition';
+import { useStore } from '../ui/useStore';
 import { useDraftAutosave } from './useDraftAutosave';
-import { useFieldReview } from './useFieldReview';
+import { useFormControl, type FormStatus } from './useFormControl';
 import type { FormSource } from './useFormSource';
-import { useNextTreeRefresh } from './useNextTreeRefresh';
+import { useFormSubmission, type SubmissionOptions } from './useFormSubmission';
+
+interface RecordFormOptions<
+  Fields extends object,
+> extends SubmissionOptions<Fields> {
+  /** Returns other inputs that change with changes, which is empty for a change of the photos. */
+  deriveInputs?(
+    changes: FormValues,
+    values: FormValues,
+    isByUser: boolean,
+  ): FormValues;
+  /** Returns the current value of the properties by which the type's form extends Draft. */
+  getDraftProperties?(): object;
+}
 
 export type RecordFormState = ReturnType<typeof useRecordForm>;
 
-/** The location that each kind of form takes from GPS without a tap. */
-const AUTOMATIC_LOCATIONS: Partial<Record<FormSource['kind'], FieldName>> = {
-  blank: 'location',
-  nextTree: 'location',
-  release: 'releaseLocation',
-};
-
-/** Holds a form's values and photos, keeps its draft, and saves or discards it. */
-export function useRecordForm(source: FormSource) {
-  const { kind, draft } = source;
-  const { recordId: id, recordType: type, girthUnit } = draft;
-  const formatContext = { ...useFormatContext(), girthUnit };
-  const schema = useMemo(
-    () => createFormSchema(type, girthUnit),
-    [type, girthUnit],
+/**
+ * Holds a form's values and photos, keeps its draft, and saves it. It knows no record type.
+ * The result keeps its identity while values and status change: read them with useWatch and useFormStatus.
+ */
+export function useRecordForm<Fields extends object>(
+  source: FormSource,
+  options: RecordFormOptions<Fields>,
+) {
+  const { draft, savedRecord } = source;
+  const { girthUnit } = draft;
+  const { definition, deriveInputs } = options;
+  const baseContext = useFormatContext();
+  const formatContext = useMemo(
+    () => ({ ...baseContext, girthUnit }),
+    [baseContext, girthUnit],
   );
-  const form = useForm<FormValues, unknown, RecordFields>({
-    defaultValues: draft.values,
-    resolver: zodResolver(schema, {
-      error: issue => describeIssue(issue, formatContext),
+  const { fields, schema, emptyValues } = useMemo(
+    () => ({
+      fields: listInputFields(definition).map(field =>
+        field.codec === locationCodec &&
+        getBlankValue(savedRecord, field.name) === null
+          ? { ...field, isRequired: false }
+          : field,
+      ),
+      schema: createFormSchema<object>(definition, { girthUnit }, savedRecord),
+      emptyValues: createFormValues(definition),
     }),
-  });
+    [definition, girthUnit, savedRecord],
+  );
+  const { form, statusStore, updateStatus } = useFormControl(
+    // A draft lacks the fields that a later release added.
+    { ...emptyValues, ...draft.values },
+    zodResolver(schema, {
+      error: issue => describeIssue(issue, formatContext, fields),
+    }),
+    source.kind === 'resumedDraft',
+  );
   const [photos, setPhotos] = useState(draft.photos);
-  const [hasDraft, setHasDraft] = useState(kind === 'resumedDraft');
-  const [saveError, setSaveError] = useState<unknown>(null);
   // Several photos can arrive before the next render.
   const photosRef = useRef(photos);
-  const isSubmittingRef = useRef(false);
-  const hasSubmittedRef = useRef(false);
-  const autosave = useDraftAutosave(() => ({
+  const getDraft = () => ({
     ...draft,
+    ...options.getDraftProperties?.(),
     values: form.getValues(),
     photos: photosRef.current,
-  }));
-  const isNextTree = kind === 'nextTree';
-  const nextTree = useNextTreeRefresh(form, isNextTree);
-  const saveAction = useAction(saveRecord);
-  const reviewFields = useFieldReview(source);
-  const confirmAndDiscardDraft = useDraftDiscarder(autosave.runAndStop);
+  });
+  const autosave = useDraftAutosave(getDraft);
+  const submitForm = useFormSubmission(
+    {
+      handleSubmit: form.handleSubmit,
+      getDraft,
+      savedRecord,
+      formatContext,
+      updateStatus,
+    },
+    options,
+  );
 
-  function startDraft() {
-    nextTree.refreshStaleValues();
-    setHasDraft(true);
-  }
-
-  function changeField(name: FieldName, input: FieldInput) {
-    const isLocation = typeof input === 'object';
-    const isByUser = !(isLocation && input.isAutomatic);
-    if (isLocation) {
-      nextTree.recordLocationChange(input);
+  function applyChanges(changes: FormValues, isByUser: boolean) {
+    const derivedInputs = deriveInputs?.(changes, form.getValues(), isByUser);
+    for (const [name, input] of Object.entries({
+      ...derivedInputs,
+      ...changes,
+    })) {
+      form.setValue(name as FieldName, input);
     }
-    if (isByUser) {
-      startDraft();
-    }
-    form.setValue(name, input);
     autosave.recordChange(isByUser);
-    if (hasSubmittedRef.current) {
-      // A rule can span fields, so a change to one can clear the error of another.
-      form.trigger();
+    if (isByUser) {
+      updateStatus({ hasDraft: true });
     }
   }
 
-  function changePhotos(newPhotos: Photo[]) {
-    startDraft();
-    photosRef.current = newPhotos;
-    setPhotos(newPhotos);
-    autosave.recordChange(true);
+  function changeFields(changes: FormValues) {
+    applyChanges(changes, true);
     autosave.flushDraft();
   }
 
-  async function submitForm(
-    onSaved: (record: FieldRecord) => void,
-    onInvalid: (fieldNames: string[]) => void,
-  ) {
-    if (isSubmittingRef.current) {
-      return;
-    }
-    isSubmittingRef.current = true;
-    hasSubmittedRef.current = true;
-    setSaveError(null);
-    let record: FieldRecord | undefined;
-    await form
-      .handleSubmit(
-        async parsedFields => {
-          const fields = await reviewFields(parsedFields, form.getValues());
-          if (fields) {
-            const input = { id, type, fields, photos: photosRef.current };
-            record = await autosave.runAndStop(() =>
-              saveAction.mutateAsync(input),
-            );
-          }
-        },
-        errors => onInvalid(Object.keys(errors)),
-      )()
-      .catch(setSaveError);
-    if (record) {
-      onSaved(record);
-    } else {
-      isSubmittingRef.current = false;
-    }
+  function changePhotos(newPhotos: Photo[]) {
+    photosRef.current = newPhotos;
+    setPhotos(newPhotos);
+    changeFields({});
   }
 
-  return {
+  const [stableMembers] = useState({
     control: form.control,
+    statusStore,
     getValues: () => form.getValues(),
-    recordType: type,
-    fields: kind === 'release' ? RELEASE_FIELDS : getDefinition(type).fields,
-    formatContext,
-    automaticLocationName: AUTOMATIC_LOCATIONS[kind],
-    locationKey: nextTree.locationKey,
-    isNextTree,
-    hasDraft,
-    photos,
-    isSaving: saveAction.isPending || saveAction.isSuccess,
-    saveError,
-    changeField,
-    /** Applies values that one tap produced, and writes the draft at once. */
-    changeFields(values: FormValues) {
-      for (const [name, input] of Object.entries(values)) {
-        changeField(name as FieldName, input);
-      }
-      autosave.flushDraft();
-    },
-    addPhoto: (photo: Photo) => changePhotos([...photosRef.current, photo]),
-    removePhoto: (photoId: string) =>
+    submitForm: useLatestCallback(submitForm),
+    changeField: useLatestCallback(
+      (name: FieldName, input: FieldInput, isByUser: boolean = true) =>
+        applyChanges({ [name]: input }, isByUser),
+    ),
+    /** Applies the values that one tap produced, and writes the draft at once. */
+    changeFields: useLatestCallback(changeFields),
+    addPhoto: useLatestCallback((photo: Photo) =>
+      changePhotos([...photosRef.current, photo]),
+    ),
+    removePhoto: useLatestCallback((photoId: string) =>
       changePhotos(photosRef.current.filter(photo => photo.id !== photoId)),
-    submitForm,
-    async discardForm(onDiscarded: () => void) {
-      if (await confirmAndDiscardDraft(id)) {
-        onDiscarded();
-      }
-    },
-  };
+    ),
+  });
+  const { getFixedInputs } = definition;
+  return useMemo(
+    () => ({
+      ...stableMembers,
+      source,
+      fields,
+      emptyValues,
+      getFixedInputs,
+      formatContext,
+      photos,
+    }),
+    [
+      stableMembers,
+      source,
+      fields,
+      emptyValues,
+      getFixedInputs,
+      formatContext,
+      photos,
+    ],
+  );
+}
+
+export function useFormStatus<Name extends keyof FormStatus>(
+  form: RecordFormState,
+  name: Name,
+): FormStatus[Name] {
+  return useStore(form.statusStore, status => status[name]);
 }

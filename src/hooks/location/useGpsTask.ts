@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import type { GpsFix } from '../../domain/geo/gpsFix';
-import { createDeadline } from '../../services/location/createDeadline';
-import { useKeepAwake } from '../useKeepAwake';
-import { useFixListener } from './useFixListener';
+import type { GpsFix } from '../../domain/location/gpsFix';
+import { createDeadline } from '../../services/location/clock';
+import { useKeepAwake } from '../tasks/useKeepAwake';
+import { useFixListener } from './useGps';
 
 const TASK_TIMEOUT_MS = 120000;
 

@@ -1,21 +1,64 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { useGpsTracker } from '../../context/GpsContext';
+import { useRef, useState } from 'react';
 import { useResultListener } from '../../context/ScreenResultContext';
-import type { GpsFix } from '../../domain/geo/gpsFix';
+import { calculateDistanceM } from '../../domain/location/distance';
+import type { GpsFix } from '../../domain/location/gpsFix';
 import {
+  canRefineLocation,
   createGpsLocation,
   isMoreAccurate,
-} from '../../domain/geo/gpsLocation';
+} from '../../domain/location/gpsLocation';
 import {
   createLocationInput,
   roundCoordinates,
   type Coordinates,
   type Location,
   type LocationInput,
-} from '../../domain/geo/location';
-import { useNotices } from '../useNotices';
-import { useAutomaticLocation } from './useAutomaticLocation';
+} from '../../domain/location/location';
+import { createDeadline } from '../../services/location/clock';
+import { useNotices } from '../ui/useNotices';
+import { useFixListener, useGpsTracker } from './useGps';
+
+/** After this time the user may have left the point at which the form was opened. */
+const AUTOMATIC_FILL_DURATION_MS = 120000;
+const MIN_MAP_MOVE_M = 1;
+
+/**
+ * Fills an empty input from GPS, and refines only the location that it filled in.
+ * Returns false while disabled, and once a fix is mocked or too late, so that it is only offered.
+ */
+function useAutomaticLocation(
+  isEnabled: boolean,
+  input: LocationInput,
+  onChange: (input: LocationInput) => void,
+): boolean {
+  const [hasExpired] = useState(() =>
+    createDeadline(AUTOMATIC_FILL_DURATION_MS),
+  );
+  const [isFixRefused, setIsFixRefused] = useState(false);
+  const firstFixRef = useRef<GpsFix>(null);
+  useFixListener(isEnabled && input.typedText === '', fix => {
+    const isRefused = fix.isMocked || hasExpired();
+    if (isRefused !== isFixRefused) {
+      setIsFixRefused(isRefused);
+    }
+    if (isRefused) {
+      return;
+    }
+    const firstFix = firstFixRef.current;
+    if (!input.location) {
+      firstFixRef.current = fix;
+    } else if (
+      !input.isAutomatic ||
+      !firstFix ||
+      !canRefineLocation(firstFix, input.location, fix)
+    ) {
+      return;
+    }
+    onChange({ ...input, location: createGpsLocation(fix), isAutomatic: true });
+  });
+  return isEnabled && !isFixRefused;
+}
 
 type GpsTaskName = 'firstFix' | 'betterFix' | 'average';
 
@@ -32,7 +75,7 @@ export function useLocationActions(
   const { showError } = useNotices();
   const [taskName, setTaskName] = useState<GpsTaskName | null>(null);
   const [wasCleared, setWasCleared] = useState(false);
-  useAutomaticLocation(
+  const isFillingAutomatically = useAutomaticLocation(
     canFillAutomatically && !wasCleared && taskName === null,
     input,
     onChange,
@@ -43,13 +86,19 @@ export function useLocationActions(
     onChange(newInput);
   }
 
-  function setPoint(point: Coordinates, source: Location['source']) {
+  function takeMapPoint(point: Coordinates) {
+    const { location } = input;
+    // A crosshair that was not moved must not turn a poor or mock fix into a picked point.
+    const isUnmoved =
+      location && calculateDistanceM(location, point) < MIN_MAP_MOVE_M;
     changeInput(
-      createLocationInput({
-        ...roundCoordinates(point),
-        accuracyM: null,
-        source,
-      }),
+      isUnmoved
+        ? { ...input, typedText: '', isAutomatic: false }
+        : createLocationInput({
+            ...roundCoordinates(point),
+            accuracyM: null,
+            source: 'map',
+          }),
     );
   }
 
@@ -62,15 +111,14 @@ export function useLocationActions(
     });
   }
 
-  const resultId = useResultListener('coordinates', point =>
-    setPoint(point, 'map'),
-  );
+  const resultId = useResultListener('coordinates', takeMapPoint);
 
   return {
     taskName,
+    /** True when an empty input takes the next fix without a tap. */
+    isAwaitingFix: isFillingAutomatically || taskName === 'firstFix',
     startTask: setTaskName,
     stopTask: () => setTaskName(null),
-    setPoint,
     takeFix,
     requestFix() {
       const fix = tracker.getCurrentFix();
@@ -94,14 +142,8 @@ export function useLocationActions(
         resultId,
         center: center ? roundCoordinates(center) : undefined,
       }),
-    /** Erasing the text restores the earlier location, unless the user never chose that one. */
-    typeText: (typedText: string) =>
-      changeInput({
-        ...input,
-        typedText,
-        location: input.isAutomatic ? null : input.location,
-        isAutomatic: false,
-      }),
+    /** Erasing the text restores the previous location. */
+    typeText: (typedText: string) => changeInput({ ...input, typedText }),
     clearLocation() {
       setWasCleared(true);
       changeInput(createLocationInput(null));

@@ -1,7 +1,9 @@
-import { useLayoutEffect, useRef, useState, useEffectEvent } from 'react';
+import isEqual from 'fast-deep-equal';
+import { useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { Animated } from 'react-native';
 import {
   useCompetingGestures,
+  useExclusiveGestures,
   useLongPressGesture,
   usePanGesture,
   usePinchGesture,
@@ -10,10 +12,16 @@ import {
 } from 'react-native-gesture-handler';
 import type { MapRendererProps } from '../../adapters/map';
 import { panCamera, scaleCamera } from '../../domain/map/camera';
-import { createProjection, type MapCamera } from '../../domain/map/viewport';
+import {
+  calculateOffset,
+  createProjection,
+  type MapCamera,
+} from '../../domain/map/viewport';
+import type { Point } from '../../domain/pixels';
 
 const DOUBLE_TAP_SCALE = 2;
 const DOUBLE_TAP_DISTANCE_PX = 32;
+const TAP_DISTANCE_PX = 10;
 
 /**
  * Returns the map's gesture, and the transform that moves a layer drawn for viewport to the
@@ -23,16 +31,17 @@ export function useMapGestures({
   viewport,
   onCameraMove,
   onCameraIdle,
+  onPress,
   onLongPress,
 }: Omit<MapRendererProps, 'groups'>) {
-  const [{ translateX, translateY, scale }] = useState(() => ({
-    translateX: new Animated.Value(0),
-    translateY: new Animated.Value(0),
-    scale: new Animated.Value(1),
-  }));
+  const [translation] = useState(() => new Animated.ValueXY());
+  const [scale] = useState(() => new Animated.Value(1));
   const liveViewportRef = useRef(viewport);
+  const tappedViewportRef = useRef(viewport);
   const activeGestureCountRef = useRef(0);
   const isDraggingRef = useRef(false);
+  const [heldPoint, setHeldPoint] = useState<Point | null>(null);
+  const hasMovedRef = useRef(false);
 
   function transformLayer(camera: MapCamera) {
     liveViewportRef.current = {
@@ -40,11 +49,7 @@ export function useMapGestures({
       center: camera.center,
       zoom: camera.zoom,
     };
-    const { x, y } = createProjection(liveViewportRef.current).toPoint(
-      viewport.center,
-    );
-    translateX.setValue(x - viewport.width / 2);
-    translateY.setValue(y - viewport.height / 2);
+    translation.setValue(calculateOffset(camera, viewport.center));
     scale.setValue(2 ** (camera.zoom - viewport.zoom));
   }
 
@@ -57,6 +62,7 @@ export function useMapGestures({
   useLayoutEffect(() => alignRedrawnLayer(), [viewport]);
 
   function moveCamera(camera: MapCamera) {
+    hasMovedRef.current = true;
     transformLayer(camera);
     onCameraMove(camera);
   }
@@ -105,20 +111,44 @@ export function useMapGestures({
         scaleCamera(liveViewportRef.current, DOUBLE_TAP_SCALE, point),
       ),
   });
+  const locatePoint = (point: Point) =>
+    createProjection(liveViewportRef.current).toCoordinates(point);
+  const singleTap = useTapGesture({
+    maxDistance: TAP_DISTANCE_PX,
+    onBegin: () => {
+      tappedViewportRef.current = liveViewportRef.current;
+    },
+    onActivate(point) {
+      // This follows the double-tap timeout, within which a tapped cluster can move the camera.
+      if (isEqual(liveViewportRef.current, tappedViewportRef.current)) {
+        onPress(locatePoint(point));
+      }
+    },
+  });
+  // It counts on release, so a finger that rests and then drags only pans.
   const longPress = useLongPressGesture({
-    onActivate: point =>
-      onLongPress(
-        createProjection(liveViewportRef.current).toCoordinates(point),
-      ),
+    onActivate({ x, y }) {
+      lifecycle.onActivate();
+      hasMovedRef.current = false;
+      setHeldPoint({ x, y });
+    },
+    onDeactivate(event) {
+      lifecycle.onDeactivate();
+      setHeldPoint(null);
+      if (!event.canceled && !hasMovedRef.current) {
+        onLongPress(locatePoint(event));
+      }
+    },
   });
 
   return {
     gesture: useCompetingGestures(
-      useSimultaneousGestures(pan, pinch),
-      doubleTap,
-      longPress,
+      useSimultaneousGestures(pan, pinch, longPress),
+      useExclusiveGestures(doubleTap, singleTap),
     ),
-    transform: [{ translateX }, { translateY }, { scale }],
+    transform: [...translation.getTranslateTransform(), { scale }],
     isDraggingRef,
+    /** Where a long press waits for its release. */
+    heldPoint,
   };
 }

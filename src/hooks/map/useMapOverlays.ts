@@ -1,57 +1,95 @@
-import { useQueries } from '@tanstack/react-query';
+import {
+  queryOptions,
+  useQueries,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { hasIntersection, type Bounds } from '../../domain/map/bounds';
+import type { MapOverlay } from '../../domain/map/mapOverlay';
+import type { IndexedOverlay } from '../../domain/map/overlayIndex';
 import {
-  createOverlayIndex,
-  type OverlayIndex,
-} from '../../domain/map/overlayIndex';
-import {
-  listMapOverlays,
-  loadMapOverlay,
-} from '../../repositories/mapOverlayRepository';
-import { yieldToUi } from '../../services/tasks/yieldToUi';
+  findPlaces,
+  getSearchBounds,
+  type PlaceQuery,
+  type ShapeMatch,
+} from '../../domain/map/overlayPlaces';
+import { listMapOverlays } from '../../repositories/map/mapOverlayRepository';
+import type { AppServices } from '../../services/appServices';
+import { loadOverlayIndex } from '../../services/map/overlayStore';
+import { createStepRunner } from '../../services/tasks/createStepRunner';
 import { useDatabaseQuery } from '../useDatabaseQuery';
 
-/** Keeps an index while the user goes back and forth between the map and a form. */
-const INDEX_LIFETIME_MS = 10 * 60_000;
+const INDEX_QUERY_NAME = 'mapOverlayIndex';
+
+/** An index is built once for each geometry file, and kept while its overlay is visible. */
+function getIndexQuery(services: AppServices, overlay: MapOverlay) {
+  return queryOptions({
+    queryKey: [INDEX_QUERY_NAME, overlay.geometry.id],
+    queryFn: () => loadOverlayIndex(services, overlay),
+    staleTime: 'static',
+    gcTime: Infinity,
+  });
+}
 
 export function useMapOverlays() {
   return useDatabaseQuery('mapOverlays', listMapOverlays);
 }
 
-function listLoadedIndexes(
-  results: { data?: OverlayIndex | null }[],
-): OverlayIndex[] {
-  return results.flatMap(({ data }) => data ?? []);
+/** Returns the visible overlays that intersect bounds, each as soon as its index is built. */
+export function useIndexedOverlays(bounds: Bounds): IndexedOverlay[] {
+  const services = useServices();
+  const queryClient = useQueryClient();
+  const { data: allOverlays } = useMapOverlays();
+  useEffect(() => {
+    queryClient.removeQueries({
+      queryKey: [INDEX_QUERY_NAME],
+      predicate: ({ queryKey, state }) =>
+        state.status === 'success' &&
+        allOverlays?.every(
+          ({ isVisible, geometry }) =>
+            !isVisible || geometry.id !== queryKey[1],
+        ) === true,
+    });
+  }, [queryClient, allOverlays]);
+  const overlays = (allOverlays ?? []).filter(
+    overlay => overlay.isVisible && hasIntersection(overlay.bounds, bounds),
+  );
+  return useQueries({
+    queries: overlays.map(overlay => getIndexQuery(services, overlay)),
+    // The result keeps its identity while its contents are equal.
+    combine: results =>
+      overlays.flatMap((overlay, resultIndex) => {
+        const index = results[resultIndex]?.data;
+        return index ? { ...overlay, index } : [];
+      }),
+  });
 }
 
-/** Loads the visible overlays that intersect bounds and have at most maxVertexCount vertices. */
-export function useOverlayIndexes(
-  bounds: Bounds,
-  maxVertexCount: number,
-): OverlayIndex[] {
-  const { database } = useServices();
-  const { data: summaries = [] } = useMapOverlays();
-  return useQueries({
-    queries: summaries
-      .filter(
-        summary =>
-          summary.isVisible &&
-          summary.vertexCount <= maxVertexCount &&
-          hasIntersection(summary.bounds, bounds),
-      )
-      .map(({ id }) => ({
-        queryKey: ['mapOverlayIndex', id],
-        async queryFn() {
-          const overlay = await loadMapOverlay(database, id);
-          await yieldToUi();
-          return overlay && createOverlayIndex(overlay.geoJson);
-        },
-        // The geometry of an id never changes, so invalidation must not rebuild its index.
-        staleTime: 'static' as const,
-        gcTime: INDEX_LIFETIME_MS,
-        structuralSharing: false,
-      })),
-    combine: listLoadedIndexes,
+/** Returns the polygons of the visible overlays that a location may lie in. */
+export function usePlaces({ lat, lng, accuracyM }: PlaceQuery): ShapeMatch[] {
+  const overlays = useIndexedOverlays(getSearchBounds({ lat, lng, accuracyM }));
+  return useMemo(
+    () => findPlaces(overlays, { lat, lng, accuracyM }),
+    [overlays, lat, lng, accuracyM],
+  );
+}
+
+/** Returns why overlay could not be drawn, or null. It starts no loading. */
+export function useOverlayError(overlay: MapOverlay) {
+  return useQuery({ ...getIndexQuery(useServices(), overlay), enabled: false })
+    .error;
+}
+
+export function useOverlayColumns(overlay: MapOverlay) {
+  const services = useServices();
+  return useQuery({
+    queryKey: ['mapOverlayColumns', overlay.geometry.id],
+    async queryFn({ client, signal }) {
+      const index = await client.fetchQuery(getIndexQuery(services, overlay));
+      return createStepRunner({ signal })(index.listColumns());
+    },
+    staleTime: 'static',
   });
 }

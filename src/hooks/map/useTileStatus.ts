@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ConnectionState } from '../../adapters/platform';
+import { useFormatContext } from '../../context/PreferencesContext';
 import { useAdapters } from '../../context/ServicesContext';
 import { isInBounds } from '../../domain/map/bounds';
 import {
@@ -7,29 +8,30 @@ import {
   getViewportBounds,
   type Viewport,
 } from '../../domain/map/viewport';
-import { useIsScreenActive } from '../useIsScreenActive';
-import { useNotices } from '../useNotices';
+import { useIsScreenActive } from '../ui/useIsScreenActive';
+import { useNotices } from '../ui/useNotices';
 
+/** Without Play services the SDK never becomes ready. */
+const START_TIMEOUT_MS = 10_000;
 const DOWNLOAD_TIMEOUT_MS = 8000;
-/** Long enough for the SDK to start on a cheap phone and read its cache. */
 const CACHE_TIMEOUT_MS = 3000;
-/** Offline, tiles are assumed to be cached this near to a view that loaded. */
-const CACHED_AREA_SCALE = 3;
-const CACHED_ZOOM_RANGE = 2;
+/** Tiles reach past the edges of a view, so its centre may move within this part of it. */
+const LOADED_AREA_SCALE = 0.5;
 
 type TileAttempt = { number: number } & (
-  { status: 'loading' | 'failed' } | { status: 'loaded'; viewport: Viewport }
+  | { status: 'starting' | 'loading' | 'failed' }
+  | { status: 'loaded'; viewport: Viewport }
 );
 
-function isNearViewport(
+function usesSameTiles(
   { center, zoom }: Viewport,
   loadedViewport: Viewport,
 ): boolean {
   return (
-    Math.abs(zoom - loadedViewport.zoom) <= CACHED_ZOOM_RANGE &&
+    Math.round(zoom) === Math.round(loadedViewport.zoom) &&
     isInBounds(
       center,
-      getViewportBounds(expandViewport(loadedViewport, CACHED_AREA_SCALE)),
+      getViewportBounds(expandViewport(loadedViewport, LOADED_AREA_SCALE)),
     )
   );
 }
@@ -40,53 +42,65 @@ function isNearViewport(
  */
 export function useTileStatus(isEnabled: boolean, viewport: Viewport) {
   const { connectivity } = useAdapters();
-  const { t } = useTranslation();
+  const { t } = useFormatContext();
   const { showNotice } = useNotices();
   const [isOffline, setIsOffline] = useState(false);
   const [attempt, setAttempt] = useState<TileAttempt>({
     number: 1,
-    status: 'loading',
+    status: 'starting',
   });
   const retryTiles = () =>
-    setAttempt({ number: attempt.number + 1, status: 'loading' });
+    setAttempt({ number: attempt.number + 1, status: 'starting' });
 
   if (
     isEnabled &&
     isOffline &&
     attempt.status === 'loaded' &&
-    !isNearViewport(viewport, attempt.viewport)
+    !usesSameTiles(viewport, attempt.viewport)
   ) {
     retryTiles();
   }
 
   useEffect(() => {
-    connectivity.getState().then(state => setIsOffline(state.isOffline));
-    return connectivity.subscribe(state => setIsOffline(state.isOffline));
+    const handleState = (state: ConnectionState) =>
+      setIsOffline(state.isUnreachable || state.isOffline);
+    connectivity.getState().then(handleState);
+    return connectivity.subscribe(handleState);
   }, [connectivity]);
 
   const failAttempt = useEffectEvent(() => {
     setAttempt({ number: attempt.number, status: 'failed' });
     showNotice(t('map.tilesFailed'));
   });
+  const isPending =
+    attempt.status === 'starting' || attempt.status === 'loading';
+  const tileTimeoutMs = isOffline ? CACHE_TIMEOUT_MS : DOWNLOAD_TIMEOUT_MS;
+  const timeoutMs =
+    attempt.status === 'starting' ? START_TIMEOUT_MS : tileTimeoutMs;
   // A covered map draws no tiles, so its timeout does not run.
-  const isWaiting =
-    useIsScreenActive() && isEnabled && attempt.status === 'loading';
+  const isWaiting = useIsScreenActive() && isEnabled && isPending;
   useEffect(() => {
     if (isWaiting) {
-      const timer = setTimeout(
-        () => failAttempt(),
-        isOffline ? CACHE_TIMEOUT_MS : DOWNLOAD_TIMEOUT_MS,
-      );
+      const timer = setTimeout(() => failAttempt(), timeoutMs);
       return () => clearTimeout(timer);
     }
-  }, [isWaiting, isOffline, attempt.number]);
+  }, [isWaiting, timeoutMs, attempt.number]);
 
   return {
-    status: attempt.status,
+    hasFailed: isEnabled && attempt.status === 'failed',
+    /** True while it is unknown whether the cache holds the tiles of viewport. */
+    isCheckingCache: isEnabled && isOffline && isPending,
     attemptNumber: attempt.number,
     retryTiles,
+    markMapReady() {
+      setAttempt(current =>
+        current.status === 'starting'
+          ? { ...current, status: 'loading' }
+          : current,
+      );
+    },
     markTilesLoaded() {
-      if (attempt.status === 'loading') {
+      if (isPending) {
         setAttempt({ number: attempt.number, status: 'loaded', viewport });
       }
     },

@@ -5,8 +5,9 @@ import type {
   CameraPreviewProps,
   FlashMode,
 } from '../../adapters/photos';
-import { rotateSize, type Size } from '../../domain/images/imageSize';
-import { useIsScreenActive } from '../useIsScreenActive';
+import { rotateSize } from '../../domain/photos/imageSize';
+import type { Size } from '../../domain/pixels';
+import { useIsScreenActive } from '../ui/useIsScreenActive';
 
 /** A phone with no camera, or one whose camera hangs, reports no error. */
 const START_TIMEOUT_MS = 15000;

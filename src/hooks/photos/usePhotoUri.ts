@@ -1,14 +1,13 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useServices } from '../../context/ServicesContext';
 import { ensureThumbnail } from '../../services/photos/ensureThumbnail';
-import { findIntactPhotoPath } from '../../services/photos/findIntactPhotoPath';
 
 export type PhotoVariant = 'thumbnail' | 'original';
 
 /** `uri` is undefined while loading, and null when the photo is missing or damaged. */
 export function usePhotoUri(photoId: string, variant: PhotoVariant) {
   const services = useServices();
-  const { adapters, photoStore } = services;
+  const { adapters, fileStore } = services;
   const queryClient = useQueryClient();
   const queryKey = ['photoUri', variant, photoId];
   const getUri = (path: string | null) => path && adapters.getImageUri(path);
@@ -21,14 +20,14 @@ export function usePhotoUri(photoId: string, variant: PhotoVariant) {
       getUri(
         await (variant === 'thumbnail'
           ? ensureThumbnail(services, photoId, signal)
-          : findIntactPhotoPath(services, photoId)),
+          : fileStore.findIntactPath('photo', photoId)),
       ),
   });
 
   /** Drops the thumbnail, which the next load makes again, and returns the photo's own URI. */
   async function loadFallbackUri() {
-    await adapters.files.removePath(photoStore.getThumbnailPath(photoId));
-    return getUri(await findIntactPhotoPath(services, photoId));
+    await adapters.files.removePath(fileStore.getThumbnailPath(photoId));
+    return getUri(await fileStore.findIntactPath('photo', photoId));
   }
 
   return {

@@ -2,13 +2,11 @@ export const backup = {
   title: 'Backup',
   restoreTitle: 'Restore a backup',
   restoreIntroduction:
-    'Bring back your profile, records and photos from a backup that you made earlier.',
+    'Bring back your profile, records and photos from a backup that you made earlier. For Google Drive, use the account that made it. A file needs no internet.',
   backUpToDrive: 'Back up to Google Drive',
   backUpToFile: 'Back up to a file',
   restoreFromDrive: 'Restore from Google Drive',
   restoreFromFile: 'Restore from a file',
-  restoreFromDriveHint: 'Use the account that made the backup',
-  restoreFromFileHint: 'Needs no internet',
   lastBackup: 'Last backup: {{time}}',
   lastBackupTitle: 'Last backup',
   unavailable: 'Not available in this version of the app',
@@ -16,11 +14,17 @@ export const backup = {
   drive: 'Google Drive',
   file: 'File',
   upToDate: 'All records are backed up',
+  hasChanges: 'There are changes since the last backup',
+  contentUnknown: 'May not have what is on this phone now',
+  lacksChanges: 'Does not have your later changes',
+  lacksRecords_one: 'Does not have {{count}} new or changed record',
+  lacksRecords_other: 'Does not have {{count}} new or changed records',
   nothingToBackUp: 'No records to back up yet',
   changedCount_one: '{{count}} record changed since the last backup',
   changedCount_other: '{{count}} records changed since the last backup',
   unprotectedCount_one: '{{count}} record is only on this phone',
   unprotectedCount_other: '{{count}} records are only on this phone',
+  unprotectedFiles: 'Your photos and files are only on this phone',
   overdue: 'Back up now',
   signedIn: 'Signed in to Google Drive',
   signOut: 'Sign out',
@@ -30,7 +34,6 @@ export const backup = {
   discard: 'Discard',
   keepWorking: 'Keep working',
   keepOpen: 'Keep the app open until this finishes.',
-  stopping: 'Stopping',
 
   recordCount_one: '{{count}} record',
   recordCount_other: '{{count}} records',
@@ -53,39 +56,54 @@ export const backup = {
   restoring: 'Bringing back records',
 
   uploadedNotice: 'Backup complete',
-  savedNotice: 'Backup file made',
   restoredNotice: 'Backup restored',
   uploadedMessage: 'Your Google Drive now has {{contents}}, as of {{time}}.',
+  unchangedMessage:
+    'Nothing has changed, so nothing was sent. Your Google Drive has {{contents}}, as of {{time}}.',
   savedMessage: 'The file has {{contents}}. Keep a copy away from this phone.',
   restoredMessage:
     'This phone now has {{contents}} from the backup of {{time}}.',
+  mergedMessage:
+    'The backup of {{time}} was merged. This phone now has {{contents}}.',
 
   mobileDataTitle: 'Use mobile data?',
   mobileDataMessage:
     'You are not on Wi-Fi. This will use up to about {{size}}.',
   pendingUploadTitle: 'Continue the unfinished backup?',
   pendingUploadMessage:
-    'The backup of {{time}} ({{contents}}) can go on from where it stopped. It does not have your later changes.',
+    'The backup of {{time}} ({{contents}}) can go on from where it stopped.',
+  pendingUploadOutdated: 'It does not have your later changes.',
   pendingUploadConfirm: 'Continue that backup',
   pendingUploadAlternative: 'Make a new backup',
   foreignArchiveTitle: 'Drive already has a backup',
   foreignArchiveMessage:
-    'It is from {{time}} and has {{contents}}. It may hold records that are not on this phone.',
-  foreignArchiveConfirm: 'Restore that backup',
-  foreignArchiveAlternative: 'Replace that backup',
-  replaceArchiveTitle: 'Replace the backup on Drive?',
-  replaceArchiveMessage:
-    'The backup of {{time}}, with {{contents}}, will be deleted for good.\n\nDrive will then have only what is on this phone: {{localContents}}.',
-  damagedPhotosTitle: 'Some photos are damaged',
-  damagedLocalPhotosMessage:
+    'It may hold records that are not on this phone. Merge them into this phone, or leave that backup on Drive beside the new one.',
+  foreignArchiveConfirm: 'Merge it first',
+  supplementTitle: 'Send only what is new?',
+  supplementMessage:
+    'Your earlier photos are already on Drive. Either way, Drive will then have everything.',
+  sendSupplement: 'Only what is new ({{size}})',
+  sendWhole: 'Everything again ({{size}})',
+  listTitle: 'Backups on Google Drive',
+  deleteBackup: 'Delete this backup',
+  deleteBackupTitle: 'Delete this backup from Drive?',
+  deleteBackupMessage:
+    'It will be erased for good, with any records that only it holds.',
+  onlyBackup: 'It is the only backup on this Drive.',
+  damagedFilesTitle: 'Some photos or files are damaged',
+  damagedLocalFilesMessage:
     'Everything else will be backed up. The earlier backup on Drive may still have good copies.',
-  keepEarlier: 'Keep both backups',
-  replaceEarlier: 'Replace the earlier one',
-  damagedArchivePhotosMessage:
-    'All records and the other photos can be restored.',
+  damagedLocalRecordsMessage:
+    'A record on this phone is damaged. The earlier backup on Drive may have a good copy. Keep it, and merge it to get that copy back.',
+  keepPrevious: 'Keep both backups',
+  replacePrevious: 'Replace the earlier one',
+  damagedArchiveFilesMessage: 'Everything else can be restored.',
   restoreAnyway: 'Restore the rest',
   confirmRestoreTitle: 'Restore this backup?',
   archiveDescription: 'The backup of {{time}} has {{contents}} ({{size}}).',
+  owner: 'Made by {{name}}.',
+  missingPart:
+    'A part of this backup is missing or damaged, so some photos or later changes may be lacking.',
   replacesLocalData:
     'It will replace the {{localContents}} on this phone, and your profile, unsaved entries and map files. This cannot be undone.',
   replacesNoRecords:
@@ -93,13 +111,17 @@ export const backup = {
   replacesUnreadableData:
     'The files that could not be opened will stay on this phone.',
   restore: 'Restore',
-  showEarlier: 'Show the earlier backup',
   fileReady: 'The file is ready',
   fileWarning:
     'A copy kept on this phone is lost with the phone. Put it on a memory card or pen drive, or send it to yourself. Anyone who has the file can read your records.',
+  shareSentTitle: 'Was the file sent?',
+  shareSentMessage:
+    'The phone cannot tell. Check that it has arrived before you answer.',
+  shareSent: 'Yes, it was sent',
+  shareNotSent: 'No, not yet',
 };
 
-export const backupErrors = {
+export const errors = {
   backupFailed:
     'The backup did not finish. Your records and your earlier backup are safe. Try again.',
   restoreFailed:
@@ -128,6 +150,8 @@ export const backupErrors = {
     'Your Google Drive is full. Your records and your earlier backup are safe. Free some space in Drive, or back up to a file.',
   driveHasNoBackup:
     'No backup was found on this Google Drive. If you used another account, sign out and try that one.',
+  driveBackupChanged:
+    'Your earlier backup was removed from Google Drive meanwhile. Your records are safe on this phone. Try again to make a whole backup.',
   driveTransferCorrupted:
     'The backup was damaged on the way, so it was not used. Nothing was changed. Try again.',
   archiveUnreadable:

@@ -1,4 +1,4 @@
-export const coreErrors = {
+export const errors = {
   unknown: 'Something went wrong. Your saved records are safe. Try again.',
   storageFull:
     'Phone storage is full. Your saved records are safe. Delete some videos or apps, then try again.',
@@ -20,13 +20,7 @@ export const coreErrors = {
   belowMinimum: 'Must be at least {{limit}}.',
   aboveMaximum: 'Must be at most {{limit}}.',
   textTooLong: 'Too long. Keep it within {{limit}} letters.',
-  endBeforeStart:
-    'The end is before the start. For a night tour, turn on “Ends next day”.',
-  ageCountsExceedTotal:
-    'Adults and young together are more than the total count.',
-  sexCountsExceedTotal:
-    'Males and females together are more than the total count.',
-  beforeRescue: 'This cannot be before the time of the rescue.',
   transferBeforeCurrentPosting:
-    'The transfer date is before your present posting began. Choose a later date.',
+    'The transfer date is before your last posting began. Choose a later date, or correct that posting in Settings, under Postings.',
+  postingDateTaken: 'Another posting starts on this date. Choose another date.',
 };

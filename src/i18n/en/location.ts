@@ -11,10 +11,9 @@ export const location = {
   locationOffAction: 'Turn on location',
   mockWarning:
     'Another app is giving this phone a mock location. It may not be where you are.',
+  unset: 'No location yet',
   useGps: 'Use current GPS',
   pickOnMap: 'Pick on map',
-  usePhoto: 'Use the photo’s location',
-  clear: 'Clear the location',
   typedLabel: 'Or type or paste coordinates',
   typedPlaceholder: 'Latitude, longitude or map link',
   understood: 'Understood as',
@@ -34,6 +33,8 @@ export const location = {
   accept: 'Accept',
   locating: 'Waiting for GPS…',
   waiting: 'Waiting for a better fix. Stay where you are.',
+  waitTimedOut:
+    'GPS is still poor after two minutes. Wait again under open sky, accept it, or pick the point on the map.',
   improve: 'Improve accuracy',
   averaging: 'Stand still. Reading {{fixCount}} of {{totalCount}}',
   improved: 'Location set from the average of the readings',
@@ -43,7 +44,7 @@ export const location = {
   copied: 'Coordinates copied',
 };
 
-export const locationErrors = {
+export const errors = {
   coordinatesUnreadable:
     'Type latitude and longitude, such as 21.1243, 70.8242.',
   coordinatesIncomplete:
@@ -57,7 +58,7 @@ export const locationErrors = {
   coordinatesAmbiguous:
     'These numbers can be read in more than one way. Write them as 21.1243, 70.8242 or as N21\u00A007.458 E70\u00A049.452.',
   coordinatesTwoPoints:
-    'A number has two decimal points. Put a space after the degrees, such as N21\u00A007.458 E70\u00A049.452.',
+    'A number with two decimal points, such as 21.07.55, can be read in two ways. For minutes and seconds write 21\u00A007\u00A055. For decimal minutes write 21\u00A007.55.',
   coordinatesMultiple: 'This text has more than one location. Keep only one.',
   coordinatesHemisphere:
     'The directions do not agree. Give one N or S and one E or W, with no minus sign.',

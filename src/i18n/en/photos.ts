@@ -1,6 +1,5 @@
 export const photos = {
   fieldLabel: 'Photos ({{photoCount}} of {{limit}})',
-  empty: 'No photos yet',
   takePhoto: 'Take photo',
   gallery: 'Gallery',
   fromFiles: 'From files',
@@ -12,10 +11,17 @@ export const photos = {
   previous: 'Previous photo',
   next: 'Next photo',
   noCoordinates: 'No GPS location',
+  addedOn: 'Added on {{dateTime}}',
+  fixAge: 'GPS fix from {{fixAgeS}} s earlier',
+  offerTitle: 'From photo {{photoNumber}}',
+  offerDistance: 'Photo {{photoNumber}} was taken {{distance}} away',
+  useLocation: 'Use the photo’s location',
+  useLocationAndTime: 'Use its location and time',
+  useTime: 'Use the photo’s time',
+  saving: 'Saving the photo…',
   remove: 'Delete photo {{photoNumber}}',
   removeTitle: 'Delete this photo?',
-  removeMessage:
-    'It will be removed from this record. A photo taken in this app has no copy in the gallery.',
+  removeMessage: 'A photo taken in this app has no copy in the gallery.',
   cameraDenied:
     'Camera permission is not given. You can still add photos from the gallery.',
   cameraBlocked:
@@ -29,17 +35,41 @@ export const photos = {
   flashOn: 'Flash on',
   flashTorch: 'Torch on',
   flip: 'Flip camera',
-  poorAccuracy: 'GPS accuracy is low. Wait a little if you can.',
-  wrongClock: 'The phone’s clock is wrong, so the photo will show GPS time.',
+  shotCount: '{{photoCount}} of {{limit}}',
+  caption: 'Caption',
+  captionLabel: 'Text on the photo',
+  captionHint: 'It is stamped on the photos that you take next.',
+  warnings: {
+    searching: 'No GPS fix yet',
+    denied: 'No GPS permission',
+    blocked: 'No GPS permission',
+    approximate: 'Rough location only',
+    locationOff: 'Location is off',
+    mocked: 'Mock location, not from GPS',
+    poorAccuracy: 'GPS accuracy is low. Wait if you can.',
+    wrongClock: 'Wrong phone clock. Using GPS time.',
+  },
+  unfiled: {
+    title_one: '{{count}} photo to file',
+    title_other: '{{count}} photos to file',
+    showMore: 'Show older photos',
+    question: 'Which record is this for?',
+    later: 'Later',
+    discard: 'Delete these photos',
+    discardTitle_one: 'Delete this photo?',
+    discardTitle_other: 'Delete these {{count}} photos?',
+    discarded_one: 'Photo deleted',
+    discarded_other: '{{count}} photos deleted',
+  },
   stampFix: 'Lat, Long: {{coordinates}} · {{accuracy}}',
   stampNoFix: 'No GPS fix',
   stampMockLocation: 'Mock location, not from GPS',
   stampGpsTime: '{{dateTime}} (GPS time)',
 };
 
-export const photoErrors = {
+export const errors = {
   photoCaptureFailed:
-    'The photo could not be taken. Your form is safe. Try again.',
+    'The photo could not be taken. Nothing else is lost. Try again.',
   galleryUnavailable:
     'The photos could not be opened. Your form is safe. Try again.',
   photoUnreadable:
@@ -51,7 +81,7 @@ export const photoErrors = {
   photoLimitExceeded:
     'A record holds up to {{limit}} photos. Not added: {{skippedCount}}.',
   photoImportInterrupted:
-    'The form was closed while photos were being added. Not added: {{skippedCount}}. They are still in the gallery.',
+    'Adding photos was stopped. Not added: {{skippedCount}}. They are still in the gallery.',
   photoDamaged:
     'This photo is missing or damaged. The rest of the record is safe.',
 };

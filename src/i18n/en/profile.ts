@@ -24,7 +24,27 @@ export const profile = {
   transferHint:
     'Records before this date will still print under your earlier posting.',
   effectiveFrom: 'New posting from',
-  discardMessage: 'Your profile stays as it was.',
+};
+
+export const postings = {
+  title: 'Postings',
+  introduction:
+    'Each record prints under the posting of its date. To add a transfer, edit your profile.',
+  current: 'Present posting',
+  notStarted: 'Not started yet',
+  from: 'From {{date}}',
+  until: 'Until {{date}}',
+  correct: 'Correct this posting',
+  startDate: 'First day of this posting',
+  deleteTitle: 'Delete this posting?',
+  deleteMessage:
+    '{{posting}}\n\nIts records stay, and will print under: {{replacement}}',
+  deleted: 'Posting deleted',
+  dateQuestion: 'Does this posting start on {{date}}?',
+  futureDate: 'That date is still to come.',
+  todayDate: 'That is today.',
+  oldDate: 'That is more than six months ago.',
+  changeDate: 'Change the date',
 };
 
 export const designations = {

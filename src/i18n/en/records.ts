@@ -26,10 +26,15 @@ export const records = {
   exportPdf: 'Export PDF',
   deleteTitle: 'Delete this record?',
   deleteMessage:
-    'The record and its photos will be removed from this phone. This cannot be undone.',
+    'The record and its photos will be removed from this phone. You will have ten seconds to undo it.',
   deleted: 'Record deleted',
   saved: 'Record saved',
   createdAt: 'Recorded {{dateTime}}',
   updatedAt: 'Last changed {{dateTime}}',
   unsavedEdit: 'You have changes to this record that are not saved.',
+};
+
+export const counts = {
+  increment: '{{label}}: one more',
+  decrement: '{{label}}: one less',
 };

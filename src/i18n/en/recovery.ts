@@ -17,3 +17,9 @@ export const recovery = {
   startEmptyMessage:
     'The app will open as new, without your earlier records. The damaged file and your photos stay on this phone, and you can export them later from Settings.',
 };
+
+export const upgrade = {
+  message:
+    'Getting your records ready for the new version. This happens only once, and nothing is lost if it stops.',
+  progress: '{{percent}}% done. Keep the app open.',
+};

@@ -1,6 +1,12 @@
 export const reports = {
-  recordsSection: 'Which records',
-  fileSection: 'File',
+  pack: 'Month pack',
+  packHint: 'The diary and all registers in one PDF.',
+  packFormatHint: 'For Excel, CSV or KML, choose one record type above.',
+  packFileName: 'Diary and Registers',
+  noLocationFileSuffix: 'No location',
+  more: 'More: {{fileType}}, {{languageName}}',
+  view: 'View',
+  preview: 'Preview',
   recordType: 'Record type',
   period: 'Period',
   allCompartments: 'All compartments',
@@ -9,11 +15,6 @@ export const reports = {
   chooseRecordHint: 'With every detail and its photos',
   chooseRecordTitle: 'Choose a record',
   useAllRecords: 'All records of the period',
-  missingDates_one: '{{count}} date has no entry',
-  missingDates_other: '{{count}} dates have no entry',
-  noMissingDates: 'Every date has an entry',
-  missingDatesHint: 'Tap a date to mark it as leave. Tap it again to undo.',
-  showMoreDates: 'Show more dates',
   format: 'File type',
   pdfFormat: 'PDF',
   xlsxFormat: 'Excel',
@@ -22,13 +23,11 @@ export const reports = {
   pdfHint: 'Ready to print and sign.',
   xlsxHint: 'A sheet to sort and add up in the office.',
   csvHint: 'A plain table for other programs.',
-  kmlHint: 'Points for Google Earth. This file always has the coordinates.',
+  kmlHint: 'Points for Google Earth.',
   language: 'Language of the report',
   girthClassWidth: 'Girth classes',
   abstractOnly: 'Abstract only',
   abstractOnlyHint: 'Without the list of trees.',
-  omitCoordinates: 'Leave out coordinates',
-  omitCoordinatesHint: 'Photos can show them, so photos are left out too.',
   matchCount_one: '{{count}} record',
   matchCount_other: '{{count}} records',
   generate: 'Generate',
@@ -38,6 +37,8 @@ export const reports = {
   saved_one: 'File saved',
   saved_other: '{{count}} files saved',
   partlySaved: 'Saved {{savedCount}} of {{fileCount}} parts',
+  omittedPhotos_one: '{{count}} photo, which may show the location',
+  omittedPhotos_other: '{{count}} photos, which may show the location',
   unreadablePhotos_one: '{{count}} photo is damaged or missing.',
   unreadablePhotos_other: '{{count}} photos are damaged or missing.',
   unlocatedRecords_one: '{{count}} record with no location is left out.',
@@ -56,20 +57,21 @@ export const reports = {
   livestockKillReport: 'Livestock Kill Report',
   rescueReport: 'Wildlife Rescue Report',
   part: 'Part {{partNumber}} of {{partCount}}',
-  totalsFollow: 'Totals are in the last part',
-  totalsCoverAllParts: 'Totals cover all parts',
+  continuedFrom: 'Continued from part {{partNumber}}',
+  continuedIn: 'Continues in part {{partNumber}}',
+  page: 'Page {{pageNumber}} of {{pageCount}}',
+  selectedRecords: 'Selected records',
+  routeMap: 'Patrol Route Map',
   staffName: 'Name',
-  postingFrom: 'Posting from {{date}}',
   serialNumber: 'Sr. no.',
   total: 'Total',
   totals: 'Totals',
   none: 'None.',
+  redactedText: '(left out: it gives a location)',
   notRecorded: 'Not recorded',
   staffSignature: 'Signature of staff member',
   checkedBy: 'Checked by',
   countersignedBy: 'Countersigned by',
-  ownerSignature: 'Signature of owner',
-  witnessSignature: 'Signature of witness {{witnessNumber}}',
 
   departure: 'From, and time left',
   arrival: 'To, and time reached',
@@ -108,16 +110,12 @@ export const reports = {
   totalsByLivestockType: 'Totals by livestock type',
   totalsByPredator: 'Totals by predator',
   totalsByCompensation: 'Totals by compensation status',
-  pendingClaims: 'Pending claims',
-  pendingClaimsNote: 'Cases of this report that are not yet paid or rejected.',
 
   animals: 'Animals',
   totalsByOutcome: 'Totals by species and outcome',
   outcomeNote:
     'Outcomes count animals. An animal that was released or died is counted there even after its case is closed.',
   earlierRescues: 'Earlier rescues',
-  earlierRescuesNote:
-    'Rescued before this period, and released in it or still in care. Not counted in the totals.',
 
   particular: 'Particulars',
   details: 'Details',
@@ -130,10 +128,16 @@ export const reports = {
   accuracyM: 'Accuracy (m)',
 };
 
-export const reportErrors = {
+export const errors = {
   reportEmpty: 'No records in this period',
   reportHasNoLocations:
     'None of these records has a location. Choose another file type.',
+  reportNeedsLocation:
+    'A KML file is made of locations. Turn on “Include location”, or choose another file type.',
+  reportDataChanged:
+    'Your records kept changing while the report was being made. Try again.',
+  previewFailed:
+    'The report cannot be shown here. You can still share or save it.',
   reportFailed:
     'The report could not be made. Your records are safe. Try again, or choose a shorter period.',
   reportDeliveryFailed:

@@ -2,6 +2,7 @@ export const settings = {
   title: 'Settings',
   editProfile: 'Edit profile',
   display: 'Display',
+  more: 'More',
   language: 'Language',
   girthUnit: 'Girth unit',
   cm: 'Centimetres (cm)',

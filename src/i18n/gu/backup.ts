@@ -1,16 +1,12 @@
-import type * as en from '../en/backup';
-
-export const backup: typeof en.backup = {
+export const backup = {
   title: 'બેકઅપ',
   restoreTitle: 'બેકઅપમાંથી પાછું લાવો',
   restoreIntroduction:
-    'અગાઉ લીધેલા બેકઅપમાંથી તમારી પ્રોફાઇલ, નોંધો અને ફોટા પાછાં લાવો.',
+    'અગાઉ લીધેલા બેકઅપમાંથી તમારી પ્રોફાઇલ, નોંધો અને ફોટા પાછાં લાવો. ગૂગલ ડ્રાઇવ માટે બેકઅપ લીધો હોય તે જ એકાઉન્ટ વાપરો. ફાઇલ માટે ઇન્ટરનેટની જરૂર નથી.',
   backUpToDrive: 'ગૂગલ ડ્રાઇવમાં બેકઅપ લો',
   backUpToFile: 'ફાઇલમાં બેકઅપ લો',
   restoreFromDrive: 'ગૂગલ ડ્રાઇવમાંથી પાછું લાવો',
   restoreFromFile: 'ફાઇલમાંથી પાછું લાવો',
-  restoreFromDriveHint: 'બેકઅપ લીધો હોય તે જ એકાઉન્ટ વાપરો',
-  restoreFromFileHint: 'ઇન્ટરનેટની જરૂર નથી',
   lastBackup: 'છેલ્લો બેકઅપ: {{time}}',
   lastBackupTitle: 'છેલ્લો બેકઅપ',
   unavailable: 'એપની આ આવૃત્તિમાં આ સુવિધા નથી',
@@ -18,11 +14,17 @@ export const backup: typeof en.backup = {
   drive: 'ગૂગલ ડ્રાઇવ',
   file: 'ફાઇલ',
   upToDate: 'બધી નોંધોનો બેકઅપ છે',
+  hasChanges: 'છેલ્લા બેકઅપ પછી ફેરફાર થયા છે',
+  contentUnknown: 'આ ફોનમાં અત્યારે છે તે કદાચ તેમાં ન હોય',
+  lacksChanges: 'પછીના ફેરફાર તેમાં નથી',
+  lacksRecords_one: '{{count}} નવી કે બદલાયેલી નોંધ તેમાં નથી',
+  lacksRecords_other: '{{count}} નવી કે બદલાયેલી નોંધો તેમાં નથી',
   nothingToBackUp: 'બેકઅપ લેવા માટે હજી કોઈ નોંધ નથી',
   changedCount_one: 'છેલ્લા બેકઅપ પછી {{count}} નોંધ બદલાઈ છે',
   changedCount_other: 'છેલ્લા બેકઅપ પછી {{count}} નોંધો બદલાઈ છે',
   unprotectedCount_one: '{{count}} નોંધ ફક્ત આ ફોનમાં છે',
   unprotectedCount_other: '{{count}} નોંધો ફક્ત આ ફોનમાં છે',
+  unprotectedFiles: 'તમારા ફોટા અને ફાઇલો ફક્ત આ ફોનમાં છે',
   overdue: 'હમણાં બેકઅપ લો',
   signedIn: 'ગૂગલ ડ્રાઇવમાં સાઇન ઇન છે',
   signOut: 'સાઇન આઉટ કરો',
@@ -32,7 +34,6 @@ export const backup: typeof en.backup = {
   discard: 'કાઢી નાખો',
   keepWorking: 'કામ ચાલુ રાખો',
   keepOpen: 'આ પૂરું થાય ત્યાં સુધી એપ ખુલ્લી રાખો.',
-  stopping: 'અટકી રહ્યું છે',
 
   recordCount_one: '{{count}} નોંધ',
   recordCount_other: '{{count}} નોંધો',
@@ -55,49 +56,66 @@ export const backup: typeof en.backup = {
   restoring: 'નોંધો પાછી આવે છે',
 
   uploadedNotice: 'બેકઅપ લેવાઈ ગયો',
-  savedNotice: 'બેકઅપની ફાઇલ બની ગઈ',
   restoredNotice: 'બેકઅપમાંથી પાછું આવી ગયું',
   uploadedMessage: 'તમારી ગૂગલ ડ્રાઇવમાં હવે {{time}} સુધીની {{contents}} છે.',
+  unchangedMessage:
+    'કંઈ બદલાયું નથી, એટલે કંઈ મોકલ્યું નથી. તમારી ગૂગલ ડ્રાઇવમાં {{time}} સુધીની {{contents}} છે.',
   savedMessage: 'ફાઇલમાં {{contents}} છે. તેની એક નકલ આ ફોનની બહાર રાખો.',
   restoredMessage: 'આ ફોનમાં હવે {{time}} ના બેકઅપની {{contents}} છે.',
+  mergedMessage: '{{time}} નો બેકઅપ ભેગો થયો. આ ફોનમાં હવે {{contents}} છે.',
 
   mobileDataTitle: 'મોબાઇલ ડેટા વાપરવો છે?',
   mobileDataMessage: 'વાઇ-ફાઇ ચાલુ નથી. આમાં આશરે {{size}} સુધી ડેટા વપરાશે.',
   pendingUploadTitle: 'અધૂરો બેકઅપ આગળ ચલાવવો છે?',
   pendingUploadMessage:
-    '{{time}} નો બેકઅપ ({{contents}}) અટક્યો હતો ત્યાંથી આગળ ચાલી શકે છે. તે પછીના ફેરફાર તેમાં નથી.',
+    '{{time}} નો બેકઅપ ({{contents}}) અટક્યો હતો ત્યાંથી આગળ ચાલી શકે છે.',
+  pendingUploadOutdated: 'તે પછીના ફેરફાર તેમાં નથી.',
   pendingUploadConfirm: 'તે બેકઅપ આગળ ચલાવો',
   pendingUploadAlternative: 'નવો બેકઅપ લો',
   foreignArchiveTitle: 'ડ્રાઇવમાં પહેલેથી બેકઅપ છે',
   foreignArchiveMessage:
-    'તે {{time}} નો છે અને તેમાં {{contents}} છે. આ ફોનમાં ન હોય તેવી નોંધો તેમાં હોઈ શકે.',
-  foreignArchiveConfirm: 'તે બેકઅપમાંથી પાછું લાવો',
-  foreignArchiveAlternative: 'તે બેકઅપ બદલી નાખો',
-  replaceArchiveTitle: 'ડ્રાઇવનો બેકઅપ બદલી નાખવો છે?',
-  replaceArchiveMessage:
-    '{{time}} નો બેકઅપ ({{contents}}) કાયમ માટે નીકળી જશે.\n\nપછી ડ્રાઇવમાં ફક્ત આ ફોનમાં છે તે જ રહેશે: {{localContents}}.',
-  damagedPhotosTitle: 'કેટલાક ફોટા બગડ્યા છે',
-  damagedLocalPhotosMessage:
+    'આ ફોનમાં ન હોય તેવી નોંધો તેમાં હોઈ શકે. તેને આ ફોનમાં ભેગી કરો, અથવા નવા બેકઅપની સાથે તે બેકઅપ પણ ડ્રાઇવમાં રહેવા દો.',
+  foreignArchiveConfirm: 'પહેલાં તેને ભેગો કરો',
+  supplementTitle: 'ફક્ત નવું જ મોકલવું છે?',
+  supplementMessage: 'તમારા જૂના ફોટા ડ્રાઇવમાં છે જ. બંને રીતે પછી ડ્રાઇવમાં બધું હશે.',
+  sendSupplement: 'ફક્ત નવું ({{size}})',
+  sendWhole: 'બધું ફરીથી ({{size}})',
+  listTitle: 'ગૂગલ ડ્રાઇવના બેકઅપ',
+  deleteBackup: 'આ બેકઅપ કાઢી નાખો',
+  deleteBackupTitle: 'આ બેકઅપ ડ્રાઇવમાંથી કાઢી નાખવો છે?',
+  deleteBackupMessage: 'તે કાયમ માટે ભૂંસાઈ જશે, અને ફક્ત તેમાં જ હોય તે નોંધો પણ.',
+  onlyBackup: 'આ ડ્રાઇવમાં આ એક જ બેકઅપ છે.',
+  damagedFilesTitle: 'કેટલાક ફોટા કે ફાઇલો બગડ્યાં છે',
+  damagedLocalFilesMessage:
     'બાકી બધાનો બેકઅપ લેવાશે. ડ્રાઇવના જૂના બેકઅપમાં આ ફોટાની સારી નકલ હોઈ શકે.',
-  keepEarlier: 'બંને બેકઅપ રાખો',
-  replaceEarlier: 'જૂનો બેકઅપ બદલી નાખો',
-  damagedArchivePhotosMessage: 'બધી નોંધો અને બાકીના ફોટા પાછાં લાવી શકાશે.',
+  damagedLocalRecordsMessage:
+    'આ ફોનમાં કોઈ નોંધ બગડી છે. ડ્રાઇવના જૂના બેકઅપમાં તેની સારી નકલ હોઈ શકે. તે નકલ પાછી લાવવા જૂનો બેકઅપ રાખો અને તેને ભેગો કરો.',
+  keepPrevious: 'બંને બેકઅપ રાખો',
+  replacePrevious: 'જૂનો બેકઅપ બદલી નાખો',
+  damagedArchiveFilesMessage: 'બાકીનું બધું પાછું લાવી શકાશે.',
   restoreAnyway: 'બાકીનું પાછું લાવો',
   confirmRestoreTitle: 'આ બેકઅપમાંથી પાછું લાવવું છે?',
   archiveDescription: '{{time}} ના બેકઅપમાં {{contents}} છે ({{size}}).',
+  owner: '{{name}} નો બેકઅપ.',
+  missingPart:
+    'આ બેકઅપનો એક ભાગ ખૂટે છે કે બગડ્યો છે, એટલે થોડા ફોટા કે પછીના ફેરફાર તેમાં ન પણ હોય.',
   replacesLocalData:
     'આ ફોનની {{localContents}}, તેમજ પ્રોફાઇલ, અધૂરી નોંધો અને નકશાની ફાઇલો બદલાઈ જશે. પછી તે પાછું નહીં મળે.',
   replacesNoRecords:
     'આ ફોનમાં કોઈ સાચવેલી નોંધ નથી. અહીં ભરેલી વિગતની જગ્યાએ બેકઅપની પ્રોફાઇલ અને સેટિંગ આવશે.',
   replacesUnreadableData: 'જે ફાઇલો ખૂલી શકી નથી તે આ ફોનમાં જ રહેશે.',
   restore: 'પાછું લાવો',
-  showEarlier: 'તે પહેલાંનો બેકઅપ બતાવો',
   fileReady: 'ફાઇલ તૈયાર છે',
   fileWarning:
     'ફોન ખોવાય તો તેમાં રાખેલી નકલ પણ જાય. ફાઇલ મેમરી કાર્ડ કે પેન ડ્રાઇવમાં મૂકો, અથવા પોતાને મોકલો. ફાઇલ જેની પાસે હોય તે તમારી નોંધો વાંચી શકે.',
+  shareSentTitle: 'ફાઇલ મોકલાઈ ગઈ?',
+  shareSentMessage:
+    'ફોનને તેની ખબર પડતી નથી. જવાબ આપતાં પહેલાં ફાઇલ પહોંચી છે તે તપાસો.',
+  shareSent: 'હા, મોકલાઈ ગઈ',
+  shareNotSent: 'ના, હજી નહીં',
 };
 
-export const backupErrors: typeof en.backupErrors = {
+export const errors = {
   backupFailed:
     'બેકઅપ પૂરો થયો નથી. તમારી નોંધો અને જૂનો બેકઅપ સલામત છે. ફરી પ્રયાસ કરો.',
   restoreFailed:
@@ -125,6 +143,8 @@ export const backupErrors: typeof en.backupErrors = {
     'તમારી ગૂગલ ડ્રાઇવ ભરાઈ ગઈ છે. તમારી નોંધો અને જૂનો બેકઅપ સલામત છે. ડ્રાઇવમાં જગ્યા કરો, અથવા ફાઇલમાં બેકઅપ લો.',
   driveHasNoBackup:
     'આ ગૂગલ ડ્રાઇવમાં કોઈ બેકઅપ મળ્યો નથી. બીજું એકાઉન્ટ વાપર્યું હોય, તો સાઇન આઉટ કરીને તેમાં પ્રયાસ કરો.',
+  driveBackupChanged:
+    'આ દરમિયાન તમારો જૂનો બેકઅપ ગૂગલ ડ્રાઇવમાંથી નીકળી ગયો છે. તમારી નોંધો આ ફોનમાં સલામત છે. આખો બેકઅપ લેવા ફરી પ્રયાસ કરો.',
   driveTransferCorrupted:
     'બેકઅપ આવતાં-જતાં બગડ્યો, એટલે વાપર્યો નથી. કંઈ બદલાયું નથી. ફરી પ્રયાસ કરો.',
   archiveUnreadable:

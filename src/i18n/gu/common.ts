@@ -1,10 +1,9 @@
-import type * as en from '../en/common';
-
-export const common: typeof en.common = {
+export const common = {
   appName: 'વન નોંધ',
   back: 'પાછા જાઓ',
   close: 'બંધ કરો',
   cancel: 'રદ કરો',
+  stopping: 'અટકી રહ્યું છે',
   save: 'સાચવો',
   add: 'ઉમેરો',
   edit: 'સુધારો',
@@ -23,19 +22,20 @@ export const common: typeof en.common = {
   offlineNotice: 'ઇન્ટરનેટ નથી. તમે રાબેતા મુજબ નોંધ કરી શકો છો.',
 };
 
-export const units: typeof en.units = {
+export const units = {
   cm: 'સે.મી.',
   m: 'મી.',
   km: 'કિ.મી.',
 };
 
-export const dateRanges: typeof en.dateRanges = {
+export const dateRanges = {
   all: 'બધી તારીખ',
   today: 'આજે',
   last7Days: 'છેલ્લા 7 દિવસ',
   thisMonth: 'આ મહિનો',
   lastMonth: 'ગયો મહિનો',
-  financialYear: 'આ વર્ષ (એપ્રિલ–માર્ચ)',
+  financialYear: 'આ વર્ષ',
+  lastFinancialYear: 'ગયું વર્ષ',
   custom: 'તારીખ પસંદ કરો',
   startDate: 'શરૂની તારીખ',
   endDate: 'છેલ્લી તારીખ',

@@ -1,6 +1,4 @@
-import type * as en from '../en/errors';
-
-export const coreErrors: typeof en.coreErrors = {
+export const errors = {
   unknown: 'કંઈક ખોટું થયું. તમારી સાચવેલી નોંધો સલામત છે. ફરી પ્રયાસ કરો.',
   storageFull:
     'ફોનનું સ્ટોરેજ ભરાઈ ગયું છે. તમારી સાચવેલી નોંધો સલામત છે. થોડા વીડિયો કે એપ કાઢીને ફરી પ્રયાસ કરો.',
@@ -20,11 +18,7 @@ export const coreErrors: typeof en.coreErrors = {
   belowMinimum: 'ઓછામાં ઓછું {{limit}} હોવું જોઈએ.',
   aboveMaximum: 'વધુમાં વધુ {{limit}} હોઈ શકે.',
   textTooLong: 'લખાણ બહુ લાંબું છે. {{limit}} અક્ષર સુધી રાખો.',
-  endBeforeStart:
-    'પૂરો થવાનો સમય શરૂઆત પહેલાંનો છે. રાતના પ્રવાસ માટે “બીજા દિવસે પૂરો” ચાલુ કરો.',
-  ageCountsExceedTotal: 'પુખ્ત અને બચ્ચાં મળીને કુલ સંખ્યા કરતાં વધી જાય છે.',
-  sexCountsExceedTotal: 'નર અને માદા મળીને કુલ સંખ્યા કરતાં વધી જાય છે.',
-  beforeRescue: 'આ સમય રેસ્ક્યુના સમય પહેલાંનો ન હોઈ શકે.',
   transferBeforeCurrentPosting:
-    'બદલીની તારીખ હાલની નિમણૂક શરૂ થઈ તે પહેલાંની છે. પછીની તારીખ પસંદ કરો.',
+    'બદલીની તારીખ છેલ્લી નિમણૂક શરૂ થઈ તે પહેલાંની છે. પછીની તારીખ પસંદ કરો, કે સેટિંગમાં “નિમણૂકો”માં તે નિમણૂક સુધારો.',
+  postingDateTaken: 'આ તારીખે બીજી નિમણૂક શરૂ થાય છે. બીજી તારીખ પસંદ કરો.',
 };

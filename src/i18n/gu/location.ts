@@ -1,6 +1,4 @@
-import type * as en from '../en/location';
-
-export const location: typeof en.location = {
+export const location = {
   searching: 'GPS હજી મળ્યું નથી. ખુલ્લામાં ઊભા રહો; ઇન્ટરનેટની જરૂર નથી.',
   denied: 'લોકેશનની પરવાનગી નથી, તેથી GPS ચાલશે નહીં.',
   deniedAction: 'પરવાનગી આપો',
@@ -10,11 +8,10 @@ export const location: typeof en.location = {
   approximateAction: 'ચોક્કસ લોકેશન ચાલુ કરો',
   locationOff: 'ફોનનું લોકેશન બંધ છે.',
   locationOffAction: 'લોકેશન ચાલુ કરો',
-  mockWarning: 'બીજી ઍપ આ ફોનને નકલી (મૉક) લોકેશન આપે છે. તે તમારું સાચું સ્થળ ન પણ હોય.',
+  mockWarning: 'બીજી એપ આ ફોનને નકલી (મૉક) લોકેશન આપે છે. તે તમારું સાચું સ્થળ ન પણ હોય.',
+  unset: 'સ્થળ ભર્યું નથી',
   useGps: 'GPSથી લો',
   pickOnMap: 'નકશા પરથી લો',
-  usePhoto: 'ફોટાનું સ્થળ લો',
-  clear: 'સ્થળ કાઢી નાખો',
   typedLabel: 'અથવા અક્ષાંશ-રેખાંશ લખો કે પેસ્ટ કરો',
   typedPlaceholder: 'અક્ષાંશ, રેખાંશ કે લિંક',
   understood: 'આ રીતે વાંચ્યું',
@@ -34,6 +31,8 @@ export const location: typeof en.location = {
   accept: 'ચાલશે',
   locating: 'GPSની રાહ જોવાય છે…',
   waiting: 'વધુ ચોકસાઈની રાહ જોવાય છે. ત્યાં જ ઊભા રહો.',
+  waitTimedOut:
+    'બે મિનિટ પછી પણ GPSની ચોકસાઈ ઓછી છે. ખુલ્લામાં ફરી રાહ જુઓ, આ જ સ્થળ રાખો, અથવા નકશા પરથી લો.',
   improve: 'ચોકસાઈ વધારો',
   averaging: 'સ્થિર ઊભા રહો. {{totalCount}}માંથી {{fixCount}} રીડિંગ',
   improved: 'રીડિંગની સરેરાશ પરથી સ્થળ લીધું',
@@ -43,7 +42,7 @@ export const location: typeof en.location = {
   copied: 'અક્ષાંશ-રેખાંશ કૉપી થયા',
 };
 
-export const locationErrors: typeof en.locationErrors = {
+export const errors = {
   coordinatesUnreadable: 'અક્ષાંશ અને રેખાંશ લખો, જેમ કે 21.1243, 70.8242.',
   coordinatesIncomplete: 'અક્ષાંશ અને રેખાંશ બંને જોઈએ, જેમ કે 21.1243, 70.8242.',
   coordinatesTruncated: 'એક આંકડો અધૂરો છે. દશાંશ ચિહ્ન પછીના બધા અંક લખો.',
@@ -53,7 +52,7 @@ export const locationErrors: typeof en.locationErrors = {
   coordinatesAmbiguous:
     'આ આંકડા એકથી વધુ રીતે વાંચી શકાય છે. 21.1243, 70.8242 અથવા N21\u00A007.458 E70\u00A049.452 એ રીતે લખો.',
   coordinatesTwoPoints:
-    'એક આંકડામાં બે દશાંશ ચિહ્ન છે. અંશ પછી જગ્યા છોડો, જેમ કે N21\u00A007.458 E70\u00A049.452.',
+    '21.07.55 જેવો આંકડો બે રીતે વાંચી શકાય. મિનિટ અને સેકન્ડ હોય તો 21\u00A007\u00A055 લખો. દશાંશ મિનિટ હોય તો 21\u00A007.55 લખો.',
   coordinatesMultiple: 'આ લખાણમાં એકથી વધુ સ્થળ છે. ફક્ત એક રાખો.',
   coordinatesHemisphere:
     'દિશાઓ મેળ ખાતી નથી. એક ઉત્તર (N) કે દક્ષિણ (S) અને એક પૂર્વ (E) કે પશ્ચિમ (W) લખો, ઓછાની નિશાની વગર.',
@@ -63,7 +62,7 @@ export const locationErrors: typeof en.locationErrors = {
   coordinatesGrid:
     'ગ્રીડના આંકડા (UTM) કે પ્લસ કોડ વાંચી શકાતા નથી. અક્ષાંશ-રેખાંશ દશાંશ ચિહ્ન સાથે અંશમાં લખો.',
   coordinatesShortLink:
-    'ટૂંકી લિંકમાં અક્ષાંશ-રેખાંશ હોતા નથી. તેને નકશાની ઍપમાં ખોલીને ત્યાંથી કૉપી કરો.',
+    'ટૂંકી લિંકમાં અક્ષાંશ-રેખાંશ હોતા નથી. તેને નકશાની એપમાં ખોલીને ત્યાંથી કૉપી કરો.',
   coordinatesLinkWithoutPoint:
-    'આ લિંકમાં એક ચોક્કસ સ્થળ નથી. તેને નકશાની ઍપમાં ખોલીને અક્ષાંશ-રેખાંશ કૉપી કરો.',
+    'આ લિંકમાં એક ચોક્કસ સ્થળ નથી. તેને નકશાની એપમાં ખોલીને અક્ષાંશ-રેખાંશ કૉપી કરો.',
 };

@@ -1,8 +1,5 @@
-import type * as en from '../en/photos';
-
-export const photos: typeof en.photos = {
+export const photos = {
   fieldLabel: 'ફોટા ({{limit}}માંથી {{photoCount}})',
-  empty: 'હજી કોઈ ફોટો નથી',
   takePhoto: 'ફોટો પાડો',
   gallery: 'ગેલેરી',
   fromFiles: 'ફાઇલમાંથી',
@@ -14,10 +11,17 @@ export const photos: typeof en.photos = {
   previous: 'અગાઉનો ફોટો',
   next: 'પછીનો ફોટો',
   noCoordinates: 'GPS સ્થળ નથી',
+  addedOn: 'ઉમેર્યાનો સમય: {{dateTime}}',
+  fixAge: '{{fixAgeS}} સેકન્ડ પહેલાંનું GPS સ્થળ',
+  offerTitle: 'ફોટો {{photoNumber}} મુજબ',
+  offerDistance: 'ફોટો {{photoNumber}} આ સ્થળથી {{distance}} દૂરનો છે',
+  useLocation: 'ફોટાનું સ્થળ લો',
+  useLocationAndTime: 'ફોટાનું સ્થળ અને સમય લો',
+  useTime: 'ફોટાનો સમય લો',
+  saving: 'ફોટો સચવાય છે…',
   remove: 'ફોટો {{photoNumber}} કાઢી નાખો',
   removeTitle: 'આ ફોટો કાઢી નાખવો છે?',
-  removeMessage:
-    'તે આ નોંધમાંથી નીકળી જશે. આ એપમાં પાડેલા ફોટાની નકલ ગેલેરીમાં હોતી નથી.',
+  removeMessage: 'આ એપમાં પાડેલા ફોટાની નકલ ગેલેરીમાં હોતી નથી.',
   cameraDenied: 'કેમેરાની પરવાનગી નથી. ગેલેરીમાંથી ફોટા ઉમેરી શકાશે.',
   cameraBlocked: 'ફોનના સેટિંગમાં કેમેરાની પરવાનગી બંધ છે. ગેલેરીમાંથી ફોટા ઉમેરી શકાશે.',
   allowCamera: 'પરવાનગી આપો',
@@ -29,17 +33,40 @@ export const photos: typeof en.photos = {
   flashOn: 'ફ્લેશ ચાલુ',
   flashTorch: 'ટોર્ચ ચાલુ',
   flip: 'કેમેરા બદલો',
-  poorAccuracy: 'GPSની ચોકસાઈ ઓછી છે. બને તો થોડી રાહ જુઓ.',
-  wrongClock: 'ફોનની ઘડિયાળ ખોટી છે, એટલે ફોટા પર GPSનો સમય આવશે.',
+  shotCount: '{{photoCount}} / {{limit}}',
+  caption: 'લખાણ',
+  captionLabel: 'ફોટા પરનું લખાણ',
+  captionHint: 'હવે પછી પાડો તે ફોટા પર આ છપાશે.',
+  warnings: {
+    searching: 'GPS હજી મળ્યું નથી',
+    denied: 'GPSની પરવાનગી નથી',
+    blocked: 'GPSની પરવાનગી નથી',
+    approximate: 'ફક્ત અંદાજિત લોકેશન',
+    locationOff: 'લોકેશન બંધ છે',
+    mocked: 'નકલી (મૉક) લોકેશન, GPSનું નથી',
+    poorAccuracy: 'GPSની ચોકસાઈ ઓછી છે. બને તો રાહ જુઓ.',
+    wrongClock: 'ઘડિયાળ ખોટી છે. GPSનો સમય છપાશે.',
+  },
+  unfiled: {
+    title_one: '{{count}} ફોટાની નોંધ બાકી',
+    title_other: '{{count}} ફોટાની નોંધ બાકી',
+    showMore: 'જૂના ફોટા બતાવો',
+    question: 'શેની નોંધ કરવી છે?',
+    later: 'પછી',
+    discard: 'આ ફોટા કાઢી નાખો',
+    discardTitle_one: 'આ ફોટો કાઢી નાખવો છે?',
+    discardTitle_other: 'આ {{count}} ફોટા કાઢી નાખવા છે?',
+    discarded_one: 'ફોટો કાઢી નાખ્યો',
+    discarded_other: '{{count}} ફોટા કાઢી નાખ્યા',
+  },
   stampFix: 'અક્ષાંશ, રેખાંશ: {{coordinates}} · {{accuracy}}',
   stampNoFix: 'GPS મળ્યું નથી',
   stampMockLocation: 'નકલી (મૉક) લોકેશન, GPSનું નથી',
   stampGpsTime: '{{dateTime}} (GPSનો સમય)',
 };
 
-export const photoErrors: typeof en.photoErrors = {
-  photoCaptureFailed:
-    'ફોટો પાડી શકાયો નથી. તમે ભરેલી વિગત સલામત છે. ફરી પ્રયાસ કરો.',
+export const errors = {
+  photoCaptureFailed: 'ફોટો પાડી શકાયો નથી. બાકીનું બધું સલામત છે. ફરી પ્રયાસ કરો.',
   galleryUnavailable: 'ફોટા ખૂલી શક્યા નથી. તમે ભરેલી વિગત સલામત છે. ફરી પ્રયાસ કરો.',
   photoUnreadable:
     '“{{fileName}}” ઉમેરાયો નથી. તે બગડેલો છે, અથવા આ પ્રકારનો ફોટો આ ફોનમાં ખૂલતો નથી.',
@@ -49,6 +76,6 @@ export const photoErrors: typeof en.photoErrors = {
   photoLimitExceeded:
     'એક નોંધમાં વધુમાં વધુ {{limit}} ફોટા રહે. ન ઉમેરાયેલા ફોટા: {{skippedCount}}.',
   photoImportInterrupted:
-    'ફોટા ઉમેરાતા હતા ત્યારે ફોર્મ બંધ થયું. ન ઉમેરાયેલા ફોટા: {{skippedCount}}. તે ગેલેરીમાં છે જ.',
+    'ફોટા ઉમેરવાનું અટકાવાયું. ન ઉમેરાયેલા ફોટા: {{skippedCount}}. તે ગેલેરીમાં છે જ.',
   photoDamaged: 'આ ફોટો મળતો નથી અથવા બગડી ગયો છે. બાકીની નોંધ સલામત છે.',
 };

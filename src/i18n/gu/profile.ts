@@ -1,6 +1,4 @@
-import type * as en from '../en/profile';
-
-export const profile: typeof en.profile = {
+export const profile = {
   title: 'તમારી પ્રોફાઇલ',
   introduction: 'આ વિગત તમારા ફોટા અને અહેવાલ પર છપાશે. તે આ ફોનમાં જ રહે છે.',
   name: 'પૂરું નામ',
@@ -23,10 +21,30 @@ export const profile: typeof en.profile = {
   correctionHint: 'હાલની નિમણૂકની નોંધો સુધારેલી વિગત સાથે છપાશે.',
   transferHint: 'આ તારીખ પહેલાંની નોંધો જૂની નિમણૂક હેઠળ જ છપાશે.',
   effectiveFrom: 'નવી નિમણૂકની તારીખ',
-  discardMessage: 'તમારી પ્રોફાઇલ જેમ હતી તેમ રહેશે.',
 };
 
-export const designations: typeof en.designations = {
+export const postings = {
+  title: 'નિમણૂકો',
+  introduction:
+    'દરેક નોંધ તેની તારીખની નિમણૂક હેઠળ છપાય છે. બદલી ઉમેરવા પ્રોફાઇલ સુધારો.',
+  current: 'હાલની નિમણૂક',
+  notStarted: 'હજી શરૂ થઈ નથી',
+  from: '{{date}}થી',
+  until: '{{date}} સુધી',
+  correct: 'આ નિમણૂક સુધારો',
+  startDate: 'આ નિમણૂકનો પહેલો દિવસ',
+  deleteTitle: 'આ નિમણૂક કાઢી નાખવી છે?',
+  deleteMessage:
+    '{{posting}}\n\nતેની નોંધો રહેશે, અને આ નિમણૂક હેઠળ છપાશે: {{replacement}}',
+  deleted: 'નિમણૂક કાઢી નાખી',
+  dateQuestion: 'આ નિમણૂક {{date}}થી શરૂ થાય છે?',
+  futureDate: 'આ તારીખ હજી આવી નથી.',
+  todayDate: 'આ આજની તારીખ છે.',
+  oldDate: 'આ તારીખ છ મહિનાથી વધુ જૂની છે.',
+  changeDate: 'તારીખ બદલો',
+};
+
+export const designations = {
   Forester: 'વનપાલ',
   BeatGuard: 'બીટ ગાર્ડ',
   RFO: 'પરિક્ષેત્ર વન અધિકારી',

@@ -1,6 +1,4 @@
-import type * as en from '../en/records';
-
-export const recordTypes: typeof en.recordTypes = {
+export const recordTypes = {
   tree: 'વૃક્ષો',
   tourDiary: 'પ્રવાસ ડાયરી',
   sighting: 'અવલોકન',
@@ -8,7 +6,7 @@ export const recordTypes: typeof en.recordTypes = {
   rescue: 'રેસ્ક્યુ',
 };
 
-export const recordNames: typeof en.recordNames = {
+export const recordNames = {
   tree: 'વૃક્ષ માપણી',
   tourDiary: 'પ્રવાસ નોંધ',
   sighting: 'વન્યપ્રાણી અવલોકન',
@@ -16,7 +14,7 @@ export const recordNames: typeof en.recordNames = {
   rescue: 'રેસ્ક્યુ',
 };
 
-export const records: typeof en.records = {
+export const records = {
   treeSummary: 'ઘેરાવો {{girth}}, ઊંચાઈ {{heightM}} મી.',
   search: 'શોધો',
   empty: 'હજી કોઈ નોંધ નથી',
@@ -27,10 +25,16 @@ export const records: typeof en.records = {
   notFound: 'આ નોંધ હવે આ ફોનમાં નથી.',
   exportPdf: 'PDF બનાવો',
   deleteTitle: 'આ નોંધ કાઢી નાખવી છે?',
-  deleteMessage: 'નોંધ અને તેના ફોટા આ ફોનમાંથી નીકળી જશે. તે પાછા નહીં મળે.',
+  deleteMessage:
+    'નોંધ અને તેના ફોટા આ ફોનમાંથી નીકળી જશે. તે દસ સેકન્ડ સુધી જ પાછાં લાવી શકાશે.',
   deleted: 'નોંધ કાઢી નાખી',
   saved: 'નોંધ સચવાઈ ગઈ',
   createdAt: 'નોંધ્યું: {{dateTime}}',
   updatedAt: 'છેલ્લો સુધારો: {{dateTime}}',
   unsavedEdit: 'આ નોંધમાં કરેલા સુધારા હજી સાચવ્યા નથી.',
+};
+
+export const counts = {
+  increment: '{{label}}: એક વધારો',
+  decrement: '{{label}}: એક ઘટાડો',
 };

@@ -1,6 +1,4 @@
-import type * as en from '../en/recovery';
-
-export const recovery: typeof en.recovery = {
+export const recovery = {
   title: 'તમારી નોંધો બચાવો',
   openRecovery: 'નોંધો બચાવવા જાઓ',
   later: 'પછી',
@@ -18,4 +16,10 @@ export const recovery: typeof en.recovery = {
   startEmptyTitle: 'નોંધો વગર શરૂ કરવું છે?',
   startEmptyMessage:
     'એપ તમારી જૂની નોંધો વગર, નવેસરથી ખૂલશે. બગડેલી ફાઇલ અને તમારા ફોટા આ ફોનમાં જ રહેશે, અને પછી સેટિંગમાંથી તેની નકલ લઈ શકાશે.',
+};
+
+export const upgrade = {
+  message:
+    'તમારી નોંધો નવી આવૃત્તિ માટે તૈયાર થઈ રહી છે. આ ફક્ત એક જ વાર થાય છે, અને વચ્ચે અટકે તો પણ કંઈ ખોવાશે નહીં.',
+  progress: '{{percent}}% થયું. એપ ખુલ્લી રાખો.',
 };

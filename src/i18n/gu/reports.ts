@@ -1,8 +1,12 @@
-import type * as en from '../en/reports';
-
-export const reports: typeof en.reports = {
-  recordsSection: 'કઈ નોંધો',
-  fileSection: 'ફાઇલ',
+export const reports = {
+  pack: 'માસિક પત્રકો',
+  packHint: 'ડાયરી અને બધાં પત્રક એક PDFમાં.',
+  packFormatHint: 'એક્સેલ, CSV કે KML માટે ઉપર નોંધનો એક પ્રકાર પસંદ કરો.',
+  packFileName: 'ડાયરી અને પત્રકો',
+  noLocationFileSuffix: 'સ્થળ વગર',
+  more: 'વધુ: {{fileType}}, {{languageName}}',
+  view: 'જુઓ',
+  preview: 'અહેવાલ જુઓ',
   recordType: 'નોંધનો પ્રકાર',
   period: 'સમયગાળો',
   allCompartments: 'બધાં કમ્પાર્ટમેન્ટ',
@@ -11,11 +15,6 @@ export const reports: typeof en.reports = {
   chooseRecordHint: 'બધી વિગત અને ફોટા સાથે',
   chooseRecordTitle: 'નોંધ પસંદ કરો',
   useAllRecords: 'સમયગાળાની બધી નોંધો',
-  missingDates_one: '{{count}} તારીખની નોંધ નથી',
-  missingDates_other: '{{count}} તારીખની નોંધ નથી',
-  noMissingDates: 'બધી તારીખની નોંધ છે',
-  missingDatesHint: 'રજા નોંધવા તારીખ દબાવો. રદ કરવા ફરી દબાવો.',
-  showMoreDates: 'વધુ તારીખ બતાવો',
   format: 'ફાઇલનો પ્રકાર',
   pdfFormat: 'PDF',
   xlsxFormat: 'એક્સેલ',
@@ -24,13 +23,11 @@ export const reports: typeof en.reports = {
   pdfHint: 'છાપીને સહી કરવા માટે તૈયાર.',
   xlsxHint: 'કચેરીમાં ગોઠવવા અને સરવાળા કરવા માટેનું પત્રક.',
   csvHint: 'બીજા પ્રોગ્રામ માટેનું સાદું કોષ્ટક.',
-  kmlHint: 'ગૂગલ અર્થમાં સ્થળ જોવા માટે. આ ફાઇલમાં અક્ષાંશ-રેખાંશ હંમેશાં હોય છે.',
+  kmlHint: 'ગૂગલ અર્થમાં સ્થળ જોવા માટે.',
   language: 'અહેવાલની ભાષા',
   girthClassWidth: 'ઘેરાવાના વર્ગ',
   abstractOnly: 'ફક્ત તારીજ',
   abstractOnlyHint: 'વૃક્ષોની યાદી વગર.',
-  omitCoordinates: 'અક્ષાંશ-રેખાંશ ન મૂકો',
-  omitCoordinatesHint: 'ફોટામાં તે દેખાઈ શકે, તેથી ફોટા પણ નહીં આવે.',
   matchCount_one: '{{count}} નોંધ',
   matchCount_other: '{{count}} નોંધ',
   generate: 'અહેવાલ બનાવો',
@@ -40,6 +37,8 @@ export const reports: typeof en.reports = {
   saved_one: 'ફાઇલ સચવાઈ ગઈ',
   saved_other: '{{count}} ફાઇલ સચવાઈ ગઈ',
   partlySaved: '{{fileCount}}માંથી {{savedCount}} ભાગ સચવાયા',
+  omittedPhotos_one: '{{count}} ફોટો, જેમાં સ્થળ દેખાઈ શકે',
+  omittedPhotos_other: '{{count}} ફોટા, જેમાં સ્થળ દેખાઈ શકે',
   unreadablePhotos_one: '{{count}} ફોટો બગડેલો છે કે મળતો નથી.',
   unreadablePhotos_other: '{{count}} ફોટા બગડેલા છે કે મળતા નથી.',
   unlocatedRecords_one: 'સ્થળ વગરની {{count}} નોંધ લીધી નથી.',
@@ -58,20 +57,21 @@ export const reports: typeof en.reports = {
   livestockKillReport: 'મારણનો અહેવાલ',
   rescueReport: 'વન્યપ્રાણી રેસ્ક્યુનો અહેવાલ',
   part: 'ભાગ {{partNumber}} / {{partCount}}',
-  totalsFollow: 'સરવાળા છેલ્લા ભાગમાં છે',
-  totalsCoverAllParts: 'સરવાળા બધા ભાગના છે',
+  continuedFrom: 'ભાગ {{partNumber}}થી ચાલુ',
+  continuedIn: 'આગળ ભાગ {{partNumber}}માં',
+  page: 'પાનું {{pageNumber}} / {{pageCount}}',
+  selectedRecords: 'પસંદ કરેલી નોંધો',
+  routeMap: 'પેટ્રોલિંગના રૂટનો નકશો',
   staffName: 'નામ',
-  postingFrom: '{{date}}થી નવી નિમણૂક',
   serialNumber: 'ક્રમાંક',
   total: 'કુલ',
   totals: 'તારીજ',
   none: 'કોઈ નથી.',
+  redactedText: '(સ્થળ લખેલું હોવાથી લીધેલ નથી)',
   notRecorded: 'નોંધેલ નથી',
   staffSignature: 'કર્મચારીની સહી',
   checkedBy: 'ચકાસણી કરનારની સહી',
   countersignedBy: 'ઉપરી અધિકારીની સહી',
-  ownerSignature: 'માલિકની સહી',
-  witnessSignature: 'સાક્ષી {{witnessNumber}}ની સહી',
 
   departure: 'ક્યાંથી, નીકળ્યાનો સમય',
   arrival: 'ક્યાં સુધી, પહોંચ્યાનો સમય',
@@ -109,16 +109,12 @@ export const reports: typeof en.reports = {
   totalsByLivestockType: 'પશુના પ્રકાર મુજબ તારીજ',
   totalsByPredator: 'શિકારી પ્રાણી મુજબ તારીજ',
   totalsByCompensation: 'વળતરની સ્થિતિ મુજબ તારીજ',
-  pendingClaims: 'વળતર બાકી હોય તેવા બનાવ',
-  pendingClaimsNote: 'આ અહેવાલના જે બનાવમાં વળતર હજી ચૂકવાયું કે નામંજૂર થયું નથી.',
 
   animals: 'પ્રાણી',
   totalsByOutcome: 'પ્રજાતિ અને પરિણામ મુજબ તારીજ',
   outcomeNote:
     'પરિણામમાં પ્રાણીની સંખ્યા છે. મુક્ત કરેલ કે મૃત્યુ પામેલ પ્રાણી કેસ બંધ થયા પછી પણ તે જ ખાનામાં ગણેલ છે.',
   earlierRescues: 'અગાઉના રેસ્ક્યુ',
-  earlierRescuesNote:
-    'આ સમયગાળા પહેલાંના રેસ્ક્યુ, જેમાં પ્રાણી આ સમયગાળામાં મુક્ત કરેલ છે કે હજી સારવાર હેઠળ છે. તારીજમાં ગણેલ નથી.',
 
   particular: 'બાબત',
   details: 'વિગત',
@@ -131,9 +127,13 @@ export const reports: typeof en.reports = {
   accuracyM: 'ચોકસાઈ (મી.)',
 };
 
-export const reportErrors: typeof en.reportErrors = {
+export const errors = {
   reportEmpty: 'આ સમયગાળામાં કોઈ નોંધ નથી',
   reportHasNoLocations: 'આમાંની કોઈ નોંધમાં સ્થળ નથી. ફાઇલનો બીજો પ્રકાર પસંદ કરો.',
+  reportNeedsLocation:
+    'KML ફાઇલ સ્થળોની જ બને છે. “સ્થળ સાથે મોકલો” ચાલુ કરો, કે ફાઇલનો બીજો પ્રકાર લો.',
+  reportDataChanged: 'અહેવાલ બનતો હતો ત્યારે નોંધો બદલાતી રહી. ફરી પ્રયાસ કરો.',
+  previewFailed: 'અહેવાલ અહીં બતાવી શકાતો નથી. તો પણ તે મોકલી કે સાચવી શકાશે.',
   reportFailed:
     'અહેવાલ બન્યો નથી. નોંધો સલામત છે. ફરી પ્રયાસ કરો, કે ટૂંકો સમયગાળો લો.',
   reportDeliveryFailed: 'ફાઇલ મોકલી કે સાચવી શકાઈ નથી. અહેવાલ ફરી બનાવો.',

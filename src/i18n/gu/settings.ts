@@ -1,9 +1,8 @@
-import type * as en from '../en/settings';
-
-export const settings: typeof en.settings = {
+export const settings = {
   title: 'સેટિંગ',
   editProfile: 'પ્રોફાઇલ સુધારો',
   display: 'દેખાવ',
+  more: 'વધુ',
   language: 'ભાષા',
   girthUnit: 'ઘેરાવાનો એકમ',
   cm: 'સેન્ટિમીટર (સે.મી.)',
@@ -18,7 +17,7 @@ export const settings: typeof en.settings = {
   dark: 'ઘેરો',
 };
 
-export const about: typeof en.about = {
+export const about = {
   title: 'વન નોંધ વિશે',
   version: 'આવૃત્તિ {{version}}',
   purposeTitle: 'આ એપ કોના માટે છે',

@@ -1,23 +1,24 @@
 import { useQuery } from '@tanstack/react-query';
 import { View } from 'react-native';
-import { BackupHeading } from '../../components/backup/BackupHeading';
 import { BackupTaskRow } from '../../components/backup/BackupTaskRow';
 import { DatabaseDamageBanner } from '../../components/backup/DatabaseDamageBanner';
 import { RestoreRows } from '../../components/backup/RestoreRows';
-import { AppText } from '../../components/ui/AppText';
+import { BaseMapBackupNote } from '../../components/map/BaseMapBackupNote';
+import { MutedText, SectionHeading } from '../../components/ui/AppText';
 import { useFormatContext } from '../../context/PreferencesContext';
 import { useServices } from '../../context/ServicesContext';
-import type { BackupDestination } from '../../domain/backup/backupStatus';
 import {
   describeChanges,
+  describeDestinationLag,
   formatLastBackupTime,
-} from '../../domain/backup/describeStatus';
+  type BackupDestination,
+} from '../../domain/backup/backupStatus';
 import { useBackupStatus } from '../../hooks/backup/useBackupStatus';
-import { createRestoreTarget } from '../../services/backup/restoreTarget';
-import { hasKeptDatabase } from '../../services/recovery/keptFiles';
-import { backUpToDrive } from '../../usecases/backUpToDrive';
-import { backUpToFile } from '../../usecases/backUpToFile';
-import { exportRecoveryFiles } from '../../usecases/exportRecoveryFiles';
+import { createRestoreTarget } from '../../services/backup/restore/restoreTarget';
+import { hasKeptDatabase } from '../../services/recovery/keptDatabases';
+import { backUpToDrive } from '../../usecases/backup/backUpToDrive';
+import { backUpToFile } from '../../usecases/backup/backUpToFile';
+import { exportRecoveryFiles } from '../../usecases/recovery/exportRecoveryFiles';
 import { UploadStatus } from './UploadStatus';
 
 /** The backup and restore rows of Settings. */
@@ -33,16 +34,21 @@ export function BackupSection() {
   });
   const formatLastBackup = (destination: BackupDestination) =>
     status &&
-    t('backup.lastBackup', {
-      time: formatLastBackupTime(status, destination, context),
-    });
+    [
+      t('backup.lastBackup', {
+        time: formatLastBackupTime(status, destination, context),
+      }),
+      describeDestinationLag(status, destination, context),
+    ]
+      .filter(Boolean)
+      .join('\n');
   return (
     <>
       <View>
-        <BackupHeading title={t('backup.title')} />
-        <AppText variant="small" color="mutedText">
+        <SectionHeading title={t('backup.title')} />
+        <MutedText>
           {status ? describeChanges(status, context) : t('common.loading')}
-        </AppText>
+        </MutedText>
       </View>
       <DatabaseDamageBanner />
       <UploadStatus pendingArchive={status?.pendingArchive ?? null} />
@@ -62,6 +68,7 @@ export function BackupSection() {
         subtitle={formatLastBackup('file')}
         runUseCase={task => backUpToFile(services, task)}
       />
+      <BaseMapBackupNote />
       <RestoreRows target={createRestoreTarget(services)} />
       {hasKeptFiles && (
         <BackupTaskRow

@@ -1,16 +1,19 @@
-import { BackupProgressBar } from '../../components/backup/BackupProgressBar';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { TouchableCard } from '../../components/ui/Card';
+import { ProgressBar } from '../../components/ui/ProgressBar';
 import { useBackupTaskRunner } from '../../context/BackupTaskContext';
 import { useFormatContext } from '../../context/PreferencesContext';
 import { useServices } from '../../context/ServicesContext';
 import type { ArchiveSummary } from '../../domain/backup/backupTask';
-import { describeArchive } from '../../domain/backup/describeBackup';
+import {
+  describeArchive,
+  describeProgress,
+} from '../../domain/backup/describeBackup';
+import { useNotices } from '../../hooks/ui/useNotices';
 import { useAction } from '../../hooks/useAction';
-import { useNotices } from '../../hooks/useNotices';
-import { discardPendingUpload } from '../../services/backup/pendingUpload';
-import { backUpToDrive } from '../../usecases/backUpToDrive';
+import { discardPendingUpload } from '../../services/backup/upload/pendingUpload';
+import { backUpToDrive } from '../../usecases/backup/backUpToDrive';
 
 /** The progress of a running upload, or the offer to continue an unfinished one. */
 export function UploadStatus({
@@ -25,14 +28,18 @@ export function UploadStatus({
   const { backgroundProgress, outcome, startTask } = useBackupTaskRunner();
   const discardAction = useAction<void, void>(discardPendingUpload);
   const continueUpload = () =>
-    startTask('backup-drive', task =>
-      backUpToDrive(services, task, { isContinuing: true }),
-    );
+    startTask({
+      name: 'backup-drive',
+      runUseCase: task => backUpToDrive(services, task, { isContinuing: true }),
+    });
 
   if (backgroundProgress) {
     return (
       <TouchableCard onPress={continueUpload} testID="backup-running">
-        <BackupProgressBar {...backgroundProgress} />
+        <ProgressBar
+          label={describeProgress(backgroundProgress, context)}
+          fraction={backgroundProgress.fraction}
+        />
       </TouchableCard>
     );
   }

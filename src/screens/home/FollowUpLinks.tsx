@@ -1,31 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { useQuery } from '@tanstack/react-query';
 import { DraftsLink } from '../../components/records/DraftsLink';
-import { LinkRow } from '../../components/ui/LinkRow';
-import { PENDING_COMPENSATION_STATUSES } from '../../domain/records/livestockKill';
-import { ACTIVE_RESCUE_STATUSES } from '../../domain/records/rescue';
-import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
-import { countRecordsWithStatus } from '../../repositories/followUpRepository';
-import { RECORD_ICONS } from '../../theme/recordIcons';
+import { DayReportLink } from '../../components/sharing/DayReportLink';
+import { TodayTallyLink } from '../../components/trees/TallyLinks';
+import { LinkGroup, LinkRow } from '../../components/ui/LinkRow';
+import { useFormatContext } from '../../context/PreferencesContext';
+import { useServices } from '../../context/ServicesContext';
+import {
+  getPendingCountQuery,
+  PENDING_STATUSES,
+  type PendingRecordType,
+} from '../../hooks/home/homeQueries';
+import { RECORD_ICONS } from '../../theme/tokens';
+import { UnfiledPhotos } from './UnfiledPhotos';
 
-const PENDING_STATUSES = {
-  rescue: ACTIVE_RESCUE_STATUSES,
-  livestockKill: PENDING_COMPENSATION_STATUSES,
-};
+interface PendingRecordsLinkProps {
+  recordType: PendingRecordType;
+  onPress(): void;
+}
 
-function PendingRecordsLink({
-  recordType,
-}: {
-  recordType: keyof typeof PENDING_STATUSES;
-}) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const statuses = PENDING_STATUSES[recordType];
-  const { data: count = 0 } = useDatabaseQuery(
-    'statusCount',
-    countRecordsWithStatus,
-    recordType,
-    statuses,
+function PendingRecordsLink({ recordType, onPress }: PendingRecordsLinkProps) {
+  const { t } = useFormatContext();
+  const { database } = useServices();
+  const { data: count = 0 } = useQuery(
+    getPendingCountQuery(database, recordType),
   );
   return (
     count > 0 && (
@@ -33,10 +31,7 @@ function PendingRecordsLink({
         icon={RECORD_ICONS[recordType]}
         iconColor={recordType}
         title={t(`followUp.${recordType}`, { count })}
-        subtitle={t(`followUp.${recordType}Hint`)}
-        onPress={() =>
-          navigation.navigate('RecordList', { recordType, statuses })
-        }
+        onPress={onPress}
         testID={`follow-up-${recordType}`}
       />
     )
@@ -45,11 +40,26 @@ function PendingRecordsLink({
 
 /** The work that is still open. A row appears only while it has something to show. */
 export function FollowUpLinks() {
+  const navigation = useNavigation();
   return (
-    <>
+    <LinkGroup>
+      <DayReportLink />
+      <UnfiledPhotos />
       <DraftsLink />
-      <PendingRecordsLink recordType="rescue" />
-      <PendingRecordsLink recordType="livestockKill" />
-    </>
+      <TodayTallyLink />
+      <PendingRecordsLink
+        recordType="rescue"
+        onPress={() =>
+          navigation.navigate('RecordList', {
+            recordType: 'rescue',
+            statuses: PENDING_STATUSES.rescue,
+          })
+        }
+      />
+      <PendingRecordsLink
+        recordType="livestockKill"
+        onPress={() => navigation.navigate('PendingClaims')}
+      />
+    </LinkGroup>
   );
 }

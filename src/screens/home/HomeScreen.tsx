@@ -1,18 +1,28 @@
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useCallback, useEffect, useRef } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { BackupStatusCard } from '../../components/backup/BackupStatusCard';
+import { PatrolCard } from '../../components/patrol/PatrolCard';
+import { PatrolStartButton } from '../../components/patrol/PatrolStartButton';
 import { ProfileSummary } from '../../components/profile/ProfileSummary';
-import { AppText } from '../../components/ui/AppText';
+import { RecordCard } from '../../components/records/RecordCard';
+import { AppText, Heading } from '../../components/ui/AppText';
+import { Banner } from '../../components/ui/Banner';
+import { FooterButton } from '../../components/ui/Button';
 import { TouchableCard } from '../../components/ui/Card';
 import { Icon } from '../../components/ui/Icon';
 import { QueryState } from '../../components/ui/QueryState';
 import { Screen, ScrollBody } from '../../components/ui/Screen';
+import { useFormatContext } from '../../context/PreferencesContext';
+import { useServices } from '../../context/ServicesContext';
 import { RECORD_TYPES } from '../../domain/records/record';
-import { useRecordCounts } from '../../hooks/useRecordCounts';
+import { getRecentRecordsQuery } from '../../hooks/home/homeQueries';
+import { useIsPatrolRunning } from '../../hooks/patrol/usePatrol';
+import { useRecordCounts } from '../../hooks/records/recordQueries';
 import type { RouteProps } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens';
 import { FollowUpLinks } from './FollowUpLinks';
-import { RecentRecords } from './RecentRecords';
 import { RecordTile } from './RecordTile';
 
 const DESTINATIONS = [
@@ -21,29 +31,85 @@ const DESTINATIONS = [
   { routeName: 'Settings', name: 'settings', icon: 'settings-outline' },
 ] as const;
 
-export function HomeScreen({ navigation }: RouteProps<'Home'>) {
-  const { t } = useTranslation();
+function RecentRecords() {
+  const { t } = useFormatContext();
+  const navigation = useNavigation();
+  const { database } = useServices();
+  const { data: items } = useQuery(getRecentRecordsQuery(database));
+  const openRecord = useCallback(
+    (recordId: string) => navigation.navigate('RecordDetail', { recordId }),
+    [navigation],
+  );
+  if (!items) {
+    return null;
+  }
+  if (items.length === 0) {
+    return <Banner tone="info" message={t('home.firstRecordHint')} />;
+  }
+  return (
+    <>
+      <Heading>{t('home.recentRecords')}</Heading>
+      {items.map(({ record, firstPhotoId }) => (
+        <RecordCard
+          key={record.id}
+          record={record}
+          firstPhotoId={firstPhotoId}
+          onPress={openRecord}
+          testID="recent-record"
+        />
+      ))}
+    </>
+  );
+}
+
+function RecordTiles() {
   const countsQuery = useRecordCounts();
   return (
-    <Screen testID="home">
-      <ScrollBody>
+    <QueryState query={countsQuery}>
+      {counts => (
+        <View style={styles.grid}>
+          {RECORD_TYPES.map(recordType => (
+            <RecordTile
+              key={recordType}
+              recordType={recordType}
+              recordCount={counts[recordType]}
+            />
+          ))}
+        </View>
+      )}
+    </QueryState>
+  );
+}
+
+export function HomeScreen({ navigation }: RouteProps<'Home'>) {
+  const { t } = useFormatContext();
+  const isPatrolRunning = useIsPatrolRunning();
+  const scrollRef = useRef<ScrollView>(null);
+  // The start button is in the footer, and the patrol's card at the top of the body.
+  useEffect(() => {
+    if (isPatrolRunning) {
+      scrollRef.current?.scrollTo({ y: 0, animated: false });
+    }
+  }, [isPatrolRunning]);
+  return (
+    <Screen
+      footer={
+        <>
+          {!isPatrolRunning && <PatrolStartButton />}
+          <FooterButton
+            icon="camera-outline"
+            label={t('home.camera')}
+            onPress={() => navigation.navigate('Camera')}
+            testID="home-camera"
+          />
+        </>
+      }
+      testID="home"
+    >
+      <ScrollBody ref={scrollRef}>
         <ProfileSummary />
-        <QueryState query={countsQuery}>
-          {counts => (
-            <View style={styles.grid}>
-              {RECORD_TYPES.map(recordType => (
-                <RecordTile
-                  key={recordType}
-                  recordType={recordType}
-                  recordCount={counts[recordType]}
-                  onPress={() =>
-                    navigation.navigate('RecordList', { recordType })
-                  }
-                />
-              ))}
-            </View>
-          )}
-        </QueryState>
+        <PatrolCard />
+        <RecordTiles />
         <View style={styles.grid}>
           {DESTINATIONS.map(({ routeName, name, icon }) => (
             <TouchableCard
@@ -69,7 +135,7 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
   destination: {
     flexGrow: 1,
-    minWidth: '28%',
+    minWidth: '30%',
     alignItems: 'center',
     gap: 0,
     padding: spacing.sm,

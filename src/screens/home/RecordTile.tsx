@@ -1,68 +1,103 @@
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import { TouchableCard } from '../../components/ui/Card';
 import { Icon } from '../../components/ui/Icon';
+import { Row } from '../../components/ui/Layout';
+import { Touchable } from '../../components/ui/Touchable';
+import { useFormatContext } from '../../context/PreferencesContext';
 import type { RecordType } from '../../domain/records/record';
-import { RECORD_ICONS } from '../../theme/recordIcons';
-import { sizes, spacing } from '../../theme/tokens';
-import { usePalette } from '../../theme/usePalette';
+import { useListOpener } from '../../hooks/records/useRecordPages';
+import { RECORD_ICONS, radius, sizes, spacing } from '../../theme/tokens';
+import { createStyleHook, usePalette } from '../../theme/usePalette';
 
 interface RecordTileProps {
   recordType: RecordType;
   recordCount: number;
-  onPress(): void;
 }
 
-export function RecordTile({
+/** Opens the list of recordType. Add is a sibling, because a screen reader skips a nested button. */
+export const RecordTile = memo(function RecordTileContent({
   recordType,
   recordCount,
-  onPress,
 }: RecordTileProps) {
-  const { t } = useTranslation();
+  const styles = useStyles();
+  const { t } = useFormatContext();
+  const navigation = useNavigation();
   const colors = usePalette();
+  const openList = useListOpener(recordType);
   return (
-    <TouchableCard
-      onPress={onPress}
-      style={[styles.tile, { borderTopColor: colors[recordType] }]}
-      testID={`tile-${recordType}`}
-    >
-      <View style={styles.header}>
-        <AppText variant="label" color="secondaryText" style={styles.label}>
-          {t(`recordTypes.${recordType}`)}
-        </AppText>
-        <Icon
-          name={RECORD_ICONS[recordType]}
-          color={recordType}
-          size={sizes.iconSmall}
-        />
-      </View>
-      <AppText
-        variant="count"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        testID={`count-${recordType}`}
+    <View style={styles.cell}>
+      <TouchableCard
+        onPress={openList}
+        style={[styles.tile, { borderTopColor: colors[recordType] }]}
+        testID={`tile-${recordType}`}
       >
-        {recordCount}
-      </AppText>
-    </TouchableCard>
+        <Row>
+          <AppText variant="label" color="secondaryText" style={styles.label}>
+            {t(`recordTypes.${recordType}`)}
+          </AppText>
+          <Icon
+            name={RECORD_ICONS[recordType]}
+            color={recordType}
+            size={sizes.iconSmall}
+          />
+        </Row>
+        <AppText
+          variant="count"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.count}
+          testID={`count-${recordType}`}
+        >
+          {recordCount}
+        </AppText>
+      </TouchableCard>
+      <Touchable
+        accessibilityLabel={t('home.addRecord', {
+          recordName: t(`recordNames.${recordType}`),
+        })}
+        onPress={() => navigation.navigate('RecordForm', { recordType })}
+        style={styles.addButton}
+        testID={`tile-add-${recordType}`}
+      >
+        <View style={styles.addDisc}>
+          <Icon name="add" color="accent" />
+        </View>
+      </Touchable>
+    </View>
   );
-}
+});
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(colors => ({
+  cell: { flexGrow: 1, flexBasis: '40%' },
   tile: {
     flexGrow: 1,
-    flexBasis: '40%',
     justifyContent: 'space-between',
-    gap: 0,
-    paddingHorizontal: spacing.gap,
-    paddingVertical: spacing.sm,
+    gap: spacing.sm,
+    padding: spacing.gap,
+    paddingBottom: spacing.sm,
     borderTopWidth: sizes.accentEdge,
   },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingTop: spacing.xs,
-  },
   label: { flex: 1 },
-});
+  count: { marginRight: sizes.touchTarget - spacing.gap },
+  addButton: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    paddingTop: spacing.xs,
+    paddingLeft: spacing.xs,
+    paddingRight: spacing.sm,
+    paddingBottom: spacing.sm,
+  },
+  addDisc: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.accentSurface,
+  },
+}));

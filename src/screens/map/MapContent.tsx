@@ -1,167 +1,200 @@
 import {
   useEffect,
-  useEffectEvent,
   useImperativeHandle,
+  useMemo,
   useState,
   type Ref,
 } from 'react';
-import { useGpsTracker } from '../../context/GpsContext';
-import type { Coordinates } from '../../domain/geo/location';
-import { clampZoom, fitCamera, POINT_ZOOM } from '../../domain/map/camera';
+import type { Coordinates } from '../../domain/location/location';
+import { getBaseMapCamera } from '../../domain/map/baseMap';
 import {
-  selectInitialCamera,
+  fitCamera,
+  MIN_PICK_ZOOM,
   type MapSubject,
-} from '../../domain/map/initialCamera';
-import type { MapSize } from '../../domain/map/viewport';
-import { RECORD_TYPES, type RecordType } from '../../domain/records/record';
+} from '../../domain/map/camera';
+import { ALL_RECORDS, hidesRecords } from '../../domain/map/clusters';
+import type { Measurement } from '../../domain/map/measurement';
+import type { MapCamera } from '../../domain/map/viewport';
+import type { Size } from '../../domain/pixels';
+import { useGpsTracker } from '../../hooks/location/useGps';
 import { useBaseLayer } from '../../hooks/map/useBaseLayer';
-import { useMapCamera } from '../../hooks/map/useMapCamera';
-import { useGpsSelector } from '../../hooks/useGps';
+import { useCameraControl } from '../../hooks/map/useCameraControl';
+import type { Guidance } from '../../hooks/map/useGuidance';
+import type { Store } from '../../hooks/ui/useStore';
+import { usePeriodDates } from '../../hooks/ui/useToday';
 import { Crosshair } from './Crosshair';
-import { DistanceBadge } from './DistanceBadge';
+import { GuidancePanel } from './GuidancePanel';
 import { MapCanvas } from './MapCanvas';
 import { MapControls } from './MapControls';
-import { FilterSheet } from './sheets/FilterSheet';
+import { MeasurementPanel } from './measure/MeasurementPanel';
+import { ToolSheet } from './measure/ToolSheet';
+import { DistanceBadge, FixWarningBadge, PlaceBadge } from './PositionBadges';
+import { BaseMapSheet } from './sheets/BaseMapSheet';
+import { FilterSheet, type MapFilterInputs } from './sheets/FilterSheet';
 import { GoToSheet } from './sheets/GoToSheet';
 import { GpsSheet } from './sheets/GpsSheet';
 import { LayerSheet } from './sheets/LayerSheet';
 import { OverlaySheet } from './sheets/OverlaySheet';
-import { TargetCard } from './TargetCard';
 
-type SheetName = 'layers' | 'filter' | 'overlays' | 'goTo' | 'gps';
+/** A long press that is too far out to pick a point zooms in by this many levels. */
+const LONG_PRESS_ZOOM_STEP = 3;
 
-/** What the header and the footer of the screen need from the map. */
-export interface MapContentHandle {
-  getCenter(): Coordinates;
-  openSheet(sheetName: SheetName): void;
-}
+export type SheetName =
+  'layers' | 'filter' | 'overlays' | 'baseMaps' | 'goTo' | 'tools' | 'gps';
 
 interface MapContentProps {
-  ref: Ref<MapContentHandle>;
-  size: MapSize;
+  cameraRef: Ref<Store<MapCamera>>;
+  size: Size;
   subject: MapSubject;
-  onPickPoint(coordinates: Coordinates): void;
+  guidance: Guidance;
+  sheetName: SheetName | null;
+  onSheetChange(sheetName: SheetName | null): void;
+  measurement: Measurement | null;
+  onMeasurementChange(measurement: Measurement | null): void;
+  /** Called with the point of a long press as the centre, while the map picks a point. */
+  onProposePoint(camera: MapCamera): void;
 }
 
 export function MapContent({
-  ref,
+  cameraRef,
   size,
   subject,
-  onPickPoint,
+  guidance,
+  sheetName,
+  onSheetChange: openSheet,
+  measurement,
+  onMeasurementChange,
+  onProposePoint,
 }: MapContentProps) {
+  const { isPicking = false } = subject;
   const { getCurrentFix } = useGpsTracker();
-  const hasFix = useGpsSelector(({ fix }) => fix !== null);
-  const { viewport, liveCamera, hasMoved, settleCamera } = useMapCamera(
-    () => selectInitialCamera(subject, getCurrentFix(), size),
-    size,
-  );
+  const target = isPicking ? null : guidance.target;
+  const camera = useCameraControl(subject, size, target);
+  const { viewport, liveCamera, moveCamera, endGesture } = camera;
   const baseLayer = useBaseLayer(viewport);
-  const [recordTypes, setRecordTypes] =
-    useState<readonly RecordType[]>(RECORD_TYPES);
-  const [target, setTarget] = useState(subject.target);
-  const [sheetName, openSheet] = useState<SheetName | null>(null);
+  const [filterInputs, setFilterInputs] =
+    useState<MapFilterInputs>(ALL_RECORDS);
+  const { recordTypes, period } = filterInputs;
+  const dateRange = usePeriodDates(period);
+  const filter = useMemo(
+    () => ({ recordTypes, dateRange }),
+    [recordTypes, dateRange],
+  );
   const closeSheet = () => openSheet(null);
-  useImperativeHandle(ref, () => ({
-    getCenter: () => liveCamera.getCamera().center,
-    openSheet,
-  }));
-
-  function showPosition() {
-    const fix = getCurrentFix();
-    openSheet(fix ? null : 'gps');
-    if (fix) {
-      settleCamera({ center: fix, zoom: Math.max(viewport.zoom, POINT_ZOOM) });
-    }
-  }
-
-  // A fix that arrives late never takes the map away from where the user has moved it.
-  const handleNewFix = useEffectEvent(() => {
-    if (sheetName === 'gps') {
-      showPosition();
-    } else if (!hasMoved()) {
-      settleCamera(
-        selectInitialCamera({ ...subject, target }, getCurrentFix(), size),
-      );
-    }
-  });
-  useEffect(() => {
-    if (hasFix) {
-      handleNewFix();
-    }
-  }, [hasFix]);
+  useImperativeHandle(cameraRef, () => liveCamera);
 
   // A renderer that is replaced during a gesture never reports the end of it.
-  useEffect(
-    () => settleCamera(liveCamera.getCamera()),
-    [baseLayer.rendererKey, liveCamera, settleCamera],
-  );
+  useEffect(endGesture, [
+    baseLayer.rendererKey,
+    baseLayer.isCheckingCache,
+    endGesture,
+  ]);
+
+  function handleLongPress(center: Coordinates) {
+    const { zoom } = viewport;
+    const needsZoom = isPicking && zoom < MIN_PICK_ZOOM;
+    moveCamera({
+      center,
+      zoom: needsZoom ? zoom + LONG_PRESS_ZOOM_STEP : zoom,
+    });
+    if (isPicking) {
+      onProposePoint({ center, zoom });
+    }
+  }
 
   return (
     <>
       <MapCanvas
         viewport={viewport}
         baseLayer={baseLayer}
-        recordTypes={recordTypes}
+        filter={filter}
         target={target}
-        isPicking={Boolean(subject.isPicking)}
-        onCameraMove={liveCamera.setCamera}
-        onCameraIdle={settleCamera}
-        onLongPress={center =>
-          subject.isPicking
-            ? onPickPoint(center)
-            : settleCamera({ center, zoom: viewport.zoom })
-        }
+        measurement={measurement}
+        isPicking={isPicking || measurement !== null}
+        onCameraMove={camera.dragCamera}
+        onCameraIdle={moveCamera}
+        onLongPress={handleLongPress}
       />
-      <Crosshair />
+      {/* While the map follows the user, the crosshair would hide their position. */}
+      {(!camera.isFollowing || measurement) && <Crosshair />}
       <MapControls
         viewport={viewport}
-        isFiltered={recordTypes.length < RECORD_TYPES.length}
+        isFiltered={hidesRecords(filter)}
         onOpenSheet={openSheet}
-        onShowPosition={showPosition}
-        onZoom={zoomStep => {
-          const { center, zoom } = liveCamera.getCamera();
-          settleCamera({ center, zoom: clampZoom(zoom + zoomStep) });
-        }}
+        onShowPosition={() =>
+          getCurrentFix() ? camera.showPosition() : openSheet('gps')
+        }
+        onZoom={camera.zoomCamera}
       >
-        {target && (
-          <TargetCard target={target} onClose={() => setTarget(undefined)} />
+        {measurement && (
+          <MeasurementPanel
+            measurement={measurement}
+            onChange={onMeasurementChange}
+          />
         )}
-        <DistanceBadge liveCamera={liveCamera} isCompact={Boolean(target)} />
+        {target && (
+          <GuidancePanel
+            target={target}
+            record={guidance.record}
+            onStop={guidance.stopGuidance}
+          />
+        )}
+        {!camera.isFollowing && (
+          <DistanceBadge
+            liveCamera={liveCamera}
+            isCompact={Boolean(target ?? measurement)}
+            isPicking={isPicking}
+          />
+        )}
+        <FixWarningBadge />
+        {!isPicking && !target && !measurement && <PlaceBadge />}
       </MapControls>
       {sheetName === 'layers' && (
         <LayerSheet
           baseLayer={baseLayer}
-          onOpenOverlays={() => openSheet('overlays')}
+          onOpenSheet={openSheet}
           onClose={closeSheet}
         />
       )}
       {sheetName === 'filter' && (
         <FilterSheet
-          recordTypes={recordTypes}
-          onChange={setRecordTypes}
+          inputs={filterInputs}
+          onChange={setFilterInputs}
           onClose={closeSheet}
         />
       )}
       {sheetName === 'overlays' && (
         <OverlaySheet
-          onShowBounds={bounds => settleCamera(fitCamera(bounds, size))}
+          onShowBounds={bounds => moveCamera(fitCamera(bounds, size))}
+          onClose={closeSheet}
+        />
+      )}
+      {sheetName === 'baseMaps' && (
+        <BaseMapSheet
+          onShowBaseMap={baseMap => {
+            baseLayer.selectLayer('offline');
+            moveCamera(getBaseMapCamera(baseMap, size));
+            closeSheet();
+          }}
           onClose={closeSheet}
         />
       )}
       {sheetName === 'goTo' && (
         <GoToSheet
           crosshair={viewport.center}
-          onSubmit={newTarget => {
-            setTarget(newTarget);
-            settleCamera(
-              selectInitialCamera({ target: newTarget }, getCurrentFix(), size),
-            );
+          onSubmit={({ lat, lng }) => {
+            guidance.startGuidance({ lat, lng });
             closeSheet();
           }}
           onClose={closeSheet}
         />
       )}
-      {sheetName === 'gps' && <GpsSheet onClose={closeSheet} />}
+      {sheetName === 'tools' && (
+        <ToolSheet onStart={onMeasurementChange} onClose={closeSheet} />
+      )}
+      {sheetName === 'gps' && (
+        <GpsSheet onFix={camera.showPosition} onClose={closeSheet} />
+      )}
     </>
   );
 }

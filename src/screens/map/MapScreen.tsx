@@ -1,95 +1,157 @@
-import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { useQuery } from '@tanstack/react-query';
+import { memo, useRef, useState } from 'react';
+import { View } from 'react-native';
 import { FooterButton } from '../../components/ui/Button';
 import { IconButton } from '../../components/ui/IconButton';
-import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
-import { useResultSender } from '../../context/ScreenResultContext';
-import type { Coordinates } from '../../domain/geo/location';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import { useFormatContext } from '../../context/PreferencesContext';
+import { useServices } from '../../context/ServicesContext';
+import type { MapCamera } from '../../domain/map/viewport';
+import { useGuidance } from '../../hooks/map/useGuidance';
+import { usePointPicker } from '../../hooks/map/usePointPicker';
+import { useDeviceState } from '../../hooks/settings/useDeviceState';
+import { useLayoutSize } from '../../hooks/ui/useLayoutSize';
+import type { Store } from '../../hooks/ui/useStore';
+import { useOutletNotices } from '../../hooks/ui/useNotices';
 import type { RouteProps } from '../../navigation/routes';
-import { loadContentBounds } from '../../repositories/mapRecordRepository';
+import { loadContentBounds } from '../../repositories/map/mapRecordRepository';
+import {
+  MAP_LAYER_ENTRY,
+  MEASUREMENT_ENTRY,
+} from '../../repositories/settings/deviceStateRepository';
 import { createStyleHook } from '../../theme/usePalette';
-import { MapContent, type MapContentHandle } from './MapContent';
+import { MapContent, type SheetName } from './MapContent';
+import { MeasurementFooter } from './measure/MeasurementFooter';
 
-export function MapScreen({ route, navigation }: RouteProps<'Map'>) {
-  const styles = useStyles();
-  const { t } = useTranslation();
-  const { center, target, resultId } = route.params ?? {};
-  const sendCoordinates = useResultSender('coordinates');
-  const contentRef = useRef<MapContentHandle>(null);
-  const [size, onLayout] = useLayoutSize();
-  const boundsQuery = useDatabaseQuery('mapContentBounds', loadContentBounds);
+interface HeaderButtonsProps {
+  hasTools: boolean;
+  onOpenSheet(sheetName: SheetName): void;
+}
 
-  function pickPoint(coordinates: Coordinates) {
-    // A second tap during the transition must not close the form as well.
-    if (resultId && navigation.isFocused()) {
-      sendCoordinates(resultId, coordinates);
-      navigation.goBack();
-    }
-  }
-
+const HeaderButtons = memo(function HeaderButtonsContent({
+  hasTools,
+  onOpenSheet,
+}: HeaderButtonsProps) {
+  const { t } = useFormatContext();
   return (
-    <Screen
-      title={t(resultId ? 'map.pickTitle' : 'map.title')}
-      headerAction={
+    <>
+      <IconButton
+        icon="shapes-outline"
+        accessibilityLabel={t('map.overlays')}
+        onPress={() => onOpenSheet('overlays')}
+        testID="map-overlays"
+      />
+      {hasTools && (
         <>
           <IconButton
-            icon="shapes-outline"
-            accessibilityLabel={t('map.overlays')}
-            onPress={() => contentRef.current?.openSheet('overlays')}
-            testID="map-overlays"
+            icon="navigate-outline"
+            accessibilityLabel={t('map.goTo')}
+            onPress={() => onOpenSheet('goTo')}
+            testID="map-go-to"
           />
-          {!resultId && (
-            <IconButton
-              icon="navigate-outline"
-              accessibilityLabel={t('map.goTo')}
-              onPress={() => contentRef.current?.openSheet('goTo')}
-              testID="map-go-to"
-            />
-          )}
+          <IconButton
+            icon="crop-outline"
+            accessibilityLabel={t('mapTools.title')}
+            onPress={() => onOpenSheet('tools')}
+            testID="map-tools"
+          />
         </>
+      )}
+    </>
+  );
+});
+
+/** Holds a notice back until the map can show it. The screen's own outlet would resize the map. */
+function NoticeHolder() {
+  useOutletNotices('content');
+  return null;
+}
+
+export function MapScreen({ route }: RouteProps<'Map'>) {
+  const styles = useStyles();
+  const { t } = useFormatContext();
+  const { center, bounds, minZoom, resultId } = route.params ?? {};
+  const pickCenter = usePointPicker(resultId);
+  const cameraRef = useRef<Store<MapCamera>>(null);
+  const [size, onLayout] = useLayoutSize();
+  const { database } = useServices();
+  const { data: contentBounds } = useQuery({
+    queryKey: ['mapContentBounds'],
+    queryFn: () => loadContentBounds(database),
+    throwOnError: true,
+  });
+  const isMapReady = size !== null && contentBounds !== undefined;
+  // A sheet that is requested earlier opens with the map.
+  const [sheetName, setSheetName] = useState<SheetName | null>(null);
+  // These load beside the bounds, so that the map does not render again for each.
+  const guidance = useGuidance();
+  useDeviceState(MAP_LAYER_ENTRY);
+  const [storedMeasurement = null, setMeasurement] =
+    useDeviceState(MEASUREMENT_ENTRY);
+  const measurement = resultId ? null : storedMeasurement;
+  const getCamera = () => cameraRef.current!.getValue();
+
+  const footer = resultId ? (
+    <FooterButton
+      label={t('map.usePoint')}
+      icon="checkmark"
+      isDisabled={!isMapReady}
+      onPress={() => pickCenter(getCamera())}
+      testID="map-use-point"
+    />
+  ) : (
+    measurement && (
+      <MeasurementFooter
+        measurement={measurement}
+        onChange={setMeasurement}
+        isMapReady={isMapReady}
+        getCamera={getCamera}
+      />
+    )
+  );
+  return (
+    <Screen
+      title={
+        measurement
+          ? t(`mapTools.${measurement.kind}Title`)
+          : t(resultId ? 'map.pickTitle' : 'map.title')
       }
-      footer={
-        resultId && (
-          <FooterButton
-            label={t('map.usePoint')}
-            icon="checkmark"
-            onPress={() =>
-              contentRef.current && pickPoint(contentRef.current.getCenter())
-            }
-            testID="map-use-point"
-          />
-        )
+      headerAction={
+        <HeaderButtons
+          hasTools={!resultId && !measurement}
+          onOpenSheet={setSheetName}
+        />
       }
+      footer={footer}
     >
       <View onLayout={onLayout} style={styles.map} testID="map-view">
-        <QueryState query={boundsQuery}>
-          {contentBounds =>
-            size && (
-              <MapContent
-                ref={contentRef}
-                size={size}
-                subject={{
-                  center,
-                  target,
-                  contentBounds,
-                  isPicking: Boolean(resultId),
-                }}
-                onPickPoint={pickPoint}
-              />
-            )
-          }
-        </QueryState>
+        {isMapReady ? (
+          <MapContent
+            cameraRef={cameraRef}
+            size={size}
+            subject={{
+              center,
+              minZoom,
+              contentBounds: bounds ?? contentBounds,
+              isPicking: Boolean(resultId),
+            }}
+            guidance={guidance}
+            sheetName={sheetName}
+            onSheetChange={setSheetName}
+            measurement={measurement}
+            onMeasurementChange={setMeasurement}
+            onProposePoint={camera =>
+              pickCenter(camera, { needsConfirmation: true })
+            }
+          />
+        ) : (
+          <NoticeHolder />
+        )}
       </View>
     </Screen>
   );
 }
 
-const useStyles = createStyleHook(colors =>
-  StyleSheet.create({
-    map: { flex: 1, overflow: 'hidden', backgroundColor: colors.secondSurface },
-  }),
-);
+const useStyles = createStyleHook(colors => ({
+  map: { flex: 1, overflow: 'hidden', backgroundColor: colors.secondSurface },
+}));

@@ -1,15 +1,39 @@
 import computeDestinationPoint from 'geolib/es/computeDestinationPoint';
 import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { MapGroup, MapMarker } from '../../adapters/map';
-import { MapDot } from '../../components/map/MapDot';
-import { TargetMarker, TARGET_LAYOUT } from '../../components/map/TargetMarker';
-import type { Coordinates } from '../../domain/geo/location';
-import { useGps } from '../../hooks/useGps';
+import { createDotMarker, MapDot } from '../../components/map/MapSymbols';
+import type { Coordinates } from '../../domain/location/location';
+import { useGps } from '../../hooks/location/useGps';
 import type { ShapeColors } from '../../theme/mapColors';
+import { sizes, spacing } from '../../theme/tokens';
 
+const RING_SIZE = spacing.xl;
 const DOT_SIZE = 18;
 const CIRCLE_SEGMENT_COUNT = 60;
 const TARGET_LINE_WIDTH = 3;
+
+/** A ring, which stays visible around the tip of a record's pin. */
+function TargetMarker({
+  colors: { strokeColor, fillColor },
+}: {
+  colors: ShapeColors;
+}) {
+  return (
+    <View
+      style={[
+        styles.ring,
+        { borderColor: strokeColor, backgroundColor: fillColor },
+      ]}
+    >
+      <MapDot
+        size={spacing.sm}
+        color={strokeColor}
+        testID="map-target-marker"
+      />
+    </View>
+  );
+}
 
 function createCircle(center: Coordinates, radiusM: number): Coordinates[] {
   return Array.from({ length: CIRCLE_SEGMENT_COUNT }, (_, index) => {
@@ -24,7 +48,7 @@ function createCircle(center: Coordinates, radiusM: number): Coordinates[] {
 
 /** Returns the user's position with its accuracy circle, and the line from there to target. */
 export function usePositionGroup(
-  target: Coordinates | undefined,
+  target: Coordinates | null | undefined,
   colors: ShapeColors,
 ): MapGroup {
   const { fix } = useGps();
@@ -32,26 +56,21 @@ export function usePositionGroup(
     const markers: MapMarker[] = [];
     if (target) {
       markers.push({
-        ...TARGET_LAYOUT,
         key: 'target',
         coordinates: target,
         view: <TargetMarker colors={colors} />,
+        size: { width: RING_SIZE, height: RING_SIZE },
+        anchorY: 0.5,
       });
     }
     if (fix) {
-      markers.push({
-        key: 'position',
-        coordinates: fix,
-        view: (
-          <MapDot
-            size={DOT_SIZE}
-            color={colors.strokeColor}
-            testID="map-position"
-          />
-        ),
-        size: { width: DOT_SIZE, height: DOT_SIZE },
-        anchorY: 0.5,
-      });
+      markers.push(
+        createDotMarker('position', fix, {
+          size: DOT_SIZE,
+          color: colors.strokeColor,
+          testID: 'map-position',
+        }),
+      );
     }
     const shapes = {
       ...colors,
@@ -62,3 +81,13 @@ export function usePositionGroup(
     return { key: 'position', shapes, markers };
   }, [fix, target, colors]);
 }
+
+const styles = StyleSheet.create({
+  ring: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RING_SIZE / 2,
+    borderWidth: sizes.accentEdge,
+  },
+});

@@ -1,31 +1,39 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { MapGroup, MapMarker } from '../../adapters/map';
 import { ClusterPin, MapPin, PIN_LAYOUT } from '../../components/map/MapPin';
+import { useFormatContext } from '../../context/PreferencesContext';
 import { useServices } from '../../context/ServicesContext';
-import type { RecordCluster } from '../../domain/map/clusters';
+import type { MapFilter, RecordCluster } from '../../domain/map/clusters';
 import type { Viewport } from '../../domain/map/viewport';
-import type { RecordType } from '../../domain/records/record';
-import { loadRecordClusters } from '../../repositories/mapClusterRepository';
-import { RECORD_ICONS } from '../../theme/recordIcons';
+import { loadRecordClusters } from '../../repositories/map/mapClusterRepository';
+import { listDamagedRecordIds } from '../../repositories/records/recordRepository';
 
 function createRecordMarker(
   cluster: RecordCluster,
+  isDamaged: boolean,
   onPress: () => void,
   t: TFunction,
 ): MapMarker {
-  const { coordinates, recordId, recordCount, recordTypes } = cluster;
+  const { coordinates, recordId, recordCount, recordTypes, isRelease } =
+    cluster;
   const [type] = recordTypes;
   if (recordId && type) {
+    const recordName = isRelease
+      ? t('map.releasePoint')
+      : t(`recordNames.${type}`);
     return {
       ...PIN_LAYOUT,
-      key: recordId,
+      key: [recordId, isRelease, isDamaged].join(),
       coordinates,
-      view: <MapPin icon={RECORD_ICONS[type]} color={type} />,
+      view: (
+        <MapPin recordType={type} isRelease={isRelease} isDamaged={isDamaged} />
+      ),
       button: {
-        accessibilityLabel: t(`recordNames.${type}`),
+        accessibilityLabel: isDamaged
+          ? t('damage.pinLabel', { recordName })
+          : recordName,
         testID: 'map-pin',
         onPress,
       },
@@ -47,24 +55,38 @@ function createRecordMarker(
 /** Returns the pins and clusters in viewport. The previous ones stay until the query ends. */
 export function useRecordGroup(
   viewport: Viewport,
-  recordTypes: readonly RecordType[],
+  filter: MapFilter,
   onPress: (cluster: RecordCluster) => void,
 ): MapGroup {
   const { database } = useServices();
-  const { t } = useTranslation();
+  const { t } = useFormatContext();
   const { data: clusters } = useQuery({
-    queryKey: ['recordClusters', viewport, recordTypes],
-    queryFn: () => loadRecordClusters(database, viewport, recordTypes),
+    queryKey: ['recordClusters', viewport, filter],
+    queryFn: () => loadRecordClusters(database, viewport, filter),
     placeholderData: keepPreviousData,
     // A map without pins would read as "no records here", so the screen shows the error.
     throwOnError: true,
   });
+  // A second query, so that validating the records does not delay their pins.
+  const pinIds = (clusters ?? []).flatMap(({ recordId }) => recordId ?? []);
+  const { data: damagedIds } = useQuery({
+    queryKey: ['damagedPins', pinIds],
+    queryFn: () => listDamagedRecordIds(database, pinIds),
+    // The usual result then renders no marker again.
+    select: ids => (ids.length > 0 ? ids : undefined),
+    placeholderData: keepPreviousData,
+  });
   const markers = useMemo(
     () =>
       (clusters ?? []).map(cluster =>
-        createRecordMarker(cluster, () => onPress(cluster), t),
+        createRecordMarker(
+          cluster,
+          damagedIds?.some(id => id === cluster.recordId) ?? false,
+          () => onPress(cluster),
+          t,
+        ),
       ),
-    [clusters, onPress, t],
+    [clusters, damagedIds, onPress, t],
   );
   return { key: 'records', markers };
 }

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { ChipsField } from '../../components/forms/ChipsField';
-import { DateOrTimeField } from '../../components/forms/DateFields';
+import { DateTimeField } from '../../components/forms/DateFields';
+import { useFormatContext } from '../../context/PreferencesContext';
 
 const REASONS = ['correction', 'transfer'] as const;
 
@@ -19,7 +19,7 @@ export function PostingChangeFields({
   value,
   onChange,
 }: PostingChangeFieldsProps) {
-  const { t } = useTranslation();
+  const { t } = useFormatContext();
   return (
     <>
       <ChipsField<PostingChange['reason']>
@@ -35,7 +35,7 @@ export function PostingChangeFields({
         isRequired
       />
       {value.reason === 'transfer' && (
-        <DateOrTimeField
+        <DateTimeField
           mode="date"
           name="effectiveFrom"
           label={t('profile.effectiveFrom')}

@@ -1,13 +1,56 @@
+import { useMemo } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { PickerField } from '../../components/forms/PickerField';
+import {
+  SuggestionField,
+  type SuggestionInputProps,
+} from '../../components/forms/SuggestionField';
 import { TextField } from '../../components/forms/TextField';
-import type { ProfileTextFieldName } from '../../domain/forms/profileForm';
-import { DESIGNATIONS } from '../../domain/profile';
+import { useFormatContext } from '../../context/PreferencesContext';
+import { DESIGNATIONS } from '../../domain/profile/profile';
+import type { ProfileTextFieldName } from '../../domain/profile/profileForm';
+import {
+  listCircleSuggestions,
+  listDivisionSuggestions,
+  resolveCircleName,
+} from '../../domain/suggestions/officeSuggestions';
 import type { Suggestion } from '../../domain/suggestions/suggestion';
-import type { FieldNavigation } from '../../hooks/forms/useFieldNavigation';
-import type { ProfileFormState } from '../../hooks/forms/useProfileForm';
-import { CircleField, DivisionField } from './OfficeFields';
+import {
+  useIsFieldActive,
+  type FieldNavigation,
+} from '../../hooks/forms/useFieldNavigation';
+import type { ProfileFormState } from '../../hooks/profile/useProfileForm';
+
+function CircleField(fieldProps: SuggestionInputProps) {
+  const { language } = useFormatContext();
+  const circles = useMemo(() => listCircleSuggestions(language), [language]);
+  return (
+    <SuggestionField {...fieldProps} shortcuts={circles} candidates={circles} />
+  );
+}
+
+/** Offers the divisions of circleName as chips, and searches those of every circle. */
+function DivisionField({
+  circleName,
+  ...fieldProps
+}: SuggestionInputProps & { circleName: string }) {
+  const { language } = useFormatContext();
+  const allDivisions = useMemo(
+    () => listDivisionSuggestions(language),
+    [language],
+  );
+  const circleDivisions = useMemo(
+    () => listDivisionSuggestions(language, circleName),
+    [language, circleName],
+  );
+  return (
+    <SuggestionField
+      {...fieldProps}
+      shortcuts={circleDivisions}
+      candidates={[...circleDivisions, ...allDivisions]}
+    />
+  );
+}
 
 /** Where the keyboard's Next key leads. */
 const NEXT_NAMES: Partial<Record<ProfileTextFieldName, ProfileTextFieldName>> =
@@ -33,7 +76,7 @@ export function ProfileField({
   form: { control, values, setValue },
   fieldNavigation,
 }: ProfileFieldProps) {
-  const { t } = useTranslation();
+  const { t } = useFormatContext();
   const { field, fieldState } = useController({ control, name });
   const fieldProps = {
     name,
@@ -50,15 +93,15 @@ export function ProfileField({
   };
   const officeProps = {
     ...inputProps,
-    isActive: fieldNavigation.activeName === name,
+    isActive: useIsFieldActive(fieldNavigation, name),
     onChoose: inputProps.onSubmitEditing,
     onMatchesShown: () => fieldNavigation.revealField(name),
   };
 
-  function chooseDivision({ detail: circleName }: Suggestion) {
-    if (circleName && values.circle.trim() === '') {
-      setValue('circle', circleName, { shouldValidate: true });
-    }
+  function chooseDivision(division: Suggestion) {
+    setValue('circle', resolveCircleName(values.circle, division), {
+      shouldValidate: true,
+    });
     officeProps.onChoose();
   }
 

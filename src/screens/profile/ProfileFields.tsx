@@ -1,23 +1,33 @@
+import type { PropsWithChildren } from 'react';
 import { Controller } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MoreDetailsSection } from '../../components/forms/FormSection';
 import { SwitchField } from '../../components/forms/SwitchField';
-import { AppText } from '../../components/ui/AppText';
-import type { ProfileTextFieldName } from '../../domain/forms/profileForm';
-import { isBeatRequired, isRangeRequired } from '../../domain/profile';
-import type { FieldNavigation } from '../../hooks/forms/useFieldNavigation';
-import type { ProfileFormState } from '../../hooks/forms/useProfileForm';
+import { MutedText } from '../../components/ui/AppText';
+import { Column } from '../../components/ui/Layout';
+import { ScrollBody } from '../../components/ui/Screen';
+import { useFormatContext } from '../../context/PreferencesContext';
+import { isBeatRequired, isRangeRequired } from '../../domain/profile/profile';
+import type { ProfileTextFieldName } from '../../domain/profile/profileForm';
+import { useFieldNavigation } from '../../hooks/forms/useFieldNavigation';
+import type { ProfileFormState } from '../../hooks/profile/useProfileForm';
 import { ProfileField } from './ProfileField';
 
 interface ProfileFieldsProps {
   form: ProfileFormState;
-  fieldNavigation: FieldNavigation;
+  /** Leaves out the fields that describe the person. */
+  isPostingOnly?: boolean;
 }
 
-export function ProfileFields({ form, fieldNavigation }: ProfileFieldsProps) {
+/** The scrolling body of a sheet. children appear above the fields. */
+export function ProfileFields({
+  form,
+  isPostingOnly,
+  children,
+}: PropsWithChildren<ProfileFieldsProps>) {
+  const fieldNavigation = useFieldNavigation();
   const { control, values, invalidFieldNames } = form;
-  const { t } = useTranslation();
+  const { t } = useFormatContext();
   const missingLabels = invalidFieldNames.map(name =>
     t(
       name === 'confirmedStaff'
@@ -40,39 +50,44 @@ export function ProfileFields({ form, fieldNavigation }: ProfileFieldsProps) {
   }
 
   return (
-    <>
-      {renderField('name', true)}
-      {renderField('designation', true)}
-      {renderField('staffId', true)}
-      {renderField('circle', true)}
-      {renderField('division', true)}
-      {renderField('range', isRangeRequired(values.designation))}
-      {renderField('beat', isBeatRequired(values.designation))}
-      <MoreDetailsSection
-        hasContent={Boolean(values.round || values.headquarters)}
-      >
-        {renderField('round', false)}
-        {renderField('headquarters', false)}
-      </MoreDetailsSection>
-      <Controller
-        control={control}
-        name="confirmedStaff"
-        render={({ field: { name, value, onChange } }) => (
-          <SwitchField
-            name={name}
-            label={t('profile.confirmedStaff')}
-            value={value}
-            onChange={onChange}
+    <ScrollBody {...fieldNavigation.scrollProps} testID="profile-scroll">
+      <Column ref={fieldNavigation.contentRef} collapsable={false} gap="gap">
+        {children}
+        {!isPostingOnly && renderField('name', true)}
+        {renderField('designation', true)}
+        {!isPostingOnly && renderField('staffId', true)}
+        {renderField('circle', true)}
+        {renderField('division', true)}
+        {renderField('range', isRangeRequired(values.designation))}
+        {renderField('beat', isBeatRequired(values.designation))}
+        <MoreDetailsSection
+          isForcedOpen={Boolean(values.round || values.headquarters)}
+        >
+          {renderField('round', false)}
+          {renderField('headquarters', false)}
+        </MoreDetailsSection>
+        {!isPostingOnly && (
+          <Controller
+            control={control}
+            name="confirmedStaff"
+            render={({ field: { name, value, onChange } }) => (
+              <SwitchField
+                name={name}
+                label={t('profile.confirmedStaff')}
+                value={value}
+                onChange={onChange}
+              />
+            )}
           />
         )}
-      />
-      {missingLabels.length > 0 && (
-        <AppText variant="small" color="mutedText" testID="profile-missing">
-          {t('profile.missingFields', {
-            fieldLabels: missingLabels.join(', '),
-          })}
-        </AppText>
-      )}
-    </>
+        {missingLabels.length > 0 && (
+          <MutedText testID="profile-missing">
+            {t('profile.missingFields', {
+              fieldLabels: missingLabels.join(', '),
+            })}
+          </MutedText>
+        )}
+      </Column>
+    </ScrollBody>
   );
 }

@@ -1,22 +1,24 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type GestureResponderEvent } from 'react-native';
 import Modal from 'react-native-modal';
 import { LanguageField } from '../../components/profile/LanguageField';
-import { AppText } from '../../components/ui/AppText';
-import { ErrorBanner } from '../../components/ui/Banner';
-import { FooterButton } from '../../components/ui/Button';
+import { MutedText } from '../../components/ui/AppText';
+import { SubmitButton } from '../../components/ui/Button';
 import { ScrollBody } from '../../components/ui/Screen';
 import { SheetPanel } from '../../components/ui/Sheet';
-import { useDialog } from '../../context/DialogContext';
+import { useFormatContext } from '../../context/PreferencesContext';
 import { toLocalDate } from '../../domain/time/dateTime';
-import { useFieldNavigation } from '../../hooks/forms/useFieldNavigation';
-import { useProfileForm } from '../../hooks/forms/useProfileForm';
+import { useProfileDraft } from '../../hooks/profile/useProfileDraft';
+import {
+  useProfileForm,
+  useTransferDateCheck,
+} from '../../hooks/profile/useProfileForm';
+import { useDiscardQuestion } from '../../hooks/ui/useDestructiveQuestions';
+import { useNotices } from '../../hooks/ui/useNotices';
+import { usePressGuard } from '../../hooks/ui/usePressGuard';
 import { useAction } from '../../hooks/useAction';
-import { useNotices } from '../../hooks/useNotices';
-import { spacing } from '../../theme/tokens';
-import { saveProfile } from '../../usecases/saveProfile';
+import { saveProfile } from '../../usecases/profile/saveProfile';
 import { PostingChangeFields, type PostingChange } from './PostingChangeFields';
 import { ProfileFields } from './ProfileFields';
 
@@ -30,18 +32,20 @@ export function ProfileModal({
   onClose,
   children,
 }: PropsWithChildren<ProfileModalProps>) {
-  const { t } = useTranslation();
+  const { t } = useFormatContext();
   const isFocused = useIsFocused();
-  const showDialog = useDialog();
+  const confirmTransferDate = useTransferDateCheck();
+  const confirmDiscard = useDiscardQuestion();
   const { showNotice } = useNotices();
+  const acceptPress = usePressGuard();
   const form = useProfileForm();
-  const fieldNavigation = useFieldNavigation();
+  const deleteDraft = useProfileDraft(form, !onClose);
   const saveAction = useAction(saveProfile);
   const [postingChange, setPostingChange] = useState<PostingChange | null>(
     null,
   );
 
-  function submitForm() {
+  async function submitForm() {
     if (form.needsPostingReason && !postingChange) {
       setPostingChange({ reason: '', transferDate: toLocalDate(new Date()) });
     } else if (form.details) {
@@ -49,10 +53,14 @@ export function ProfileModal({
         postingChange?.reason === 'transfer'
           ? postingChange.transferDate
           : undefined;
+      if (transferDate && !(await confirmTransferDate(transferDate))) {
+        return;
+      }
       saveAction.mutate(
         { details: form.details, transferDate },
         {
           onSuccess() {
+            deleteDraft();
             showNotice(t('profile.saved'));
             onClose?.();
           },
@@ -62,33 +70,21 @@ export function ProfileModal({
   }
 
   async function goBack() {
-    const request = {
-      title: t('form.discardTitle'),
-      message: t('profile.discardMessage'),
-      confirmLabel: t('form.discard'),
-      cancelLabel: t('form.keep'),
-    };
     if (postingChange) {
       setPostingChange(null);
-    } else if (
-      onClose &&
-      (!form.isDirty || (await showDialog(request)) === 'confirm')
-    ) {
+    } else if (onClose && (!form.isDirty || (await confirmDiscard()))) {
       onClose();
     }
   }
 
   const footer = (
-    <>
-      {saveAction.error && <ErrorBanner error={saveAction.error} />}
-      <FooterButton
-        label={t('common.save')}
-        isDisabled={!form.details || postingChange?.reason === ''}
-        isBusy={saveAction.isPending}
-        onPress={submitForm}
-        testID="profile-save"
-      />
-    </>
+    <SubmitButton
+      error={saveAction.error}
+      isDisabled={!form.details || postingChange?.reason === ''}
+      isBusy={saveAction.isPending}
+      onPress={submitForm}
+      testID="profile-save"
+    />
   );
 
   return (
@@ -100,7 +96,9 @@ export function ProfileModal({
       animationIn="fadeIn"
       animationOut="fadeOut"
       onBackButtonPress={goBack}
-      onBackdropPress={goBack}
+      onBackdropPress={(event?: GestureResponderEvent) =>
+        acceptPress(event) && goBack()
+      }
       style={styles.modal}
     >
       <SheetPanel
@@ -108,33 +106,23 @@ export function ProfileModal({
         onClose={onClose && goBack}
         footer={footer}
       >
-        <ScrollBody {...fieldNavigation.scrollProps} testID="profile-scroll">
-          {postingChange ? (
+        {postingChange ? (
+          <ScrollBody>
             <PostingChangeFields
               value={postingChange}
               onChange={setPostingChange}
             />
-          ) : (
-            <View
-              ref={fieldNavigation.contentRef}
-              collapsable={false}
-              style={styles.content}
-            >
-              <LanguageField />
-              {children}
-              <AppText variant="small" color="mutedText">
-                {t('profile.introduction')}
-              </AppText>
-              <ProfileFields form={form} fieldNavigation={fieldNavigation} />
-            </View>
-          )}
-        </ScrollBody>
+          </ScrollBody>
+        ) : (
+          <ProfileFields form={form}>
+            <LanguageField />
+            {children}
+            <MutedText>{t('profile.introduction')}</MutedText>
+          </ProfileFields>
+        )}
       </SheetPanel>
     </Modal>
   );
 }
 
-const styles = StyleSheet.create({
-  modal: { margin: 0 },
-  content: { gap: spacing.gap },
-});
+const styles = StyleSheet.create({ modal: { margin: 0 } });

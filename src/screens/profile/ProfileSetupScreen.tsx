@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/ui/AppText';
 import { Icon } from '../../components/ui/Icon';
 import { Button } from '../../components/ui/Button';
+import { useFormatContext } from '../../context/PreferencesContext';
 import type { RouteProps } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens';
 import { createStyleHook } from '../../theme/usePalette';
@@ -11,7 +11,7 @@ import { ProfileModal } from './ProfileModal';
 
 /** The first launch: the profile popup, which gives way to Home once a profile exists. */
 export function ProfileSetupScreen({ navigation }: RouteProps<'ProfileSetup'>) {
-  const { t } = useTranslation();
+  const { t } = useFormatContext();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   return (
@@ -35,16 +35,14 @@ export function ProfileSetupScreen({ navigation }: RouteProps<'ProfileSetup'>) {
   );
 }
 
-const useStyles = createStyleHook(colors =>
-  StyleSheet.create({
-    backdrop: { flex: 1, backgroundColor: colors.accentSurface },
-    // The part of the screen that the popup leaves free.
-    brand: {
-      height: '15%',
-      flexDirection: 'row',
-      alignItems: 'center',
-      justifyContent: 'center',
-      gap: spacing.sm,
-    },
-  }),
-);
+const useStyles = createStyleHook(colors => ({
+  backdrop: { flex: 1, backgroundColor: colors.accentSurface },
+  // The part of the screen that the popup leaves free.
+  brand: {
+    height: '15%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+}));

@@ -1,15 +1,16 @@
-import { AppText } from '../../components/ui/AppText';
+import { AppText, MutedText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
+import { CardList } from '../../components/ui/CardList';
 import { WrapRow } from '../../components/ui/Chip';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { QueryState } from '../../components/ui/QueryState';
-import { Screen, ScrollBody } from '../../components/ui/Screen';
+import { Screen } from '../../components/ui/Screen';
 import { useFormatContext } from '../../context/PreferencesContext';
 import type { Draft } from '../../domain/forms/draft';
-import { summarizeDraft } from '../../domain/forms/summarizeDraft';
+import { summarizeDraft } from '../../domain/forms/draft';
 import { formatDateTime } from '../../domain/time/formatDate';
-import { useDraftDiscarder, useDrafts } from '../../hooks/useDrafts';
+import { useDraftDiscarder, useDrafts } from '../../hooks/forms/useDrafts';
 import type { RouteProps } from '../../navigation/routes';
 
 export function DraftsScreen({ route, navigation }: RouteProps<'Drafts'>) {
@@ -21,11 +22,9 @@ export function DraftsScreen({ route, navigation }: RouteProps<'Drafts'>) {
   function renderDraft(draft: Draft) {
     const { recordType, recordId } = draft;
     return (
-      <Card key={recordId} testID="draft-row">
+      <Card testID="draft-row">
         <AppText variant="bodyStrong">{summarizeDraft(draft, t)}</AppText>
-        <AppText variant="small" color="mutedText">
-          {formatDateTime(draft.createdAt, language)}
-        </AppText>
+        <MutedText>{formatDateTime(draft.createdAt, language)}</MutedText>
         <WrapRow>
           <Button
             label={t('drafts.resume')}
@@ -53,7 +52,11 @@ export function DraftsScreen({ route, navigation }: RouteProps<'Drafts'>) {
             ({ recordType }) => !selectedType || recordType === selectedType,
           );
           return drafts.length > 0 ? (
-            <ScrollBody>{drafts.map(renderDraft)}</ScrollBody>
+            <CardList
+              items={drafts}
+              getKey={draft => draft.recordId}
+              renderCard={renderDraft}
+            />
           ) : (
             <EmptyState icon="create-outline" message={t('drafts.empty')} />
           );

@@ -1,18 +1,20 @@
-import { useTranslation } from 'react-i18next';
-import { BackupHeading } from '../../components/backup/BackupHeading';
 import { BackupTaskRow } from '../../components/backup/BackupTaskRow';
 import { RestoreRows } from '../../components/backup/RestoreRows';
+import { SectionHeading } from '../../components/ui/AppText';
 import { ErrorBanner } from '../../components/ui/Banner';
 import { FooterButton } from '../../components/ui/Button';
+import { WrapRow } from '../../components/ui/Chip';
 import { LinkRow } from '../../components/ui/LinkRow';
 import { Screen, ScrollBody } from '../../components/ui/Screen';
-import { useDialog } from '../../context/DialogContext';
+import { useFormatContext } from '../../context/PreferencesContext';
 import { useAdapters } from '../../context/ServicesContext';
 import { toAppError } from '../../domain/errors';
-import { useNotices } from '../../hooks/useNotices';
-import { createRecoveryTarget } from '../../services/recovery/createRecoveryTarget';
-import { quarantineDatabase } from '../../services/recovery/keptFiles';
-import { exportRecoveryFiles } from '../../usecases/exportRecoveryFiles';
+import { useDeleteQuestion } from '../../hooks/ui/useDestructiveQuestions';
+import { useNotices } from '../../hooks/ui/useNotices';
+import { createRecoveryTarget } from '../../services/backup/restore/restoreTarget';
+import { moveToKeptDatabases } from '../../services/recovery/keptDatabases';
+import { exportRecoveryFiles } from '../../usecases/recovery/exportRecoveryFiles';
+import { ShareErrorLogButton } from '../settings/ShareErrorLogButton';
 
 interface RecoveryScreenProps {
   error: unknown;
@@ -22,24 +24,19 @@ interface RecoveryScreenProps {
 
 /** Shown instead of the app while the database is closed. None of its actions deletes a file. */
 export function RecoveryScreen({ error, onRetry }: RecoveryScreenProps) {
-  const { t } = useTranslation();
+  const { t } = useFormatContext();
   const adapters = useAdapters();
-  const showDialog = useDialog();
-  const { showError } = useNotices();
+  const confirmAndDelete = useDeleteQuestion();
+  const { showNotice } = useNotices();
   const { code } = toAppError(error);
 
-  async function confirmEmptyStart() {
-    const answer = await showDialog({
+  const confirmEmptyStart = () =>
+    confirmAndDelete({
       title: t('recovery.startEmptyTitle'),
       message: t('recovery.startEmptyMessage'),
       confirmLabel: t('recovery.startEmpty'),
-      isDestructive: true,
+      onDelete: () => moveToKeptDatabases(adapters).then(onRetry),
     });
-    if (answer === 'confirm') {
-      await quarantineDatabase(adapters);
-      onRetry();
-    }
-  }
 
   const footer = (
     <FooterButton
@@ -54,7 +51,7 @@ export function RecoveryScreen({ error, onRetry }: RecoveryScreenProps) {
         <ErrorBanner error={error} />
         {code !== 'storageFull' && (
           <>
-            <BackupHeading title={t('recovery.exportTitle')} />
+            <SectionHeading title={t('recovery.exportTitle')} />
             <BackupTaskRow
               name="recovery-export"
               subtitle={t('recovery.exportFilesHint')}
@@ -62,26 +59,32 @@ export function RecoveryScreen({ error, onRetry }: RecoveryScreenProps) {
                 exportRecoveryFiles(adapters, task, { isDatabaseClosed: true })
               }
             />
-            <BackupHeading title={t('backup.restoreTitle')} />
+            <SectionHeading title={t('backup.restoreTitle')} />
             <RestoreRows
               target={createRecoveryTarget(adapters)}
-              onRestored={onRetry}
+              onRestored={() => {
+                showNotice(t('backup.restoredNotice'));
+                onRetry();
+              }}
             />
           </>
         )}
         {code === 'databaseDamaged' && (
           <>
-            <BackupHeading title={t('recovery.noBackupTitle')} />
+            <SectionHeading title={t('recovery.noBackupTitle')} />
             <LinkRow
               icon="refresh-outline"
               iconColor="danger"
               title={t('recovery.startEmpty')}
               subtitle={t('recovery.startEmptyHint')}
-              onPress={() => confirmEmptyStart().catch(showError)}
+              onPress={confirmEmptyStart}
               testID="recovery-start-empty"
             />
           </>
         )}
+        <WrapRow>
+          <ShareErrorLogButton variant="plain" />
+        </WrapRow>
       </ScrollBody>
     </Screen>
   );

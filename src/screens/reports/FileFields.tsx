@@ -1,15 +1,17 @@
-import { useTranslation } from 'react-i18next';
 import { SegmentedField } from '../../components/forms/SegmentedField';
 import { SwitchField } from '../../components/forms/SwitchField';
+import { ReportLanguageField } from '../../components/profile/LanguageField';
+import { MutedText } from '../../components/ui/AppText';
+import { useFormatContext } from '../../context/PreferencesContext';
 import {
   GIRTH_CLASS_WIDTHS_CM,
+  listReportedTypes,
   REPORT_FORMATS,
 } from '../../domain/reports/reportRequest';
-import { LANGUAGE_NAMES, LANGUAGES } from '../../i18n/messages';
-import type { ReportFormProps } from './reportFormProps';
+import type { ReportFormProps } from './PeriodFields';
 
 function AbstractFields({ form, onChange }: ReportFormProps) {
-  const { t } = useTranslation();
+  const { t } = useFormatContext();
   return (
     <>
       <SegmentedField
@@ -33,49 +35,35 @@ function AbstractFields({ form, onChange }: ReportFormProps) {
   );
 }
 
-export function FileFields({ form, onChange }: ReportFormProps) {
-  const { t } = useTranslation();
-  const isPdf = form.format === 'pdf';
-  const isSingleRecord = form.recordId !== undefined;
+export function FileFields(props: ReportFormProps) {
+  const { form, onChange } = props;
+  const { t } = useFormatContext();
+  const hasAbstract =
+    form.format === 'pdf' &&
+    form.recordId === undefined &&
+    listReportedTypes(form.type).includes('tree');
   return (
     <>
-      <SegmentedField
-        name="format"
-        label={t('reports.format')}
-        hint={t(`reports.${form.format}Hint`)}
-        options={REPORT_FORMATS.map(value => ({
-          value,
-          label: t(`reports.${value}Format`),
-        }))}
-        value={form.format}
-        onChange={format => onChange({ format })}
-      />
-      <SegmentedField
-        name="reportLanguage"
-        label={t('reports.language')}
-        options={LANGUAGES.map(value => ({
-          value,
-          label: LANGUAGE_NAMES[value],
-        }))}
+      {form.type === 'pack' ? (
+        <MutedText>{t('reports.packFormatHint')}</MutedText>
+      ) : (
+        <SegmentedField
+          name="format"
+          label={t('reports.format')}
+          hint={t(`reports.${form.format}Hint`)}
+          options={REPORT_FORMATS.map(value => ({
+            value,
+            label: t(`reports.${value}Format`),
+          }))}
+          value={form.format}
+          onChange={format => onChange({ format })}
+        />
+      )}
+      <ReportLanguageField
         value={form.language}
         onChange={language => onChange({ language })}
       />
-      {isPdf && !isSingleRecord && form.type === 'tree' && (
-        <AbstractFields form={form} onChange={onChange} />
-      )}
-      {form.format !== 'kml' && (
-        <SwitchField
-          name="omitsCoordinates"
-          label={t('reports.omitCoordinates')}
-          hint={
-            isPdf && isSingleRecord
-              ? t('reports.omitCoordinatesHint')
-              : undefined
-          }
-          value={form.omitsCoordinates}
-          onChange={omitsCoordinates => onChange({ omitsCoordinates })}
-        />
-      )}
+      {hasAbstract && <AbstractFields {...props} />}
     </>
   );
 }

@@ -1,59 +1,72 @@
-import { ChipsField } from '../../components/forms/ChipsField';
-import { DateRangeFields } from '../../components/forms/DateRangeFields';
-import { FieldFrame } from '../../components/forms/FieldFrame';
-import { WrapRow } from '../../components/ui/Chip';
+import {
+  ChipsField,
+  createRecordTypeOption,
+} from '../../components/forms/ChipsField';
+import { DateRangeFields } from '../../components/records/DateRangeSheet';
 import { useFormatContext } from '../../context/PreferencesContext';
 import { RECORD_TYPES } from '../../domain/records/record';
-import { REPORT_PERIODS } from '../../domain/reports/reportForm';
+import type { ReportForm } from '../../domain/reports/reportForm';
+import type { DateRange } from '../../domain/time/dateRange';
 import { formatDateRange } from '../../domain/time/formatDate';
-import { RecordTypeChip } from '../../components/records/RecordTypeChip';
-import { CompartmentFilter, StatusFilter } from './ReportFilters';
-import type { ReportFormProps } from './reportFormProps';
 
-/** The record type, the dates and the filters of a report over a period. */
-export function PeriodFields({ form, onChange }: ReportFormProps) {
+export interface ReportFormProps {
+  form: ReportForm;
+  /** The dates of form.period. */
+  dateRange: DateRange;
+  onChange(changes: Partial<ReportForm>): void;
+}
+
+/** The years come last, so that `custom` is in view without scrolling. */
+const PERIOD_NAMES = [
+  'thisMonth',
+  'lastMonth',
+  'custom',
+  'financialYear',
+  'lastFinancialYear',
+] as const;
+
+/** The record type and the dates of a report over a period. */
+export function PeriodFields({ form, dateRange, onChange }: ReportFormProps) {
   const { t, language } = useFormatContext();
-  const isCustom = form.period === 'custom';
+  const periodName = typeof form.period === 'string' ? form.period : 'custom';
+  const isCustom = periodName === 'custom';
   return (
     <>
-      <FieldFrame name="recordType" label={t('reports.recordType')}>
-        <WrapRow
-          role="radiogroup"
-          aria-label={t('reports.recordType')}
-          testID="field-recordType"
-        >
-          {RECORD_TYPES.map(type => (
-            <RecordTypeChip
-              key={type}
-              type={type}
-              isSelected={type === form.type}
-              onPress={() => onChange({ type })}
-              testID={`field-recordType-${type}`}
-            />
-          ))}
-        </WrapRow>
-      </FieldFrame>
+      <ChipsField<ReportForm['type']>
+        name="recordType"
+        label={t('reports.recordType')}
+        hint={form.type === 'pack' ? t('reports.packHint') : undefined}
+        options={[
+          {
+            value: 'pack',
+            label: t('reports.pack'),
+            icon: 'documents-outline',
+          },
+          ...RECORD_TYPES.map(type => createRecordTypeOption(type, t)),
+        ]}
+        value={form.type}
+        onChange={type => onChange({ type })}
+      />
       <ChipsField
         name="period"
         label={t('reports.period')}
-        hint={isCustom ? undefined : formatDateRange(form.dateRange, language)}
-        options={REPORT_PERIODS.map(value => ({
+        hint={isCustom ? undefined : formatDateRange(dateRange, language)}
+        options={PERIOD_NAMES.map(value => ({
           value,
           label: t(`dateRanges.${value}`),
         }))}
-        value={form.period}
-        onChange={period => onChange({ period })}
+        value={periodName}
+        onChange={name =>
+          onChange({ period: name === 'custom' ? dateRange : name })
+        }
+        isSingleLine
       />
       {isCustom && (
         <DateRangeFields
-          value={form.dateRange}
-          onChange={dateRange => onChange({ dateRange })}
+          value={dateRange}
+          onChange={period => onChange({ period })}
         />
       )}
-      {form.type === 'tree' && (
-        <CompartmentFilter form={form} onChange={onChange} />
-      )}
-      <StatusFilter form={form} onChange={onChange} />
     </>
   );
 }

@@ -1,21 +1,21 @@
 import { useDeferredValue, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { RecordCard } from '../../components/records/RecordCard';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { QueryState } from '../../components/ui/QueryState';
 import { SearchBox } from '../../components/ui/SearchBox';
 import { Sheet } from '../../components/ui/Sheet';
-import type { FieldRecord } from '../../domain/records/record';
+import { useFormatContext } from '../../context/PreferencesContext';
 import type { RecordSelection } from '../../domain/reports/recordSelection';
-import { useRecordPages } from '../../hooks/useRecordPages';
-import { RECORD_ICONS } from '../../theme/recordIcons';
-import { spacing } from '../../theme/tokens';
-import { loadNextPage } from '../../hooks/loadNextPage';
+import {
+  loadNextPage,
+  useRecordPages,
+} from '../../hooks/records/useRecordPages';
+import { RECORD_ICONS, spacing } from '../../theme/tokens';
 
 interface RecordPickerSheetProps {
   selection: RecordSelection;
-  onPick(record: FieldRecord): void;
+  onPick(recordId: string): void;
   onClose(): void;
 }
 
@@ -24,7 +24,7 @@ export function RecordPickerSheet({
   onPick,
   onClose,
 }: RecordPickerSheetProps) {
-  const { t } = useTranslation();
+  const { t } = useFormatContext();
   const [typedText, setTypedText] = useState('');
   const searchText = useDeferredValue(typedText);
   const pagesQuery = useRecordPages({ ...selection, searchText });

@@ -1,17 +1,21 @@
-import { useTranslation } from 'react-i18next';
 import { FieldFrame } from '../../components/forms/FieldFrame';
 import { PickerField } from '../../components/forms/PickerField';
 import { Chip, WrapRow } from '../../components/ui/Chip';
+import { useFormatContext } from '../../context/PreferencesContext';
+import { toggleOption } from '../../domain/collections';
 import type { OptionValue } from '../../domain/records/definition';
 import { getDefinition } from '../../domain/records/record';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
-import { listCompartments } from '../../repositories/compartmentRepository';
-import type { ReportFormProps } from './reportFormProps';
-import { toggleOption } from '../../domain/toggleOption';
+import { listCompartments } from '../../repositories/trees/treeRepository';
+import type { ReportFormProps } from './PeriodFields';
 
-export function CompartmentFilter({ form, onChange }: ReportFormProps) {
-  const { t } = useTranslation();
-  const { compartment = '', dateRange } = form;
+export function CompartmentFilter({
+  form,
+  dateRange,
+  onChange,
+}: ReportFormProps) {
+  const { t } = useFormatContext();
+  const { compartment = '' } = form;
   const { data: names = [] } = useDatabaseQuery(
     'compartments',
     listCompartments,
@@ -35,8 +39,11 @@ export function CompartmentFilter({ form, onChange }: ReportFormProps) {
 
 /** Renders nothing for a record type without a status. */
 export function StatusFilter({ form, onChange }: ReportFormProps) {
-  const { t } = useTranslation();
-  const options = getDefinition(form.type).status?.options ?? [];
+  const { t } = useFormatContext();
+  const options =
+    form.type === 'pack'
+      ? []
+      : (getDefinition(form.type).status?.options ?? []);
   const { statuses = [] } = form;
   if (options.length === 0) {
     return null;

@@ -1,109 +1,94 @@
-import { useIsMutating } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import {
+  ReadyStatus,
+  ReportActions,
+} from '../../components/reports/ReportActions';
+import { ReportStatus } from '../../components/reports/ReportStatus';
+import { TaskProgress } from '../../components/tasks/TaskProgress';
 import { ErrorBanner } from '../../components/ui/Banner';
-import { Button, FooterButton } from '../../components/ui/Button';
-import { ProgressBar } from '../../components/ui/ProgressBar';
-import type { RecordSelection } from '../../domain/reports/recordSelection';
-import type { GenerationState } from '../../hooks/reports/useReportGeneration';
+import { FooterButton } from '../../components/ui/Button';
+import { useFormatContext } from '../../context/PreferencesContext';
+import { sumBy } from '../../domain/numbers';
+import { formatTypeCounts } from '../../domain/reports/reportFields';
+import type { ReportRequest } from '../../domain/reports/reportRequest';
+import type { ReportTask } from '../../hooks/reports/useReportTask';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
-import { countMatchingRecords } from '../../repositories/recordListRepository';
-import { RECORD_ICONS } from '../../theme/recordIcons';
-import { spacing } from '../../theme/tokens';
-import { FooterStatus } from './FooterStatus';
-import { ReadyFooter } from './ReadyFooter';
+import { countReportEntries } from '../../services/reports/planRegisters';
 
-interface MatchCountProps {
-  selection: RecordSelection;
-  missingDateCount: number;
+interface ReportFooterProps {
+  task: ReportTask;
+  request: ReportRequest;
 }
 
-interface ReportFooterProps extends MatchCountProps {
-  state: GenerationState;
-  onGenerate(): void;
-  onReset(): void;
-}
-
-function MatchCount({ selection, missingDateCount }: MatchCountProps) {
-  const { t } = useTranslation();
-  const { data: count, error } = useDatabaseQuery(
-    'matchingRecordCount',
-    countMatchingRecords,
-    selection,
-  );
+function EntryCount({ request }: { request: ReportRequest }) {
+  const { t } = useFormatContext();
+  const {
+    data: entryCounts = [],
+    isPending,
+    error,
+  } = useDatabaseQuery('reportEntryCounts', countReportEntries, request);
   if (error) {
     return <ErrorBanner error={error} />;
   }
-  const countText =
-    count === undefined
-      ? t('common.loading')
-      : t('reports.matchCount', { count });
+  if (entryCounts.length === 0) {
+    return (
+      <ReportStatus
+        icon={isPending ? 'documents-outline' : 'warning-outline'}
+        color={isPending ? 'mutedText' : 'warning'}
+        title={t(isPending ? 'common.loading' : 'errors.reportEmpty')}
+        testID="report-count"
+      />
+    );
+  }
   return (
-    <FooterStatus
-      icon={count === 0 ? 'warning-outline' : RECORD_ICONS[selection.type]}
-      color={count === 0 ? 'warning' : selection.type}
-      title={count === 0 ? t('errors.reportEmpty') : countText}
-      warning={
-        count && missingDateCount > 0
-          ? t('reports.missingDates', { count: missingDateCount })
-          : undefined
+    <ReportStatus
+      icon="documents-outline"
+      color="accent"
+      title={t('reports.matchCount', {
+        count: sumBy(entryCounts, entry => entry.count),
+      })}
+      detail={
+        request.selection.type === 'pack'
+          ? formatTypeCounts(entryCounts, t)
+          : ''
       }
       testID="report-count"
     />
   );
 }
 
-export function ReportFooter({
-  state,
-  onGenerate,
-  onReset,
-  ...countProps
-}: ReportFooterProps) {
-  const { t } = useTranslation();
-  // A leave date that is still being written would cancel the report when it is saved.
-  const isWriting = useIsMutating() > 0;
-  if (state.status === 'ready') {
-    return <ReadyFooter report={state.report} onFailure={onReset} />;
+export function ReportFooter({ task, request }: ReportFooterProps) {
+  const { t } = useFormatContext();
+  if (task.result) {
+    return (
+      <>
+        <ReadyStatus report={task.result} />
+        <ReportActions
+          files={task.result.files}
+          canView={request.format === 'pdf'}
+          onFailure={task.discard}
+        />
+      </>
+    );
   }
-  // Cancel does not take the place of Generate, where a double tap would reach it.
   return (
     <>
-      {state.status === 'idle' && <MatchCount {...countProps} />}
-      {state.status === 'failed' && <ErrorBanner error={state.error} />}
-      {state.status === 'running' && (
-        <View style={styles.progressRow}>
-          <View style={styles.progress}>
-            <ProgressBar
-              label={t('reports.generating')}
-              fraction={state.fraction}
-            />
-          </View>
-          <Button
-            label={t('common.cancel')}
-            variant="plain"
-            onPress={onReset}
-            testID="report-cancel"
-          />
-        </View>
+      {!task.isRunning && !task.error && <EntryCount request={request} />}
+      {task.error && <ErrorBanner error={task.error} />}
+      {task.isRunning && (
+        <TaskProgress
+          label={t('reports.generating')}
+          fraction={task.progress ?? 0}
+          onCancel={task.discard}
+          cancelTestID="report-cancel"
+        />
       )}
       <FooterButton
         label={t('reports.generate')}
         icon="document-text-outline"
-        isBusy={state.status === 'running'}
-        isDisabled={isWriting}
-        onPress={onGenerate}
+        isBusy={task.isRunning}
+        onPress={() => task.start(request)}
         testID="report-generate"
       />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  progressRow: {
-    width: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-  },
-  progress: { flex: 1 },
-});

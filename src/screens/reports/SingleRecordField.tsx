@@ -1,13 +1,12 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RecordCard } from '../../components/records/RecordCard';
 import { Button } from '../../components/ui/Button';
 import { LinkRow } from '../../components/ui/LinkRow';
-import { getPeriodSelection } from '../../domain/reports/reportForm';
+import { useFormatContext } from '../../context/PreferencesContext';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
-import { loadRecordWithPhotos } from '../../repositories/recordRepository';
+import { loadRecordWithPhotos } from '../../repositories/records/recordRepository';
+import type { ReportFormProps } from './PeriodFields';
 import { RecordPickerSheet } from './RecordPickerSheet';
-import type { ReportFormProps } from './reportFormProps';
 
 interface ChosenRecordProps {
   recordId: string;
@@ -31,9 +30,17 @@ function ChosenRecord({ recordId, onPress }: ChosenRecordProps) {
 }
 
 /** Narrows the report to one record, or shows the chosen one. */
-export function SingleRecordField({ form, onChange }: ReportFormProps) {
-  const { t } = useTranslation();
+export function SingleRecordField({
+  form,
+  dateRange,
+  onChange,
+}: ReportFormProps) {
+  const { t } = useFormatContext();
   const [isPicking, setIsPicking] = useState(false);
+  const { type, statuses, compartment } = form;
+  if (type === 'pack') {
+    return null;
+  }
   return (
     <>
       {form.recordId === undefined ? (
@@ -61,10 +68,10 @@ export function SingleRecordField({ form, onChange }: ReportFormProps) {
       )}
       {isPicking && (
         <RecordPickerSheet
-          selection={getPeriodSelection(form)}
-          onPick={({ id }) => {
+          selection={{ type, dateRange, statuses, compartment }}
+          onPick={recordId => {
             setIsPicking(false);
-            onChange({ recordId: id });
+            onChange({ recordId });
           }}
           onClose={() => setIsPicking(false)}
         />

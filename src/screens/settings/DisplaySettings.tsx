@@ -1,25 +1,27 @@
-import { useTranslation } from 'react-i18next';
 import { PickerField } from '../../components/forms/PickerField';
 import { SegmentedField } from '../../components/forms/SegmentedField';
 import { LanguageField } from '../../components/profile/LanguageField';
-import { AppText } from '../../components/ui/AppText';
+import { SectionHeading } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
-import { usePreferences } from '../../context/PreferencesContext';
-import { formatCoordinates } from '../../domain/geo/formatCoordinates';
+import {
+  useFormatContext,
+  usePreferences,
+} from '../../context/PreferencesContext';
+import { formatCoordinates } from '../../domain/location/formatCoordinates';
 import {
   COLOR_SCHEMES,
   COORDINATE_FORMATS,
   GIRTH_UNITS,
   type Preferences,
-} from '../../domain/preferences';
-import { usePreferenceUpdater } from '../../hooks/usePreferenceUpdater';
+} from '../../domain/settings/preferences';
+import { usePreferenceUpdater } from '../../hooks/settings/usePreferenceUpdater';
 
 const EXAMPLE_COORDINATES = { lat: 21.1243, lng: 70.8242 };
 
-type ChoiceName = Exclude<keyof Preferences, 'language'>;
+type ChoiceName = 'colorScheme' | 'coordinateFormat' | 'girthUnit';
 
 export function DisplaySettings() {
-  const { t } = useTranslation();
+  const { t } = useFormatContext();
   const preferences = usePreferences();
   const updatePreferences = usePreferenceUpdater();
 
@@ -39,9 +41,7 @@ export function DisplaySettings() {
 
   return (
     <>
-      <AppText role="heading" variant="bodyStrong">
-        {t('settings.display')}
-      </AppText>
+      <SectionHeading title={t('settings.display')} />
       <Card>
         <LanguageField />
         <SegmentedField {...getFieldProps('colorScheme', COLOR_SCHEMES)} />

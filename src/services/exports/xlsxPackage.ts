@@ -6,7 +6,18 @@ const CONTENT_TYPE_PREFIX =
   'application/vnd.openxmlformats-officedocument.spreadsheetml';
 
 export const SPREADSHEET_NAMESPACE = `${SCHEMA_ROOT}/spreadsheetml/2006/main`;
-export const WORKSHEET_PATH = 'xl/worksheets/sheet1.xml';
+export const WORKBOOK_PATH = 'xl/workbook.xml';
+
+/** A worksheet of a workbook. filterRange is like `A1:C9`. */
+export interface SheetEntry {
+  name: string;
+  filterRange: string;
+}
+
+/** Relative to the directory `xl`. */
+export function getWorksheetPath(sheetIndex: number): string {
+  return `worksheets/sheet${sheetIndex + 1}.xml`;
+}
 
 /** quotePrefix keeps text from becoming a formula or a number when its cell is edited. */
 const CELL_FORMATS = {
@@ -42,33 +53,61 @@ function buildStyleSheet(): string {
 </styleSheet>`;
 }
 
-function buildRelationships(targetsByType: Record<string, string>): string {
-  const relationships = Object.entries(targetsByType).map(
+function buildRelationships(
+  targets: readonly (readonly [type: string, target: string])[],
+): string {
+  const relationships = targets.map(
     ([type, target], index) =>
       `<Relationship Id="rId${index + 1}" Type="${RELATIONSHIP_NAMESPACE}/${type}" Target="${target}"/>`,
   );
   return `<Relationships xmlns="${SCHEMA_ROOT}/package/2006/relationships">${relationships.join('')}</Relationships>`;
 }
 
-/** Returns the XML of every part of a one-sheet workbook except the worksheet, by path. */
-export function buildPackageParts(sheetName: string): Record<string, string> {
+/** Without the defined name of a filter's range, older Excel is reported to crash on Sort. */
+function buildWorkbook(sheets: readonly SheetEntry[]): string {
+  const sheetElements = sheets.map(
+    ({ name }, index) =>
+      `<sheet name="${escapeMarkup(name)}" sheetId="${index + 1}" r:id="rId${index + 1}"/>`,
+  );
+  const definedNames = sheets.map(({ name, filterRange }, index) => {
+    const absoluteRange = filterRange.replace(/[A-Z]+|\d+/g, '$$$&');
+    const reference = `'${name.replace(/'/g, "''")}'!${absoluteRange}`;
+    return `<definedName name="_xlnm._FilterDatabase" localSheetId="${index}" hidden="1">${escapeMarkup(reference)}</definedName>`;
+  });
+  return `<workbook xmlns="${SPREADSHEET_NAMESPACE}" xmlns:r="${RELATIONSHIP_NAMESPACE}">
+<bookViews><workbookView/></bookViews>
+<sheets>${sheetElements.join('')}</sheets>
+<definedNames>${definedNames.join('')}</definedNames>
+</workbook>`;
+}
+
+/** Returns the XML of every part but the worksheets, by path. sharedStrings are `si` elements. */
+export function buildPackageParts(
+  sheets: readonly SheetEntry[],
+  sharedStrings: readonly string[],
+): Record<string, string> {
+  const targets = [
+    ...sheets.map(
+      (_sheet, index) => ['worksheet', getWorksheetPath(index)] as const,
+    ),
+    ['styles', 'styles.xml'] as const,
+    ['sharedStrings', 'sharedStrings.xml'] as const,
+  ];
+  const overrides = targets.map(
+    ([type, target]) =>
+      `<Override PartName="/xl/${target}" ContentType="${CONTENT_TYPE_PREFIX}.${type}+xml"/>`,
+  );
   return {
     '[Content_Types].xml': `<Types xmlns="${SCHEMA_ROOT}/package/2006/content-types">
 <Default Extension="rels" ContentType="application/vnd.openxmlformats-package.relationships+xml"/>
 <Default Extension="xml" ContentType="application/xml"/>
-<Override PartName="/xl/workbook.xml" ContentType="${CONTENT_TYPE_PREFIX}.sheet.main+xml"/>
-<Override PartName="/xl/styles.xml" ContentType="${CONTENT_TYPE_PREFIX}.styles+xml"/>
-<Override PartName="/${WORKSHEET_PATH}" ContentType="${CONTENT_TYPE_PREFIX}.worksheet+xml"/>
+<Override PartName="/${WORKBOOK_PATH}" ContentType="${CONTENT_TYPE_PREFIX}.sheet.main+xml"/>
+${overrides.join('')}
 </Types>`,
-    '_rels/.rels': buildRelationships({ officeDocument: 'xl/workbook.xml' }),
-    'xl/workbook.xml': `<workbook xmlns="${SPREADSHEET_NAMESPACE}" xmlns:r="${RELATIONSHIP_NAMESPACE}">
-<bookViews><workbookView/></bookViews>
-<sheets><sheet name="${escapeMarkup(sheetName)}" sheetId="1" r:id="rId1"/></sheets>
-</workbook>`,
-    'xl/_rels/workbook.xml.rels': buildRelationships({
-      worksheet: 'worksheets/sheet1.xml',
-      styles: 'styles.xml',
-    }),
+    '_rels/.rels': buildRelationships([['officeDocument', WORKBOOK_PATH]]),
+    'xl/_rels/workbook.xml.rels': buildRelationships(targets),
     'xl/styles.xml': buildStyleSheet(),
+    'xl/sharedStrings.xml': `<sst xmlns="${SPREADSHEET_NAMESPACE}">${sharedStrings.join('')}</sst>`,
+    [WORKBOOK_PATH]: buildWorkbook(sheets),
   };
 }

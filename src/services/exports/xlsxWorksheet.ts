@@ -1,22 +1,9 @@
-import { millisecondsInDay } from 'date-fns/constants';
-import type {
-  ExportColumn,
-  ExportValue,
-} from '../../domain/reports/exportColumns';
+import type { ExportColumn } from '../../domain/fields/codec';
+import { getColumnName } from '../../domain/imports/sheet';
 import { getLocalDate, getLocalTime } from '../../domain/time/dateTime';
+import { EPOCH_DATE, toSerialDate } from '../../domain/time/serialDate';
 import { escapeMarkup } from '../reports/escapeMarkup';
-import { XML_DECLARATION, type ExportEncoder } from './exportEncoder';
-import {
-  getCellStyleIndex,
-  SPREADSHEET_NAMESPACE,
-  type CellStyleName,
-} from './xlsxPackage';
-
-/** Day 0 of Excel's 1900 date system. */
-const EPOCH_DATE = '1899-12-30';
-const EPOCH_MS = Date.parse(EPOCH_DATE);
-const SERIAL_DATE_SCALE = 1e10;
-const COLUMN_LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
+import { getCellStyleIndex, SPREADSHEET_NAMESPACE } from './xlsxPackage';
 
 /** In characters. */
 const COLUMN_WIDTHS: Record<ExportColumn['valueType'], number> = {
@@ -27,92 +14,106 @@ const COLUMN_WIDTHS: Record<ExportColumn['valueType'], number> = {
   time: 11,
   dateTime: 18,
 };
+/** These bound the table of shared strings. Any other text is written in its cell. */
+const MAX_SHARED_COUNT_PER_COLUMN = 256;
+const MAX_SHARED_TEXT_LENGTH = 500;
 
-/** Returns A for 0, Z for 25 and AA for 26. */
-function getColumnName(columnIndex: number): string {
-  const quotient = Math.floor(columnIndex / COLUMN_LETTERS.length);
-  const prefix = quotient > 0 ? getColumnName(quotient - 1) : '';
-  return prefix + COLUMN_LETTERS[columnIndex % COLUMN_LETTERS.length];
-}
-
-/** A cell has no time zone, so the local time is read as UTC and stays as it was entered. */
-function toSerialDate(localDate: string, localTime: string): number {
-  const timeMs = Date.parse(`${localDate}T${localTime}:00Z`);
-  const dayCount = (timeMs - EPOCH_MS) / millisecondsInDay;
-  // Rounded up, or a reader that truncates would show 00:15 as 00:14:59.999.
-  return Math.ceil(dayCount * SERIAL_DATE_SCALE) / SERIAL_DATE_SCALE;
-}
-
-function toCellNumber(text: string, style: CellStyleName): number | string {
-  switch (style) {
-    case 'date':
-      return toSerialDate(text, '00:00');
-    case 'time':
-      return toSerialDate(EPOCH_DATE, text);
-    case 'dateTime':
-      return toSerialDate(getLocalDate(text), getLocalTime(text));
-    default:
-      return text;
-  }
-}
-
-function encodeCell(
-  reference: string,
-  value: ExportValue,
-  style: CellStyleName,
-): string {
-  if (value === null) {
-    return '';
-  }
-  const attributes = `r="${reference}" s="${getCellStyleIndex(style)}"`;
-  if (style !== 'text' && style !== 'heading') {
-    return `<c ${attributes}><v>${toCellNumber(String(value), style)}</v></c>`;
-  }
+function encodeText(text: string): string {
   // Excel decodes _xHHHH_ as a character unless its underscore is itself encoded.
-  const text = escapeMarkup(String(value)).replace(
-    /_(?=x[0-9a-f]{4}_)/gi,
-    '_x005F_',
-  );
-  return `<c ${attributes} t="inlineStr"><is><t xml:space="preserve">${text}</t></is></c>`;
+  const content = escapeMarkup(text).replace(/_(?=x[0-9a-f]{4}_)/gi, '_x005F_');
+  return `<t${/\s/.test(content) ? ' xml:space="preserve"' : ''}>${content}</t>`;
+}
+
+/**
+ * Returns a function that encodes a cell from after its reference. Compression takes most of an
+ * export's time, so a repeated text is added to sharedStrings and written as its index.
+ */
+function createCellEncoder(
+  valueType: ExportColumn['valueType'] | 'heading',
+  sharedStrings: string[],
+): (value: string | number) => string {
+  const textStyle = `" s="${getCellStyleIndex(valueType === 'heading' ? 'heading' : 'text')}`;
+  const sharedCells = new Map<string, string>();
+
+  function encodeTextCell(text: string): string {
+    if (
+      sharedCells.size === MAX_SHARED_COUNT_PER_COLUMN ||
+      text.length > MAX_SHARED_TEXT_LENGTH
+    ) {
+      return `${textStyle}" t="inlineStr"><is>${encodeText(text)}</is></c>`;
+    }
+    const index = sharedStrings.push(`<si>${encodeText(text)}</si>`) - 1;
+    const cell = `${textStyle}" t="s"><v>${index}</v></c>`;
+    sharedCells.set(text, cell);
+    return cell;
+  }
+
+  function encodeDateCell(text: string): string {
+    const [date, time] =
+      valueType === 'time'
+        ? [EPOCH_DATE, text]
+        : [getLocalDate(text), getLocalTime(text)];
+    const style = valueType === 'time' ? 'time' : 'dateTime';
+    return `" s="${getCellStyleIndex(time ? style : 'date')}"><v>${toSerialDate(date, time || '00:00')}</v></c>`;
+  }
+
+  const isDate = ['date', 'time', 'dateTime'].includes(valueType);
+  return value => {
+    if (typeof value === 'number') {
+      return `"><v>${value}</v></c>`;
+    }
+    return isDate
+      ? encodeDateCell(value)
+      : (sharedCells.get(value) ?? encodeTextCell(value));
+  };
 }
 
 /** Encodes the XML of a worksheet whose heading row is frozen and has filters. */
-export function createWorksheetEncoder(
-  exportColumns: readonly ExportColumn[],
-): ExportEncoder {
+export function createWorksheetEncoder<Row>(
+  exportColumns: readonly Omit<ExportColumn<Row>, 'key'>[],
+  sharedStrings: string[],
+) {
   const columns = exportColumns.map((column, index) => ({
     ...column,
-    name: getColumnName(index),
-    style: column.valueType === 'longText' ? 'text' : column.valueType,
+    cellStart: `<c r="${getColumnName(index)}`,
+    encodeCell: createCellEncoder(column.valueType, sharedStrings),
   }));
   let rowNumber = 1;
+  const getFilterRange = () =>
+    `A1:${getColumnName(columns.length - 1)}${rowNumber}`;
   return {
-    encoding: 'utf8',
+    getFilterRange,
     encodeStart() {
       const widths = columns.map(
         ({ valueType }, index) =>
           `<col min="${index + 1}" max="${index + 1}" width="${COLUMN_WIDTHS[valueType]}" customWidth="1"/>`,
       );
-      const headings = columns.map(({ name, heading }) =>
-        encodeCell(`${name}1`, heading, 'heading'),
+      const encodeHeading = createCellEncoder('heading', sharedStrings);
+      const headings = columns.map(
+        ({ cellStart, heading }) => `${cellStart}1${encodeHeading(heading)}`,
       );
       return (
-        `${XML_DECLARATION}<worksheet xmlns="${SPREADSHEET_NAMESPACE}">` +
+        `<worksheet xmlns="${SPREADSHEET_NAMESPACE}">` +
         '<sheetViews><sheetView workbookViewId="0"><pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/></sheetView></sheetViews>' +
         `<cols>${widths.join('')}</cols><sheetData><row r="1">${headings.join('')}</row>`
       );
     },
-    encodeRecords: records =>
-      records
-        .map(record => {
-          rowNumber++;
-          const cells = columns.map(({ name, style, getValue }) =>
-            encodeCell(name + rowNumber, getValue(record), style),
-          );
-          return `<row r="${rowNumber}">${cells.join('')}</row>`;
-        })
-        .join(''),
+    encodeRows(rows: readonly Row[]) {
+      let xml = '';
+      for (const row of rows) {
+        const rowName = String(++rowNumber);
+        xml += `<row r="${rowName}">`;
+        for (const { cellStart, encodeCell, getValue } of columns) {
+          const value = getValue(row);
+          if (value !== null) {
+            xml += cellStart + rowName + encodeCell(value);
+          }
+        }
+        xml += '</row>';
+      }
+      return xml;
+    },
     encodeEnd: () =>
-      `</sheetData><autoFilter ref="A1:${getColumnName(columns.length - 1)}${rowNumber}"/></worksheet>`,
+      `</sheetData><autoFilter ref="${getFilterRange()}"/></worksheet>`,
   };
 }

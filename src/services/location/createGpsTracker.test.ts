@@ -22,12 +22,21 @@ async function leaveAndReturn(tracker) {
 }
 
 describe('freshness', () => {
-  it('never uses an old fix, however accurate it was', async () => {
+  it('keeps a fix current for 5 s and recent for 30 s, however accurate it was', async () => {
     const { gps, tracker } = await startTracker();
     gps.emitReading({ accuracyM: 4 });
-    await advanceTime(29999);
+    await advanceTime(4999);
     expect(tracker.getCurrentFix().accuracyM).toBe(4);
     await advanceTime(1);
+    expect(tracker.getCurrentFix()).toBeNull();
+    expect(tracker.getState()).toMatchObject({
+      status: 'searching',
+      fix: null,
+    });
+    await advanceTime(24999);
+    expect(tracker.getRecentFix().accuracyM).toBe(4);
+    await advanceTime(1);
+    expect(tracker.getRecentFix()).toBeNull();
     expect(tracker.getState()).toEqual({ status: 'searching', fix: null });
     await advanceTime(270000);
     expect(tracker.getCurrentFix()).toBeNull();
@@ -75,8 +84,9 @@ describe('lifetime', () => {
     await advanceTime(1000);
     tracker.acquireWatch();
     tracker.acquireWatch()();
-    await advanceTime(10000);
     expect(tracker.getState().status).toBe('fixed');
+    await advanceTime(10000);
+    expect(tracker.getRecentFix()).not.toBeNull();
     expect(gps.watchStartCount).toBe(1);
   });
 
@@ -124,6 +134,53 @@ describe('lifetime', () => {
     const { gps } = await startTracker({ checkPermission });
     await advanceTime(1000);
     expect(gps.watchStartCount).toBe(1);
+  });
+});
+
+describe('a background reference', () => {
+  const BACKGROUND = { runsInBackground: true };
+
+  it('keeps the one watch running, which then stops at once despite a screen', async () => {
+    const { gps, tracker } = await startTracker();
+    const releaseWatch = tracker.acquireWatch(BACKGROUND);
+    await leaveAndReturn(tracker);
+    tracker.setForeground(false);
+    const listener = jest.fn();
+    tracker.subscribe(listener);
+    gps.emitReading();
+    gps.emitReading();
+    expect(listener).toHaveBeenCalledTimes(2);
+    expect(gps.watchStartCount).toBe(1);
+    releaseWatch();
+    expect(gps.activeWatch).toBeNull();
+    expect(jest.getTimerCount()).toBe(0);
+  });
+
+  it('survives a second release of another reference', async () => {
+    const { gps, tracker, releaseWatch } = await startTracker();
+    tracker.acquireWatch(BACKGROUND);
+    releaseWatch();
+    releaseWatch();
+    await advanceTime(5000);
+    expect(gps.activeWatch).not.toBeNull();
+  });
+
+  it('shows no prompt while the app is away', async () => {
+    const gps = Object.assign(createFakeGps(), { permission: 'denied' });
+    const tracker = createGpsTracker(gps);
+    tracker.setForeground(false);
+    tracker.acquireWatch(BACKGROUND);
+    await advanceTime(5000);
+    expect(tracker.getState().status).toBe('denied');
+    expect(gps.promptCount).toBe(0);
+  });
+
+  it('becomes precise when the user returns from allowing that', async () => {
+    const { gps, tracker } = await startTracker({ permission: 'approximate' });
+    tracker.acquireWatch(BACKGROUND);
+    gps.permission = 'granted';
+    await leaveAndReturn(tracker);
+    expect(gps.activeWatch.isPrecise).toBe(true);
   });
 });
 

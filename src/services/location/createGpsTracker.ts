@@ -1,34 +1,25 @@
 import type { GpsReceiver } from '../../adapters/location';
 import type { Unsubscribe } from '../../adapters/platform';
 import {
-  isFixCurrent,
+  CURRENT_FIX_DURATION_MS,
+  MAX_FIX_AGE_MS,
   type GpsFix,
   type GpsState,
-} from '../../domain/geo/gpsFix';
-import { getMonotonicTimeMs } from './getMonotonicTimeMs';
+} from '../../domain/location/gpsFix';
+import { getMonotonicTimeMs } from './clock';
 import { startGpsSession } from './startGpsSession';
 
 /** Spans the gap between one screen releasing the watch and the next one acquiring it. */
 const RELEASE_DELAY_MS = 3000;
 const INITIAL_STATE: GpsState = { status: 'searching', fix: null };
 
-/** The app's one GPS watch, shared by reference counting. */
-export interface GpsTracker {
-  getState(): GpsState;
-  /** Returns the fix that is current at the time of the call, such as at the shutter. */
-  getCurrentFix(): GpsFix | null;
-  subscribe(listener: () => void): Unsubscribe;
-  /** Keeps the watch running until the returned function is called. */
-  acquireWatch(): Unsubscribe;
-  setForeground(isForeground: boolean): void;
-  /** Shows the prompt or the settings page that resolves the current status. */
-  requestAccess(): Promise<void>;
-}
+export type GpsTracker = ReturnType<typeof createGpsTracker>;
 
-export function createGpsTracker(receiver: GpsReceiver): GpsTracker {
+/** The app's one GPS watch, shared by reference counting. */
+export function createGpsTracker(receiver: GpsReceiver) {
   const listeners = new Set<() => void>();
+  const references = new Set<{ runsInBackground?: boolean }>();
   let state = INITIAL_STATE;
-  let referenceCount = 0;
   let isInForeground = true;
   let hasPrompted = false;
   let isPromptBlocked = false;
@@ -37,7 +28,11 @@ export function createGpsTracker(receiver: GpsReceiver): GpsTracker {
   let releaseTimer: ReturnType<typeof setTimeout> | undefined;
 
   function setState(newState: GpsState) {
-    if (newState.status !== state.status || newState.fix !== state.fix) {
+    if (
+      newState.status !== state.status ||
+      newState.fix !== state.fix ||
+      newState.agedFix !== state.agedFix
+    ) {
       state = newState;
       listeners.forEach(listener => listener());
     }
@@ -46,7 +41,7 @@ export function createGpsTracker(receiver: GpsReceiver): GpsTracker {
   function handleSessionState(newState: GpsState) {
     if (newState.status !== 'denied') {
       setState(newState);
-    } else if (hasPrompted) {
+    } else if (hasPrompted || !isInForeground) {
       setState({ status: isPromptBlocked ? 'blocked' : 'denied', fix: null });
     } else {
       // The only prompt without a tap in this launch. If it fails, the banner offers another.
@@ -54,16 +49,45 @@ export function createGpsTracker(receiver: GpsReceiver): GpsTracker {
     }
   }
 
-  function startSessionIfNeeded() {
-    if (referenceCount > 0 && isInForeground) {
-      stopCurrentSession ??= startGpsSession(receiver, handleSessionState);
-    }
+  /** Reads the clock, because the expiry timer fires late while the JavaScript thread is busy. */
+  function findFix(maxAgeMs: number): GpsFix | null {
+    const fix = state.fix ?? state.agedFix;
+    return fix && getMonotonicTimeMs() - fix.receivedAtMs < maxAgeMs
+      ? fix
+      : null;
+  }
+
+  function isWatchNeeded() {
+    return [...references].some(
+      ({ runsInBackground }) => isInForeground || runsInBackground,
+    );
   }
 
   function stopSession(newState: GpsState) {
     stopCurrentSession?.();
     stopCurrentSession = undefined;
     setState(newState);
+  }
+
+  /** Reads the permission again. */
+  function restartSession() {
+    stopSession({ status: state.status, fix: null });
+    updateSession();
+  }
+
+  function updateSession() {
+    clearTimeout(releaseTimer);
+    if (isWatchNeeded()) {
+      stopCurrentSession ??= startGpsSession(receiver, handleSessionState);
+    } else if (isInForeground && stopCurrentSession) {
+      releaseTimer = setTimeout(
+        () => stopSession(INITIAL_STATE),
+        RELEASE_DELAY_MS,
+      );
+    } else {
+      // Android runs no timer in the background.
+      stopSession(INITIAL_STATE);
+    }
   }
 
   function promptForPermission(): Promise<void> {
@@ -73,8 +97,7 @@ export function createGpsTracker(receiver: GpsReceiver): GpsTracker {
       .then(({ isBlocked }) => {
         isPromptBlocked = isBlocked;
         if (state.status !== 'fixed') {
-          stopSession({ status: state.status, fix: null });
-          startSessionIfNeeded();
+          restartSession();
         }
       })
       .finally(() => {
@@ -85,40 +108,37 @@ export function createGpsTracker(receiver: GpsReceiver): GpsTracker {
 
   return {
     getState: () => state,
-    // The expiry timer fires late while the JavaScript thread is busy.
-    getCurrentFix: () =>
-      state.fix && isFixCurrent(state.fix, getMonotonicTimeMs())
-        ? state.fix
-        : null,
-    subscribe(listener) {
+    /** Returns the fix that is current at the time of the call. */
+    getCurrentFix: () => findFix(CURRENT_FIX_DURATION_MS),
+    /** Returns the current or the aged fix. The caller must show the age of an aged one. */
+    getRecentFix: () => findFix(MAX_FIX_AGE_MS),
+    /** listener is called from the receiver's callback, once for each fix. */
+    subscribe(listener: () => void): Unsubscribe {
       listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    /**
+     * Keeps the watch running until the returned function is called. Unless runsInBackground is
+     * set, it stops while the app is in the background or unmounted.
+     */
+    acquireWatch(options?: { runsInBackground: boolean }): Unsubscribe {
+      const reference = { ...options };
+      references.add(reference);
+      updateSession();
       return () => {
-        listeners.delete(listener);
+        references.delete(reference);
+        updateSession();
       };
     },
-    acquireWatch() {
-      referenceCount += 1;
-      clearTimeout(releaseTimer);
-      startSessionIfNeeded();
-      return () => {
-        referenceCount -= 1;
-        if (referenceCount === 0 && stopCurrentSession) {
-          releaseTimer = setTimeout(
-            () => stopSession(INITIAL_STATE),
-            RELEASE_DELAY_MS,
-          );
-        }
-      };
-    },
-    setForeground(isForeground) {
+    setForeground(isForeground: boolean) {
       isInForeground = isForeground;
-      if (isForeground) {
-        startSessionIfNeeded();
-      } else {
-        clearTimeout(releaseTimer);
-        stopSession(INITIAL_STATE);
+      // A watch that ran on does not notice that precise location was allowed in the settings.
+      if (isForeground && state.status === 'approximate') {
+        restartSession();
       }
+      updateSession();
     },
+    /** Shows the prompt or the settings page that resolves the current status. */
     async requestAccess() {
       const { status } = state;
       if (status === 'locationOff') {

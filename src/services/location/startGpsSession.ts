@@ -2,11 +2,13 @@ import type { GpsReading, GpsReceiver } from '../../adapters/location';
 import type { Unsubscribe } from '../../adapters/platform';
 import {
   createGpsFix,
+  CURRENT_FIX_DURATION_MS,
   MAX_FIX_AGE_MS,
+  type GpsFix,
   type GpsState,
   type GpsStatus,
-} from '../../domain/geo/gpsFix';
-import { getMonotonicTimeMs } from './getMonotonicTimeMs';
+} from '../../domain/location/gpsFix';
+import { getMonotonicTimeMs } from './clock';
 
 /** Quick settings change the location switch without backgrounding the app, so it is polled. */
 const RETRY_INTERVAL_MS = 1000;
@@ -55,13 +57,25 @@ export function startGpsSession(
   }
 
   function startWatch(isPrecise: boolean) {
-    const reportNoFix = () =>
-      onState({ status: isPrecise ? 'searching' : 'approximate', fix: null });
+    const noFixState: GpsState = {
+      status: isPrecise ? 'searching' : 'approximate',
+      fix: null,
+    };
+    function reportAgedFix(agedFix: GpsFix) {
+      expiryTimer = setTimeout(
+        () => onState(noFixState),
+        agedFix.receivedAtMs + MAX_FIX_AGE_MS - getMonotonicTimeMs(),
+      );
+      onState({ ...noFixState, agedFix });
+    }
     function handleReading(reading: GpsReading) {
       const fix = createGpsFix(reading, getMonotonicTimeMs());
       if (fix) {
         clearTimeout(expiryTimer);
-        expiryTimer = setTimeout(reportNoFix, MAX_FIX_AGE_MS);
+        expiryTimer = setTimeout(
+          () => reportAgedFix(fix),
+          CURRENT_FIX_DURATION_MS,
+        );
         scheduleSilenceProbe();
         onState({ status: isPrecise ? 'fixed' : 'approximate', fix });
       }
@@ -72,7 +86,7 @@ export function startGpsSession(
       onInterrupted: () => scheduleReconnect('searching'),
     });
     scheduleSilenceProbe();
-    reportNoFix();
+    onState(noFixState);
   }
 
   async function readAvailability() {

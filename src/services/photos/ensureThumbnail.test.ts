@@ -22,10 +22,11 @@ import {
   saveTestRecord,
 } from '../../../test/support/recordFixtures';
 import { createTestImage, decodeImage } from '../../../test/support/testImages';
-import { writeDraft } from '../../repositories/draftRepository';
-import { deleteRecord } from '../../usecases/deleteRecord';
-import { saveProfile } from '../../usecases/saveProfile';
-import { sharePhoto } from '../../usecases/sharePhoto';
+import { writeDraft } from '../../repositories/forms/draftRepository';
+import { sharePhotos } from '../../usecases/photos/sharePhotos';
+import { saveProfile } from '../../usecases/profile/saveProfile';
+import { deleteRecord } from '../../usecases/records/changeRecords';
+import { endUndo } from '../storage/undo';
 import { ensureThumbnail } from './ensureThumbnail';
 
 let services;
@@ -46,7 +47,11 @@ async function addImage() {
 async function savePhoto() {
   const photo = await addImage();
   const record = await saveTestRecord(services, 'tree', {}, [photo]);
-  return { photo, record, path: services.photoStore.getPhotoPath(photo.id) };
+  return {
+    photo,
+    record,
+    path: services.fileStore.getFilePath('photo', photo.id),
+  };
 }
 
 it('makes a small copy once, and again when it is lost', async () => {
@@ -97,7 +102,7 @@ it.each([
   const { photo, path } = await savePhoto();
   damageFile(path);
   expect(await ensureThumbnail(services, photo.id)).toBeNull();
-  await expect(sharePhoto(services, photo)).rejects.toMatchObject({
+  await expect(sharePhotos(services, [photo])).rejects.toMatchObject({
     code: 'photoDamaged',
   });
 });
@@ -108,7 +113,7 @@ it('detects a truncated photo that only a draft holds', async () => {
     services.database,
     buildTestDraft('tree', { photos: [photo] }),
   );
-  truncateSync(services.photoStore.getPhotoPath(photo.id), 2000);
+  truncateSync(services.fileStore.getFilePath('photo', photo.id), 2000);
   expect(await ensureThumbnail(services, photo.id)).toBeNull();
 });
 
@@ -120,13 +125,12 @@ it('returns the photo itself when storage is full', async () => {
 
 it('leaves no thumbnail when its record is deleted at the same time', async () => {
   const { photo, record } = await savePhoto();
+  const undoId = await deleteRecord(services, record.id);
   await Promise.all([
     ensureThumbnail(services, photo.id),
-    deleteRecord(services, record.id),
+    endUndo(services, undoId),
   ]);
-  expect(existsSync(services.photoStore.getThumbnailPath(photo.id))).toBe(
-    false,
-  );
+  expect(existsSync(services.fileStore.getThumbnailPath(photo.id))).toBe(false);
 });
 
 it('shows and backs up a photo after the documents directory has moved', async () => {

@@ -1,40 +1,34 @@
-import { getParentDirectory } from '../../adapters/paths';
-import { THUMBNAIL_JPEG_OPTIONS } from '../../domain/images/photoLimits';
+import { THUMBNAIL_JPEG_OPTIONS } from '../../domain/photos/photo';
 import type { AppServices } from '../appServices';
+import { prepareOutputPath } from '../storage/directories';
 import { throwIfCancelled } from '../tasks/cancellation';
-import { findIntactPhotoPath } from './findIntactPhotoPath';
 
 /**
  * Returns the path of the cached thumbnail of photoId, which is created when missing, or null
  * when the photo is missing or damaged. An aborted signal drops a request that is still queued.
  */
 export async function ensureThumbnail(
-  services: AppServices,
+  { adapters: { files, imageResizer }, fileStore }: AppServices,
   photoId: string,
   signal?: AbortSignal,
 ): Promise<string | null> {
-  const {
-    adapters: { files, imageResizer },
-    photoStore,
-  } = services;
-  const targetPath = photoStore.getThumbnailPath(photoId);
+  const targetPath = fileStore.getThumbnailPath(photoId);
   if (await files.getFileSize(targetPath)) {
     return targetPath;
   }
   // The lock allows one decode at a time, and keeps a deletion from leaving a thumbnail behind.
-  return photoStore.runExclusive(async () => {
+  return fileStore.runExclusive(async () => {
     throwIfCancelled(signal);
     if (await files.getFileSize(targetPath)) {
       return targetPath;
     }
-    const sourcePath = await findIntactPhotoPath(services, photoId);
+    const sourcePath = await fileStore.findIntactPath('photo', photoId);
     if (!sourcePath) {
       return null;
     }
     try {
-      await files.createDirectory(getParentDirectory(targetPath));
       // A power cut can leave an empty file.
-      await files.removePath(targetPath);
+      await prepareOutputPath(files, targetPath);
       await imageResizer.resizeImage({
         sourcePath,
         targetPath,

@@ -3,18 +3,21 @@ import type { FileSystem } from '../../adapters/files';
 import type { PickedFile } from '../../adapters/platform';
 import { AppError } from '../../domain/errors';
 import {
+  type Photo,
+  type PhotoOrigin,
   BYTES_PER_MEGABYTE,
   MAX_IMPORT_MEGABYTES,
   MAX_IMPORT_MEGAPIXELS,
   STORED_JPEG_OPTIONS,
-} from '../../domain/images/photoLimits';
-import type { Photo } from '../../domain/photo';
+} from '../../domain/photos/photo';
 import { toDateTime } from '../../domain/time/dateTime';
 import type { AppServices } from '../appServices';
-import { assertSpaceForPhoto } from './assertSpaceForPhoto';
-import { readExifLocation } from './readExifLocation';
-import { readExifTime } from './readExifTime';
-import { readPixelCount } from './readImageTags';
+import { assertSpaceForPhoto } from '../storage/assertFreeSpace';
+import {
+  readExifLocation,
+  readExifTime,
+  readPixelCount,
+} from './readImageTags';
 
 const JPEG_BASE64_PREFIX = '/9j/';
 const JPEG_HEADER_BYTES = 256 * 1024;
@@ -31,9 +34,9 @@ async function readMetadataBytes(files: FileSystem, path: string) {
   );
 }
 
-/** Adds a resized copy of a picked file to the photo store, with its EXIF coordinates and time. */
+/** Adds a resized copy of a picked file to the file store, with its EXIF coordinates and time. */
 export async function importPhotoFile(
-  { adapters: { files, imageResizer }, photoStore }: AppServices,
+  { adapters: { files, imageResizer }, fileStore }: AppServices,
   { path }: PickedFile,
 ): Promise<Photo> {
   await assertSpaceForPhoto(files);
@@ -53,15 +56,19 @@ export async function importPhotoFile(
       limit: MAX_IMPORT_MEGAPIXELS,
     });
   }
-  const origin = {
+  const captureTime = readExifTime(bytes);
+  const origin: PhotoOrigin = {
     ...(readExifLocation(bytes) ?? { lat: null, lng: null }),
-    takenAt: readExifTime(bytes) ?? toDateTime(new Date()),
+    takenAt: captureTime ?? toDateTime(new Date()),
+    timeSource: captureTime ? 'capture' : 'import',
+    source: 'gallery',
   };
-  return photoStore.addPhoto(origin, targetPath =>
+  const file = await fileStore.addFile('photo', targetPath =>
     imageResizer.resizeImage({
       sourcePath: path,
       targetPath,
       ...STORED_JPEG_OPTIONS,
     }),
   );
+  return { ...file, ...origin };
 }

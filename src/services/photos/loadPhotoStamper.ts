@@ -1,17 +1,15 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 import type { Adapters } from '../../adapters';
-import type { FontFileName } from '../../adapters/platform';
-import {
-  calculateContainedRect,
-  type Size,
-} from '../../domain/images/imageSize';
-import { STORED_JPEG_OPTIONS } from '../../domain/images/photoLimits';
+import type { FontFileName } from '../../adapters/fonts';
+import { calculateContainedRect } from '../../domain/photos/imageSize';
+import { STORED_JPEG_OPTIONS } from '../../domain/photos/photo';
 import {
   calculateStampMetrics,
   STAMP_COLORS,
   STAMP_LINE_HEIGHT_RATIO,
   STAMP_MAX_LINE_COUNT,
-} from '../../domain/images/stamp';
+} from '../../domain/photos/stamp';
+import type { Size } from '../../domain/pixels';
 import { renderJpeg, requireResult } from './renderJpeg';
 
 /** In fallback order. The Gujarati font has no `±` or Devanagari. */

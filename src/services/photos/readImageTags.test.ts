@@ -1,9 +1,11 @@
 import fc from 'fast-check';
 import { readFileSync } from 'node:fs';
 import { createTestImage } from '../../../test/support/testImages';
-import { readExifLocation } from './readExifLocation';
-import { readExifTime } from './readExifTime';
-import { readPixelCount } from './readImageTags';
+import {
+  readExifLocation,
+  readExifTime,
+  readPixelCount,
+} from './readImageTags';
 
 const readFixture = name => readFileSync(`test/fixtures/exif-gps/${name}.jpg`);
 

@@ -5,11 +5,8 @@ import type {
   SkCanvas,
 } from '@shopify/react-native-skia';
 import type { SkiaApi } from '../../adapters/photos';
-import {
-  limitLongEdge,
-  type Rect,
-  type Size,
-} from '../../domain/images/imageSize';
+import { limitLongEdge } from '../../domain/photos/imageSize';
+import type { Rect, Size } from '../../domain/pixels';
 
 // Importing the enums as values would load the native library outside its adapter.
 const JPEG_FORMAT: ImageFormat.JPEG = 3;

@@ -1,3 +1,4 @@
+import { fitColumnWidths } from '../../domain/reports/columnWidths';
 import type {
   LabeledText,
   TableBlock,
@@ -8,6 +9,8 @@ import { escapeMarkup } from './escapeMarkup';
 
 /** A signed page leaves no cell blank, so that nothing can be written in afterwards. */
 const EMPTY_CELL_MARK = '–';
+/** So many last rows share a page, so that neither a total nor a trailer starts one. */
+const CLOSING_ROW_COUNT = 2;
 
 export function renderLines(lines: readonly string[]): string {
   return lines.map(line => line && `<p>${escapeMarkup(line)}</p>`).join('');
@@ -25,7 +28,6 @@ function renderRemark({ label, text }: LabeledText): string {
   return `<b>${escapeMarkup(label)}:</b> ${escapeMarkup(text)}`;
 }
 
-/** Each record is its own tbody, which keeps its remarks on the page of its cells. */
 function renderRow(
   { cells, remarks = [], isTotal }: TableRow,
   classAttributes: readonly string[],
@@ -36,22 +38,33 @@ function renderRow(
     )
     .join('');
   if (remarks.length === 0) {
-    return `<tbody${isTotal ? ' class="total"' : ''}><tr>${cellsHtml}</tr></tbody>`;
+    return `<tr${isTotal ? ' class="total"' : ''}>${cellsHtml}</tr>`;
   }
   return (
-    `<tbody><tr class="with-remarks">${cellsHtml}</tr>` +
-    `<tr><td></td><td class="remarks" colspan="${cells.length - 1}">${remarks.map(renderRemark).join(' · ')}</td></tr></tbody>`
+    `<tr class="with-remarks">${cellsHtml}</tr>` +
+    `<tr><td></td><td class="remarks" colspan="${cells.length - 1}">${remarks.map(renderRemark).join(' · ')}</td></tr>`
   );
 }
 
-export function renderTable({ columns, rows }: TableBlock): string {
+/** trailerHtml follows the table on the page of its last rows. */
+export function renderTable(table: TableBlock, trailerHtml: string): string {
+  const { columns, rows } = table;
+  const widths = fitColumnWidths(table);
   const classAttributes = columns.map(({ style }) =>
     style ? ` class="${style}"` : '',
   );
-  const headings = columns.map(({ heading, widthPercent }, index) => {
-    const width = widthPercent ? ` style="width:${widthPercent}%"` : '';
-    return `<th${classAttributes[index]}${width}>${escapeMarkup(heading)}</th>`;
-  });
-  const body = rows.map(row => renderRow(row, classAttributes));
-  return `<table class="grid"><thead><tr>${headings.join('')}</tr></thead>${body.join('')}</table>`;
+  const headings = columns.map(
+    ({ heading }, index) =>
+      `<th${classAttributes[index]} style="width:${widths[index]?.toFixed(2)}%">${escapeMarkup(heading)}</th>`,
+  );
+  const rowsHtml = rows.map(row => renderRow(row, classAttributes));
+  const trailerRowHtml =
+    trailerHtml &&
+    `<tr class="trailer"><td colspan="${columns.length}">${trailerHtml}</td></tr>`;
+  // No page ends inside a tbody, which also keeps a record's remarks with its cells.
+  const bodies = [
+    ...rowsHtml.slice(0, -CLOSING_ROW_COUNT),
+    rowsHtml.slice(-CLOSING_ROW_COUNT).join('') + trailerRowHtml,
+  ];
+  return `<table class="grid"><thead><tr>${headings.join('')}</tr></thead><tbody>${bodies.join('</tbody><tbody>')}</tbody></table>`;
 }

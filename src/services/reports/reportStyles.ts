@@ -14,21 +14,26 @@ const GUJARATI_DESCRIPTORS =
 // pages, because an old Android WebView cannot break a flex or grid container across them.
 const PAGE_STYLES = `
 @page { margin: 12mm 10mm 10mm 14mm; }
+@page { @top-right { font: 8pt Report, sans-serif; vertical-align: bottom; } }
 * { box-sizing: border-box; }
 html { -webkit-print-color-adjust: exact; -webkit-text-size-adjust: none; }
 body { margin: 0; font: 8.5pt/1.4 Report, sans-serif; color: #000; overflow-wrap: break-word; }
 h1, h2, p, figure { margin: 0; }
 table { width: 100%; table-layout: fixed; border-spacing: 0; }
 td, th { padding: 0; text-align: left; vertical-align: top; }
-.page > tbody > tr > td { padding-right: 1px; }
+.document > tbody > tr > td { padding-right: 1px; }
+.document + .document, .photos + .photos, .new-page { page-break-before: always; }
 .footer { padding-top: 4mm; text-align: center; font-size: 7.5pt; color: #444; }
 
-.header { border-bottom: 1.5pt solid #000; }
-.header td { padding: 1mm 0 1.5mm; vertical-align: bottom; font-size: 9.5pt; }
+.header { margin-bottom: 3mm; border-bottom: 1.5pt solid #000; }
+/* A Gujarati vowel sign rises above its line box, so each top padding keeps it off the preceding page, line or rule. */
+.header td { padding: 1mm 0; vertical-align: bottom; font-size: 9pt; }
 .header .subtitles { width: 42%; text-align: right; }
 .subtitles p:first-child { font-weight: 700; }
-h1 { font-size: 16pt; line-height: 1.35; }
+h1 { padding-top: 1mm; font-size: 15pt; line-height: 1.35; }
 section { margin-top: 3mm; }
+.document > tbody > tr > td > section:first-child { margin-top: 0; }
+section > svg { display: block; }
 .compact { page-break-inside: avoid; }
 .keep-with-next { page-break-after: avoid; }
 h2 { padding: 2mm 0 1mm; font-size: 10.5pt; page-break-after: avoid; }
@@ -38,27 +43,32 @@ h2 { padding: 2mm 0 1mm; font-size: 10.5pt; page-break-after: avoid; }
 .facts td { padding: 0.7mm 1mm 0.7mm 2mm; font-size: 9.5pt; font-weight: 700; }
 .facts p { font-size: 7.5pt; font-weight: 400; color: #444; }
 
-.grid th, .grid td { padding: 0.9mm 1.2mm; border: solid #777; border-width: 0 0.5pt 0.5pt 0; white-space: pre-line; }
-.grid tr > :first-child { border-left-width: 0.5pt; }
+.grid > * > tr > * { padding: 0.9mm 1.2mm; border: solid #777; border-width: 0 0.5pt 0.5pt 0; white-space: pre-line; }
+.grid > * > tr > :first-child { border-left-width: 0.5pt; }
 .grid th { border-top-width: 0.5pt; background: #e8e8e8; font-size: 8pt; vertical-align: middle; }
 .grid thead, .grid tbody, .grid tr { page-break-inside: avoid; }
-.grid p { font-size: 8pt; color: #333; }
+.grid > tbody > tr > td > p { font-size: 8pt; color: #333; }
 .grid .number { text-align: right; }
 .grid .narrative { font-weight: 700; }
 .grid .narrative p { font-weight: 400; color: #000; }
 .grid .with-remarks td { border-bottom-color: #ccc; }
 .grid .with-remarks td:first-child { border-bottom-width: 0; }
 .grid .remarks { font-size: 8pt; }
-.grid .total { page-break-before: avoid; font-weight: 700; background: #f3f3f3; }
+.grid .total { font-weight: 700; background: #f3f3f3; }
+.grid > tbody > .trailer > td { padding: 0; border-width: 0; }
 
 .photos { page-break-inside: avoid; }
 .photos td { padding: 1mm 1mm 2mm; text-align: center; }
-.photos img { display: block; margin: 0 auto 1mm; max-width: 100%; max-height: 114mm; }
+.photos img { display: block; margin: 0 auto 1mm; max-width: 100%; max-height: 104mm; }
+.compact .photos img { max-height: 76mm; }
 .unreadable { margin-bottom: 1mm; padding: 18mm 4mm; border: 0.5pt dashed #777; }
 
-.signatures { page-break-inside: avoid; page-break-before: avoid; }
-.signatures td { padding: 16mm 8mm 0 0; }
-.signatures div { padding-top: 1mm; border-top: 0.5pt solid #000; font-weight: 700; }
+.signatures, .signatures .subject, .signatures tr { page-break-inside: avoid; }
+/* As a table's header, the subject repeats when the signatures need more than a page. */
+.signatures { display: table; width: 100%; table-layout: fixed; }
+.signatures .subject { display: table-header-group; font-size: 8pt; color: #333; }
+.signatures td { padding: 12.5mm 8mm 0 0; }
+.signatures div { padding-top: 1.5mm; border-top: 0.5pt solid #000; font-weight: 700; }
 .signatures p { padding-top: 1.2mm; font-weight: 400; }
 `;
 

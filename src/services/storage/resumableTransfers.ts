@@ -1,50 +1,73 @@
 import type { FileSystem } from '../../adapters/files';
 import type { SqlExecutor } from '../../database/database';
-import { loadPendingOperation } from '../../repositories/backupRepository';
-import { getTemporaryRoot, RESUMABLE_DIRECTORY_NAME } from './directories';
+import { loadPendingOperation } from '../../repositories/backup/backupRepository';
+import { discardPath } from './directories';
 
 const DOWNLOAD_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
 const DOWNLOAD_NAME_PATTERN = /^download-(\d+)-(\w+)$/;
 
-function getResumableRoot(files: FileSystem): string {
-  return `${getTemporaryRoot(files)}/${RESUMABLE_DIRECTORY_NAME}`;
+/** It is outside the cache, which Android empties when space is low. */
+function getTransferRoot(files: FileSystem): string {
+  return `${files.dataDirectory}/transfers`;
 }
 
 export function getTransferPaths(files: FileSystem, directoryName: string) {
-  const directory = `${getResumableRoot(files)}/${directoryName}`;
+  const directory = `${getTransferRoot(files)}/${directoryName}`;
   return { directory, archivePath: `${directory}/archive.zip` };
 }
 
-/** Returns the paths of the download whose checksum is md5, and removes every other download. */
+/** Only a download has md5 and startedAtMs. */
+async function listTransfers(files: FileSystem) {
+  return (await files.listDirectory(getTransferRoot(files))).map(name => {
+    const [, startedAtMs, md5] = DOWNLOAD_NAME_PATTERN.exec(name) ?? [];
+    return { name, startedAtMs, md5, ...getTransferPaths(files, name) };
+  });
+}
+
+/** Returns the paths of the new or unfinished download whose checksum is md5. */
 export async function openDownloadDirectory(files: FileSystem, md5: string) {
-  let directoryName = `download-${Date.now()}-${md5}`;
-  for (const name of await files.listDirectory(getResumableRoot(files))) {
-    const nameMatch = DOWNLOAD_NAME_PATTERN.exec(name);
-    if (nameMatch?.[2] === md5) {
-      directoryName = name;
-    } else if (nameMatch) {
-      await files.removePath(getTransferPaths(files, name).directory);
-    }
-  }
-  const paths = getTransferPaths(files, directoryName);
+  const paths =
+    (await listTransfers(files)).find(transfer => transfer.md5 === md5) ??
+    getTransferPaths(files, `download-${Date.now()}-${md5}`);
   await files.createDirectory(paths.directory);
   return paths;
 }
 
-/** Returns all transfer directories except the pending upload's and a recent download's. */
+/** Returns the directories of the downloads whose checksum is not among keptMd5s. */
+export async function listDownloadDirectories(
+  files: FileSystem,
+  keptMd5s: readonly string[] = [],
+): Promise<string[]> {
+  return (await listTransfers(files))
+    .filter(({ md5 }) => md5 && !keptMd5s.includes(md5))
+    .map(({ directory }) => directory);
+}
+
+/** Removes the downloads whose checksum is not among keptMd5s. Never rejects. */
+export async function discardDownloads(
+  files: FileSystem,
+  keptMd5s?: readonly string[],
+): Promise<void> {
+  const directories = await listDownloadDirectories(files, keptMd5s).catch(
+    () => [],
+  );
+  for (const directory of directories) {
+    await discardPath(files, directory);
+  }
+}
+
+/** Returns all transfer directories except the pending upload's and those of recent downloads. */
 export async function listAbandonedTransfers(
   sql: SqlExecutor,
   files: FileSystem,
 ): Promise<string[]> {
-  const pendingUpload = await loadPendingOperation(sql, 'upload');
-  function isContinuable(name: string): boolean {
-    const startedAtMs = Number(DOWNLOAD_NAME_PATTERN.exec(name)?.[1]);
-    return (
+  const transfers = await listTransfers(files);
+  const pendingUpload =
+    transfers.length > 0 ? await loadPendingOperation(sql, 'upload') : null;
+  return transfers.flatMap(({ name, startedAtMs, directory }) => {
+    const isContinuable =
       name === pendingUpload?.directoryName ||
-      Math.abs(Date.now() - startedAtMs) < DOWNLOAD_LIFETIME_MS
-    );
-  }
-  return (await files.listDirectory(getResumableRoot(files)))
-    .filter(name => !isContinuable(name))
-    .map(name => getTransferPaths(files, name).directory);
+      Math.abs(Date.now() - Number(startedAtMs)) < DOWNLOAD_LIFETIME_MS;
+    return isContinuable ? [] : directory;
+  });
 }

@@ -1,67 +1,42 @@
 import type { FileSystem } from '../../adapters/files';
 import type { Database } from '../../database/database';
-import { countPhotosExcept } from '../../repositories/photoRepository';
-import {
-  deleteStoreRow,
-  listStoreIds,
-} from '../../repositories/storeRepository';
-import {
-  getStoreDirectory,
-  getTemporaryRoot,
-  getThumbnailDirectory,
-  RESUMABLE_DIRECTORY_NAME,
-} from './directories';
-import type { PhotoStore } from './photoStore';
-import { removeArchiveRows } from './removeArchiveRows';
+import { listUnusedStoreIds } from '../../repositories/storage/storeRepository';
+import { deleteUndoRows } from '../../repositories/storage/undoRepository';
+import { deleteStores } from './deleteStores';
+import { getTemporaryRoot, removeArchiveRows } from './directories';
+import type { FileStore } from './fileStore';
 import { listAbandonedTransfers } from './resumableTransfers';
 
 /**
- * Lists what earlier launches left behind, and returns a function that deletes it. The list is
+ * Lists what previous launches left behind, and returns a function that deletes it. The list is
  * made before the UI starts, so the slow deletion can run later beside the user's work.
  */
 export async function prepareStorageSweep(
   database: Database,
   files: FileSystem,
-  photoStore: PhotoStore,
+  fileStore: FileStore,
 ): Promise<() => Promise<void>> {
-  const temporaryNames = await files.listDirectory(getTemporaryRoot(files));
-  const abandonedTransfers = temporaryNames.includes(RESUMABLE_DIRECTORY_NAME)
-    ? await listAbandonedTransfers(database, files)
-    : [];
-  const stagedStoreIds = await listStoreIds(database, 'staged');
-  const retiredStoreIds = await listStoreIds(database, 'retired');
-
-  async function deleteStores(storeIds: readonly string[]): Promise<void> {
-    for (const storeId of storeIds) {
-      await files.removePath(getThumbnailDirectory(files, storeId));
-      await files.removePath(getStoreDirectory(files, storeId));
-      await deleteStoreRow(database, storeId);
-    }
-  }
+  const [temporaryNames, abandonedTransfers, unusedStoreIds] =
+    await Promise.all([
+      files.listDirectory(getTemporaryRoot(files)),
+      listAbandonedTransfers(database, files),
+      listUnusedStoreIds(database),
+      // On a full disk this write fails, and the app must open all the same.
+      deleteUndoRows(database, null).catch(() => undefined),
+    ]);
 
   return async function sweepStorage() {
-    for (const name of temporaryNames.filter(
-      entry => entry !== RESUMABLE_DIRECTORY_NAME,
-    )) {
+    for (const name of temporaryNames) {
       await files.removePath(`${getTemporaryRoot(files)}/${name}`);
     }
     for (const directory of abandonedTransfers) {
       await files.removePath(directory);
     }
-    await deleteStores(stagedStoreIds);
-    await photoStore.runExclusive(() =>
-      removeArchiveRows(
-        files,
-        getStoreDirectory(files, photoStore.getStoreId()),
-      ),
+    await fileStore.runExclusive(() =>
+      removeArchiveRows(files, fileStore.getDirectory()),
     );
-    const { allIds, earlierIds } = await photoStore.listPhotoIds();
-    await photoStore.deleteUnreferencedPhotos(earlierIds);
-    if (
-      retiredStoreIds.length > 0 &&
-      (await countPhotosExcept(database, allIds)) === 0
-    ) {
-      await deleteStores(retiredStoreIds);
-    }
+    const { previousIds } = await fileStore.listFileIds();
+    await fileStore.deleteUnreferencedFiles(previousIds);
+    await deleteStores(database, files, fileStore, unusedStoreIds);
   };
 }

@@ -1,7 +1,11 @@
 import type { LocationAdapters } from '../../../src/adapters/location';
-import type { PlatformAdapters } from '../../../src/adapters/platform';
+import { createFakeBackgroundLocation } from './createFakeBackgroundLocation';
 import { createFakeGps } from './createFakeGps';
 
-export function createNodeLocationAdapters(_platform: PlatformAdapters) {
-  return { gps: createFakeGps() } satisfies LocationAdapters;
+export function createNodeLocationAdapters() {
+  const gps = createFakeGps();
+  return {
+    gps,
+    backgroundLocation: createFakeBackgroundLocation(gps),
+  } satisfies LocationAdapters;
 }

@@ -1,9 +1,11 @@
 import type { MapAdapters } from '../../../src/adapters/map';
-import type { PlatformAdapters } from '../../../src/adapters/platform';
+import { createNodeConnection, openSqliteFile } from '../createNodeSqlDriver';
 
-/** Behaves like a build without a maps API key. */
-export function createNodeMapAdapters(
-  _platform: PlatformAdapters,
-): MapAdapters {
-  return { getTileMap: () => null };
+/** Behaves like a build without a maps API key, on a phone without a compass. */
+export function createNodeMapAdapters(): MapAdapters {
+  return {
+    getTileMap: () => null,
+    openTileDatabase: async path => createNodeConnection(openSqliteFile(path)),
+    watchCompass: () => () => undefined,
+  };
 }

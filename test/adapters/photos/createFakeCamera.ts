@@ -11,6 +11,7 @@ export interface FakeCamera extends Camera {
   /** The user's answer to the system's prompt. */
   promptAnswer: CameraPermission;
   promptCount: number;
+  frameSize: { width: number; height: number };
   settingsOpenCount: number;
   /** The props of the mounted preview, or null. */
   previewProps: CameraPreviewProps | null;
@@ -36,7 +37,7 @@ export function createFakeCamera(files: FileSystem): FakeCamera {
     }, [isActive, onRunningChange, onCapabilitiesChange]);
     useImperativeHandle(ref, () => ({
       async captureFrame(targetPath) {
-        const frame = await createTestImage({ width: 1440, height: 1920 });
+        const frame = await createTestImage(camera.frameSize);
         await files.writeBase64(targetPath, frame.toString('base64'));
       },
     }));
@@ -46,6 +47,7 @@ export function createFakeCamera(files: FileSystem): FakeCamera {
   const camera: FakeCamera = {
     promptAnswer: 'granted',
     promptCount: 0,
+    frameSize: { width: 1440, height: 1920 },
     settingsOpenCount: 0,
     previewProps: null,
     setPermission(newPermission) {

@@ -1,6 +1,5 @@
-import type { PhotoAdapters } from '../../../src/adapters/photos';
+import type { ImagePicker, PhotoAdapters } from '../../../src/adapters/photos';
 import type { PlatformAdapters } from '../../../src/adapters/platform';
-import { createDocumentImagePicker } from '../../../src/adapters/createDocumentImagePicker';
 import { renderJpeg } from '../../../src/services/photos/renderJpeg';
 import { convertPathToUri } from '../../../src/adapters/paths';
 import { createFakeCamera } from './createFakeCamera';
@@ -11,7 +10,8 @@ export function createNodePhotoAdapters({
   files,
   documents,
 }: PlatformAdapters) {
-  const pickImages = createDocumentImagePicker(documents);
+  const pickImages: ImagePicker = options =>
+    documents.pickFiles({ kind: 'image', ...options });
   return {
     camera: createFakeCamera(files),
     gallery: { pickFromGallery: pickImages, pickFromFiles: pickImages },

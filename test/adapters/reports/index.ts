@@ -1,6 +1,19 @@
-import { appendFileSync } from 'node:fs';
+import { existsSync } from 'node:fs';
+import { useEffect, useEffectEvent } from 'react';
 import type { PlatformAdapters } from '../../../src/adapters/platform';
-import type { ReportAdapters } from '../../../src/adapters/reports';
+import type {
+  PdfViewerProps,
+  ReportAdapters,
+} from '../../../src/adapters/reports';
+
+/** Reports one page for any file that exists. */
+function FakePdfViewer({ path, onLoad, onError }: PdfViewerProps) {
+  const loadFile = useEffectEvent(() =>
+    existsSync(path) ? onLoad(1) : onError(new Error('Load pdf failed')),
+  );
+  useEffect(() => loadFile(), []);
+  return null;
+}
 
 export function createNodeReportAdapters({
   files,
@@ -10,9 +23,6 @@ export function createNodeReportAdapters({
     pdfPrinter: {
       printPdf: (html, targetPath) => files.writeText(targetPath, html),
     },
-    fileAppender: {
-      appendToFile: async (path, content, encoding) =>
-        appendFileSync(path, content, encoding),
-    },
+    getPdfViewer: () => FakePdfViewer,
   };
 }

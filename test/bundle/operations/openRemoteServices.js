@@ -4,7 +4,8 @@ import { openAppServices } from '../../../src/services/appServices';
 function createRemoteAdapter(adapterName, constants = {}) {
   async function callMethod(methodName, ...parameters) {
     const requestJson = JSON.stringify(
-      [adapterName, methodName, ...parameters],
+      // In an array, JSON would turn an undefined parameter into null.
+      [adapterName, methodName, parameters.map(value => ({ value }))],
       (key, value) => (key === 'signal' ? undefined : value),
     );
     return JSON.parse(await global.callAdapter(requestJson)).value;

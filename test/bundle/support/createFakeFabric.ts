@@ -1,6 +1,7 @@
 /** The C++ half of React Native's renderer, reduced to a tree of props without layout. */
 export function createFakeFabric() {
   let rootNodes = [];
+  let dispatchEvent;
 
   function cloneNode(node, children, newProps) {
     return {
@@ -14,11 +15,18 @@ export function createFakeFabric() {
     return nodes.flatMap(node => [node, ...listNodes(node.children)]);
   }
 
+  function findNode(testId) {
+    return listNodes(rootNodes).find(({ props }) => props?.testID === testId);
+  }
+
   return {
-    hasView: testId =>
-      listNodes(rootNodes).some(({ props }) => props?.testID === testId),
+    hasView: testId => findNode(testId) !== undefined,
+    /** Presses a view as a screen reader does. */
+    pressView: testId =>
+      dispatchEvent(findNode(testId).eventTarget, 'topClick', {}),
     uiManager: {
-      createNode: (_tag, viewName, _rootTag, props) => ({
+      createNode: (_tag, viewName, _rootTag, props, eventTarget) => ({
+        eventTarget,
         viewName,
         props,
         children: [],
@@ -32,7 +40,7 @@ export function createFakeFabric() {
       createChildSet: () => [],
       appendChildToSet: (childSet, child) => childSet.push(child),
       completeRoot: (_rootTag, childSet) => (rootNodes = childSet),
-      registerEventHandler() {},
+      registerEventHandler: handler => (dispatchEvent = handler),
       dispatchCommand() {},
     },
   };

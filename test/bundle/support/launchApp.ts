@@ -27,7 +27,8 @@ function createStartUpModules({
       { getCurrentAppState() {} },
     ),
     KeyboardObserver: createNativeModule(),
-    LinkingManager: createNativeModule(),
+    LinkingManager: createNativeModule({}, { getInitialURL: async () => null }),
+    IntentAndroid: createNativeModule({}, { getInitialURL: async () => null }),
     StatusBarManager: createNativeModule(
       {},
       {
@@ -42,6 +43,7 @@ function createStartUpModules({
     NativeDOMCxx: {
       linkRootNode: () => ({}),
       measure() {},
+      measureLayout() {},
       setNativeProps() {},
     },
     RNCClipboard: createNativeModule(),
@@ -100,7 +102,7 @@ function createNitroProxy(connection) {
 
 /** Starts the release bundle, with its own adapters and renderer, on the data of services. */
 export function launchApp(platform, services) {
-  const { hasView, uiManager } = createFakeFabric();
+  const { uiManager, ...views } = createFakeFabric();
   const bundle = loadBundle(platform, {
     globals: {
       nativeFabricUIManager: uiManager,
@@ -116,5 +118,5 @@ export function launchApp(platform, services) {
     initialProps: {},
     fabric: true,
   });
-  return { ...bundle, hasView };
+  return { ...bundle, ...views };
 }

@@ -5,19 +5,24 @@ import { openSharedServices } from './openSharedServices';
  * Returns test services, and a function that runs an export of operations/operations.js on them
  * inside the bundle. Only JSON crosses, so no object brings Node's prototypes with it.
  */
-export async function openOperations(platform) {
-  const services = await openSharedServices();
+export async function openOperations(
+  platform,
+  openServices = openSharedServices,
+) {
+  const services = await openServices();
   const { adapters, connection } = services;
 
   async function callAdapter(requestJson) {
-    const [adapterName, methodName, ...parameters] = JSON.parse(requestJson);
+    const [adapterName, methodName, parameters] = JSON.parse(requestJson);
     const targets = {
       ...adapters,
       connection,
       oauth: adapters.getDriveEndpoint()?.oauth,
     };
     return JSON.stringify({
-      value: await targets[adapterName][methodName](...parameters),
+      value: await targets[adapterName][methodName](
+        ...parameters.map(({ value }) => value),
+      ),
     });
   }
 

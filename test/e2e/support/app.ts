@@ -23,11 +23,24 @@ export async function tapControls(page, ...testIds) {
   }
 }
 
+/** A locator's click waits for the double-tap shield by itself; page.mouse does not. */
+export function waitForShieldRemoval(page) {
+  return page.waitForFunction(
+    () => !document.querySelector('[data-testid=press-shield]'),
+  );
+}
+
 export function updateSimulation(page, changes) {
   return page.evaluate(
     state => window.devControls.updateSimulation(state),
     changes,
   );
+}
+
+/** Cuts the network once the page has loaded what it defers. */
+export async function goOffline(page) {
+  await page.evaluate(() => window.devControls.offlineReady);
+  await page.context().setOffline(true);
 }
 
 /** Opens a fresh install with simulated GPS and the camera's test scene. */
@@ -40,10 +53,27 @@ export async function openFreshApp(page, simulation = {}) {
   await expect(getControl(page, 'profile-save')).toBeVisible();
 }
 
+/** Opens the location line or "More details" when it hides control. */
+async function expandField(page, name, control) {
+  const toggleId =
+    {
+      coordinates: 'location-line',
+      releaseCoordinates: 'releaseLocation-line',
+    }[name] ?? 'more-details';
+  const toggle = getControl(page, toggleId).and(
+    page.locator('[aria-expanded=false]'),
+  );
+  await control.or(toggle).first().waitFor();
+  if (!(await control.isVisible())) {
+    await tapControls(page, toggleId);
+  }
+}
+
 /** Sets form fields by name: text, an option's value, a date, a time or a boolean. */
 export async function fillFields(page, values) {
   for (const [name, value] of Object.entries(values)) {
     const control = getControl(page, `field-${name}`).first();
+    await expandField(page, name, control);
     const role = await control.evaluate(
       element => element.role ?? element.tagName,
     );
@@ -98,6 +128,8 @@ export const RECORD_INPUTS = {
     coordinates,
   },
   tourDiary: {
+    startTime: '00:00',
+    endTime: '23:59',
     fromPlace: 'Sasan',
     toPlace: 'Dedakadi',
     mode: 'foot',
@@ -126,10 +158,14 @@ export async function saveForm(page) {
   await expect(getControl(page, 'record-detail')).toBeVisible();
 }
 
+/** A screen can close by itself, as after a deletion, so a tap that finds no Back button restarts the loop. */
 export async function returnToHome(page) {
-  while (!(await getControl(page, 'home').isVisible())) {
-    await tapControls(page, 'header-back');
-  }
+  await expect(async () => {
+    while (!(await getControl(page, 'home').isVisible())) {
+      await getControl(page, 'header-back').click({ timeout: 5000 });
+      await waitForShieldRemoval(page);
+    }
+  }).toPass({ timeout: 90_000 });
 }
 
 /** From Home, saves one record and returns to Home. */

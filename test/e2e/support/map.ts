@@ -1,5 +1,13 @@
 import { Geodesic } from 'geographiclib-geodesic';
-import { getControl, tapControls } from './app';
+import { readFileSync } from 'node:fs';
+import { locateTile, writeTileFile } from '../../support/writeTileFile';
+import {
+  expect,
+  getControl,
+  tapControls,
+  test,
+  waitForShieldRemoval,
+} from './app';
 
 /** The position of the simulated GPS. */
 export const GPS_POSITION = { lat: 21.1243, lng: 70.8242 };
@@ -20,9 +28,18 @@ export async function getCenterPoint(page, testId) {
 /** Drags from the middle of a control, and keeps the pointer down. */
 export async function startDrag(page, offsetX, offsetY, testId = 'map-view') {
   const { x, y } = await getCenterPoint(page, testId);
+  await waitForShieldRemoval(page);
   await page.mouse.move(x, y);
   await page.mouse.down();
   await page.mouse.move(x + offsetX, y + offsetY, { steps: 10 });
+}
+
+/** Presses a page point until it counts as a long press, and keeps the pointer down. */
+export async function holdPoint(page, { x, y }) {
+  await waitForShieldRemoval(page);
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await expect(getControl(page, 'map-hold-ring')).toBeVisible();
 }
 
 export async function dragMap(page, offsetX, offsetY, testId) {
@@ -63,15 +80,32 @@ export async function locatePoint(page, point, zoom = 16) {
   };
 }
 
-/** With the overlay sheet open, imports text as a file. */
-export async function importOverlay(page, name, text) {
+export async function importFile(page, testId, name, content) {
   const fileChooser = page.waitForEvent('filechooser');
-  await tapControls(page, 'overlay-import');
+  await tapControls(page, testId);
   await (
     await fileChooser
   ).setFiles({
     name,
     mimeType: 'application/octet-stream',
-    buffer: Buffer.from(text),
+    buffer: Buffer.from(content),
   });
+}
+
+/** With the overlay sheet open, imports content as a file. */
+export function importOverlay(page, name, content) {
+  return importFile(page, 'overlay-import', name, content);
+}
+
+/** With the base map sheet open, imports the one tile at GPS_POSITION. */
+export function importBaseMap(page) {
+  const path = writeTileFile(test.info().outputPath('beat.mbtiles'), [
+    locateTile(GPS_POSITION, 14),
+  ]);
+  return importFile(
+    page,
+    'base-map-import',
+    'સાસણ રેન્જ.mbtiles',
+    readFileSync(path),
+  );
 }

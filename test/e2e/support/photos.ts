@@ -6,9 +6,18 @@ export async function openCamera(page) {
   await expect(getControl(page, 'camera-shutter')).toBeEnabled();
 }
 
-/** Presses the shutter and waits for the form. */
-export async function pressShutter(page) {
+/** Presses the shutter and waits until the photo is stored. The camera stays open. */
+export async function capturePhoto(page) {
+  const count = getControl(page, 'camera-count');
+  const previousText = await count.textContent();
   await tapControls(page, 'camera-shutter');
+  await expect(count).not.toHaveText(previousText);
+}
+
+/** Takes one photo, presses Done and waits for the form. */
+export async function pressShutter(page) {
+  await capturePhoto(page);
+  await tapControls(page, 'camera-done');
   await expect(getControl(page, 'field-photos')).toBeVisible();
 }
 

@@ -8,12 +8,9 @@ import type { DriveEndpoint, OAuthClient } from '../../backup';
 import { getBuildConfig } from '../buildConfig';
 
 const DRIVE_SCOPE = 'https://www.googleapis.com/auth/drive.appdata';
-/** The user declined, or closed the browser on Android or on iOS. */
-const DECLINED_ERROR_CODES = [
-  'access_denied',
-  'authentication_error',
-  'authentication_failed',
-];
+/** A closed browser has the library's code for any failure, so only AppAuth's message identifies it. */
+const BROWSER_CLOSED_PATTERN =
+  /^User cancelled flow|org\.openid\.appauth\.general\D+-3\b/;
 
 function createOAuthClient(clientId: string, redirectUrl: string): OAuthClient {
   const configuration: AuthConfiguration = {
@@ -38,7 +35,8 @@ function createOAuthClient(clientId: string, redirectUrl: string): OAuthClient {
         const isGranted = scopes.length === 0 || scopes.includes(DRIVE_SCOPE);
         return isGranted ? { accessToken, refreshToken } : null;
       } catch (error) {
-        if (DECLINED_ERROR_CODES.includes((error as AppAuthError).code)) {
+        const { code, message } = error as AppAuthError;
+        if (code === 'access_denied' || BROWSER_CLOSED_PATTERN.test(message)) {
           return null;
         }
         throw error;

@@ -23,7 +23,8 @@ const DRIVE_SCOPE = 'https://www.googleapis.com/auth/drive.appdata';
 const TOKENS = { accessToken: 'access', refreshToken: 'refresh' };
 
 const { getDriveEndpoint, secrets } = createNativeBackupAdapters({});
-const createLibraryError = code => Object.assign(new Error(code), { code });
+const createLibraryError = (code, message = code) =>
+  Object.assign(new Error(message), { code });
 
 beforeEach(() => {
   Config.GOOGLE_OAUTH_CLIENT_ID_IOS = 'client';
@@ -54,6 +55,21 @@ it('returns no tokens when the user declines, and rejects on other failures', as
   expect(await requestTokens()).toBeNull();
   authorize.mockRejectedValue(createLibraryError('browser_not_found'));
   await expect(requestTokens()).rejects.toThrow('browser_not_found');
+});
+
+it.each([
+  ['authentication_error', 'User cancelled flow', true],
+  ['authentication_error', 'Response state param did not match', false],
+  ['authentication_error', 'Data intent is null', false],
+  ['authentication_failed', '(org.openid.appauth.general error -3.)', true],
+  ['authentication_failed', '(org.openid.appauth.general error -5.)', false],
+])('takes %s with "%s" as declined: %s', async (code, message, isDeclined) => {
+  const error = createLibraryError(code, message);
+  authorize.mockRejectedValue(error);
+  const outcome = await getDriveEndpoint()
+    .oauth.requestTokens()
+    .catch(cause => cause);
+  expect(outcome).toBe(isDeclined ? null : error);
 });
 
 it('keeps the refresh token unless it is reported as invalid', async () => {

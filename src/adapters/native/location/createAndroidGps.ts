@@ -7,7 +7,7 @@ import {
   watchGeolocation,
 } from './geolocation';
 
-const FINE_PERMISSION = 'android.permission.ACCESS_FINE_LOCATION';
+export const FINE_PERMISSION = 'android.permission.ACCESS_FINE_LOCATION';
 const COARSE_PERMISSION = 'android.permission.ACCESS_COARSE_LOCATION';
 
 export function createAndroidGps(): GpsReceiver {

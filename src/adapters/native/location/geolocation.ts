@@ -12,10 +12,12 @@ export const POSITION_UNAVAILABLE = 2;
 /** The shortest timeout: iOS replaces 0 with its default. */
 const PROBE_TIMEOUT_MS = 1;
 
-function configureGeolocation(): void {
+export function configureGeolocation(
+  authorizationLevel: 'whenInUse' | 'always' = 'whenInUse',
+): void {
   Geolocation.setRNConfiguration({
     skipPermissionRequests: Platform.OS === 'android',
-    authorizationLevel: 'whenInUse',
+    authorizationLevel,
     enableBackgroundLocationUpdates: false,
     locationProvider: 'android',
   });
@@ -33,6 +35,8 @@ function convertPosition({
     accuracyM: coords.accuracy,
     timestampMs: timestamp,
     isMocked: Boolean(mocked),
+    courseDeg: coords.heading ?? undefined,
+    speedMps: coords.speed ?? undefined,
   };
 }
 

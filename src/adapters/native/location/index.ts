@@ -1,13 +1,17 @@
 import { Platform } from 'react-native';
 import type { LocationAdapters } from '../../location';
-import type { PlatformAdapters } from '../../platform';
+import { backgroundLocation } from '../patrol/backgroundLocation';
 import { createAndroidGps } from './createAndroidGps';
 import { createIosGps } from './createIosGps';
 
-export function createNativeLocationAdapters(
-  _platform: PlatformAdapters,
-): LocationAdapters {
+export function createNativeLocationAdapters(): LocationAdapters {
   return {
     gps: Platform.OS === 'android' ? createAndroidGps() : createIosGps(),
+    // Each call defers loading the library, which start-up does not need.
+    backgroundLocation: {
+      startUpdates: notification =>
+        backgroundLocation.startUpdates(notification),
+      stopUpdates: () => backgroundLocation.stopUpdates(),
+    },
   };
 }

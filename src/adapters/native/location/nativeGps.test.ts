@@ -19,7 +19,7 @@ const TIMEOUT_ERROR = { code: 3, message: 'timed out' };
 
 function createGps(platformName) {
   jest.replaceProperty(Platform, 'OS', platformName);
-  return createNativeLocationAdapters({}).gps;
+  return createNativeLocationAdapters().gps;
 }
 
 function startWatch(platformName, isPrecise = true) {

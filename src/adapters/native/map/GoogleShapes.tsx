@@ -1,17 +1,11 @@
 import { memo } from 'react';
-import { Polygon, Polyline } from 'react-native-maps';
+import { Polygon } from 'react-native-maps';
 import type { MapShapes } from '../../map';
 import { toLatLng } from './googleCamera';
+import { GoogleLines } from './GoogleLines';
 
-// Each shape is a native view. A denser view loses its fills, and then its simplest lines.
+/** Each shape is a native view, so a denser view has only outlines. */
 const MAX_POLYGON_COUNT = 200;
-const MAX_LINE_COUNT = 1500;
-
-function selectLongestLines(lines: MapShapes['lines']): MapShapes['lines'] {
-  return [...lines]
-    .sort((first, second) => second.length - first.length)
-    .slice(0, MAX_LINE_COUNT);
-}
 
 export const GoogleShapes = memo(function GoogleShapesContent({
   shapes: { polygons, lines, strokeColor, strokeWidth, fillColor },
@@ -34,15 +28,12 @@ export const GoogleShapes = memo(function GoogleShapesContent({
           zIndex={zIndex}
         />
       ))}
-      {selectLongestLines(lines).map((line, index) => (
-        <Polyline
-          key={index}
-          coordinates={line.map(toLatLng)}
-          strokeColor={strokeColor}
-          strokeWidth={strokeWidth}
-          zIndex={zIndex}
-        />
-      ))}
+      <GoogleLines
+        lines={lines}
+        strokeColor={strokeColor}
+        strokeWidth={strokeWidth}
+        zIndex={zIndex}
+      />
     </>
   );
 });

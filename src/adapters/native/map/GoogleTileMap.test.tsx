@@ -1,11 +1,8 @@
 import { act, render, screen } from '@testing-library/react-native';
-import Config from 'react-native-config';
 import { nativeMap } from 'react-native-maps';
 import { getViewportBounds } from '../../../domain/map/viewport';
 import { GoogleTileMap } from './GoogleTileMap';
-import { createNativeMapAdapters } from './index';
 
-jest.mock('react-native-config', () => ({}));
 jest.mock('react-native-maps', () => {
   const React = require('react');
   const handle = { setCamera: jest.fn(), getCamera: jest.fn() };
@@ -57,7 +54,9 @@ function renderMap(groups = []) {
     colorScheme: 'light',
     onCameraMove: jest.fn(),
     onCameraIdle: jest.fn(),
+    onPress: jest.fn(),
     onLongPress: jest.fn(),
+    onReady: jest.fn(),
     onTilesLoaded: jest.fn(),
   };
   render(<GoogleTileMap {...props} />);
@@ -68,13 +67,6 @@ const emitEvent = (name, payload) =>
   act(async () => screen.getByTestId('native-map').props[name](payload));
 
 beforeEach(() => jest.resetAllMocks());
-
-it('offers no tile map without an API key', () => {
-  const adapters = createNativeMapAdapters();
-  expect(adapters.getTileMap()).toBeNull();
-  Config.GOOGLE_MAPS_API_KEY_IOS = 'test-key';
-  expect(adapters.getTileMap()).toBe(GoogleTileMap);
-});
 
 it('reports the point under the crosshair, not the centre of the region', async () => {
   const props = renderMap();
@@ -134,6 +126,7 @@ it('draws holes, lines and markers, and forwards presses', async () => {
       markers: [{ key: 'pin', coordinates: ring[0], anchorY: 1, button }],
     },
   ]);
+  await emitEvent('onMapReady');
   expect(screen.UNSAFE_getByType('Polygon').props.holes).toEqual([
     [movedCamera.center],
   ]);
@@ -146,4 +139,27 @@ it('draws holes, lines and markers, and forwards presses', async () => {
     nativeEvent: { coordinate: movedCamera.center },
   });
   expect(props.onLongPress).toHaveBeenCalledWith(movedViewport.center);
+});
+
+it('reports a tap on the map, on a label and on a point of interest once each', async () => {
+  const props = renderMap();
+  const coordinate = movedCamera.center;
+  const markerEvent = { nativeEvent: { coordinate, action: 'marker-press' } };
+  await emitEvent('onPress', { nativeEvent: { coordinate, action: 'press' } });
+  await emitEvent('onPress', markerEvent);
+  await emitEvent('onMarkerPress', markerEvent);
+  await emitEvent('onPoiClick', { nativeEvent: { coordinate } });
+  expect(props.onPress.mock.calls).toEqual(
+    Array(3).fill([movedViewport.center]),
+  );
+});
+
+it('creates its shapes again each time the map becomes ready', async () => {
+  const shapes = { polygons: [], lines: [[movedViewport.center]] };
+  const props = renderMap([{ key: 'overlays', shapes, markers: [] }]);
+  await emitEvent('onMapReady');
+  const firstLine = screen.UNSAFE_getByType('Polyline');
+  await emitEvent('onMapReady');
+  expect(screen.UNSAFE_getByType('Polyline') === firstLine).toBe(false);
+  expect(props.onReady).toHaveBeenCalled();
 });

@@ -23,13 +23,16 @@ export function GoogleTileMap({
   colorScheme,
   onCameraMove,
   onCameraIdle,
+  onPress,
   onLongPress,
+  onReady,
   onTilesLoaded,
 }: TileMapProps) {
   const { center, zoom, width } = viewport;
   const mapRef = useRef<MapView>(null);
   const [initialCamera] = useState(() => toGoogleCamera(viewport));
-  const [isReady, setIsReady] = useState(false);
+  const [readyCount, setReadyCount] = useState(0);
+  const isReady = readyCount > 0;
   const nativeCameraRef = useRef<MapCamera>({ center, zoom });
   // The SDK also reports its first layout and each setCamera call, which move nothing.
   const isMovingRef = useRef(false);
@@ -93,20 +96,36 @@ export function GoogleTileMap({
       moveOnMarkerPress={false}
       showsIndoors={false}
       showsMyLocationButton={false}
-      onMapReady={() => setIsReady(true)}
+      onMapReady={() => {
+        setReadyCount(count => count + 1);
+        onReady();
+      }}
       onMapLoaded={() => onTilesLoaded()}
       onRegionChange={reportMove}
       onRegionChangeComplete={reportIdle}
+      onPress={({ nativeEvent }) =>
+        nativeEvent.action === 'marker-press' ||
+        onPress(fromLatLng(nativeEvent.coordinate))
+      }
+      // The SDK gives a tap on a name to its marker or point of interest, and not to the map.
+      onMarkerPress={({ nativeEvent }) =>
+        onPress(fromLatLng(nativeEvent.coordinate))
+      }
+      onPoiClick={({ nativeEvent }) =>
+        onPress(fromLatLng(nativeEvent.coordinate))
+      }
       onLongPress={({ nativeEvent }) =>
         onLongPress(fromLatLng(nativeEvent.coordinate))
       }
     >
-      {groups.map(({ key, shapes, markers }, index) => (
-        <Fragment key={key}>
-          {shapes && <GoogleShapes shapes={shapes} zIndex={index} />}
-          <GoogleMarkers markers={markers} zIndex={index} />
-        </Fragment>
-      ))}
+      {isReady &&
+        groups.map(({ key, shapes, markers }, index) => (
+          // When its screen returns, Android creates the map again and gives each shape its first coordinates.
+          <Fragment key={`${readyCount}/${key}`}>
+            {shapes && <GoogleShapes shapes={shapes} zIndex={index} />}
+            <GoogleMarkers markers={markers} zIndex={index} />
+          </Fragment>
+        ))}
     </MapView>
   );
 }

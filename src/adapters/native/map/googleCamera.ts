@@ -1,7 +1,7 @@
 import type { Camera, LatLng, Region } from 'react-native-maps';
-import type { Coordinates } from '../../../domain/geo/location';
+import type { Coordinates } from '../../../domain/location/location';
 import {
-  createProjection,
+  calculateOffset,
   measureBounds,
   type MapCamera,
 } from '../../../domain/map/viewport';
@@ -46,9 +46,7 @@ export function convertRegionToCamera(
 }
 
 export function isSameCamera(first: MapCamera, second: MapCamera): boolean {
-  const { x, y } = createProjection({ ...first, width: 0, height: 0 }).toPoint(
-    second.center,
-  );
+  const { x, y } = calculateOffset(first, second.center);
   return (
     Math.hypot(x, y) < CENTER_TOLERANCE_PX &&
     Math.abs(first.zoom - second.zoom) < ZOOM_TOLERANCE

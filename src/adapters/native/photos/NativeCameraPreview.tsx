@@ -15,7 +15,7 @@ import {
 } from 'react-native-vision-camera';
 import type { FileSystem } from '../../files';
 import type { CameraPreviewProps } from '../../photos';
-import { moveTemporaryFile } from './moveTemporaryFile';
+import { moveTemporaryFile } from '../moveTemporaryFile';
 
 /** The library labels the same landscape pose `left` on iOS and `right` on Android. */
 function toClockwiseDegrees(uiRotation: number): number {
@@ -70,7 +70,11 @@ export function NativeCameraPreview({
   useImperativeHandle(ref, () => ({
     async captureFrame(targetPath) {
       const { filePath } = await photoOutput.capturePhotoToFile(
-        { flashMode: hasFlash && flashMode !== 'torch' ? flashMode : 'off' },
+        {
+          flashMode: hasFlash && flashMode !== 'torch' ? flashMode : 'off',
+          // The sound can provoke an animal. The system still plays it where the law requires.
+          enableShutterSound: false,
+        },
         {},
       );
       await moveTemporaryFile(files, filePath, targetPath);

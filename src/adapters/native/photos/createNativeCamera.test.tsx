@@ -92,12 +92,12 @@ it.each([
   ['torch', true, 'off'],
   ['on', false, 'off'],
 ])(
-  'with flashMode %s and hasFlash %s captures with flash %s',
+  'with flashMode %s and hasFlash %s captures silently with flash %s',
   async (flashMode, hasFlash, expectedMode) => {
     const { ref } = renderPreview(flashMode, { back: { hasFlash } });
     await ref.current.captureFrame('/target.jpg');
     expect(photoOutput.capturePhotoToFile).toHaveBeenCalledWith(
-      { flashMode: expectedMode },
+      { flashMode: expectedMode, enableShutterSound: false },
       {},
     );
     expect(files.moveFile).toHaveBeenCalledWith(

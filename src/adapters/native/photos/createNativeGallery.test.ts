@@ -3,6 +3,8 @@ import { launchImageLibrary } from 'react-native-image-picker';
 import { createNativeGallery } from './createNativeGallery';
 
 jest.mock('uuid', () => ({ v4: () => 'uuid' }));
+jest.mock('react-native-blob-util', () => ({}));
+jest.mock('react-native-fs', () => ({}));
 jest.mock('react-native-image-picker', () => ({
   launchImageLibrary: jest.fn(),
 }));
@@ -84,7 +86,7 @@ it.each([
     expect(requestSpy).toHaveBeenCalledTimes(expectedCount);
     expect(documents.pickFiles).toHaveBeenCalledWith({
       kind: 'image',
-      allowsMultiple: true,
+      maxCount: 4,
       outputDirectory: '/output',
     });
   },

@@ -1,7 +1,7 @@
-import BlobUtil from 'react-native-blob-util';
 import type { PlatformAdapters } from '../../platform';
 import type { PdfPrinter, ReportAdapters } from '../../reports';
 import { createNativePdfPrinter } from './createNativePdfPrinter';
+import { NativePdfViewer } from './NativePdfViewer';
 
 export function createNativeReportAdapters({
   files,
@@ -13,10 +13,6 @@ export function createNativeReportAdapters({
       printPdf: (html, targetPath) =>
         (printer ??= createNativePdfPrinter(files)).printPdf(html, targetPath),
     },
-    fileAppender: {
-      async appendToFile(path, content, encoding) {
-        await BlobUtil.fs.appendFile(path, content, encoding);
-      },
-    },
+    getPdfViewer: () => NativePdfViewer,
   };
 }

@@ -1,16 +1,16 @@
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { averageFixes } from '../../../domain/geo/averageFixes';
-import type { GpsFix } from '../../../domain/geo/gpsFix';
+import { useFormatContext } from '../../../context/PreferencesContext';
+import { averageFixes } from '../../../domain/location/averageFixes';
+import type { GpsFix } from '../../../domain/location/gpsFix';
 import {
   canBeSamePoint,
   isMoreAccurate,
-} from '../../../domain/geo/gpsLocation';
-import type { Location } from '../../../domain/geo/location';
+} from '../../../domain/location/gpsLocation';
+import type { Location } from '../../../domain/location/location';
 import { useGpsTask } from '../../../hooks/location/useGpsTask';
 import type { LocationActions } from '../../../hooks/location/useLocationActions';
-import { useIsAppInForeground } from '../../../hooks/useIsScreenActive';
-import { useNotices } from '../../../hooks/useNotices';
+import { useIsAppInForeground } from '../../../hooks/ui/useIsScreenActive';
+import { useNotices } from '../../../hooks/ui/useNotices';
 import { GpsProgress } from './GpsProgress';
 
 const SAMPLE_COUNT = 20;
@@ -24,7 +24,7 @@ export function AverageTask({
   actions: LocationActions;
 }) {
   const { stopTask, takeAverage } = actions;
-  const { t } = useTranslation();
+  const { t } = useFormatContext();
   const { showNotice } = useNotices();
   const isForeground = useIsAppInForeground();
   const fixesRef = useRef(new Set<GpsFix>());

@@ -1,23 +1,33 @@
 import { useState, type PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
-import type { GpsFix } from '../../../domain/geo/gpsFix';
+import { useFormatContext } from '../../../context/PreferencesContext';
+import type { GpsFix } from '../../../domain/location/gpsFix';
 import {
   canRefineLocation,
   createGpsLocation,
-} from '../../../domain/geo/gpsLocation';
-import { isPoorAccuracy, type Location } from '../../../domain/geo/location';
+} from '../../../domain/location/gpsLocation';
+import {
+  isPoorAccuracy,
+  type Location,
+} from '../../../domain/location/location';
 import { useGpsTask } from '../../../hooks/location/useGpsTask';
 import type { LocationActions } from '../../../hooks/location/useLocationActions';
-import { useNotices } from '../../../hooks/useNotices';
+import { useNotices } from '../../../hooks/ui/useNotices';
 import { GpsProgress } from './GpsProgress';
+
+interface BetterFixTaskProps {
+  location: Location;
+  actions: LocationActions;
+  onTimeout(): void;
+}
 
 /** Refines location, after Wait, until its accuracy is no longer poor. */
 export function BetterFixTask({
   location,
   actions,
+  onTimeout,
   children,
-}: PropsWithChildren<{ location: Location; actions: LocationActions }>) {
-  const { t } = useTranslation();
+}: PropsWithChildren<BetterFixTaskProps>) {
+  const { t } = useFormatContext();
   const { showNotice } = useNotices();
   const [firstLocation] = useState(location);
 
@@ -34,7 +44,10 @@ export function BetterFixTask({
     }
   }
 
-  useGpsTask(handleFix, actions.stopTask);
+  useGpsTask(handleFix, () => {
+    actions.stopTask();
+    onTimeout();
+  });
   return (
     <>
       <GpsProgress

@@ -1,9 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { spacing } from '../../../theme/tokens';
+import { useFormatContext } from '../../../context/PreferencesContext';
+import { isGpsUnavailable } from '../../../domain/location/gpsFix';
+import { useGpsSelector } from '../../../hooks/location/useGps';
 import { usePalette } from '../../../theme/usePalette';
-import { AppText } from '../../ui/AppText';
+import { SecondaryText } from '../../ui/AppText';
 import { IconButton } from '../../ui/IconButton';
+import { Row } from '../../ui/Layout';
 import { ProgressBar } from '../../ui/ProgressBar';
 
 interface GpsProgressProps {
@@ -13,22 +15,21 @@ interface GpsProgressProps {
   onCancel(): void;
 }
 
+/** Renders nothing while GPS is unavailable; the field's banner then names the cause. */
 export function GpsProgress({ message, fraction, onCancel }: GpsProgressProps) {
-  const { t } = useTranslation();
+  const { t } = useFormatContext();
   const colors = usePalette();
+  if (useGpsSelector(({ status }) => isGpsUnavailable(status))) {
+    return null;
+  }
   return (
-    <View style={styles.row} testID="gps-task">
+    <Row gap="sm" testID="gps-task">
       {fraction === undefined ? (
         <>
           <ActivityIndicator aria-hidden color={colors.accent} />
-          <AppText
-            aria-live="polite"
-            variant="small"
-            color="secondaryText"
-            style={styles.content}
-          >
+          <SecondaryText aria-live="polite" style={styles.content}>
             {message}
-          </AppText>
+          </SecondaryText>
         </>
       ) : (
         <View style={styles.content}>
@@ -42,11 +43,10 @@ export function GpsProgress({ message, fraction, onCancel }: GpsProgressProps) {
         onPress={() => onCancel()}
         testID="gps-task-cancel"
       />
-    </View>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   content: { flex: 1 },
 });

@@ -1,7 +1,6 @@
 import type { ParseResult } from '../parseResult';
 import { createFailure } from './pointResult';
 import {
-  hasFraction,
   isMarker,
   isNumber,
   type MarkerToken,
@@ -12,27 +11,26 @@ import {
 /** A latitude or a longitude as written: degrees, then optional minutes and seconds. */
 export interface Angle {
   components: NumberToken[];
-  markers: MarkerToken[];
+  axes: MarkerToken['axis'][];
+  sign: MarkerToken['sign'];
+  endsWithMarker: boolean;
 }
 
-/** The initials of the token kinds: label, hemisphere, number, separator. */
+/** The initials of the token kinds: label, hemisphere, number, and separator, stop or symbol. */
 const ANGLE_SHAPE_PATTERN = /^s*(?:[lh]s*)*n{1,3}(?:s*[lh])*s*$/;
 
 function isValidComponent(
-  component: NumberToken,
+  { unitIndex, prefix, decimalCount }: NumberToken,
   index: number,
   { length }: readonly NumberToken[],
 ): boolean {
-  const { unitIndex, prefix } = component;
   // Three components have one reading, whichever quotation marks follow them.
   const hasValidUnit =
-    unitIndex === null ||
-    unitIndex === index ||
-    (length === 3 && unitIndex > 0);
+    (unitIndex ?? index) === index || (length === 3 && unitIndex !== 0);
   return (
     hasValidUnit &&
     (index === 0 || prefix !== 'minus') &&
-    (index === length - 1 || !hasFraction(component))
+    (index === length - 1 || decimalCount === 0)
   );
 }
 
@@ -51,21 +49,17 @@ export function readAngle(tokens: readonly Token[]): Angle | null {
     ANGLE_SHAPE_PATTERN.test(shape) &&
     !/l.*l|h.*h/.test(shape) &&
     components.every(isValidComponent);
-  return isValid ? { components, markers: tokens.filter(isMarker) } : null;
-}
-
-export function findHemisphere({ markers }: Angle): MarkerToken | undefined {
-  return markers.find(({ kind }) => kind === 'hemisphere');
+  const markers = tokens.filter(isMarker);
+  const axes = markers.map(({ axis }) => axis);
+  const sign = markers.find(marker => marker.sign)?.sign;
+  const endsWithMarker = !/ns*$/.test(shape);
+  return isValid ? { components, axes, sign, endsWithMarker } : null;
 }
 
 export function convertToDegrees(angle: Angle): ParseResult<number> {
-  const { components, markers } = angle;
-  const hemisphere = findHemisphere(angle);
+  const { components, axes, sign } = angle;
   const hasMinus = components[0]?.prefix === 'minus';
-  if (
-    (hasMinus && hemisphere?.isNegative === false) ||
-    markers.some(({ axis }) => axis !== markers[0]?.axis)
-  ) {
+  if ((hasMinus && sign === 1) || new Set(axes).size > 1) {
     return createFailure('coordinatesHemisphere');
   }
   // Three digits, as in 21°08'045", are the decimals of the minutes even when below 60.
@@ -76,6 +70,5 @@ export function convertToDegrees(angle: Angle): ParseResult<number> {
     (sum, { digits }, index) => sum + Number(digits) / 60 ** index,
     0,
   );
-  const isNegative = hasMinus || hemisphere?.isNegative;
-  return { ok: true, value: isNegative ? -magnitudeDeg : magnitudeDeg };
+  return { ok: true, value: magnitudeDeg * (hasMinus ? -1 : (sign ?? 1)) };
 }

@@ -9,11 +9,12 @@ const SHORT_LINK_PATTERN =
 
 /** Where links hold a marked point, most specific first. The groups of a match are joined. */
 const MARKER_PATTERNS = [
-  /!3d(-?[\d.]+)!4d(-?[\d.]+)/g,
-  /[?&](?:q|query|coordinate|pin|markers?|destination|daddr|origin|saddr)=([^&#(]+)/g,
-  /[?&]m?((?:lat|lon|lng)[a-z]*=[^&#]+)(?:&[^&#]*){0,5}?&m?((?:lat|lon|lng)[a-z]*=[^&#]+)/g,
+  // Earlier pairs are places that were viewed before the marked one.
+  /^.*!3d(-?[\d.]+)!4d(-?[\d.]+)/g,
+  /[?&](?:q|query|coordinate|pin|markers?|destination|daddr)=([^&#(]+)/g,
+  /[?&]m?((?:lat|lon|lng)[a-z]*=[^&#?]+)(?:&[^&#]*){0,5}?&m?((?:lat|lon|lng)[a-z]*=[^&#]+)/g,
   /\/maps\/(?:place|search)\/([^/?@]+)/g,
-  /maps\.apple\.com\/.*?\bll=([^&#]+)/g,
+  /^(?:\w+:\/\/)?maps\.apple\.com\/.*?\bll=([^&#]+)/g,
 ];
 
 const VIEW_CENTER_PATTERNS = [
@@ -25,33 +26,35 @@ const VIEW_CENTER_PATTERNS = [
 
 /** A named place or a search result can be kilometres from the centre of the view. */
 const NAMED_TARGET_PATTERN =
-  /\/(place|search|dir|directions|node|way|relation)\b|[?&](q|query|cid|daddr)=/;
+  /\/(place|search|dir|directions|node|way|relation)\b|[?&](q|query|cid|[sd]addr)=/;
 /** The path of a route lists its stops. */
 const ROUTE_PATTERN = /\/maps\/dir\/[^?]/;
+const ROUTE_END_PATTERN = /\/dir\/[^/\d]*\/([^/?@]+)\/?(?:@|data=|\?|$)/g;
+const ROUTE_START_PATTERN = /[?&](?:origin|saddr)=([^&#(]+)/g;
 
-function decodeLink(link: string): string | null {
+/** A malformed escape means that the link was cut short, so nothing in it is read. */
+function decodeLink(link: string): string {
   try {
-    return decodeURIComponent(link.replace(/\+/g, ' '));
+    return decodeURIComponent(link.replace(/\+/g, ' ')).toLowerCase();
   } catch {
-    return null;
+    return '';
   }
 }
 
 /** Reads a geo: URI, or a link of Google Maps, Apple Maps, OpenStreetMap and similar maps. */
 export function parseMapLink(link: string): PointResult {
-  const text = decodeLink(link)?.toLowerCase();
-  if (text === undefined || ROUTE_PATTERN.test(text)) {
-    return createFailure('coordinatesLinkWithoutPoint');
-  }
-  const patterns = NAMED_TARGET_PATTERN.test(text)
-    ? MARKER_PATTERNS
-    : [...MARKER_PATTERNS, ...VIEW_CENTER_PATTERNS];
-  for (const pattern of patterns) {
-    const points = Array.from(text.matchAll(pattern), ([, ...groups]) =>
+  const text = decodeLink(link);
+  const findPoints = (pattern: RegExp) =>
+    Array.from(text.matchAll(pattern), ([, ...groups]) =>
       parseCoordinateText(groups.join(', ')),
     ).filter(result => result.ok);
+  for (const pattern of [
+    ...(ROUTE_PATTERN.test(text) ? [ROUTE_END_PATTERN] : MARKER_PATTERNS),
+    ...(NAMED_TARGET_PATTERN.test(text) ? [] : VIEW_CENTER_PATTERNS),
+  ]) {
+    const points = findPoints(pattern);
     if (points.length > 0) {
-      return mergeResults(points);
+      return mergeResults([...points, ...findPoints(ROUTE_START_PATTERN)]);
     }
   }
   return createFailure(

@@ -1,30 +1,29 @@
 import type { ErrorCode } from '../../errors';
-import { calculateDistanceM } from '../../geo/distance';
-import type { Coordinates } from '../../geo/location';
+import { calculateDistanceM } from '../../location/distance';
+import type { Coordinates } from '../../location/location';
 import type { ParseResult } from '../parseResult';
 
 export type PointResult = ParseResult<Coordinates>;
 
 /** One point in two notations differs by rounding: a tenth of a second is 3 m. */
 const SAME_POINT_TOLERANCE_M = 5;
+const MULTIPLE_POINTS = createFailure('coordinatesMultiple');
 
 export function createFailure(errorCode: ErrorCode) {
   return { ok: false, errorCode } as const;
 }
 
-/** Returns the first failure, or else the point on which all results agree. */
+/** Returns the one point among results, whatever else failed, or else the first failure. */
 export function mergeResults(results: readonly PointResult[]): PointResult {
-  const first =
-    results.find(result => !result.ok) ??
-    results[0] ??
-    createFailure('coordinatesUnreadable');
-  const hasOtherPoint = results
-    .slice(1)
-    .some(
-      result =>
-        first.ok &&
-        result.ok &&
-        calculateDistanceM(first.value, result.value) > SAME_POINT_TOLERANCE_M,
-    );
-  return hasOtherPoint ? createFailure('coordinatesMultiple') : first;
+  const [value, ...others] = results.flatMap(result =>
+    result.ok ? result.value : [],
+  );
+  const isOtherPoint = (point: Coordinates) =>
+    value && calculateDistanceM(value, point) > SAME_POINT_TOLERANCE_M;
+  if (results.includes(MULTIPLE_POINTS) || others.some(isOtherPoint)) {
+    return MULTIPLE_POINTS;
+  }
+  return value
+    ? { ok: true, value }
+    : (results[0] ?? createFailure('coordinatesUnreadable'));
 }

@@ -1,116 +1,110 @@
-import {
-  COMPENSATION_STATUSES,
-  LIVESTOCK_TYPES,
-  PENDING_COMPENSATION_STATUSES,
-} from '../../records/livestockKill';
-import type { FieldRecord } from '../../records/record';
-import { formatRupees } from '../reportFields';
+import { cacheResults } from '../../collections';
+import { countWaitingDays, formatMissingPapers } from '../../incidents/claim';
+import { getIncidentId, type Claim } from '../../incidents/incident';
+import { PENDING_COMPENSATION_STATUSES } from '../../records/livestockKill';
+import { toLocalDate } from '../../time/dateTime';
+import { listCellLines } from '../columnWidths';
 import type { PeriodSelection, ReportContext } from '../reportRequest';
-import {
-  createOptionGrouper,
-  createSpeciesGrouper,
-  createTally,
-} from '../tally';
 import { createColumnFactory } from './columnFactory';
-import type { Register, RegisterTotals } from './register';
+import { createKillTotals } from './livestockKillTotals';
+import type { Register, RegisterColumn } from './register';
 
-type LivestockKill = FieldRecord<'livestockKill'>;
+const EARLIEST_DATE = '0000-01-01';
+const TYPE_NAMES = ['livestockType', 'animalCategory'] as const;
 
-function createKillTotals(
+/** Shows the word that staff use, or else the type with its category. */
+export function createKindColumn(
   context: ReportContext,
-): RegisterTotals<LivestockKill> {
-  const { t } = context;
-  const getTypeGroup = createOptionGrouper(LIVESTOCK_TYPES, context);
-  const getPredatorGroup = createSpeciesGrouper('animal', context);
-  const getStatusGroup = createOptionGrouper(COMPENSATION_STATUSES, context);
-  const typeTally = createTally(context);
-  const predatorTally = createTally(context);
-  const statusTally = createTally(context);
-  const measures = [
-    { key: 'caseCount', heading: t('reports.cases') },
-    { key: 'animalCount', heading: t('fields.number') },
-    {
-      key: 'claimAmountInr',
-      heading: t('fields.claimAmountInr'),
-      formatAmount: formatRupees,
-    },
-  ];
-  return {
-    addRecord(kill) {
-      const amounts = {
-        caseCount: 1,
-        animalCount: kill.number,
-        claimAmountInr: kill.claimAmountInr ?? 0,
-      };
-      typeTally.addAmounts(getTypeGroup(kill.livestockType), amounts);
-      predatorTally.addAmounts(
-        getPredatorGroup(kill.suspectedPredator),
-        amounts,
-      );
-      statusTally.addAmounts(getStatusGroup(kill.compensationStatus), amounts);
-    },
-    buildBlocks: () => [
-      typeTally.buildTable({
-        title: t('reports.totalsByLivestockType'),
-        groupHeading: t('fields.livestockType'),
-        measures,
-      }),
-      predatorTally.buildTable({
-        title: t('reports.totalsByPredator'),
-        groupHeading: t('fields.suspectedPredator'),
-        measures,
-      }),
-      statusTally.buildTable({
-        title: t('reports.totalsByCompensation'),
-        groupHeading: t('fields.compensationStatus'),
-        measures,
-      }),
-    ],
-  };
+  widthPercent: number,
+): RegisterColumn<Claim> {
+  const { createColumn, formatField } = createColumnFactory(
+    'livestockKill',
+    context,
+  );
+  return createColumn([...TYPE_NAMES, 'livestockKind'], {
+    widthPercent,
+    formatCell: claim =>
+      formatField(claim, 'livestockKind') ||
+      TYPE_NAMES.flatMap(name => formatField(claim, name) || []).join(', '),
+  });
 }
 
 export function createLivestockKillRegister(
   context: ReportContext,
   selection: PeriodSelection,
-): Register<LivestockKill> {
+): Register<Claim> {
   const { t } = context;
-  const { createColumn, createDateTimeColumn, locationColumns } =
-    createColumnFactory('livestockKill', context);
-  const caseColumns = [
-    createDateTimeColumn('observedAt'),
+  const now = new Date();
+  const {
+    createColumn,
+    createDateTimeColumn,
+    formatLocalDate,
+    locationColumns,
+  } = createColumnFactory('livestockKill', context);
+  let incidentCount = 0;
+  const getIncidentNumber = cacheResults<Claim, number>(
+    () => ++incidentCount,
+    getIncidentId,
+  );
+  const timeColumn = createDateTimeColumn('observedAt');
+  const claimColumns = [
     createColumn(['ownerName', 'village'], {
       heading: t('reports.ownerAndVillage'),
     }),
-    createColumn(['livestockType', 'animalCategory'], { widthPercent: 10 }),
+    createKindColumn(context, 10),
     createColumn(['number'], { widthPercent: 8.5, style: 'number' }),
   ];
-  const statusColumn = createColumn(['compensationStatus'], {
-    widthPercent: 13.2,
-  });
+  const pendingClaims: Register<Claim>['appendix'] = {
+    title: t('claims.pending'),
+    note: t('claims.pendingNote', { date: formatLocalDate(toLocalDate(now)) }),
+    selection: {
+      ...selection,
+      dateRange: { ...selection.dateRange, startDate: EARLIEST_DATE },
+      statuses: PENDING_COMPENSATION_STATUSES,
+    },
+    columns: [
+      timeColumn,
+      ...claimColumns,
+      createColumn(['compensationStatus', 'appliedDate', 'claimNumber'], {
+        widthPercent: 13.2,
+      }),
+      createColumn(['claimAmountInr'], { widthPercent: 9, style: 'number' }),
+      {
+        heading: t('claims.waitingDaysHeading'),
+        widthPercent: 8,
+        style: 'number',
+        formatCell: claim => String(countWaitingDays(claim, now)),
+      },
+      {
+        heading: t('claims.missingPapers'),
+        widthPercent: 20,
+        fieldNames: ['papers'],
+        formatCell: claim => formatMissingPapers(claim, context),
+      },
+    ],
+  };
   return {
     columns: [
-      ...caseColumns,
+      {
+        ...timeColumn,
+        formatCell: claim => [
+          ...listCellLines(timeColumn.formatCell(claim)),
+          t('incidents.incidentNumber', {
+            incidentNumber: getIncidentNumber(claim),
+          }),
+        ],
+      },
+      ...claimColumns,
       createColumn(['suspectedPredator'], { widthPercent: 11 }),
       createColumn(['verified'], { widthPercent: 8 }),
-      statusColumn,
+      // The pending claims name the papers that matter: the missing ones.
+      createColumn(['compensationStatus'], {
+        widthPercent: 13.2,
+        fieldNames: ['compensationStatus', 'papers'],
+      }),
       ...locationColumns,
     ],
     totals: createKillTotals(context),
-    appendix: {
-      title: t('reports.pendingClaims'),
-      note: t('reports.pendingClaimsNote'),
-      selection: {
-        ...selection,
-        statuses: PENDING_COMPENSATION_STATUSES.filter(
-          status => selection.statuses?.includes(status) ?? true,
-        ),
-      },
-      columns: [
-        ...caseColumns,
-        statusColumn,
-        createColumn(['claimNumber'], { widthPercent: 15 }),
-        createColumn(['claimAmountInr'], { widthPercent: 12, style: 'number' }),
-      ],
-    },
+    appendix: selection.statuses ? undefined : pendingClaims,
   };
 }

@@ -1,19 +1,19 @@
-import { formatFieldLabel } from '../../records/formatRecord';
+import { isFieldSet } from '../../records/formatRecord';
 import {
+  getDefinition,
   getFieldValue,
   type FieldRecord,
   type RecordType,
 } from '../../records/record';
 import type { LabeledText, TableBlock, TableColumn } from '../reportDocument';
-import { createFieldFormatter, listReportedFields } from '../reportFields';
+import { listReportedFields } from '../reportFields';
 import type { ReportContext } from '../reportRequest';
 import type { RegisterColumn } from './register';
 
 export function createSerialColumn({ t }: ReportContext): TableColumn {
-  // Fits five digits.
   return {
     heading: t('reports.serialNumber'),
-    widthPercent: 6.2,
+    widthPercent: 4.5,
     style: 'number',
   };
 }
@@ -24,19 +24,21 @@ export function createRemarkLister(
   columns: readonly RegisterColumn[],
   context: ReportContext,
 ): (record: FieldRecord) => LabeledText[] {
+  const { isPlaceholder } = getDefinition(type);
   const shownNames = columns.flatMap(({ fieldNames }) => fieldNames);
-  const remarkFields = listReportedFields(type, context)
-    .filter(({ name }) => !shownNames.includes(name))
-    .map(field => ({
-      name: field.name,
-      label: formatFieldLabel(field.name, context),
-      formatValue: createFieldFormatter(field, context),
-    }));
+  const remarkFields = listReportedFields(type, context).filter(
+    ({ name }) => !shownNames.includes(name),
+  );
   return record =>
     remarkFields
-      .filter(({ name }) => getFieldValue(record, name) !== false)
-      .map(({ label, formatValue }) => ({ label, text: formatValue(record) }))
-      .filter(({ text }) => text !== '');
+      .filter(
+        field =>
+          isFieldSet(record, field) && !isPlaceholder?.(record, field.name),
+      )
+      .map(field => ({
+        label: field.label,
+        text: field.formatValue(getFieldValue(record, field)),
+      }));
 }
 
 /** Returns a function that builds a table of records. Serial numbers continue across its calls. */
@@ -45,10 +47,11 @@ export function createRecordTableBuilder(
   context: ReportContext,
   listRemarks?: (record: FieldRecord) => LabeledText[],
 ): (records: readonly FieldRecord[]) => TableBlock {
+  const tableColumns = [createSerialColumn(context), ...columns];
   let serialNumber = 0;
   return records => ({
     kind: 'table',
-    columns: [createSerialColumn(context), ...columns],
+    columns: tableColumns,
     rows: records.map(record => ({
       cells: [
         String(++serialNumber),

@@ -1,133 +1,115 @@
-import type { FieldRecord } from '../../records/record';
+import type { RecordType } from '../../records/record';
+import type { StaffMember } from '../../staff/staffMember';
+import { toStaffRegister } from '../../staff/staffRegister';
+import {
+  formatDamagedRecordTime,
+  type DamagedRecord,
+} from '../../storage/storedRecord';
 import { formatDateRange } from '../../time/formatDate';
-import type { ReportBlock, ReportDocument } from '../reportDocument';
+import type { DocumentFrame } from '../partSplitter';
+import type { RecordSelection } from '../recordSelection';
+import type { ReportBlock } from '../reportDocument';
 import type { PeriodSelection, ReportContext } from '../reportRequest';
 import {
   buildProfileBlock,
   buildSignaturesBlock,
-  groupByPosting,
-  type PostingGroup,
   type RecordPosting,
   type ReportAuthor,
 } from '../staffBlocks';
-import { createRegister } from './createRegister';
-import { createRecordTableBuilder, createRemarkLister } from './recordTable';
+import { createLivestockKillRegister } from './livestockKillRegister';
+import type { Register } from './register';
+import { createRescueRegister } from './rescueRegister';
+import { createSightingRegister } from './sightingRegister';
+import { createTourDiaryRegister } from './tourDiaryRegister';
+import { createTreeRegister } from './treeRegister';
 
-export interface RegisterPart {
-  records: readonly FieldRecord[];
-  appendixRecords: readonly FieldRecord[];
-  /** Counted from 1. */
-  partNumber: number;
-  partCount: number;
+const REGISTER_FACTORIES: Record<
+  RecordType,
+  (context: ReportContext, selection: PeriodSelection) => Register
+> = {
+  tree: createTreeRegister,
+  tourDiary: createTourDiaryRegister,
+  sighting: createSightingRegister,
+  livestockKill: createLivestockKillRegister,
+  rescue: createRescueRegister,
+};
+
+/** One document: the records of one type under one posting. */
+export interface RegisterPlan {
+  selection: PeriodSelection;
+  posting: RecordPosting;
+  register: Register;
 }
 
-function describeSelection(
-  { dateRange, compartment, statuses }: PeriodSelection,
-  { t, language }: ReportContext,
+/** Returns a register with empty totals. It reads nothing: the caller passes it records. */
+export function createRegister(
+  selection: PeriodSelection,
+  context: ReportContext,
+  staffMembers: readonly StaffMember[] = [],
+): Register {
+  const ownRegister = REGISTER_FACTORIES[selection.type](context, selection);
+  const register =
+    selection.source === 'staff'
+      ? toStaffRegister(ownRegister, selection, staffMembers, context)
+      : ownRegister;
+  // A report on chosen records must not add others.
+  return selection.recordIds ? { ...register, appendix: undefined } : register;
+}
+
+export function isAbstract(
+  { type }: RecordSelection,
+  { isAbstractOnly, format }: ReportContext,
+): boolean {
+  return isAbstractOnly && type === 'tree' && format === 'pdf';
+}
+
+/** Returns a line for each condition of selection other than its type and dates. */
+export function describeFilters(
+  { source, compartment, statuses, recordIds }: Omit<RecordSelection, 'type'>,
+  { t }: ReportContext,
 ): string[] {
   const statusNames = statuses?.map(status => t(`options.${status}`));
   return [
-    formatDateRange(dateRange, language),
+    source === 'staff' ? t('staff.title') : '',
     compartment ? `${t('fields.compartment')}: ${compartment}` : '',
     statusNames ? `${t('fields.status')}: ${statusNames.join(', ')}` : '',
-  ];
+    recordIds ? t('reports.selectedRecords') : '',
+  ].filter(Boolean);
 }
 
-/** Builds the documents of one report from its records, which arrive in batches, oldest first. */
-export function createRegisterComposer(
-  selection: PeriodSelection,
+export function buildRegisterFrame(
+  { selection, posting, register }: RegisterPlan,
   author: ReportAuthor,
   context: ReportContext,
-) {
-  const { t } = context;
-  const { columns, totals, appendix } = createRegister(selection, context);
-  const buildRecordTable = createRecordTableBuilder(
-    columns,
-    context,
-    createRemarkLister(selection.type, columns, context),
-  );
-  const buildAppendixTable = createRecordTableBuilder(
-    appendix?.columns ?? [],
-    context,
-  );
-  const subtitles = describeSelection(selection, context);
-  const postings = new Set<RecordPosting>();
-  let lastPosting: RecordPosting = author.profile;
-
-  function addRecords(records: readonly FieldRecord[]): PostingGroup[] {
-    records.forEach(record => totals.addRecord(record));
-    const groups = groupByPosting(author, records);
-    for (const { posting } of groups) {
-      postings.add(posting);
-      lastPosting = posting;
-    }
-    return groups;
-  }
-
-  function buildListBlocks(groups: readonly PostingGroup[]): ReportBlock[] {
-    if (groups.length === 0) {
-      return [buildProfileBlock(author, lastPosting, context)];
-    }
-    return groups.flatMap(({ posting, records }, index) => [
-      buildProfileBlock(author, posting, context, index > 0),
-      buildRecordTable(records),
-    ]);
-  }
-
-  function buildAppendixBlocks(
-    records: readonly FieldRecord[],
-    isLastPart: boolean,
-  ): ReportBlock[] {
-    if (!appendix || (records.length === 0 && !isLastPart)) {
-      return [];
-    }
-    const note = records.length > 0 ? appendix.note : t('reports.none');
-    return [{ ...buildAppendixTable(records), title: appendix.title, note }];
-  }
-
-  /** Adds the part's records, and returns its document. Only the last part has the totals. */
-  function buildPart({
-    records,
-    appendixRecords,
-    partNumber,
-    partCount,
-  }: RegisterPart): ReportDocument {
-    const isLastPart = partNumber === partCount;
-    const partSubtitles = [
-      t('reports.part', { partNumber, partCount }),
-      t(isLastPart ? 'reports.totalsCoverAllParts' : 'reports.totalsFollow'),
-    ];
-    return {
-      title: t(`reports.${selection.type}Register`),
-      subtitles: [...subtitles, ...(partCount > 1 ? partSubtitles : [])],
-      blocks: [
-        ...buildListBlocks(addRecords(records)),
-        ...(isLastPart ? totals.buildBlocks() : []),
-        ...buildAppendixBlocks(appendixRecords, isLastPart),
-        buildSignaturesBlock(author, lastPosting, context),
-      ],
-    };
-  }
-
-  /** Returns the totals of the added records, without their list. */
-  function buildAbstract(): ReportDocument {
-    return {
-      title: t('reports.abstractTitle'),
-      subtitles,
-      blocks: [
-        ...[...postings].map((posting, index) =>
-          buildProfileBlock(author, posting, context, index > 0),
-        ),
-        ...totals.buildBlocks(),
-        buildSignaturesBlock(author, lastPosting, context),
-      ],
-    };
-  }
-
+): DocumentFrame {
+  const { t, language } = context;
   return {
-    appendixSelection: appendix?.selection,
-    addRecords,
-    buildPart,
-    buildAbstract,
+    title: isAbstract(selection, context)
+      ? t('reports.abstractTitle')
+      : (register.title ?? t(`reports.${selection.type}Register`)),
+    subtitles: [
+      formatDateRange(selection.dateRange, language),
+      ...describeFilters(selection, context),
+    ],
+    blocks: [
+      buildProfileBlock(author, posting, context),
+      ...(register.headingBlocks ?? []),
+    ],
+    signatures: buildSignaturesBlock(author, posting, context),
   };
+}
+
+/** Names the damaged records, so that nobody signs an incomplete list unawares. */
+export function buildDamageBlocks(
+  damagedRecords: Iterable<DamagedRecord>,
+  context: ReportContext,
+): ReportBlock[] {
+  const { t } = context;
+  const facts = [...damagedRecords].map(record => ({
+    label: t(`recordNames.${record.type}`),
+    text: formatDamagedRecordTime(record, context),
+  }));
+  return facts.length > 0
+    ? [{ kind: 'facts', title: t('damage.reportTitle'), facts }]
+    : [];
 }

@@ -1,61 +1,19 @@
 import type { FieldRecord } from '../../records/record';
-import {
-  deriveRescueStatus,
-  RESCUE_STATUSES,
-  type RescueStatus,
-} from '../../records/rescue';
-import { cacheResults } from '../reportFields';
+import { formatEvent } from '../../rescues/eventsCodec';
+import { listRescueEvents } from '../../rescues/rescueEvents';
+import { getRescueAsOf } from '../../rescues/rescueHistory';
 import type { PeriodSelection, ReportContext } from '../reportRequest';
-import { createSpeciesGrouper, createTally } from '../tally';
 import { createColumnFactory } from './columnFactory';
-import type { Register, RegisterColumn, RegisterTotals } from './register';
+import type { Register } from './register';
+import { createBalanceTotals, createOutcomeTotals } from './rescueTotals';
 
-type Rescue = FieldRecord<'rescue'>;
-
-/** Closing a record does not undo a release or a death, so those stay its outcome. */
-function getRescueOutcome(rescue: Rescue): RescueStatus {
-  const reopenedStatus = deriveRescueStatus({ ...rescue, status: 'open' });
-  return reopenedStatus === 'released' || reopenedStatus === 'died'
-    ? reopenedStatus
-    : rescue.status;
-}
-
-function createRescueTotals(context: ReportContext): RegisterTotals<Rescue> {
-  const { t } = context;
-  const getSpeciesGroup = createSpeciesGrouper('animal', context);
-  const tally = createTally(context);
-  return {
-    addRecord(rescue) {
-      const animalCount = rescue.animalCount ?? 1;
-      tally.addAmounts(getSpeciesGroup(rescue.species), {
-        caseCount: 1,
-        animalCount,
-        [getRescueOutcome(rescue)]: animalCount,
-      });
-    },
-    buildBlocks: () => [
-      tally.buildTable({
-        title: t('reports.totalsByOutcome'),
-        note: t('reports.outcomeNote'),
-        groupHeading: t('fields.species'),
-        measures: [
-          { key: 'caseCount', heading: t('reports.cases') },
-          { key: 'animalCount', heading: t('reports.animals') },
-          ...RESCUE_STATUSES.map(key => ({
-            key,
-            heading: t(`options.${key}`),
-          })),
-        ],
-      }),
-    ],
-  };
-}
-
+/** Shows each rescue as of the period's end. Rescues chosen by status or by hand are shown as they are now. */
 export function createRescueRegister(
   context: ReportContext,
-  { dateRange, statuses }: PeriodSelection,
-): Register<Rescue> {
+  { dateRange, ...filter }: PeriodSelection,
+): Register<FieldRecord<'rescue'>> {
   const { t } = context;
+  const isWholePeriod = !filter.statuses && !filter.recordIds;
   const { createColumn, createDateTimeColumn, locationColumns } =
     createColumnFactory('rescue', context);
   const caseColumns = [
@@ -63,33 +21,48 @@ export function createRescueRegister(
     createColumn(['species']),
     createColumn(['reason'], { widthPercent: 13 }),
   ];
-  const outcomeColumns: RegisterColumn<Rescue>[] = [
-    {
-      ...createColumn(['status'], { widthPercent: 11 }),
-      formatCell: cacheResults(
-        ({ status }: Rescue) => t(`options.${status}`),
-        ({ status }) => status,
-      ),
-    },
-    createDateTimeColumn('releasedAt'),
-  ];
+  const statusColumn = createColumn(['status'], {
+    heading: t(isWholePeriod ? 'rescues.finalStatus' : 'fields.status'),
+    widthPercent: 12,
+  });
   return {
     columns: [
       ...caseColumns,
       createColumn(['action'], { widthPercent: 14 }),
-      ...outcomeColumns,
+      statusColumn,
+      createDateTimeColumn('releasedAt'),
       ...locationColumns,
     ],
-    totals: createRescueTotals(context),
+    mapRecord: isWholePeriod
+      ? rescue => getRescueAsOf(rescue, dateRange.endDate)
+      : undefined,
+    totals: createOutcomeTotals(context),
     appendix: {
       title: t('reports.earlierRescues'),
-      note: t('reports.earlierRescuesNote'),
-      selection: { type: 'rescue', carryOverRange: dateRange, statuses },
+      note: t('rescues.earlierNote'),
+      selection: { ...filter, carryOverRange: dateRange },
+      isPrintedAlone: true,
       columns: [
         ...caseColumns,
-        createColumn(['careCentre']),
-        ...outcomeColumns,
+        createColumn(['animalCount'], {
+          heading: t('reports.animals'),
+          widthPercent: 8,
+          style: 'number',
+          formatCell: ({ animalCount }) => String(animalCount ?? 1),
+        }),
+        createColumn(['careCentre'], { widthPercent: 12 }),
+        createColumn(['events'], {
+          widthPercent: 26,
+          formatCell: rescue =>
+            listRescueEvents(rescue)
+              .map(event => formatEvent(event, context))
+              .join('\n'),
+        }),
+        statusColumn,
       ],
+      totals: isWholePeriod
+        ? createBalanceTotals(context, dateRange)
+        : undefined,
     },
   };
 }

@@ -1,25 +1,51 @@
 import { minutesInHour } from 'date-fns/constants';
-import { roundNumber } from '../../numbers';
-import type { FieldRecord } from '../../records/record';
-import { calculateTourMinutes, TRAVEL_MODES } from '../../records/tourDiary';
+import { countDates } from '../../diary/calendarDates';
+import { getDateKind, type DayKind } from '../../diary/dayKinds';
+import { getTourSpan, type DiaryEntry } from '../../records/tourDiary';
+import { getRecordAuthor } from '../../staff/staffRecord';
+import type { DateRange } from '../../time/dateRange';
+import { getRecordAmounts } from '../recordAmounts';
+import type { LabeledText } from '../reportDocument';
 import type { ReportContext } from '../reportRequest';
-import { createOptionGrouper, createTally } from '../tally';
+import { createGroupColumn, createTotals } from '../totals';
 import type { RegisterTotals } from './register';
 
-/** Rounds to a metre, which removes the floating-point noise of a sum. */
-const DISTANCE_DECIMAL_COUNT = 3;
-
-/** Days are distinct dates, and a tour that ends the next day belongs to its first date. */
+/**
+ * Each date counts as one kind and each minute once, which needs the entries oldest first.
+ * dueRange holds the dates that need an entry.
+ */
 export function createTourDiaryTotals(
   context: ReportContext,
-): RegisterTotals<FieldRecord<'tourDiary'>> {
+  dueRange: DateRange | null,
+): RegisterTotals<DiaryEntry> {
   const { t } = context;
-  const modeTally = createTally(context);
-  const getModeGroup = createOptionGrouper(TRAVEL_MODES, context);
-  const tourDates = new Set<string>();
-  const nightHaltDates = new Set<string>();
-  const holidayDutyDates = new Set<string>();
-  const leaveDates = new Set<string>();
+  const modeTotals = createTotals('tourDiary', 'mode', context);
+  const dateKinds = new Map<string, DayKind | undefined>();
+  const endMinutesByAuthor = new Map<string | undefined, number>();
+  const { getTotal } = modeTotals;
+
+  /** Gives time that two tours share to the earlier one. */
+  function countTourMinutes(tour: DiaryEntry) {
+    const staffId = getRecordAuthor(tour)?.staffId;
+    const { startMinute, endMinute } = getTourSpan(tour);
+    const previousEndMinute = endMinutesByAuthor.get(staffId) ?? startMinute;
+    endMinutesByAuthor.set(staffId, Math.max(previousEndMinute, endMinute));
+    const overlapMinuteCount = Math.max(
+      Math.min(previousEndMinute, endMinute) - startMinute,
+      0,
+    );
+    return {
+      minuteCount: endMinute - startMinute - overlapMinuteCount,
+      overlapMinuteCount,
+    };
+  }
+
+  const countDays = (dayKind: DayKind) =>
+    [...dateKinds.values()].filter(kind => kind === dayKind).length;
+
+  const countMissingDays = (range: DateRange) =>
+    countDates(range) -
+    [...dateKinds.keys()].filter(date => date <= range.endDate).length;
 
   const formatDuration = (minuteCount: number) =>
     t('reports.duration', {
@@ -27,40 +53,50 @@ export function createTourDiaryTotals(
       minutes: minuteCount % minutesInHour,
     });
 
+  const describeOverlap = (minuteCount: number) =>
+    minuteCount > 0
+      ? t('diaryTotals.overlapNote', { duration: formatDuration(minuteCount) })
+      : undefined;
+
+  function listFacts(): LabeledText[] {
+    const counts: [label: string, count: number][] = [
+      [t('reports.tourDays'), getTotal('tourDayCount')],
+      [t('diaryTotals.headquartersDays'), countDays('headquarters')],
+      [t('diaryTotals.holidays'), countDays('holiday')],
+      [t('reports.leaveDays'), countDays('leave')],
+      [t('reports.nightHalts'), getTotal('nightHaltCount')],
+      [t('reports.holidayDutyDays'), getTotal('holidayDutyCount')],
+      [t('diaryTotals.toursWithoutKm'), getTotal('unknownDistanceCount')],
+    ];
+    const unknownTimeCount = getTotal('unknownTimeCount');
+    if (unknownTimeCount > 0) {
+      counts.push([t('diaryTotals.toursWithoutTimes'), unknownTimeCount]);
+    }
+    if (dueRange && countDates(dueRange) > 0) {
+      counts.push([t('diaryTotals.missingDays'), countMissingDays(dueRange)]);
+    }
+    return counts.map(([label, count]) => ({ label, text: String(count) }));
+  }
+
   return {
     addRecord(entry) {
-      if (entry.isLeave) {
-        leaveDates.add(entry.date);
-        return;
+      dateKinds.set(
+        entry.date,
+        getDateKind([dateKinds.get(entry.date), entry.dayKind]),
+      );
+      if (entry.dayKind === 'tour') {
+        modeTotals.addRecord(entry, {
+          ...getRecordAmounts(entry),
+          ...countTourMinutes(entry),
+        });
       }
-      tourDates.add(entry.date);
-      if (entry.nightHaltPlace) {
-        nightHaltDates.add(entry.date);
-      }
-      if (entry.isHolidayDuty) {
-        holidayDutyDates.add(entry.date);
-      }
-      modeTally.addAmounts(getModeGroup(entry.mode), {
-        journeyCount: 1,
-        minuteCount: calculateTourMinutes(entry),
-        distanceKm: entry.distanceKm ?? 0,
-      });
     },
     buildBlocks: () => [
-      {
-        kind: 'facts',
-        title: t('reports.totals'),
-        facts: [
-          { label: t('reports.tourDays'), dates: tourDates },
-          { label: t('reports.nightHalts'), dates: nightHaltDates },
-          { label: t('reports.holidayDutyDays'), dates: holidayDutyDates },
-          { label: t('reports.leaveDays'), dates: leaveDates },
-        ].map(({ label, dates }) => ({ label, text: String(dates.size) })),
-      },
-      modeTally.buildTable({
+      { kind: 'facts', title: t('reports.totals'), facts: listFacts() },
+      modeTotals.buildTable({
         title: t('reports.totalsByMode'),
-        groupHeading: t('fields.mode'),
-        groupWidthPercent: 25,
+        note: describeOverlap(getTotal('overlapMinuteCount')),
+        groupColumns: [createGroupColumn(t('fields.mode'), 25)],
         measures: [
           { key: 'journeyCount', heading: t('reports.journeys') },
           {
@@ -68,12 +104,7 @@ export function createTourDiaryTotals(
             heading: t('reports.tourHours'),
             formatAmount: formatDuration,
           },
-          {
-            key: 'distanceKm',
-            heading: t('fields.distanceKm'),
-            formatAmount: distanceKm =>
-              String(roundNumber(distanceKm, DISTANCE_DECIMAL_COUNT)),
-          },
+          { key: 'distanceKm', heading: t('fields.distanceKm') },
         ],
       }),
     ],

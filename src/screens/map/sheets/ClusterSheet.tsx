@@ -1,16 +1,41 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { RecordCard } from '../../../components/records/RecordCard';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { QueryState } from '../../../components/ui/QueryState';
 import { Sheet } from '../../../components/ui/Sheet';
+import { useFormatContext } from '../../../context/PreferencesContext';
+import { useServices } from '../../../context/ServicesContext';
 import type { RecordCluster } from '../../../domain/map/clusters';
-import type { FieldRecord } from '../../../domain/records/record';
-import { useClusterRecords } from '../../../hooks/map/useClusterRecords';
+import { loadNextPage } from '../../../hooks/records/useRecordPages';
+import { listClusterRecordIds } from '../../../repositories/map/mapRecordRepository';
+import { loadRecordWithPhotos } from '../../../repositories/records/recordRepository';
 import { spacing } from '../../../theme/tokens';
-import { loadNextPage } from '../../../hooks/loadNextPage';
+
+const PAGE_LENGTH = 20;
+
+/** Loads the records of cluster, newest first, one page at a time. */
+function useClusterRecords(cluster: RecordCluster) {
+  const { database } = useServices();
+  return useInfiniteQuery({
+    queryKey: ['clusterRecords', cluster],
+    async queryFn({ pageParam }) {
+      const recordIds = await listClusterRecordIds(database, cluster, {
+        limit: PAGE_LENGTH,
+        offset: pageParam,
+      });
+      return Promise.all(
+        recordIds.map(recordId => loadRecordWithPhotos(database, recordId)),
+      );
+    },
+    initialPageParam: 0,
+    getNextPageParam: (page, pages) =>
+      page.length === PAGE_LENGTH ? pages.length * PAGE_LENGTH : undefined,
+    select: ({ pages }) => pages.flat().filter(item => item !== null),
+  });
+}
 
 /** Lists records at one spot. It hides while one of them is open, and returns afterwards. */
 export function ClusterSheet({
@@ -20,11 +45,11 @@ export function ClusterSheet({
   cluster: RecordCluster;
   onClose(): void;
 }) {
-  const { t } = useTranslation();
+  const { t } = useFormatContext();
   const { navigate } = useNavigation();
   const recordsQuery = useClusterRecords(cluster);
   const openRecord = useCallback(
-    (record: FieldRecord) => navigate('RecordDetail', { recordId: record.id }),
+    (recordId: string) => navigate('RecordDetail', { recordId }),
     [navigate],
   );
   if (!useIsFocused()) {

@@ -1,10 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { CoordinatesInput } from '../../../components/location/CoordinatesInput';
 import { Button, FooterButton } from '../../../components/ui/Button';
-import { ScrollBody } from '../../../components/ui/Screen';
-import { Sheet } from '../../../components/ui/Sheet';
-import type { Coordinates } from '../../../domain/geo/location';
+import { ScrollSheet } from '../../../components/ui/Sheet';
+import { useFormatContext } from '../../../context/PreferencesContext';
+import type { Coordinates } from '../../../domain/location/location';
 import { parseCoordinates } from '../../../domain/parsing/parseCoordinates';
 
 interface GoToSheetProps {
@@ -14,11 +13,11 @@ interface GoToSheetProps {
 }
 
 export function GoToSheet({ crosshair, onSubmit, onClose }: GoToSheetProps) {
-  const { t } = useTranslation();
+  const { t } = useFormatContext();
   const [text, setText] = useState('');
   const result = text.trim() ? parseCoordinates(text) : null;
   return (
-    <Sheet
+    <ScrollSheet
       title={t('map.goTo')}
       onClose={onClose}
       footer={
@@ -31,21 +30,19 @@ export function GoToSheet({ crosshair, onSubmit, onClose }: GoToSheetProps) {
         />
       }
     >
-      <ScrollBody>
-        <Button
-          label={t('map.goToCrosshair')}
-          variant="secondary"
-          onPress={() => onSubmit(crosshair)}
-          testID="map-go-to-crosshair"
-        />
-        <CoordinatesInput
-          name="location"
-          label={t('map.goTo')}
-          value={text}
-          onChange={setText}
-          result={result}
-        />
-      </ScrollBody>
-    </Sheet>
+      <Button
+        label={t('map.goToCrosshair')}
+        variant="secondary"
+        onPress={() => onSubmit(crosshair)}
+        testID="map-go-to-crosshair"
+      />
+      <CoordinatesInput
+        name="location"
+        label={t('map.goTo')}
+        value={text}
+        onChange={setText}
+        result={result}
+      />
+    </ScrollSheet>
   );
 }

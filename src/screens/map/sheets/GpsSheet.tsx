@@ -1,17 +1,24 @@
-import { useTranslation } from 'react-i18next';
 import { GpsBanner } from '../../../components/location/GpsBanner';
-import { ScrollBody } from '../../../components/ui/Screen';
-import { Sheet } from '../../../components/ui/Sheet';
-import { useGpsSelector } from '../../../hooks/useGps';
+import { ScrollSheet } from '../../../components/ui/Sheet';
+import { useFormatContext } from '../../../context/PreferencesContext';
+import { useFixListener, useGpsSelector } from '../../../hooks/location/useGps';
 
-/** Says why "My location" has no position to show. */
-export function GpsSheet({ onClose }: { onClose(): void }) {
-  const { t } = useTranslation();
+/** Says why there is no position, and closes when a fix arrives. */
+export function GpsSheet({
+  onFix,
+  onClose,
+}: {
+  onFix?(): void;
+  onClose(): void;
+}) {
+  const { t } = useFormatContext();
+  useFixListener(true, () => {
+    onClose();
+    onFix?.();
+  });
   return (
-    <Sheet title={t('map.myLocation')} onClose={onClose}>
-      <ScrollBody>
-        <GpsBanner status={useGpsSelector(({ status }) => status)} />
-      </ScrollBody>
-    </Sheet>
+    <ScrollSheet title={t('map.myLocation')} onClose={onClose}>
+      <GpsBanner status={useGpsSelector(({ status }) => status)} />
+    </ScrollSheet>
   );
 }

@@ -1,65 +1,53 @@
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { SwitchField } from '../../../components/forms/SwitchField';
+import type { ComponentProps } from 'react';
+import { ErrorBanner } from '../../../components/ui/Banner';
 import { Button } from '../../../components/ui/Button';
-import { Card } from '../../../components/ui/Card';
-import { IconButton } from '../../../components/ui/IconButton';
-import type { MapOverlaySummary } from '../../../domain/map/mapOverlay';
-import { spacing } from '../../../theme/tokens';
+import { useFormatContext } from '../../../context/PreferencesContext';
+import { useServices } from '../../../context/ServicesContext';
+import type { MapOverlay } from '../../../domain/map/mapOverlay';
+import { useOverlayError } from '../../../hooks/map/useMapOverlays';
+import { useTaskRunner } from '../../../hooks/tasks/useTaskRunner';
+import { shareMapOverlay } from '../../../usecases/map/shareMapOverlay';
+import { LayerCard } from './LayerCard';
 
-interface OverlayCardProps {
-  overlay: MapOverlaySummary;
-  onToggle(isVisible: boolean): void;
-  onShow(): void;
-  onRename(): void;
-  onRemove(): void;
+interface OverlayCardProps extends Omit<
+  ComponentProps<typeof LayerCard>,
+  'kind' | 'layer'
+> {
+  overlay: MapOverlay;
+  onChooseColumns(): void;
 }
 
 export function OverlayCard({
   overlay,
-  onToggle,
-  onShow,
-  onRename,
-  onRemove,
+  onChooseColumns,
+  ...cardProps
 }: OverlayCardProps) {
-  const { t } = useTranslation();
+  const { t } = useFormatContext();
+  const services = useServices();
+  const shareTask = useTaskRunner(
+    'shareMapOverlay',
+    ({ signal }) => shareMapOverlay(services, overlay, signal),
+    { reloadsQueries: false },
+  );
+  const error = useOverlayError(overlay) ?? shareTask.error;
   return (
-    <Card style={styles.card} testID="overlay-row">
-      <SwitchField
-        name="isVisible"
-        label={overlay.name}
-        value={overlay.isVisible}
-        onChange={onToggle}
+    <LayerCard {...cardProps} kind="overlays" layer={overlay}>
+      <Button
+        label={t('overlays.columns')}
+        icon="pricetags-outline"
+        variant="secondary"
+        onPress={onChooseColumns}
+        testID="overlay-columns"
       />
-      <View style={styles.actions}>
-        <Button
-          label={t('map.showOverlay')}
-          variant="secondary"
-          isDisabled={!overlay.isVisible}
-          onPress={onShow}
-          style={styles.showButton}
-          testID="overlay-show"
-        />
-        <IconButton
-          icon="create-outline"
-          accessibilityLabel={t('map.rename')}
-          onPress={onRename}
-          testID="overlay-rename"
-        />
-        <IconButton
-          icon="trash-outline"
-          color="danger"
-          accessibilityLabel={t('map.remove')}
-          onPress={onRemove}
-          testID="overlay-remove"
-        />
-      </View>
-    </Card>
+      <Button
+        label={t('mapTools.shareKml')}
+        icon="share-social-outline"
+        variant="secondary"
+        isBusy={shareTask.isRunning}
+        onPress={() => shareTask.start()}
+        testID="overlay-share"
+      />
+      {error && <ErrorBanner error={error} />}
+    </LayerCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: spacing.xs, padding: spacing.gap, paddingTop: spacing.xs },
-  actions: { flexDirection: 'row', gap: spacing.xs },
-  showButton: { flex: 1 },
-});

@@ -1,24 +1,32 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ErrorBanner } from '../../../components/ui/Banner';
+import { TaskProgress } from '../../../components/tasks/TaskProgress';
 import { FooterButton } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
-import { ProgressBar } from '../../../components/ui/ProgressBar';
 import { QueryState } from '../../../components/ui/QueryState';
-import { ScrollBody } from '../../../components/ui/Screen';
-import { Sheet } from '../../../components/ui/Sheet';
-import { useDialog } from '../../../context/DialogContext';
+import { ScrollSheet } from '../../../components/ui/Sheet';
+import { useFormatContext } from '../../../context/PreferencesContext';
+import { useServices } from '../../../context/ServicesContext';
 import type { Bounds } from '../../../domain/map/bounds';
-import type { MapOverlaySummary } from '../../../domain/map/mapOverlay';
+import type { MapOverlay } from '../../../domain/map/mapOverlay';
 import { useMapOverlays } from '../../../hooks/map/useMapOverlays';
-import { useOverlayImport } from '../../../hooks/map/useOverlayImport';
+import { useUndoableAction } from '../../../hooks/storage/useUndoableAction';
+import { useTaskRunner } from '../../../hooks/tasks/useTaskRunner';
+import { useNotices } from '../../../hooks/ui/useNotices';
 import { useAction } from '../../../hooks/useAction';
 import {
   removeMapOverlay,
-  setMapOverlayVisibility,
-} from '../../../usecases/editMapOverlay';
+  updateMapOverlay,
+} from '../../../usecases/map/editMapOverlay';
+import {
+  describeOverlayImport,
+  importMapOverlay,
+  type ImportedOverlay,
+} from '../../../usecases/map/importMapOverlay';
 import { OverlayCard } from './OverlayCard';
+import { OverlayColumnsSheet } from './OverlayColumnsSheet';
 import { RenameOverlaySheet } from './RenameOverlaySheet';
+
+const EDITORS = { name: RenameOverlaySheet, columns: OverlayColumnsSheet };
 
 interface OverlaySheetProps {
   onShowBounds(bounds: Bounds): void;
@@ -26,91 +34,99 @@ interface OverlaySheetProps {
 }
 
 export function OverlaySheet({ onShowBounds, onClose }: OverlaySheetProps) {
-  const { t } = useTranslation();
-  const showDialog = useDialog();
+  const { t } = useFormatContext();
+  const services = useServices();
+  const { showNotice } = useNotices();
   const overlaysQuery = useMapOverlays();
-  const visibilityAction = useAction(setMapOverlayVisibility);
-  const removeAction = useAction(removeMapOverlay);
-  const overlayImport = useOverlayImport(showOverlay);
-  const [renamedOverlay, setRenamedOverlay] =
-    useState<MapOverlaySummary | null>(null);
+  const visibilityAction = useAction(updateMapOverlay);
+  const removeAction = useUndoableAction(removeMapOverlay, () =>
+    t('overlays.removed'),
+  );
+  const importTask = useTaskRunner('importMapOverlay', controls =>
+    importMapOverlay(services, controls),
+  );
+  const [edit, setEdit] = useState<{ id: string; key: keyof typeof EDITORS }>();
+  const editedOverlay = overlaysQuery.data?.find(({ id }) => id === edit?.id);
 
-  function showOverlay({ bounds }: MapOverlaySummary) {
+  function showOverlay({ bounds }: MapOverlay) {
     onShowBounds(bounds);
     onClose();
   }
 
-  async function confirmAndRemoveOverlay({ id, name }: MapOverlaySummary) {
-    const answer = await showDialog({
-      title: t('map.removeTitle'),
-      message: t('map.removeMessage', { name }),
-      confirmLabel: t('map.remove'),
-      isDestructive: true,
-    });
-    if (answer === 'confirm') {
-      removeAction.mutate(id);
+  function showImportedOverlay(overlay: ImportedOverlay) {
+    const text = describeOverlayImport(overlay, t);
+    showOverlay(overlay);
+    if (text) {
+      showNotice(text);
     }
   }
 
-  if (renamedOverlay) {
+  if (edit && editedOverlay) {
+    const Editor = EDITORS[edit.key];
     return (
-      <RenameOverlaySheet
-        overlay={renamedOverlay}
-        onClose={() => setRenamedOverlay(null)}
-      />
+      <Editor overlay={editedOverlay} onClose={() => setEdit(undefined)} />
     );
   }
   const error =
-    overlayImport.error ?? visibilityAction.error ?? removeAction.error;
-  const footer =
-    overlayImport.fraction === null ? (
+    importTask.error ?? visibilityAction.error ?? removeAction.error;
+  const footer = (
+    <>
+      {importTask.progress !== null && (
+        <TaskProgress
+          label={t('overlays.importing')}
+          fraction={importTask.progress}
+          isCancelling={importTask.isCancelling}
+          onCancel={importTask.cancel}
+          cancelTestID="overlay-import-cancel"
+        />
+      )}
       <FooterButton
-        label={t('map.importOverlay')}
+        label={t('overlays.importOverlay')}
         icon="add"
-        isBusy={overlayImport.isPending}
-        onPress={overlayImport.startImport}
+        isBusy={importTask.isRunning}
+        onPress={() =>
+          importTask.start(
+            undefined,
+            overlay => overlay && showImportedOverlay(overlay),
+          )
+        }
         testID="overlay-import"
       />
-    ) : (
-      <>
-        <ProgressBar
-          label={t('map.importing')}
-          fraction={overlayImport.fraction}
-        />
-        <FooterButton
-          label={t('common.cancel')}
-          variant="secondary"
-          onPress={overlayImport.cancelImport}
-          testID="overlay-import-cancel"
-        />
-      </>
-    );
+    </>
+  );
   return (
-    <Sheet title={t('map.overlays')} onClose={onClose} footer={footer}>
-      {/* The key scrolls a long list back to the top, where a new error appears. */}
-      <ScrollBody key={String(error)}>
-        {error && <ErrorBanner error={error} />}
-        <QueryState query={overlaysQuery}>
-          {overlays =>
-            overlays.length === 0 && !error ? (
-              <EmptyState icon="shapes-outline" message={t('map.noOverlays')} />
-            ) : (
-              overlays.map(overlay => (
-                <OverlayCard
-                  key={overlay.id}
-                  overlay={overlay}
-                  onToggle={isVisible =>
-                    visibilityAction.mutate({ id: overlay.id, isVisible })
-                  }
-                  onShow={() => showOverlay(overlay)}
-                  onRename={() => setRenamedOverlay(overlay)}
-                  onRemove={() => confirmAndRemoveOverlay(overlay)}
-                />
-              ))
-            )
-          }
-        </QueryState>
-      </ScrollBody>
-    </Sheet>
+    <ScrollSheet
+      title={t('map.overlays')}
+      onClose={onClose}
+      footer={footer}
+      error={error}
+    >
+      <QueryState query={overlaysQuery}>
+        {overlays =>
+          overlays.length === 0 && !error ? (
+            <EmptyState
+              icon="shapes-outline"
+              message={t('overlays.noOverlays')}
+            />
+          ) : (
+            overlays.map(overlay => (
+              <OverlayCard
+                key={overlay.id}
+                overlay={overlay}
+                onToggle={isVisible =>
+                  visibilityAction.mutate({ id: overlay.id, isVisible })
+                }
+                onShow={() => showOverlay(overlay)}
+                onChooseColumns={() =>
+                  setEdit({ id: overlay.id, key: 'columns' })
+                }
+                onRename={() => setEdit({ id: overlay.id, key: 'name' })}
+                onRemove={() => removeAction.mutate(overlay.id)}
+              />
+            ))
+          )
+        }
+      </QueryState>
+    </ScrollSheet>
   );
 }

@@ -1,29 +1,29 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextField } from '../../../components/forms/TextField';
 import { ErrorBanner } from '../../../components/ui/Banner';
 import { FooterButton } from '../../../components/ui/Button';
-import { ScrollBody } from '../../../components/ui/Screen';
-import { Sheet } from '../../../components/ui/Sheet';
-import type { MapOverlaySummary } from '../../../domain/map/mapOverlay';
+import { ScrollSheet } from '../../../components/ui/Sheet';
+import { useFormatContext } from '../../../context/PreferencesContext';
+import type { MapOverlay } from '../../../domain/map/mapOverlay';
 import { MAX_TEXT_LENGTH } from '../../../domain/schemas';
 import { useAction } from '../../../hooks/useAction';
-import { renameMapOverlay } from '../../../usecases/editMapOverlay';
+import { updateMapOverlay } from '../../../usecases/map/editMapOverlay';
 
 export function RenameOverlaySheet({
   overlay,
   onClose,
 }: {
-  overlay: MapOverlaySummary;
+  overlay: MapOverlay;
   onClose(): void;
 }) {
-  const { t } = useTranslation();
+  const { t } = useFormatContext();
   const [name, setName] = useState(overlay.name);
-  const { mutate, isPending, error } = useAction(renameMapOverlay);
+  const { mutate, isPending, error } = useAction(updateMapOverlay);
   const isBlank = name.trim() === '';
   return (
-    <Sheet
-      title={t('map.rename')}
+    <ScrollSheet
+      title={t('overlays.rename')}
+      hasUnsavedInput={!isBlank && name !== overlay.name}
       onClose={onClose}
       footer={
         <FooterButton
@@ -37,19 +37,17 @@ export function RenameOverlaySheet({
         />
       }
     >
-      <ScrollBody>
-        {error && <ErrorBanner error={error} />}
-        <TextField
-          name="overlayName"
-          label={t('map.overlayName')}
-          isRequired
-          error={isBlank ? t('errors.required') : undefined}
-          value={name}
-          onChange={setName}
-          maxLength={MAX_TEXT_LENGTH}
-          autoFocus
-        />
-      </ScrollBody>
-    </Sheet>
+      {error && <ErrorBanner error={error} />}
+      <TextField
+        name="overlayName"
+        label={t('overlays.overlayName')}
+        isRequired
+        error={isBlank ? t('errors.required') : undefined}
+        value={name}
+        onChange={setName}
+        maxLength={MAX_TEXT_LENGTH}
+        autoFocus
+      />
+    </ScrollSheet>
   );
 }

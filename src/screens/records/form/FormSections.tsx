@@ -1,126 +1,136 @@
+import isEqual from 'fast-deep-equal';
+import { useEffect, useEffectEvent, type PropsWithChildren } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import {
   FormSection,
   MoreDetailsSection,
 } from '../../../components/forms/FormSection';
-import { PhotoField } from '../../../components/media/PhotoField';
-import { findNextField } from '../../../domain/forms/fieldOrder';
 import type {
-  FormSectionName,
   FormValues,
+  InputField,
 } from '../../../domain/records/definition';
-import { getDefinition } from '../../../domain/records/record';
-import type { FieldNavigation } from '../../../hooks/forms/useFieldNavigation';
-import type { RecordFormState } from '../../../hooks/forms/useRecordForm';
-import { spacing } from '../../../theme/tokens';
-import { RecordField } from './RecordField';
+import { useFormStatus } from '../../../hooks/forms/useRecordForm';
+import {
+  FieldRows,
+  listRowFields,
+  type FieldScope,
+  type FormRow,
+} from './FieldRows';
+import {
+  TimeAndLocationCard,
+  type TimeAndLocationLayout,
+} from './TimeAndLocationCard';
 
-const NUMBERED_SECTIONS = [
-  'details',
-  'timeAndLocation',
-  'outcome',
-  'notes',
-] as const;
+const MORE_SECTION_NAME = 'moreDetails';
 
-/** Two labels fit side by side from this width, in points divided by the font scale. */
-const MIN_PAIRED_WIDTH = 300;
-
-interface FormSectionsProps {
-  form: RecordFormState;
-  fieldNavigation: FieldNavigation;
+export interface FormLayout
+  extends TimeAndLocationLayout, Pick<FieldScope, 'renderCustomField'> {
+  /** The usual entry. Four plain rows fit one 360x740 screen. */
+  rows: readonly FormRow[];
+  /** The first rows of "More details". Each field that the layout does not name follows them. */
+  moreRows?: readonly FormRow[];
 }
 
-export function FormSections({ form, fieldNavigation }: FormSectionsProps) {
-  const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const canPairFields = width / fontScale >= MIN_PAIRED_WIDTH;
-  const { control, fields } = form;
-  const { getFixedInputs } = getDefinition(form.recordType);
-  const moreFieldNames = fields
-    .filter(({ section }) => section === 'more')
-    .map(({ name }) => name);
-  const { errors } = useFormState({ control });
-  // compute limits re-rendering to the changes that alter the layout, not every keystroke.
-  const { hiddenNames, hasMoreValues } = useWatch({
-    control,
-    compute: (values: FormValues) => ({
-      hiddenNames: Object.keys(getFixedInputs?.(values) ?? {}),
-      hasMoreValues: moreFieldNames.some(name => values[name]),
-    }),
-  });
+interface FieldGroupProps extends PropsWithChildren {
+  fields: readonly InputField[];
+  scope: FieldScope;
+}
 
-  function renderFields(sectionName: FormSectionName) {
-    const sectionFields = fields.filter(
-      ({ name, section = 'details' }) =>
-        section === sectionName && !hiddenNames.includes(name),
-    );
-    return sectionFields.map(field => (
-      <View
-        key={field.name}
-        ref={fieldNavigation.registerField(field.name)}
-        collapsable={false}
-        style={
-          field.isHalfWidth && canPairFields
-            ? styles.halfWidthField
-            : styles.field
-        }
-      >
-        <RecordField
-          field={field}
-          nextField={findNextField(sectionFields, field)}
-          form={form}
-          fieldNavigation={fieldNavigation}
-        />
-      </View>
-    ));
-  }
-
-  function getTitle(name: FormSectionName, fieldCount: number): string {
-    if (name === 'timeAndLocation' && fieldCount === 1) {
-      return t('form.where');
+/** Scrolls to the first invalid one of fields after each attempt to save. */
+function ErrorScroller({ fields, scope }: FieldGroupProps) {
+  const { errors, submitCount } = useFormState({ control: scope.form.control });
+  const revealFirstError = useEffectEvent(() => {
+    const invalidField = fields.find(({ name }) => errors[name]);
+    if (invalidField) {
+      scope.fieldNavigation.revealField(invalidField.name);
     }
-    return t(fieldCount > 0 ? `form.${name}` : 'form.photos');
-  }
+  });
+  useEffect(() => revealFirstError(), [submitCount]);
+  return null;
+}
 
-  const sections = NUMBERED_SECTIONS.map(name => ({
-    name,
-    content: renderFields(name),
-  })).filter(({ name, content }) => content.length > 0 || name === 'notes');
+function MoreDetails({ fields, scope, children }: FieldGroupProps) {
+  const { form, fieldNavigation } = scope;
+  const { control, emptyValues } = form;
+  const errorMessages = useFormStatus(form, 'errorMessages');
+  const names = fields.map(({ name }) => name);
+  const filledCount = useWatch({
+    control,
+    name: names,
+    compute: inputs =>
+      names.filter((name, index) => !isEqual(inputs[index], emptyValues[name]))
+        .length,
+  });
   return (
-    <>
-      {sections.map(({ name, content }, index) => (
-        <FormSection
-          key={name}
-          sectionNumber={index + 1}
-          title={getTitle(name, content.length)}
-        >
-          {name === 'notes' && (
-            <PhotoField
-              photos={form.photos}
-              onAdd={form.addPhoto}
-              onRemove={form.removePhoto}
-            />
-          )}
-          {content.length > 0 && <View style={styles.fields}>{content}</View>}
-        </FormSection>
-      ))}
-      {moreFieldNames.length > 0 && (
-        <MoreDetailsSection
-          hasContent={
-            hasMoreValues || moreFieldNames.some(name => errors[name])
-          }
-        >
-          <View style={styles.fields}>{renderFields('more')}</View>
-        </MoreDetailsSection>
-      )}
-    </>
+    <View
+      ref={fieldNavigation.registerField(MORE_SECTION_NAME)}
+      collapsable={false}
+    >
+      <MoreDetailsSection
+        sectionNumber={2}
+        isForcedOpen={names.some(name => errorMessages[name])}
+        filledCount={filledCount}
+        onToggle={() => fieldNavigation.revealField(MORE_SECTION_NAME)}
+      >
+        {children}
+      </MoreDetailsSection>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
-  field: { width: '100%' },
-  halfWidthField: { flexGrow: 1, flexBasis: '40%' },
-});
+export function FormSections({
+  timeNames,
+  locationName,
+  rows,
+  moreRows = [],
+  ...scopeProps
+}: FormLayout & Omit<FieldScope, 'visibleFields'>) {
+  const { form } = scopeProps;
+  const { control, fields } = form;
+  const usualRows = [timeNames, [locationName], ...rows];
+  const usualItems = usualRows.flat();
+  const moreNames = fields
+    .map(({ name }) => name)
+    .filter(name => !usualItems.includes(name));
+  const allMoreRows = [
+    ...moreRows,
+    ...moreNames
+      .filter(name => !moreRows.flat().includes(name))
+      .map(name => [name]),
+  ];
+  // compute limits re-rendering to the changes that alter the layout, not every keystroke.
+  const hiddenNames = useWatch({
+    control,
+    compute: (values: FormValues) =>
+      Object.keys(form.getFixedInputs?.(values) ?? {}),
+  });
+  const scope = {
+    ...scopeProps,
+    visibleFields: fields.filter(({ name }) => !hiddenNames.includes(name)),
+  };
+  const moreFields = listRowFields(allMoreRows, scope);
+
+  return (
+    <>
+      <TimeAndLocationCard
+        timeNames={timeNames}
+        locationName={locationName}
+        scope={scope}
+      />
+      <FormSection
+        sectionNumber={1}
+        title={form.formatContext.t('form.details')}
+      >
+        <FieldRows rows={rows} scope={scope} />
+      </FormSection>
+      <MoreDetails fields={moreFields} scope={scope}>
+        <FieldRows rows={allMoreRows} scope={scope} />
+      </MoreDetails>
+      <ErrorScroller
+        fields={[...listRowFields(usualRows, scope), ...moreFields]}
+        scope={scope}
+      />
+    </>
+  );
+}

@@ -1,66 +1,118 @@
-import { useController } from 'react-hook-form';
+import { memo, useMemo } from 'react';
+import { useWatch } from 'react-hook-form';
 import { ChipsField } from '../../../components/forms/ChipsField';
+import { CountField } from '../../../components/forms/CountField';
 import {
-  DateOrTimeField,
   DateTimeField,
+  DateTimePickers,
 } from '../../../components/forms/DateFields';
+import {
+  FieldFrame,
+  type FieldProps,
+} from '../../../components/forms/FieldFrame';
 import { PickerField } from '../../../components/forms/PickerField';
 import { SwitchField } from '../../../components/forms/SwitchField';
 import { LocationField } from '../../../components/location/LocationField';
-import type { Coordinates } from '../../../domain/geo/location';
-import type { Photo } from '../../../domain/photo';
-import type { FieldInput } from '../../../domain/records/definition';
+import type { FieldInput } from '../../../domain/fields/codec';
+import type { LocationInput } from '../../../domain/location/location';
 import { formatFieldLabel } from '../../../domain/records/formatRecord';
+import { useFormStatus } from '../../../hooks/forms/useRecordForm';
+import { PlaceCaption } from './PlaceRow';
 import { TypedField, type RecordFieldProps } from './TypedField';
 
-function hasCoordinates(photo: Photo): photo is Photo & Coordinates {
-  return photo.lat !== null && photo.lng !== null;
+/** Binds a control to field: its label, input, error and change handler. */
+export function useFieldProps({
+  field,
+  form,
+}: RecordFieldProps): FieldProps<FieldInput> {
+  const { name, labelName = name, isRequired } = field;
+  const { control, formatContext, changeField } = form;
+  const value = useWatch({ control, name, exact: true }) ?? '';
+  const error = useFormStatus(form, 'errorMessages')[name];
+  const label = useMemo(
+    () => formatFieldLabel(labelName, formatContext),
+    [labelName, formatContext],
+  );
+  return useMemo(
+    () => ({
+      name,
+      isRequired,
+      label,
+      value,
+      error,
+      onChange: input => changeField(name, input),
+    }),
+    [name, isRequired, label, value, error, changeField],
+  );
 }
 
-/** Renders the control for the kind of field. */
-export function RecordField(recordFieldProps: RecordFieldProps) {
-  const { field, form } = recordFieldProps;
-  const { name, isRequired } = field;
-  const { formatContext } = form;
-  const controller = useController({ control: form.control, name });
-  const value = controller.field.value ?? '';
-  const props = {
-    name,
-    isRequired,
-    label: formatFieldLabel(name, formatContext),
-    error: controller.fieldState.error?.message,
-    onChange: (input: FieldInput) => form.changeField(name, input),
-  };
+function renderLocation(
+  props: FieldProps<LocationInput>,
+  { field: { name }, form, placement, canFillAutomatically }: RecordFieldProps,
+) {
+  const isLine = placement === 'line';
+  const locationField = (
+    <LocationField
+      {...props}
+      onChange={input =>
+        form.changeField(
+          name,
+          input,
+          !input.isAutomatic || input.typedText !== '',
+        )
+      }
+      renderCaption={location =>
+        isLine && <PlaceCaption form={form} location={location} />
+      }
+      canFillAutomatically={
+        canFillAutomatically ?? (isLine && form.source.kind === 'blank')
+      }
+    />
+  );
+  return isLine ? (
+    locationField
+  ) : (
+    <FieldFrame {...props} error={undefined}>
+      {locationField}
+    </FieldFrame>
+  );
+}
 
-  if (typeof value === 'object') {
-    const photoCoordinates =
-      name === 'location' ? form.photos.find(hasCoordinates) : undefined;
-    return (
-      <LocationField
-        key={form.locationKey}
-        {...props}
-        value={value}
-        canFillAutomatically={name === form.automaticLocationName}
-        photoCoordinates={photoCoordinates}
-      />
-    );
-  }
-  if (typeof value === 'boolean') {
-    return <SwitchField {...props} value={value} />;
-  }
-  switch (field.kind) {
+const FieldControl = memo(function FieldControlContent({
+  fieldProps,
+  ...recordFieldProps
+}: RecordFieldProps & { fieldProps: FieldProps<FieldInput> }) {
+  const { field, form, fieldNavigation, placement, hint } = recordFieldProps;
+  const { control } = field.codec;
+  const { value, ...frameProps } = { ...fieldProps, hint };
+  const props = { ...frameProps, value: value as string };
+  switch (control.type) {
+    case 'location':
+      return renderLocation(
+        { ...frameProps, value: value as LocationInput },
+        recordFieldProps,
+      );
+    case 'switch':
+      return <SwitchField {...frameProps} value={value as boolean} />;
+    case 'count':
+      return (
+        <CountField {...props} {...fieldNavigation.getInputProps(field.name)} />
+      );
     case 'picker':
     case 'chips': {
-      const options = field.options.map(option => ({
+      const options = control.options.map(option => ({
         value: option,
-        label: formatContext.t(`options.${option}`),
+        label: form.formatContext.t(`options.${option}`),
       }));
-      return field.kind === 'chips' ? (
-        <ChipsField {...props} value={value} options={options} />
+      return control.type === 'chips' ? (
+        <ChipsField
+          {...props}
+          options={options}
+          isSingleLine={placement === 'wide'}
+        />
       ) : (
         <PickerField
           {...props}
-          value={value}
           options={options}
           hasEmptyOption={!field.defaultValue}
         />
@@ -68,10 +120,18 @@ export function RecordField(recordFieldProps: RecordFieldProps) {
     }
     case 'date':
     case 'time':
-      return <DateOrTimeField {...props} value={value} mode={field.kind} />;
     case 'dateTime':
-      return <DateTimeField {...props} value={value} />;
+      return placement === 'line' ? (
+        <DateTimePickers {...props} mode={control.type} isCompact />
+      ) : (
+        <DateTimeField {...props} mode={control.type} />
+      );
     default:
-      return <TypedField {...recordFieldProps} {...props} value={value} />;
+      return <TypedField {...recordFieldProps} fieldProps={props} />;
   }
+});
+
+/** Renders the control that the codec of field names. */
+export function RecordField(props: RecordFieldProps) {
+  return <FieldControl {...props} fieldProps={useFieldProps(props)} />;
 }

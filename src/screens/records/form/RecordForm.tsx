@@ -1,125 +1,158 @@
-import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { Banner } from '../../../components/ui/Banner';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PhotoField } from '../../../components/photos/PhotoField';
+import { ErrorBanner } from '../../../components/ui/Banner';
+import { Button, type ButtonProps } from '../../../components/ui/Button';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Screen, ScrollBody } from '../../../components/ui/Screen';
-import type { FormValues } from '../../../domain/records/definition';
-import type { FieldRecord } from '../../../domain/records/record';
+import { useFormatContext } from '../../../context/PreferencesContext';
+import { useDraftDiscarder } from '../../../hooks/forms/useDrafts';
 import { useFieldNavigation } from '../../../hooks/forms/useFieldNavigation';
 import type { FormSource } from '../../../hooks/forms/useFormSource';
-import { useRecordForm } from '../../../hooks/forms/useRecordForm';
-import { useNotices } from '../../../hooks/useNotices';
+import {
+  useFormStatus,
+  type RecordFormState,
+} from '../../../hooks/forms/useRecordForm';
+import { useIsCapturingPhoto } from '../../../hooks/photos/usePhotoCapture';
+import { useIsTaskRunning } from '../../../hooks/tasks/useTaskRunner';
+import { useScreenCloser } from '../../../hooks/ui/useScreenCloser';
 import type { RouteProps } from '../../../navigation/routes';
-import { spacing } from '../../../theme/tokens';
-import { FormFooter } from './FormFooter';
-import { FormSections } from './FormSections';
-import { TallyPanel } from './TallyPanel';
-import { TourControls } from './TourControls';
+import { sizes, spacing } from '../../../theme/tokens';
+import { FormSections, type FormLayout } from './FormSections';
 
-export interface RecordFormProps extends RouteProps<'RecordForm'> {
+/** The props of each record type's own form. */
+export interface TypeFormProps extends RouteProps<'RecordForm'> {
   source: FormSource;
-  /** Replaces the name of the record type. */
-  title?: string;
-  /** Adds "Save and add next", which calls this in place of opening Detail. */
-  onAddNext?(record: FieldRecord, values: FormValues): void;
 }
 
-export function RecordForm({
-  source,
-  title,
-  route,
-  navigation,
-  onAddNext,
-}: RecordFormProps) {
-  const { t } = useTranslation();
-  const { showNotice } = useNotices();
-  const form = useRecordForm(source);
-  const fieldNavigation = useFieldNavigation();
-  const { mode } = route.params;
-  const { recordType, tally } = source.draft;
+interface SaveButtonProps extends Partial<ButtonProps> {
+  form: RecordFormState;
+}
 
-  function getTitle(): string {
-    const recordName = t(`recordNames.${recordType}`);
-    if (source.kind === 'release') {
-      return t('followUp.releaseTitle');
+export function SaveButton({ form, style, ...buttonProps }: SaveButtonProps) {
+  const { t } = useFormatContext();
+  const isCapturing = useIsCapturingPhoto();
+  const isSaving = useFormStatus(form, 'isSaving');
+  // A save during an import or a capture would leave the later photos out of the record.
+  const isDisabled =
+    useIsTaskRunning('importPhotos') || isCapturing || isSaving;
+  return (
+    <Button
+      label={t('common.save')}
+      isDisabled={isDisabled}
+      onPress={() => form.submitForm()}
+      style={[styles.saveButton, style]}
+      testID="record-save"
+      {...buttonProps}
+    />
+  );
+}
+
+type FormProps = PropsWithChildren<{ form: RecordFormState }>;
+
+function DiscardButton({ form }: FormProps) {
+  const { t } = useFormatContext();
+  const closeScreen = useScreenCloser();
+  const confirmAndDiscardDraft = useDraftDiscarder();
+  const hasDraft = useFormStatus(form, 'hasDraft');
+  const isSaving = useFormStatus(form, 'isSaving');
+
+  async function discardForm() {
+    if (await confirmAndDiscardDraft(form.source.draft.recordId)) {
+      closeScreen();
     }
-    return source.savedRecord
-      ? t('form.editTitle', { recordName })
-      : recordName;
-  }
-
-  function closeSavedForm(record: FieldRecord) {
-    showNotice(t('records.saved'));
-    // The user can go back during a slow write.
-    if (!navigation.isFocused()) {
-      return;
-    }
-    if (mode === 'correction') {
-      navigation.goBack();
-    } else {
-      navigation.popTo('RecordDetail', { recordId: record.id });
-    }
-  }
-
-  function submitForm(onSaved: (record: FieldRecord) => void) {
-    form.submitForm(onSaved, invalidNames => {
-      const field = form.fields.find(({ name }) => invalidNames.includes(name));
-      fieldNavigation.revealField(field?.name ?? '');
-    });
-  }
-
-  function openCorrection(recordId: string) {
-    Keyboard.dismiss();
-    navigation.push('RecordForm', { recordType, recordId, mode: 'correction' });
   }
 
   return (
+    hasDraft && (
+      <IconButton
+        icon="trash-outline"
+        color="mutedText"
+        accessibilityLabel={t('form.discard')}
+        disabled={isSaving}
+        onPress={discardForm}
+        testID="record-discard"
+      />
+    )
+  );
+}
+
+function FormFooter({ form, children }: FormProps) {
+  const saveError = useFormStatus(form, 'saveError');
+  const isSaving = useFormStatus(form, 'isSaving');
+  return (
+    <>
+      {saveError ? <ErrorBanner error={saveError} /> : null}
+      {children || (
+        <SaveButton form={form} icon="checkmark" isBusy={isSaving} />
+      )}
+    </>
+  );
+}
+
+/** Takes the touches during a save, when a change would be in neither the record nor a draft. */
+function SaveOverlay({ form }: FormProps) {
+  const isSaving = useFormStatus(form, 'isSaving');
+  return (
+    isSaving && <View collapsable={false} style={StyleSheet.absoluteFill} />
+  );
+}
+
+interface RecordFormProps extends FormLayout {
+  form: RecordFormState;
+  /** Replaces the name of the record type. */
+  title?: string;
+  /** Content above the photos. */
+  header?: ReactNode;
+  /** Replaces the Save button. */
+  footer?: ReactNode;
+}
+
+/** The screen of any record type's form: photos, time and location, details and more details. */
+export function RecordForm({
+  form,
+  title,
+  header,
+  footer,
+  ...layout
+}: RecordFormProps) {
+  const { t } = useFormatContext();
+  const fieldNavigation = useFieldNavigation();
+  const { draft, savedRecord } = form.source;
+  const recordName = t(`recordNames.${draft.recordType}`);
+
+  return (
     <Screen
-      title={title ?? getTitle()}
-      headerAction={
-        form.hasDraft && (
-          <IconButton
-            icon="trash-outline"
-            color="mutedText"
-            accessibilityLabel={t('form.discard')}
-            disabled={form.isSaving}
-            onPress={() => form.discardForm(navigation.goBack)}
-            testID="record-discard"
-          />
-        )
+      title={
+        title ??
+        (savedRecord ? t('form.editTitle', { recordName }) : recordName)
       }
-      footer={
-        <FormFooter
-          form={form}
-          isInTally={tally !== undefined}
-          onSave={() => submitForm(closeSavedForm)}
-          onSaveAndAddNext={
-            onAddNext &&
-            (() => submitForm(record => onAddNext(record, form.getValues())))
-          }
-          onFinishTally={navigation.goBack}
-        />
-      }
+      headerAction={<DiscardButton form={form} />}
+      footer={<FormFooter form={form}>{footer}</FormFooter>}
       testID="record-form"
     >
-      <ScrollBody {...fieldNavigation.scrollProps}>
+      <ScrollBody
+        {...fieldNavigation.scrollProps}
+        contentContainerStyle={styles.body}
+        testID="record-form-body"
+      >
         <View
           ref={fieldNavigation.contentRef}
           collapsable={false}
-          style={[styles.content, form.isSaving && styles.lockedContent]}
+          style={styles.content}
         >
-          {tally && <TallyPanel tally={tally} onCorrect={openCorrection} />}
-          {recordType === 'tourDiary' && !source.savedRecord && (
-            <TourControls form={form} />
-          )}
-          {mode === 'release' && source.kind === 'resumedDraft' && (
-            <Banner
-              tone="warning"
-              message={t('followUp.releaseWithEdit')}
-              testID="release-with-edit"
-            />
-          )}
-          <FormSections form={form} fieldNavigation={fieldNavigation} />
+          {header}
+          <PhotoField
+            photos={form.photos}
+            onAdd={form.addPhoto}
+            onRemove={form.removePhoto}
+          />
+          <FormSections
+            {...layout}
+            form={form}
+            fieldNavigation={fieldNavigation}
+          />
+          <SaveOverlay form={form} />
         </View>
       </ScrollBody>
     </Screen>
@@ -127,7 +160,7 @@ export function RecordForm({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.gap },
-  // A change made during the write would be in neither the record nor a draft.
-  lockedContent: { pointerEvents: 'none' },
+  saveButton: { flexGrow: 1, minHeight: sizes.footerButton },
+  body: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  content: { gap: spacing.sm },
 });

@@ -1,83 +1,101 @@
+import type { ReactNode } from 'react';
 import type { FieldProps } from '../../../components/forms/FieldFrame';
 import { TextField } from '../../../components/forms/TextField';
-import { isNumberField, isTypedField } from '../../../domain/forms/fieldOrder';
-import type { FieldDefinition } from '../../../domain/records/definition';
-import type { FieldNavigation } from '../../../hooks/forms/useFieldNavigation';
+import type { InputField } from '../../../domain/records/definition';
+import {
+  useIsFieldActive,
+  type FieldNavigation,
+} from '../../../hooks/forms/useFieldNavigation';
 import type { RecordFormState } from '../../../hooks/forms/useRecordForm';
-import { GirthField } from './GirthField';
 import { HistoryField, SpeciesField } from './HistoryFields';
-import { WorkSummaryButton } from './WorkSummaryButton';
 
 export interface RecordFieldProps {
-  field: FieldDefinition;
-  /** Where the keyboard's Next key leads. */
-  nextField: FieldDefinition | undefined;
+  field: InputField;
   form: RecordFormState;
   fieldNavigation: FieldNavigation;
+  /** `line` is the time or location line; `wide` is a whole row with room beside an input. */
+  placement: 'line' | 'wide' | 'narrow';
+  /** Where the keyboard's Next key leads. */
+  nextField?: InputField;
+  hint?: string;
+  autoFocus?: boolean;
+  /** Offers for a typed field: beside a wide, empty input, and otherwise below it. */
+  children?: ReactNode;
+  /** For a location. By default only the location line of a new form takes a fix without a tap. */
+  canFillAutomatically?: boolean;
+}
+
+function getNumberInputMode({ codec: { control } }: InputField) {
+  return control.type === 'decimal' || control.type === 'numeric'
+    ? control.type
+    : undefined;
+}
+
+export function isTypedField({ codec }: InputField): boolean {
+  return ['text', 'multiline', 'species', 'decimal', 'numeric'].includes(
+    codec.control.type,
+  );
 }
 
 /** Renders a field that takes its value from the keyboard. */
 export function TypedField({
   field,
-  nextField,
   form,
   fieldNavigation,
-  ...fieldProps
-}: RecordFieldProps & FieldProps<string>) {
+  placement,
+  nextField,
+  autoFocus,
+  children,
+  fieldProps,
+}: RecordFieldProps & { fieldProps: FieldProps<string> }) {
   const { name, historyCategory } = field;
-  const inputProps = fieldNavigation.getInputProps(
+  const { control } = field.codec;
+  const isActive = useIsFieldActive(fieldNavigation, name);
+  const { ref, onFocus, ...returnKeyProps } = fieldNavigation.getInputProps(
     name,
     nextField?.name,
     nextField && isTypedField(nextField),
   );
-  const props = { ...fieldProps, ...inputProps };
+  const props = {
+    ...fieldProps,
+    ref,
+    onFocus,
+    autoFocus,
+    children,
+    hasInlineChildren:
+      placement === 'wide' && !isActive && fieldProps.value === '',
+    inputMode: getNumberInputMode(field),
+    // The return key of a multiline input starts a new line.
+    ...(control.type === 'multiline' ? { multiline: true } : returnKeyProps),
+  };
+  if (!historyCategory) {
+    return <TextField {...props} />;
+  }
 
-  /** A species is followed by its girth or count. Any other choice closes the keyboard. */
+  /** A species is followed by its measurement or count. Any other choice closes the keyboard. */
   function moveAfterChoice() {
     const needsNumber =
-      field.kind === 'species' &&
+      control.type === 'species' &&
       nextField &&
-      isNumberField(nextField) &&
+      getNumberInputMode(nextField) &&
       !form.getValues()[nextField.name];
     fieldNavigation.moveToField(needsNumber ? nextField.name : undefined);
   }
 
-  if (historyCategory) {
-    const historyProps = {
-      ...props,
-      category: historyCategory,
-      isActive: fieldNavigation.activeName === name,
-      onChoose: moveAfterChoice,
-      onMatchesShown: () => fieldNavigation.revealField(name),
-    };
-    return field.kind === 'species' ? (
-      <SpeciesField {...historyProps} speciesKind={field.speciesKind} />
-    ) : (
-      <HistoryField {...historyProps} />
-    );
-  }
-  switch (field.kind) {
-    case 'girth':
-      return <GirthField {...props} form={form} />;
-    case 'decimal':
-      return <TextField {...props} inputMode="decimal" />;
-    case 'integer':
-      return <TextField {...props} inputMode="numeric" />;
-    case 'multiline':
-      // The return key starts a new line here.
-      return (
-        <TextField
-          {...fieldProps}
-          ref={inputProps.ref}
-          onFocus={inputProps.onFocus}
-          multiline
-        >
-          {name === 'workDone' && (
-            <WorkSummaryButton form={form} workDone={fieldProps.value} />
-          )}
-        </TextField>
-      );
-    default:
-      return <TextField {...props} />;
-  }
+  const historyProps = {
+    ...props,
+    category: historyCategory,
+    isActive,
+    onChoose: moveAfterChoice,
+    onMatchesShown: () => fieldNavigation.revealField(name),
+  };
+  return control.type === 'species' ? (
+    <SpeciesField
+      {...historyProps}
+      speciesKind={control.speciesKind}
+      isWide={placement === 'wide'}
+    />
+  ) : (
+    <HistoryField {...historyProps} />
+  );
 }

@@ -1,48 +1,95 @@
-import { useTranslation } from 'react-i18next';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { DateRangeChips } from '../../../components/records/DateRangeChips';
+import { DateRangeSheet } from '../../../components/records/DateRangeSheet';
 import { Chip, ScrollRow } from '../../../components/ui/Chip';
 import { SearchBox } from '../../../components/ui/SearchBox';
-import type { OptionValue } from '../../../domain/records/definition';
+import { useFormatContext } from '../../../context/PreferencesContext';
+import { toggleOption } from '../../../domain/collections';
+import { formatFieldMatch } from '../../../domain/records/fieldMatch';
 import { getDefinition, type RecordType } from '../../../domain/records/record';
-import type { RecordFilter } from '../../../repositories/recordListRepository';
+import type { DateRange, Period } from '../../../domain/time/dateRange';
+import { formatDateRange } from '../../../domain/time/formatDate';
+import type { RouteParameters } from '../../../navigation/routes';
 import { spacing } from '../../../theme/tokens';
-import { DateFilter } from './DateFilter';
-import { toggleOption } from '../../../domain/toggleOption';
+
+export interface FilterInputs extends Omit<
+  RouteParameters['RecordList'],
+  'recordType' | 'dateRange'
+> {
+  searchText?: string;
+  period?: Period;
+}
 
 interface ListFiltersProps {
   recordType: RecordType;
-  filter: RecordFilter;
-  onChange(changes: RecordFilter): void;
+  inputs: FilterInputs;
+  onChange(changes: FilterInputs): void;
 }
 
 export function ListFilters({
   recordType,
-  filter,
+  inputs,
   onChange,
 }: ListFiltersProps) {
-  const { t } = useTranslation();
-  const statusOptions = getDefinition(recordType).status?.options;
-  const { statuses = [] } = filter;
-
-  function toggleStatus(status: OptionValue) {
-    onChange({ statuses: toggleOption(statusOptions ?? [], statuses, status) });
-  }
+  const context = useFormatContext();
+  const { t, language } = context;
+  const [editedRange, setEditedRange] = useState<DateRange | null>(null);
+  const { searchText = '', period, statuses = [], fieldMatch, subset } = inputs;
+  // The initial statuses come first, where they are in view.
+  const [statusOptions] = useState(() => [
+    ...new Set([
+      ...statuses,
+      ...(getDefinition(recordType).status?.options ?? []),
+    ]),
+  ]);
+  const fixedRange = typeof period === 'object' ? period : undefined;
+  const changePeriod = (value?: Period) => onChange({ period: value });
 
   return (
     <View style={styles.filters}>
       <View style={styles.search}>
         <SearchBox
-          value={filter.searchText ?? ''}
-          onChange={searchText => onChange({ searchText })}
+          value={searchText}
+          onChange={text => onChange({ searchText: text })}
           testID="record-search"
         />
       </View>
-      <DateFilter
-        color={recordType}
-        value={filter.dateRange}
-        onChange={dateRange => onChange({ dateRange })}
-      />
-      {statusOptions && (
+      {/* The key scrolls the row back to a new pill. */}
+      <ScrollRow key={JSON.stringify([fieldMatch, fixedRange])}>
+        {subset && (
+          <Chip
+            isRemovable
+            label={subset.label}
+            color={recordType}
+            onPress={() => onChange({ subset: undefined })}
+            testID="filter-remove-subset"
+          />
+        )}
+        {fieldMatch && (
+          <Chip
+            isRemovable
+            label={formatFieldMatch(recordType, fieldMatch, context)}
+            color={recordType}
+            onPress={() => onChange({ fieldMatch: undefined })}
+            testID="filter-remove-value"
+          />
+        )}
+        {fixedRange && (
+          <Chip
+            isRemovable
+            label={formatDateRange(fixedRange, language)}
+            onPress={changePeriod}
+            testID="filter-remove-dates"
+          />
+        )}
+        <DateRangeChips
+          value={period}
+          onChange={changePeriod}
+          onEdit={setEditedRange}
+        />
+      </ScrollRow>
+      {statusOptions.length > 0 && (
         <ScrollRow>
           {statusOptions.map(status => (
             <Chip
@@ -51,11 +98,22 @@ export function ListFilters({
               color={recordType}
               selectionRole="checkbox"
               isSelected={statuses.includes(status)}
-              onPress={() => toggleStatus(status)}
+              onPress={() =>
+                onChange({
+                  statuses: toggleOption(statusOptions, statuses, status),
+                })
+              }
               testID={`filter-${status}`}
             />
           ))}
         </ScrollRow>
+      )}
+      {editedRange && (
+        <DateRangeSheet
+          initialValue={editedRange}
+          onSubmit={changePeriod}
+          onClose={() => setEditedRange(null)}
+        />
       )}
     </View>
   );

@@ -1,0 +1,112 @@
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { listSummarizedTypes, mergeWorkSummary } from '../diary/summarizeWork';
+import { TIME_NAMES, type TourTimes } from '../diary/tourTimes';
+import type { FormatContext } from '../formatContext';
+import type { FormValues } from '../records/definition';
+import { getRecordDateTime, type FieldRecord } from '../records/record';
+import { replaceLocalDate, replaceLocalTime } from '../time/dateTime';
+import { toDiaryKm } from './describeTrack';
+import {
+  calculatePathDistanceM,
+  inferTravelMode,
+  trimTrack,
+  type TimeSpan,
+  type Track,
+} from './track';
+
+/** What a patrol knows, before its entry's times trim it. */
+export interface PatrolData {
+  startedAt: string;
+  track: Track | null;
+  /** At least the records made during the patrol. */
+  records: readonly FieldRecord[];
+}
+
+/** Includes the whole last minute, and has no end without endTime. startedAt gives the offset. */
+export function getEntrySpan(times: TourTimes, startedAt: string): TimeSpan {
+  const dateTime = replaceLocalDate(startedAt, String(times.date));
+  const parseTimeMs = (time: unknown) =>
+    Date.parse(replaceLocalTime(dateTime, String(time)));
+  return {
+    startMs: parseTimeMs(times.startTime),
+    endMs: times.endTime
+      ? parseTimeMs(times.endTime) +
+        (times.endsNextDay ? millisecondsInDay : 0) +
+        (millisecondsInMinute - 1)
+      : Infinity,
+  };
+}
+
+/** Times that miss the track altogether correct a wrong clock, and so keep all of it. */
+export function trimTrackToEntry(track: Track, span: TimeSpan): Track {
+  return Math.max(span.startMs, track.startMs) <=
+    Math.min(span.endMs, track.endMs)
+    ? trimTrack(track, span)
+    : track;
+}
+
+/** Returns the inputs that the patrol gives an entry with these times and this workDone. */
+export function createPatrolInputs(
+  { startedAt, track, records }: PatrolData,
+  times: TourTimes,
+  context: FormatContext,
+  workDone = '',
+) {
+  const span = getEntrySpan(times, startedAt);
+  const points = track && trimTrackToEntry(track, span).points;
+  const patrolRecords = records.filter(record => {
+    const timeMs = Date.parse(getRecordDateTime(record));
+    return timeMs >= span.startMs && timeMs <= span.endMs;
+  });
+  return {
+    distanceKm: points ? String(toDiaryKm(calculatePathDistanceM(points))) : '',
+    mode: points ? inferTravelMode(points) : '',
+    workDone: mergeWorkSummary(workDone, patrolRecords, context),
+  };
+}
+
+/** An end that moves back from after midnight to the evening is no longer on the next day. */
+function correctEndDate(
+  patrol: PatrolData,
+  changes: FormValues,
+  times: TourTimes,
+): FormValues {
+  const { startMs, endMs } = getEntrySpan(times, patrol.startedAt);
+  return 'endTime' in changes &&
+    endMs - startMs > millisecondsInDay &&
+    endMs > (patrol.track?.endMs ?? Infinity) + millisecondsInMinute
+    ? { endsNextDay: false }
+    : {};
+}
+
+/** Returns the inputs that follow a change of the times. What the user has corrected stays. */
+export function derivePatrolInputs(
+  patrol: PatrolData,
+  changes: FormValues,
+  values: FormValues,
+  context: FormatContext,
+): FormValues {
+  if (!TIME_NAMES.some(name => name in changes)) {
+    return {};
+  }
+  const inputs = correctEndDate(patrol, changes, { ...values, ...changes });
+  const workDone = String(values.workDone);
+  const previous = createPatrolInputs(patrol, values, context);
+  const next = createPatrolInputs(
+    patrol,
+    { ...values, ...inputs, ...changes },
+    context,
+    workDone,
+  );
+  for (const name of ['distanceKm', 'mode'] as const) {
+    if (values[name] === previous[name]) {
+      inputs[name] = next[name];
+    }
+  }
+  const isSummaryDeleted =
+    previous.workDone !== '' && listSummarizedTypes(workDone).length === 0;
+  if (!isSummaryDeleted) {
+    inputs.workDone = next.workDone;
+  }
+  return inputs;
+}

@@ -1,0 +1,22 @@
+export const sharing = {
+  includeLocation: 'સ્થળ સાથે મોકલો',
+  locationOnHint: 'જેને આ મળશે તે આ જગ્યા શોધી શકશે.',
+  locationOffHint: 'અક્ષાંશ-રેખાંશ, નકશાની લિંક, સ્થળ છાપેલા ફોટા કે રૂટ નહીં જાય.',
+  omitted: 'આટલું નહીં જાય: {{items}}',
+  stampedPhotos_one: 'સ્થળ છાપેલો {{count}} ફોટો',
+  stampedPhotos_other: 'સ્થળ છાપેલા {{count}} ફોટા',
+  excessPhotos_one: 'પહેલા {{limit}} પછીનો {{count}} ફોટો',
+  excessPhotos_other: 'પહેલા {{limit}} પછીના {{count}} ફોટા',
+  damagedPhotos_one: '{{count}} બગડેલો ફોટો',
+  damagedPhotos_other: '{{count}} બગડેલા ફોટા',
+  damagedRecords_one: '{{count}} બગડેલી નોંધ',
+  damagedRecords_other: '{{count}} બગડેલી નોંધો',
+  checkGallery:
+    'ગેલેરીનો ફોટો જેમ છે તેમ જશે. તેના પર બીજી એપે સ્થળ છાપ્યું નથી ને, તે જોઈ લો.',
+  clipboardHint: 'લખાણ કૉપી પણ થશે. ચેટમાં ફક્ત ફોટા દેખાય તો તે પેસ્ટ કરો.',
+  sendDay: 'આજનો અહેવાલ મોકલો',
+  dayRecords_one: 'આજની {{count}} નોંધ',
+  dayRecords_other: 'આજની {{count}} નોંધો',
+  dayTitle: 'દૈનિક અહેવાલ',
+  emptyDay: 'આજે કોઈ નોંધ નથી',
+};

@@ -1,0 +1,81 @@
+import type { SqlExecutor } from '../../database/database';
+import { parseJsonObject } from '../../domain/storage/storedRow';
+import type { UserTable } from '../storage/userTables';
+
+export interface RowState {
+  id: string;
+  ancestry: string;
+  isDeleted: number;
+}
+
+/** Returns the state of each of ids that tableName holds or once held. */
+export async function loadRowStates(
+  sql: SqlExecutor,
+  tableName: string,
+  ids: readonly string[],
+): Promise<Map<string, RowState>> {
+  const states = await sql.execute<RowState>(
+    `SELECT id, ancestry, is_deleted AS isDeleted FROM row_states
+    WHERE table_name = ? AND id IN (SELECT value FROM json_each(?))`,
+    [tableName, JSON.stringify(ids)],
+  );
+  return new Map(states.map(state => [state.id, state]));
+}
+
+/** Returns a row unchecked, with empty data when there is none. */
+export async function loadUserRow(
+  sql: SqlExecutor,
+  { tableName }: UserTable,
+  id: string,
+) {
+  const [row] = await sql.execute<{ data: string; ancestry: string }>(
+    `SELECT data, ancestry FROM ${tableName} CROSS JOIN row_states USING (id) WHERE table_name = ? AND id = ?`,
+    [tableName, id],
+  );
+  const { data = '{}', ancestry = '' } = row ?? {};
+  return { id, ancestry, data: parseJsonObject(data) };
+}
+
+export function listRowRevisions(
+  sql: SqlExecutor,
+  { tableName, recordType }: UserTable,
+) {
+  return sql.execute<{ id: string; revision: number }>(
+    `SELECT state.id, state.revision FROM ${tableName} AS source
+    CROSS JOIN row_states AS state ON table_name = ? AND state.id = source.id
+    WHERE ${recordType ? `type = '${recordType}'` : 'true'}`,
+    [tableName],
+  );
+}
+
+export async function writeAncestry(
+  sql: SqlExecutor,
+  tableName: string,
+  id: string,
+  ancestry: string,
+): Promise<void> {
+  await sql.execute(
+    'UPDATE row_states SET ancestry = ? WHERE table_name = ? AND id = ?',
+    [ancestry, tableName, id],
+  );
+}
+
+/** Makes rows count as changed since every backup so far, and gives them no new version. */
+export async function markRowsChanged(
+  sql: SqlExecutor,
+  rows: readonly { table: UserTable; id: string }[],
+): Promise<void> {
+  await sql.execute('UPDATE revision_counter SET revision = revision + 1');
+  await sql.execute(
+    `UPDATE row_states SET revision = (SELECT revision FROM revision_counter)
+    WHERE (table_name, id) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))`,
+    [JSON.stringify(rows.map(({ table, id }) => [table.tableName, id]))],
+  );
+}
+
+export async function hasUserData(sql: SqlExecutor): Promise<boolean> {
+  const rows = await sql.execute(
+    'SELECT 1 FROM row_states WHERE NOT is_deleted LIMIT 1',
+  );
+  return rows.length > 0;
+}

@@ -1,0 +1,141 @@
+import type { SqlExecutor } from '../../database/database';
+import {
+  countDates,
+  getDueRange,
+  listDates,
+  shiftDate,
+} from '../../domain/diary/calendarDates';
+import {
+  getDayStatus,
+  type CalendarDay,
+  type MissingDates,
+} from '../../domain/diary/calendarDays';
+import { WORK_RECORD_TYPES } from '../../domain/diary/summarizeWork';
+import { filterTourRecords, type Tour } from '../../domain/diary/tourRecords';
+import { getTourPeriod, type TourPeriod } from '../../domain/diary/tourTimes';
+import type { FieldRecord } from '../../domain/records/record';
+import type { DiaryEntry } from '../../domain/records/tourDiary';
+import type { DateRange } from '../../domain/time/dateRange';
+import { loadRecordPage } from '../records/recordListRepository';
+import { selectRecords } from '../records/recordRepository';
+
+/** SQLite reads a negative LIMIT as none. */
+const NO_LIMIT = -1;
+
+/** Returns the latest tour up to date, or else the first one after it. */
+export async function loadLastTour(
+  sql: SqlExecutor,
+  date: string,
+): Promise<DiaryEntry | null> {
+  // Only a tour has a place.
+  const selectTour = async (operator: '<=' | '>', order: 'ASC' | 'DESC') => {
+    const [tour] = await selectRecords<DiaryEntry>(
+      sql,
+      `WHERE type = 'tourDiary' AND local_date ${operator} ?
+        AND iif(json_valid(data), data ->> 'toPlace', '') <> ''
+      ORDER BY local_date ${order}, local_time ${order}, row_id ${order} LIMIT 1`,
+      [date],
+    );
+    return tour;
+  };
+  return (
+    (await selectTour('<=', 'DESC')) ?? (await selectTour('>', 'ASC')) ?? null
+  );
+}
+
+/** Returns the entries from startDate to endDate, in the order in which they were first saved. */
+export function listDiaryEntries(
+  sql: SqlExecutor,
+  startDate: string,
+  endDate = startDate,
+): Promise<DiaryEntry[]> {
+  return selectRecords(
+    sql,
+    `WHERE type = 'tourDiary' AND local_date BETWEEN ? AND ? ORDER BY row_id`,
+    [startDate, endDate],
+  );
+}
+
+/** Returns the tours that can overlap one of date. */
+export async function listAdjacentTours(
+  sql: SqlExecutor,
+  date: string,
+): Promise<DiaryEntry[]> {
+  const entries = await listDiaryEntries(
+    sql,
+    shiftDate(date, -1),
+    shiftDate(date, 1),
+  );
+  return entries.filter(({ dayKind }) => dayKind === 'tour');
+}
+
+export async function listCalendarDays(
+  sql: SqlExecutor,
+  dateRange: DateRange,
+  today: string,
+): Promise<CalendarDay[]> {
+  const allItems = await loadRecordPage(
+    sql,
+    { type: 'tourDiary', dateRange },
+    { limit: NO_LIMIT, order: 'oldestFirst' },
+  );
+  return listDates(dateRange).map(date => {
+    const items = allItems.filter(
+      ({ cursor: [localDate] }) => localDate === date,
+    );
+    return { date, items, status: getDayStatus({ date, items }, today) };
+  });
+}
+
+/** Returns the records in period other than diary entries, oldest first. */
+export function listWorkRecords(
+  sql: SqlExecutor,
+  { startDate, endDate, endTime }: TourPeriod,
+): Promise<FieldRecord[]> {
+  return selectRecords(
+    sql,
+    `WHERE type IN (SELECT value FROM json_each(?)) AND local_date BETWEEN ? AND ?
+      AND local_date || local_time <= ?
+    ORDER BY local_date, local_time, row_id`,
+    [
+      JSON.stringify(WORK_RECORD_TYPES),
+      startDate,
+      endDate,
+      `${endDate}${endTime}:59`,
+    ],
+  );
+}
+
+/** Returns the records of the day of tour that belong to no other tour, oldest first. */
+export async function listTourRecords(
+  sql: SqlExecutor,
+  tour: Tour,
+): Promise<FieldRecord[]> {
+  const period = getTourPeriod(tour);
+  return filterTourRecords(
+    await listWorkRecords(sql, period),
+    tour,
+    await listAdjacentTours(sql, period.startDate),
+  );
+}
+
+/** Describes the dates of dateRange, up to today, that have no diary entry. Returns null without one. */
+export async function summarizeMissingDates(
+  sql: SqlExecutor,
+  dateRange: DateRange,
+  today: string,
+): Promise<MissingDates | null> {
+  const dueRange = getDueRange(dateRange, today);
+  const rows = await sql.execute<{ date: string; nextDate: string }>(
+    `SELECT local_date AS date, date(local_date, '+1 day') AS nextDate FROM records
+    WHERE type = 'tourDiary' AND local_date BETWEEN ? AND ? GROUP BY local_date ORDER BY local_date`,
+    [dueRange.startDate, dueRange.endDate],
+  );
+  const dateCount = countDates(dueRange) - rows.length;
+  const firstDate = rows.reduce(
+    (candidate, { date, nextDate }) =>
+      date === candidate ? nextDate : candidate,
+    dueRange.startDate,
+  );
+  return dateCount > 0 ? { dateCount, firstDate } : null;
+}

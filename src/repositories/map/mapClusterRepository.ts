@@ -1,0 +1,163 @@
+import type { SqlExecutor } from '../../database/database';
+import {
+  STORED_CELL_LEVELS,
+  UNITS_PER_DEGREE,
+} from '../../database/migrations/v1/map';
+import { countDates } from '../../domain/diary/calendarDates';
+import type { Bounds } from '../../domain/map/bounds';
+import {
+  getCellBounds,
+  getCellRange,
+  getCellSizeDeg,
+} from '../../domain/map/cellGrid';
+import { mergeCellGroups, type CellGroup } from '../../domain/map/cellGroups';
+import {
+  MAX_CLUSTER_COUNT,
+  selectClusterLevel,
+  type MapFilter,
+  type RecordCluster,
+} from '../../domain/map/clusters';
+import { getViewportBounds, type Viewport } from '../../domain/map/viewport';
+import { sumBy } from '../../domain/numbers';
+import { RECORD_TYPES } from '../../domain/records/record';
+import type { DateRange } from '../../domain/time/dateRange';
+import { listDateLimits, RELEASE_DATE } from './mapRecordRepository';
+
+/** With few records in view, cells are 8 times narrower, so only overlapping pins are merged. */
+const SPARSE_LEVEL_OFFSET = 3;
+/** Up to this length, the rows of a period are fewer to read than the index entries of a wide view. */
+const MAX_SHORT_PERIOD_DAYS = 31;
+
+interface ClusterRow {
+  cell_x: number;
+  cell_y: number;
+  total_count: number;
+  mean_lat: number;
+  mean_lng: number;
+  types: string;
+  record_id: string | null;
+}
+
+interface ReleaseRow extends ClusterRow {
+  /** Null when the rescues are outside the period. */
+  origin_x: number | null;
+  origin_y: number;
+  lat: number;
+  lng: number;
+}
+
+// In each query ?1 to ?4 are the cell range and ?5 the record types.
+// Here ?6 is the number of stored cells along one side of a requested cell.
+const STORED_CELL_QUERY = `SELECT CAST(x / ?6 AS INTEGER), CAST(y / ?6 AS INTEGER), sum(record_count),
+    total(lat_sum) / sum(record_count) / ${UNITS_PER_DEGREE},
+    total(lng_sum) / sum(record_count) / ${UNITS_PER_DEGREE},
+    group_concat(DISTINCT type), sum(row_id_sum)
+  FROM map_cells
+  WHERE level = ?7 AND x >= ?1 * ?6 AND x < (?2 + 1) * ?6 AND y >= ?3 * ?6 AND y < (?4 + 1) * ?6`;
+
+// From here ?6 is the size of a cell in degrees, and ?7 and ?8 are the first and last date.
+function buildRecordQuery(dateRange: DateRange | undefined): string {
+  const isShortPeriod =
+    dateRange && countDates(dateRange) <= MAX_SHORT_PERIOD_DAYS;
+  return `SELECT CAST((lng + 180) / ?6 AS INTEGER), CAST((lat + 90) / ?6 AS INTEGER),
+    count(*), avg(lat), avg(lng), group_concat(DISTINCT type), sum(row_id)
+  FROM records INDEXED BY ${isShortPeriod ? 'records_by_time' : 'records_by_latitude'}
+  WHERE lng >= ?1 * ?6 - 180 AND lng < (?2 + 1) * ?6 - 180
+    AND lat >= ?3 * ?6 - 90 AND lat < (?4 + 1) * ?6 - 90 AND local_date BETWEEN ?7 AND ?8`;
+}
+
+const RELEASE_QUERY = `SELECT CAST((release_lng + 180) / ?6 AS INTEGER) AS cell_x,
+    CAST((release_lat + 90) / ?6 AS INTEGER) AS cell_y,
+    iif(local_date BETWEEN ?7 AND ?8, CAST((lng + 180) / ?6 AS INTEGER), NULL) AS origin_x,
+    CAST((lat + 90) / ?6 AS INTEGER) AS origin_y, lat, lng, type AS types, count(*) AS total_count,
+    avg(release_lat) AS mean_lat, avg(release_lng) AS mean_lng, sum(row_id) AS row_id_sum
+  FROM records INDEXED BY releases_by_latitude
+  WHERE release_lng >= ?1 * ?6 - 180 AND release_lng < (?2 + 1) * ?6 - 180
+    AND release_lat >= ?3 * ?6 - 90 AND release_lat < (?4 + 1) * ?6 - 90
+    AND ${RELEASE_DATE} BETWEEN ?7 AND ?8`;
+
+const TYPE_CONDITION = 'type IN (SELECT value FROM json_each(?5))';
+const SELECT_CLUSTERS = `SELECT *,
+  (SELECT id FROM records WHERE total_count = 1 AND row_id = row_id_sum) AS record_id FROM clusters`;
+
+async function loadCells(
+  sql: SqlExecutor,
+  bounds: Bounds,
+  level: number,
+  { recordTypes, dateRange }: MapFilter,
+): Promise<CellGroup[]> {
+  const { minX, maxX, minY, maxY } = getCellRange(bounds, level);
+  const sharedParameters = [
+    minX,
+    maxX,
+    minY,
+    maxY,
+    JSON.stringify(recordTypes),
+  ];
+  const pointParameters = [
+    ...sharedParameters,
+    getCellSizeDeg(level),
+    ...listDateLimits(dateRange),
+  ];
+  // The stored cells hold no dates.
+  const storedLevel =
+    !dateRange && STORED_CELL_LEVELS.find(candidate => candidate >= level);
+  // Queued together, so that no other query of the map runs between them.
+  const [rows, releaseRows] = await Promise.all([
+    sql.execute<ClusterRow>(
+      `WITH clusters (cell_x, cell_y, total_count, mean_lat, mean_lng, types, row_id_sum) AS (
+      ${storedLevel ? STORED_CELL_QUERY : buildRecordQuery(dateRange)} AND ${TYPE_CONDITION} GROUP BY 2, 1
+    ) ${SELECT_CLUSTERS}`,
+      storedLevel
+        ? [...sharedParameters, 2 ** (storedLevel - level), storedLevel]
+        : pointParameters,
+    ),
+    sql.execute<ReleaseRow>(
+      `WITH clusters AS (${RELEASE_QUERY} AND ${TYPE_CONDITION} GROUP BY 1, 2, 3, 4) ${SELECT_CLUSTERS}`,
+      pointParameters,
+    ),
+  ]);
+
+  const createCluster = (row: ClusterRow, isRelease: boolean) => ({
+    coordinates: { lat: row.mean_lat, lng: row.mean_lng },
+    recordCount: row.total_count,
+    recordTypes: RECORD_TYPES.filter(type =>
+      row.types.split(',').includes(type),
+    ),
+    dateRange,
+    recordId: row.record_id,
+    isRelease,
+    cells: [getCellBounds(row.cell_x, row.cell_y, level)],
+  });
+  return [
+    ...rows.map(row => ({ cluster: createCluster(row, false) })),
+    ...releaseRows.map(row => ({
+      cluster: createCluster(row, true),
+      ...(row.origin_x !== null && {
+        origin: {
+          cell: getCellBounds(row.origin_x, row.origin_y, level),
+          coordinates: { lat: row.lat, lng: row.lng },
+        },
+      }),
+    })),
+  ];
+}
+
+/** Returns at most MAX_CLUSTER_COUNT clusters that hold every point of filter in viewport. */
+export async function loadRecordClusters(
+  sql: SqlExecutor,
+  viewport: Viewport,
+  filter: MapFilter,
+): Promise<RecordCluster[]> {
+  const bounds = getViewportBounds(viewport);
+  const level = selectClusterLevel(viewport);
+  let groups = await loadCells(sql, bounds, level, filter);
+  const clusters = groups.map(({ cluster }) => cluster);
+  if (
+    clusters.some(cluster => cluster.recordCount > 1 || cluster.isRelease) &&
+    sumBy(clusters, cluster => cluster.recordCount) <= MAX_CLUSTER_COUNT
+  ) {
+    groups = await loadCells(sql, bounds, level + SPARSE_LEVEL_OFFSET, filter);
+  }
+  return mergeCellGroups(groups, viewport);
+}

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { DateTimeField } from '../../components/forms/DateFields';
+import { SubmitButton } from '../../components/ui/Button';
+import { Sheet } from '../../components/ui/Sheet';
+import { useFormatContext } from '../../context/PreferencesContext';
+import type { Posting } from '../../domain/profile/profile';
+import {
+  useProfileForm,
+  useTransferDateCheck,
+} from '../../hooks/profile/useProfileForm';
+import { useAction } from '../../hooks/useAction';
+import { correctPosting } from '../../usecases/profile/editPostings';
+import { ProfileFields } from './ProfileFields';
+
+interface PostingSheetProps {
+  posting: Posting;
+  onClose(): void;
+}
+
+export function PostingSheet({ posting, onClose }: PostingSheetProps) {
+  const { t } = useFormatContext();
+  const form = useProfileForm(posting);
+  const confirmTransferDate = useTransferDateCheck();
+  const saveAction = useAction(correctPosting);
+  const [effectiveFrom, setEffectiveFrom] = useState(posting.effectiveFrom);
+  const newDate =
+    effectiveFrom === posting.effectiveFrom ? null : effectiveFrom;
+
+  async function submitForm() {
+    if (!newDate || (await confirmTransferDate(newDate))) {
+      saveAction.mutate(
+        { ...posting, ...form.details, effectiveFrom },
+        { onSuccess: onClose },
+      );
+    }
+  }
+
+  return (
+    <Sheet
+      title={t('postings.correct')}
+      hasUnsavedInput={form.isDirty || newDate !== null}
+      onClose={onClose}
+      footer={
+        <SubmitButton
+          error={saveAction.error}
+          isDisabled={!form.details}
+          isBusy={saveAction.isPending}
+          onPress={submitForm}
+          testID="posting-save"
+        />
+      }
+    >
+      <ProfileFields form={form} isPostingOnly>
+        {effectiveFrom && (
+          <DateTimeField
+            mode="date"
+            name="effectiveFrom"
+            label={t('postings.startDate')}
+            value={effectiveFrom}
+            onChange={setEffectiveFrom}
+            isRequired
+          />
+        )}
+      </ProfileFields>
+    </Sheet>
+  );
+}

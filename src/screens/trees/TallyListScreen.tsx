@@ -1,0 +1,93 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { v4 as createUuid } from 'uuid';
+import { TallyLink } from '../../components/trees/TallyLinks';
+import { FooterButton } from '../../components/ui/Button';
+import { CardList } from '../../components/ui/CardList';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { IconButton } from '../../components/ui/IconButton';
+import { QueryState } from '../../components/ui/QueryState';
+import { Screen } from '../../components/ui/Screen';
+import { SearchBox } from '../../components/ui/SearchBox';
+import { useFormatContext } from '../../context/PreferencesContext';
+import { useServices } from '../../context/ServicesContext';
+import { searchTallies } from '../../domain/trees/searchTallies';
+import { createEmptyTally, type Tally } from '../../domain/trees/tally';
+import type { RouteProps } from '../../navigation/routes';
+import { listTallies } from '../../repositories/trees/tallyRepository';
+import { HeadingSheet } from './HeadingSheet';
+
+export function TallyListScreen({ navigation }: RouteProps<'TallyList'>) {
+  const { t } = useFormatContext();
+  const { database } = useServices();
+  const [searchText, setSearchText] = useState('');
+  const [newTallyId, setNewTallyId] = useState<string | null>(null);
+  const talliesQuery = useQuery({
+    queryKey: ['tallies'],
+    queryFn: () => listTallies(database),
+    // A covered list reloads once when it is shown again, not after each tree.
+    enabled: useIsFocused(),
+  });
+
+  function renderTallies(tallies: readonly Tally[]) {
+    if (tallies.length === 0) {
+      return <EmptyState icon="list-outline" message={t('tally.listEmpty')} />;
+    }
+    const matches = searchTallies(tallies, searchText);
+    return (
+      <CardList
+        items={matches}
+        getKey={({ id }) => id}
+        renderCard={tally => <TallyLink tally={tally} testID="tally-row" />}
+      >
+        <SearchBox
+          value={searchText}
+          onChange={setSearchText}
+          testID="tally-search"
+        />
+        {matches.length === 0 && (
+          <EmptyState icon="search-outline" message={t('tally.noMatches')} />
+        )}
+      </CardList>
+    );
+  }
+
+  return (
+    <Screen
+      title={t('tally.listTitle')}
+      headerAction={
+        <IconButton
+          icon="calculator-outline"
+          color="accent"
+          accessibilityLabel={t('volume.title')}
+          onPress={() => navigation.navigate('VolumeMethods')}
+          testID="open-volume-methods"
+        />
+      }
+      footer={
+        <FooterButton
+          label={t('tally.add')}
+          icon="add"
+          onPress={() => setNewTallyId(createUuid())}
+          testID="tally-add"
+        />
+      }
+      testID="tally-list"
+    >
+      <QueryState query={talliesQuery}>{renderTallies}</QueryState>
+      {newTallyId && (
+        <HeadingSheet
+          tally={createEmptyTally({ id: newTallyId })}
+          onCreated={() =>
+            navigation.navigate('RecordForm', {
+              recordType: 'tree',
+              tallyId: newTallyId,
+            })
+          }
+          onClose={() => setNewTallyId(null)}
+        />
+      )}
+    </Screen>
+  );
+}

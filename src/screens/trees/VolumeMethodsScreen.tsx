@@ -1,0 +1,169 @@
+import { useState } from 'react';
+import { TextField } from '../../components/forms/TextField';
+import { AppText, Heading } from '../../components/ui/AppText';
+import { FooterButton, SubmitButton } from '../../components/ui/Button';
+import { LinkRow } from '../../components/ui/LinkRow';
+import { QueryState } from '../../components/ui/QueryState';
+import { Screen, ScrollBody } from '../../components/ui/Screen';
+import { ScrollSheet } from '../../components/ui/Sheet';
+import { useFormatContext } from '../../context/PreferencesContext';
+import { decimalCodec } from '../../domain/fields/numberCodecs';
+import { formatSpeciesName } from '../../domain/species/speciesCatalog';
+import { formatGirthRange } from '../../domain/trees/girthClasses';
+import {
+  DEFAULT_FORM_FACTOR,
+  formFactorSchema,
+  type VolumeTable,
+} from '../../domain/trees/volume';
+import type { VolumeTableDraft } from '../../domain/trees/volumeTableDraft';
+import { parseField } from '../../domain/trees/volumeTableForm';
+import { useDeviceState } from '../../hooks/settings/useDeviceState';
+import { useAction } from '../../hooks/useAction';
+import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
+import type { RouteProps } from '../../navigation/routes';
+import { VOLUME_TABLE_DRAFTS_ENTRY } from '../../repositories/settings/deviceStateRepository';
+import { loadVolumeMethods } from '../../repositories/trees/volumeRepository';
+import { saveFormFactor } from '../../usecases/trees/changeVolumeMethods';
+
+function FormFactorSheet({
+  formFactor,
+  onClose,
+}: {
+  formFactor: number;
+  onClose(): void;
+}) {
+  const context = useFormatContext();
+  const { t } = context;
+  const [text, setText] = useState(String(formFactor));
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const saveAction = useAction(saveFormFactor);
+  const { value, error } = parseField(
+    text,
+    decimalCodec,
+    formFactorSchema,
+    context,
+  );
+
+  function submitFactor() {
+    setIsSubmitted(true);
+    if (value !== undefined) {
+      saveAction.mutate(value, { onSuccess: onClose });
+    }
+  }
+
+  return (
+    <ScrollSheet
+      title={t('volume.estimate')}
+      hasUnsavedInput={text !== String(formFactor)}
+      onClose={onClose}
+      footer={
+        <SubmitButton
+          error={saveAction.error}
+          onPress={submitFactor}
+          testID="form-factor-save"
+        />
+      }
+    >
+      <TextField
+        name="formFactor"
+        label={t('volume.formFactor')}
+        hint={t('volume.formFactorHint', { formFactor: DEFAULT_FORM_FACTOR })}
+        inputMode="decimal"
+        isRequired
+        value={text}
+        error={isSubmitted ? error : undefined}
+        onChange={setText}
+        onSubmitEditing={submitFactor}
+      />
+    </ScrollSheet>
+  );
+}
+
+export function VolumeMethodsScreen({
+  navigation,
+}: RouteProps<'VolumeMethods'>) {
+  const context = useFormatContext();
+  const { t, language } = context;
+  const methodsQuery = useDatabaseQuery('volumeMethods', loadVolumeMethods);
+  const [drafts = []] = useDeviceState(VOLUME_TABLE_DRAFTS_ENTRY);
+  const [isEditingFactor, setIsEditingFactor] = useState(false);
+  const formatName = ({ species }: { species: string }) =>
+    formatSpeciesName(species, 'tree', language);
+
+  function renderDraft(draft: VolumeTableDraft) {
+    return (
+      <LinkRow
+        key={draft.id}
+        icon="create-outline"
+        iconColor="warning"
+        title={formatName(draft) || t('volume.table')}
+        subtitle={t('volume.unsaved')}
+        onPress={() =>
+          navigation.navigate('VolumeTable', { tableId: draft.id })
+        }
+        testID="volume-table-draft"
+      />
+    );
+  }
+
+  function renderTable(table: VolumeTable) {
+    const { id, source, classes } = table;
+    const girthRange = {
+      minGirthCm: classes[0]?.minGirthCm ?? 0,
+      maxGirthCm: classes.at(-1)?.maxGirthCm ?? null,
+    };
+    return (
+      <LinkRow
+        key={id}
+        icon="grid-outline"
+        title={formatName(table)}
+        subtitle={[formatGirthRange(girthRange, context), source].join(' · ')}
+        onPress={() => navigation.navigate('VolumeTable', { tableId: id })}
+        testID="volume-table-row"
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={t('volume.title')}
+      footer={
+        <FooterButton
+          label={t('volume.addTable')}
+          icon="add"
+          onPress={() => navigation.navigate('VolumeTable')}
+          testID="volume-table-add"
+        />
+      }
+      testID="volume-methods"
+    >
+      <QueryState query={methodsQuery}>
+        {({ tables, formFactor }) => (
+          <ScrollBody>
+            <AppText color="secondaryText">{t('volume.tablesHint')}</AppText>
+            {drafts.map(renderDraft)}
+            {[...tables]
+              .sort((first, second) =>
+                formatName(first).localeCompare(formatName(second)),
+              )
+              .map(renderTable)}
+            <Heading>{t('volume.otherTrees')}</Heading>
+            <LinkRow
+              icon="calculator-outline"
+              title={[t('volume.formFactor'), formFactor].join(': ')}
+              subtitle={t('volume.estimateMethod', { formFactor })}
+              onPress={() => setIsEditingFactor(true)}
+              testID="form-factor"
+            />
+            {isEditingFactor && (
+              <FormFactorSheet
+                formFactor={formFactor}
+                onClose={() => setIsEditingFactor(false)}
+              />
+            )}
+          </ScrollBody>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

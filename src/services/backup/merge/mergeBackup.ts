@@ -1,0 +1,83 @@
+import type {
+  BackupResult,
+  BackupTask,
+} from '../../../domain/backup/backupTask';
+import {
+  getStoredFilePath,
+  type FileWithKind,
+} from '../../../domain/storage/storedFile';
+import { listReferencedFiles } from '../../../repositories/storage/fileRepository';
+import { measureLocalData } from '../../../repositories/storage/userRowRepository';
+import { USER_TABLES } from '../../../repositories/storage/userTables';
+import type { AppServices } from '../../appServices';
+import { prepareOutputPath } from '../../storage/directories';
+import { throwIfCancelled } from '../../tasks/cancellation';
+import { checkLocalFiles } from '../damagedFiles';
+import { stageFiles } from '../restore/stageFiles';
+import { listRowFiles } from '../restore/verifyArchiveRows';
+import { takesBackupRow, type MergePlan } from './mergePlan';
+import { mergeUserData } from './mergeUserData';
+import { requestMergeChoices } from './requestMergeChoices';
+
+/** Returns the files of the merged data that the backup names. */
+async function listMergedFiles({ database }: AppServices, plan: MergePlan) {
+  const { tables, referencedFiles } = plan.backup;
+  const backupFileIds = new Set(referencedFiles.map(({ id }) => id));
+  const filesById = new Map<string, FileWithKind>();
+  await tables.readUserTables(
+    (table, rows) =>
+      rows
+        .filter(({ id }) => takesBackupRow(plan, table, id))
+        .flatMap(row => listRowFiles(table, row))
+        .forEach(file => filesById.set(file.id, file)),
+    USER_TABLES.filter(({ files }) => files),
+  );
+  // The phone's own description comes last, so that no backup overwrites an intact file.
+  for (const file of await listReferencedFiles(database)) {
+    if (backupFileIds.has(file.id)) {
+      filesById.set(file.id, file);
+    }
+  }
+  return [...filesById.values()];
+}
+
+/** Asks what plan leaves open, moves the lacking files into the current store, and then merges the rows in one transaction. */
+export async function mergeBackup(
+  services: AppServices,
+  plan: MergePlan,
+  task: BackupTask,
+): Promise<BackupResult> {
+  const { adapters, database, fileStore } = services;
+  const { files } = adapters;
+  const { backup } = plan;
+  const choices = await requestMergeChoices(database, plan, task);
+  const mergedFiles = await listMergedFiles(services, plan);
+  const { failingFiles } = await checkLocalFiles(services, mergedFiles, task);
+  const { stagedFiles, damagedFiles } = await stageFiles(
+    files,
+    backup,
+    failingFiles,
+    task,
+  );
+  // Without the commit no row references a new file, so the next start-up deletes it.
+  const { recordCount, photoCount } = await fileStore.runExclusive(async () => {
+    for (const file of stagedFiles) {
+      throwIfCancelled(task.signal);
+      const stagedPath = getStoredFilePath(backup.tables.directory, file);
+      const path = fileStore.getFilePath(file.kind, file.id);
+      await prepareOutputPath(files, path);
+      await files.moveFile(stagedPath, path);
+    }
+    return database.runTransaction(async sql => {
+      const revision = await mergeUserData(sql, plan, choices, task);
+      await backup.recordRestore(sql, revision);
+      return measureLocalData(sql);
+    });
+  });
+  await fileStore.deleteUnreferencedFiles();
+  return {
+    kind: 'merged',
+    archive: { ...backup.summary, recordCount, photoCount },
+    damagedFiles,
+  };
+}

@@ -1,0 +1,187 @@
+import isDeepEqual from 'fast-deep-equal';
+import type { SqlExecutor } from '../../../database/database';
+import { loadCurrentRevision } from '../../../database/tables';
+import type { ReplacedData } from '../../../domain/backup/backupTask';
+import { createRowSummary } from '../../../domain/backup/merge';
+import { compareAncestry } from '../../../domain/storage/ancestry';
+import type { StoredRow } from '../../../domain/storage/storedRow';
+import { listLastBackups } from '../../../repositories/backup/backupRepository';
+import {
+  listRowRevisions,
+  loadRowStates,
+  loadUserRow,
+  type RowState,
+} from '../../../repositories/backup/mergeRepository';
+import { listDamagedRecordIds } from '../../../repositories/records/recordRepository';
+import { measureLocalData } from '../../../repositories/storage/userRowRepository';
+import {
+  USER_TABLES,
+  type UserTable,
+} from '../../../repositories/storage/userTables';
+import type { AppServices } from '../../appServices';
+import { addToSummary } from '../namedRows';
+import type { StagedBackup } from '../restore/stageBackup';
+import type { MergePlan, RowOutcome } from './mergePlan';
+
+const OUTCOMES_BY_RELATION = {
+  same: 'same',
+  descendant: 'localWins',
+  ancestor: 'updated',
+} as const;
+
+async function compareCopies(
+  sql: SqlExecutor,
+  table: UserTable,
+  backupRow: StoredRow,
+  localState: RowState,
+): Promise<RowOutcome> {
+  const relation = compareAncestry(
+    localState.ancestry,
+    backupRow.ancestry ?? '',
+  );
+  if (localState.isDeleted) {
+    if (table.rowName !== 'posting' || backupRow.data.effectiveFrom !== null) {
+      return 'deleted';
+    }
+    // Only a merge deletes a first posting, as a duplicate. It returns when it was edited since.
+    return relation === 'same' || relation === 'descendant' ? 'same' : 'added';
+  }
+  if (relation !== 'diverged') {
+    return OUTCOMES_BY_RELATION[relation];
+  }
+  const { data: localData } = await loadUserRow(sql, table, backupRow.id);
+  if (isDeepEqual(localData, backupRow.data)) {
+    return 'same';
+  }
+  const keptData =
+    table.resolveCopies?.(localData, backupRow.data) ??
+    (table.merge === 'byAncestry' ? 'ask' : localData);
+  if (keptData === 'ask') {
+    return 'conflicting';
+  }
+  if (isDeepEqual(keptData, localData)) {
+    return 'localWins';
+  }
+  return isDeepEqual(keptData, backupRow.data) ? 'updated' : 'combined';
+}
+
+/**
+ * Returns whether the record of a backup's draft was saved or deleted after that backup. Edit
+ * would open such a draft in place of the record. The record tables must be in plan already.
+ */
+async function isDraftSuperseded(
+  sql: SqlExecutor,
+  recordId: string,
+  plan: MergePlan,
+): Promise<boolean> {
+  const [outcome] = [...plan.outcomes].flatMap(
+    ([{ recordType }, outcomes]) =>
+      (recordType && outcomes.get(recordId)) ?? [],
+  );
+  return outcome
+    ? outcome === 'localWins' || outcome === 'deleted'
+    : (await loadRowStates(sql, 'records', [recordId])).size > 0;
+}
+
+async function planTable(
+  sql: SqlExecutor,
+  table: UserTable,
+  plan: MergePlan,
+): Promise<void> {
+  const outcomes = new Map<string, RowOutcome>();
+  const localRows = await listRowRevisions(sql, table);
+
+  async function classifyRow(
+    row: StoredRow,
+    state?: RowState,
+  ): Promise<RowOutcome> {
+    if (state) {
+      return compareCopies(sql, table, row, state);
+    }
+    if (table.merge === 'singleRow' && localRows.length > 0) {
+      return 'localWins';
+    }
+    return table.rowName === 'draft' &&
+      (await isDraftSuperseded(sql, row.id, plan))
+      ? 'deleted'
+      : 'added';
+  }
+
+  async function planRows(rows: StoredRow[]) {
+    const states = await loadRowStates(
+      sql,
+      table.tableName,
+      rows.map(({ id }) => id),
+    );
+    const damagedIds =
+      table.recordType && states.size > 0
+        ? await listDamagedRecordIds(sql, [...states.keys()])
+        : [];
+    for (const row of rows) {
+      const isRepairable =
+        damagedIds.includes(row.id) && table.schema.safeParse(row.data).success;
+      const outcome = isRepairable
+        ? 'conflicting'
+        : await classifyRow(row, states.get(row.id));
+      outcomes.set(row.id, outcome);
+      if (outcome !== 'same' && outcome !== 'localWins') {
+        const summary =
+          plan.preview[outcome === 'combined' ? 'updated' : outcome];
+        await addToSummary(summary, table, () => row);
+      }
+    }
+  }
+
+  await plan.backup.tables.readUserTables((_, rows) => planRows(rows), [table]);
+  plan.outcomes.set(table, outcomes);
+  for (const { id, revision } of localRows) {
+    const outcome = outcomes.get(id);
+    if (outcome !== 'same' && outcome !== 'updated') {
+      plan.localOnlyRows.push({ table, id, revision });
+    }
+  }
+}
+
+/** Compares each row of backup with this phone's, by the rules of USER_TABLES. Writes nothing. */
+export async function planMerge(
+  { database, draftWriter }: AppServices,
+  backup: StagedBackup,
+): Promise<MergePlan> {
+  await draftWriter.flushWrites();
+  const plan: MergePlan = {
+    backup,
+    revision: await loadCurrentRevision(database),
+    outcomes: new Map(),
+    preview: {
+      added: createRowSummary(),
+      updated: createRowSummary(),
+      conflicting: createRowSummary(),
+      deleted: createRowSummary(),
+    },
+    localOnlyRows: [],
+  };
+  for (const table of USER_TABLES) {
+    await planTable(database, table, plan);
+  }
+  return plan;
+}
+
+/** Returns what replacing would erase: the rows that are in no backup, the latest first. */
+export async function summarizeErasedRows(
+  sql: SqlExecutor,
+  { localOnlyRows }: MergePlan,
+): Promise<ReplacedData> {
+  const [lastBackup] = await listLastBackups(sql);
+  const erasedRows = localOnlyRows
+    .filter(({ revision }) => revision > (lastBackup?.revision ?? 0))
+    .sort((first, second) => second.revision - first.revision);
+  const erased = createRowSummary();
+  for (const { table, id } of erasedRows) {
+    await addToSummary(erased, table, () => loadUserRow(sql, table, id));
+  }
+  return {
+    ...(await measureLocalData(sql)),
+    erased,
+    otherBackupRowCount: localOnlyRows.length - erasedRows.length,
+  };
+}

@@ -1,0 +1,155 @@
+import isDeepEqual from 'fast-deep-equal';
+import { ARCHIVE_SCHEMA_VERSION } from '../../../domain/backup/archiveManifest';
+import { findLastBackup } from '../../../domain/backup/backupStatus';
+import type { BackupResult } from '../../../domain/backup/backupTask';
+import type {
+  DriveArchive,
+  SupplementLink,
+} from '../../../domain/backup/driveArchive';
+import {
+  findChain,
+  getBaseFileId,
+  getSequenceNumber,
+  groupDriveBackups,
+  type KnownDriveFile,
+} from '../../../domain/backup/driveBackups';
+import {
+  hasChangedSince,
+  listLastBackups,
+} from '../../../repositories/backup/backupRepository';
+import { loadKnownDriveFiles } from '../../../repositories/backup/driveFileRepository';
+import { loadPreferences } from '../../../repositories/settings/preferencesRepository';
+import { listReferencedFiles } from '../../../repositories/storage/fileRepository';
+import {
+  measureLocalData,
+  readUserTables,
+} from '../../../repositories/storage/userRowRepository';
+import type { AppServices } from '../../appServices';
+import { requestAnswer } from '../backupTask';
+import { checkLocalFiles, findDamagedFiles } from '../damagedFiles';
+import type { DriveJob } from '../drive/driveArchives';
+
+/** A smaller archive costs little to send whole, and is then one file to restore. */
+const MIN_SUPPLEMENTED_BYTES = 50e6;
+
+export interface UploadOptions {
+  /** Resumes an unfinished upload without asking, unless the data has changed since. */
+  isContinuing?: boolean;
+  minSupplementedBytes?: number;
+}
+
+export type UploadJob = DriveJob & UploadOptions & { services: AppServices };
+
+export interface UploadPlan {
+  /** The Drive files that the upload makes redundant. */
+  replacedFileIds: string[];
+  /** Null for a whole archive. */
+  supplement: { link: SupplementLink; heldFileIds: ReadonlySet<string> } | null;
+}
+
+/** Sorts the backups on Drive by what this phone may do with them. */
+export async function classifyBackups({ services, archives }: UploadJob) {
+  const { database, fileStore } = services;
+  const knownFiles = await loadKnownDriveFiles(database);
+  const backups = groupDriveBackups(archives);
+  // A kill can separate the end of an upload from its entry in knownFiles.
+  const isOwn = ({ storeId }: DriveArchive) =>
+    storeId === fileStore.getStoreId();
+  return {
+    knownFiles,
+    replaceableBackups: backups.filter(({ parts }) =>
+      parts.every(
+        part => knownFiles.get(part.fileId)?.isReplaceable ?? isOwn(part),
+      ),
+    ),
+    /** Each has an intact part that the user has neither merged nor chosen to keep. */
+    foreignBackups: backups.filter(({ parts }) =>
+      parts.some(
+        part => part.isIntact && !isOwn(part) && !knownFiles.has(part.fileId),
+      ),
+    ),
+  };
+}
+
+/** Compares the phone with the parts that the last Drive backup consists of. */
+async function compareWithChain(
+  { services, task }: UploadJob,
+  chainFiles: readonly (KnownDriveFile | undefined)[],
+) {
+  const { adapters, database } = services;
+  const heldFileIds = new Set(
+    chainFiles.flatMap(file => file?.storedFileIds ?? []),
+  );
+  const newFiles = (await listReferencedFiles(database)).filter(
+    ({ id }) => !heldFileIds.has(id),
+  );
+  const { revision, preferences } = chainFiles[0] ?? {};
+  const localPreferences = await loadPreferences(adapters.preferences);
+  const areTablesCurrent =
+    revision !== undefined &&
+    !(await hasChangedSince(database, revision)) &&
+    isDeepEqual(preferences ?? localPreferences, localPreferences);
+  // A file that was damaged at the last backup is new once it has been repaired.
+  const { intactFiles, failingFiles } = await checkLocalFiles(
+    services,
+    areTablesCurrent ? newFiles : [],
+    task,
+  );
+  const isCurrent = areTablesCurrent && intactFiles.length === 0;
+  return { heldFileIds, failingFiles, isCurrent };
+}
+
+/** Returns what to upload, or the result of the backup when Drive already holds everything. */
+export async function planUpload(
+  job: UploadJob,
+): Promise<UploadPlan | BackupResult> {
+  const { services, drive, archives, task } = job;
+  const { database, fileStore } = services;
+  const { knownFiles, replaceableBackups } = await classifyBackups(job);
+  const lastBackup = findLastBackup(await listLastBackups(database), 'drive');
+  const chain = findChain(archives, lastBackup?.driveFileId ?? null) ?? [];
+  const [head] = chain;
+  const { heldFileIds, failingFiles, isCurrent } = await compareWithChain(
+    job,
+    chain.map(({ fileId }) => knownFiles.get(fileId)),
+  );
+  if (head && isCurrent) {
+    const damagedFiles = await findDamagedFiles(failingFiles, onRows =>
+      readUserTables(database, onRows),
+    );
+    return { kind: 'unchanged', archive: head.summary, damagedFiles };
+  }
+
+  const wholeBytes = (await measureLocalData(database)).sizeBytes;
+  const supplementBytes = (await measureLocalData(database, heldFileIds))
+    .sizeBytes;
+  const isSupplement =
+    head?.storeId === fileStore.getStoreId() &&
+    head.schemaVersion === ARCHIVE_SCHEMA_VERSION &&
+    wholeBytes > (job.minSupplementedBytes ?? MIN_SUPPLEMENTED_BYTES) &&
+    (
+      await requestAnswer(task, {
+        kind: 'supplement',
+        supplementBytes,
+        wholeBytes,
+      })
+    ).choice === 'confirm';
+  await drive.confirmMeteredTransfer(
+    isSupplement ? supplementBytes : wholeBytes,
+  );
+  const extendedParts = archives.filter(
+    part => isSupplement && getBaseFileId(part) === getBaseFileId(head),
+  );
+  const link = isSupplement && {
+    baseFileId: getBaseFileId(head),
+    previousFileId: head.fileId,
+    sequenceNumber: Math.max(...extendedParts.map(getSequenceNumber)) + 1,
+  };
+  return {
+    replacedFileIds: replaceableBackups
+      .flatMap(({ parts }) => parts)
+      .filter(part => !extendedParts.includes(part))
+      .map(({ fileId }) => fileId),
+    supplement: link ? { link, heldFileIds } : null,
+  };
+}

@@ -1,0 +1,31 @@
+import type { SqlExecutor } from '../../database/database';
+import { deleteRows } from '../../database/tables';
+import { readClaimLines, removeLine } from '../../domain/incidents/claimLines';
+import {
+  listDrafts,
+  writeDraft,
+} from '../../repositories/forms/draftRepository';
+
+/**
+ * Deletes records with their drafts. A deleted claim also leaves the unsaved edit of its incident,
+ * which would otherwise save it again. Needs a transaction.
+ */
+export async function deleteRecordRows(
+  sql: SqlExecutor,
+  recordIds: readonly string[],
+): Promise<void> {
+  await deleteRows(sql, 'records', recordIds);
+  await deleteRows(sql, 'drafts', recordIds);
+  for (const draft of await listDrafts(sql)) {
+    for (const claimId of readClaimLines(draft).ids) {
+      if (recordIds.includes(claimId)) {
+        const { values } = draft;
+        Object.assign(
+          values,
+          removeLine(readClaimLines(draft), values, claimId),
+        );
+        await writeDraft(sql, draft);
+      }
+    }
+  }
+}

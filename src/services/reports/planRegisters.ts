@@ -1,0 +1,89 @@
+import type { SqlExecutor } from '../../database/database';
+import { sumBy } from '../../domain/numbers';
+import type { RecordSelection } from '../../domain/reports/recordSelection';
+import { createRegister } from '../../domain/reports/registers/registerComposer';
+import {
+  createReportContext,
+  listReportedTypes,
+  type PackSelection,
+  type PeriodSelection,
+  type ReportContext,
+  type ReportRequest,
+} from '../../domain/reports/reportRequest';
+import {
+  splitAtTransfers,
+  type ReportAuthor,
+} from '../../domain/reports/staffBlocks';
+import { countMatchingRecords } from '../../repositories/records/recordListRepository';
+import { listStaffMembers } from '../../repositories/staff/staffMemberRepository';
+
+export interface ReportSource {
+  sql: SqlExecutor;
+  author: ReportAuthor;
+  context: ReportContext;
+}
+
+/** Returns the register of each type that is worth printing, with the number of its entries. */
+async function listFilledRegisters(
+  sql: SqlExecutor,
+  reportSelection: PeriodSelection | PackSelection,
+  context: ReportContext,
+) {
+  const staffMembers =
+    reportSelection.source === 'staff' ? await listStaffMembers(sql) : [];
+  const filledRegisters = [];
+  // Earlier pending claims join a pack, but an otherwise empty period makes no file.
+  let isPrinted = false;
+  for (const type of listReportedTypes(reportSelection.type)) {
+    const selection = { ...reportSelection, type };
+    const register = createRegister(selection, context, staffMembers);
+    const { appendix } = register;
+    const periodCount = await countMatchingRecords(sql, selection);
+    const count =
+      appendix && (appendix.isPrintedAlone || periodCount === 0)
+        ? periodCount + (await countMatchingRecords(sql, appendix.selection))
+        : periodCount;
+    if (count > 0) {
+      filledRegisters.push({ type, selection, register, count });
+      isPrinted ||= periodCount > 0 || Boolean(appendix?.isPrintedAlone);
+    }
+  }
+  return isPrinted ? filledRegisters : [];
+}
+
+/** Returns a plan for each posting and type that has entries, and the sum of those entries. */
+export async function planRegisters(
+  { sql, author, context }: ReportSource,
+  selection: PeriodSelection | PackSelection,
+) {
+  const plans = [];
+  const periods = splitAtTransfers(author, selection.dateRange);
+  for (const { posting, dateRange } of periods) {
+    const postingSelection = { ...selection, dateRange };
+    const registers = await listFilledRegisters(sql, postingSelection, context);
+    plans.push(...registers.map(register => ({ ...register, posting })));
+  }
+  return { plans, recordCount: sumBy(plans, ({ count }) => count) };
+}
+
+function hasPeriod(selection: RecordSelection): selection is PeriodSelection {
+  return selection.dateRange !== undefined;
+}
+
+/** Returns each type of which request would report any record, with their number. */
+export async function countReportEntries(
+  sql: SqlExecutor,
+  request: ReportRequest,
+) {
+  const context = createReportContext(request);
+  const { selection } = request;
+  if (
+    selection.type === 'pack' ||
+    (context.format === 'pdf' && hasPeriod(selection))
+  ) {
+    const registers = await listFilledRegisters(sql, selection, context);
+    return registers.map(({ type, count }) => ({ type, count }));
+  }
+  const count = await countMatchingRecords(sql, selection);
+  return count > 0 ? [{ type: selection.type, count }] : [];
+}

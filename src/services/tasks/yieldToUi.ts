@@ -1,8 +1,0 @@
-import { throwIfCancelled } from './cancellation';
-
-/** Lets pending touches and renders run between two batches of long work, then checks signal. */
-export async function yieldToUi(signal?: AbortSignal): Promise<void> {
-  // React Native runs setImmediate as a microtask, so only a timer returns to the event loop.
-  await new Promise<void>(resolve => setTimeout(resolve, 0));
-  throwIfCancelled(signal);
-}

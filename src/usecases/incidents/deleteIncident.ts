@@ -1,0 +1,18 @@
+import { deleteRows } from '../../database/tables';
+import { loadIncident } from '../../repositories/incidents/incidentRepository';
+import type { AppServices } from '../../services/appServices';
+import { runUndoableTransaction } from '../../services/storage/undo';
+
+/** Deletes the readable claims of an incident with their drafts, and returns the id of the Undo. */
+export async function deleteIncident(
+  { database, draftWriter }: AppServices,
+  incidentId: string,
+): Promise<string> {
+  await draftWriter.flushWrites();
+  return runUndoableTransaction(database, async sql => {
+    const incident = await loadIncident(sql, incidentId);
+    const claimIds = incident?.claims.map(({ id }) => id) ?? [];
+    await deleteRows(sql, 'records', claimIds);
+    await deleteRows(sql, 'drafts', claimIds);
+  });
+}
