@@ -6,7 +6,7 @@ import {
 import { useServices } from '../context/ServicesContext';
 import type { AppServices } from '../services/appServices';
 
-/** Returns before the queries have loaded: the caller navigates while the screens below it reload. */
+/** Returns before the queries have loaded, so that the caller can navigate meanwhile. */
 export function reloadQueries(queryClient: QueryClient): void {
   queryClient.invalidateQueries({
     predicate: query => !query.meta?.isUnaffectedByActions,

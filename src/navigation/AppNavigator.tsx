@@ -1,9 +1,11 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useQueryClient } from '@tanstack/react-query';
 import { useMemo, type ComponentType } from 'react';
 import { QueryState } from '../components/ui/QueryState';
 import { useProfile } from '../hooks/profile/useProfile';
 import { useIsMotionReduced } from '../hooks/ui/useIsMotionReduced';
+import { reloadFocusedQueries } from '../hooks/useFocusedQuery';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { usePalette } from '../theme/usePalette';
 import { renderNavigatorLayout } from './IncomingFileRouter';
@@ -62,6 +64,7 @@ const IncomingFileScreen = createLazyScreen('tools', 'IncomingFileScreen');
 export function AppNavigator() {
   const colors = usePalette();
   const isMotionReduced = useIsMotionReduced();
+  const queryClient = useQueryClient();
   const profileQuery = useProfile();
   useScreenPreload();
   const theme = useMemo(
@@ -74,7 +77,11 @@ export function AppNavigator() {
   return (
     <QueryState query={profileQuery}>
       {profile => (
-        <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+        <NavigationContainer
+          theme={theme}
+          documentTitle={{ enabled: false }}
+          onStateChange={() => reloadFocusedQueries(queryClient)}
+        >
           <Stack.Navigator
             screenOptions={{
               headerShown: false,

@@ -1,9 +1,10 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useFormatContext } from '../../context/PreferencesContext';
 import { useServices } from '../../context/ServicesContext';
 import { getDayCountQuery } from '../../hooks/home/homeQueries';
 import { useNotices } from '../../hooks/ui/useNotices';
 import { useToday } from '../../hooks/ui/useToday';
+import { useFocusedQuery } from '../../hooks/useFocusedQuery';
 import { listDayRecords } from '../../repositories/sharing/dayRepository';
 import { LinkRow } from '../ui/LinkRow';
 import { ShareSheet } from './ShareSheet';
@@ -14,7 +15,9 @@ export function DayReportLink() {
   const { database } = useServices();
   const { showError, showNotice } = useNotices();
   const today = useToday();
-  const { data: count = 0 } = useQuery(getDayCountQuery(database, today));
+  const { data: count = 0 } = useFocusedQuery(
+    getDayCountQuery(database, today),
+  );
   const loadAction = useMutation({
     mutationFn: (reportDate: string) => listDayRecords(database, reportDate),
     onError: showError,

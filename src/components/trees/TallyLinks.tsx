@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
 import { useFormatContext } from '../../context/PreferencesContext';
 import { useServices } from '../../context/ServicesContext';
 import { joinDetails } from '../../domain/collections';
@@ -10,6 +9,7 @@ import {
 } from '../../domain/trees/tally';
 import { getDayTallyQuery } from '../../hooks/home/homeQueries';
 import { useToday } from '../../hooks/ui/useToday';
+import { useFocusedQuery } from '../../hooks/useFocusedQuery';
 import { FooterButton } from '../ui/Button';
 import { LinkRow } from '../ui/LinkRow';
 
@@ -49,7 +49,7 @@ export function TallyLink({ tally, title, testID }: TallyLinkProps) {
 export function TodayTallyLink() {
   const { t } = useFormatContext();
   const { database } = useServices();
-  const tally = useQuery(getDayTallyQuery(database, useToday())).data;
+  const tally = useFocusedQuery(getDayTallyQuery(database, useToday())).data;
   return tally ? (
     <TallyLink
       tally={tally}

@@ -1,7 +1,13 @@
-import { useQuery } from '@tanstack/react-query';
 import { useServices } from '../../context/ServicesContext';
-import { getBackupStatusQuery } from '../home/homeQueries';
+import { loadBackupStatus } from '../../repositories/backup/backupRepository';
+import { defineQuery } from '../useDatabaseQuery';
+import { useFocusedQuery } from '../useFocusedQuery';
+
+export const getBackupStatusQuery = defineQuery(
+  'backupStatus',
+  loadBackupStatus,
+);
 
 export function useBackupStatus() {
-  return useQuery(getBackupStatusQuery(useServices().database)).data;
+  return useFocusedQuery(getBackupStatusQuery(useServices().database)).data;
 }

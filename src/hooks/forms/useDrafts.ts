@@ -1,16 +1,21 @@
-import { useQuery } from '@tanstack/react-query';
 import { useDialog } from '../../context/DialogContext';
 import { useFormatContext } from '../../context/PreferencesContext';
 import { useServices } from '../../context/ServicesContext';
 import { formatTrackKm } from '../../domain/patrol/describeTrack';
-import { loadDraft } from '../../repositories/forms/draftRepository';
+import {
+  listDrafts,
+  loadDraft,
+} from '../../repositories/forms/draftRepository';
 import { discardDraft } from '../../usecases/forms/discardDraft';
-import { getDraftsQuery } from '../home/homeQueries';
 import { useNotices } from '../ui/useNotices';
 import { useAction } from '../useAction';
+import { defineQuery } from '../useDatabaseQuery';
+import { useFocusedQuery } from '../useFocusedQuery';
+
+export const getDraftsQuery = defineQuery('drafts', listDrafts);
 
 export function useDrafts() {
-  return useQuery(getDraftsQuery(useServices().database));
+  return useFocusedQuery(getDraftsQuery(useServices().database));
 }
 
 /** Returns a function that asks the user, discards the draft, and resolves to whether it did. */

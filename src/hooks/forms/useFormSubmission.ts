@@ -26,10 +26,10 @@ import {
 } from '../../domain/records/record';
 import type { RouteProps } from '../../navigation/routes';
 import type { AppServices } from '../../services/appServices';
-import { getDraftsQuery } from '../home/homeQueries';
 import { getRecordQuery } from '../records/recordQueries';
 import { useNotices } from '../ui/useNotices';
 import { reloadQueries } from '../useAction';
+import { getDraftsQuery } from './useDrafts';
 import type { FormStatus } from './useFormControl';
 
 interface FormOutput<Fields> {
@@ -134,7 +134,7 @@ export function useFormSubmission(
       validFields,
       photos,
     });
-    // Detail then opens with the saved values and no unsaved edit, and does not wait behind the queries of covered screens.
+    // Detail then opens with the saved values and no unsaved edit, and waits for no query.
     const { database } = services;
     queryClient.setQueryData(getRecordQuery(database, record.id).queryKey, {
       record,

@@ -7,17 +7,15 @@ import type { SqlExecutor } from '../../database/database';
 import { PENDING_COMPENSATION_STATUSES } from '../../domain/records/livestockKill';
 import { ACTIVE_RESCUE_STATUSES } from '../../domain/rescues/rescueStatus';
 import { toLocalDate } from '../../domain/time/dateTime';
-import { loadBackupStatus } from '../../repositories/backup/backupRepository';
-import { listDrafts } from '../../repositories/forms/draftRepository';
 import { listPhotoSets } from '../../repositories/photos/photoSetRepository';
-import { loadProfile } from '../../repositories/profile/profileRepository';
 import { loadRecordPage } from '../../repositories/records/recordListRepository';
-import {
-  countRecordsByType,
-  countRecordsWithStatus,
-} from '../../repositories/records/recordRepository';
+import { countRecordsWithStatus } from '../../repositories/records/recordRepository';
 import { countDayRecords } from '../../repositories/sharing/dayRepository';
 import { loadTallyOfDate } from '../../repositories/trees/tallyRepository';
+import { getBackupStatusQuery } from '../backup/useBackupStatus';
+import { getDraftsQuery } from '../forms/useDrafts';
+import { getProfileQuery } from '../profile/useProfile';
+import { getRecordCountsQuery } from '../records/recordQueries';
 import { defineQuery } from '../useDatabaseQuery';
 
 const RECENT_RECORD_COUNT = 3;
@@ -28,16 +26,6 @@ export const PENDING_STATUSES = {
 };
 export type PendingRecordType = keyof typeof PENDING_STATUSES;
 
-export const getProfileQuery = defineQuery('profile', loadProfile);
-export const getRecordCountsQuery = defineQuery(
-  'recordCounts',
-  countRecordsByType,
-);
-export const getDraftsQuery = defineQuery('drafts', listDrafts);
-export const getBackupStatusQuery = defineQuery(
-  'backupStatus',
-  loadBackupStatus,
-);
 export const getDayCountQuery = defineQuery('dayRecordCount', countDayRecords);
 export const getDayTallyQuery = defineQuery('tallyOfDate', loadTallyOfDate);
 

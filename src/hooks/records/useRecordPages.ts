@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import {
   infiniteQueryOptions,
   keepPreviousData,
@@ -20,6 +20,7 @@ import {
   type RecordFilter,
   type RecordListItem,
 } from '../../repositories/records/recordListRepository';
+import { useFocusCondition } from '../useFocusedQuery';
 
 /** A database that is busy for longer opens the list with its loading state. */
 const PREFETCH_TIMEOUT_MS = 100;
@@ -63,8 +64,7 @@ export function useRecordPages(
     ...getPagesQuery(useServices().database, filter, order),
     placeholderData: keepPreviousData,
     select: flattenPages,
-    // A covered list reloads its pages once when it is shown again, not after each save above it.
-    enabled: useIsFocused(),
+    enabled: useFocusCondition(),
   });
 }
 
@@ -101,6 +101,6 @@ export function useMatchCount(filter: RecordFilter | null) {
   return useQuery({
     queryKey: ['matchCount', filter],
     queryFn: filter ? () => countMatchingRecords(database, filter) : skipToken,
-    enabled: useIsFocused(),
+    enabled: useFocusCondition(),
   }).data;
 }

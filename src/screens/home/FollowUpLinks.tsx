@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
 import { DraftsLink } from '../../components/records/DraftsLink';
 import { DayReportLink } from '../../components/sharing/DayReportLink';
 import { TodayTallyLink } from '../../components/trees/TallyLinks';
@@ -11,6 +10,7 @@ import {
   PENDING_STATUSES,
   type PendingRecordType,
 } from '../../hooks/home/homeQueries';
+import { useFocusedQuery } from '../../hooks/useFocusedQuery';
 import { RECORD_ICONS } from '../../theme/tokens';
 import { UnfiledPhotos } from './UnfiledPhotos';
 
@@ -22,7 +22,7 @@ interface PendingRecordsLinkProps {
 function PendingRecordsLink({ recordType, onPress }: PendingRecordsLinkProps) {
   const { t } = useFormatContext();
   const { database } = useServices();
-  const { data: count = 0 } = useQuery(
+  const { data: count = 0 } = useFocusedQuery(
     getPendingCountQuery(database, recordType),
   );
   return (

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useRef } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { BackupStatusCard } from '../../components/backup/BackupStatusCard';
@@ -20,6 +19,7 @@ import { RECORD_TYPES } from '../../domain/records/record';
 import { getRecentRecordsQuery } from '../../hooks/home/homeQueries';
 import { useIsPatrolRunning } from '../../hooks/patrol/usePatrol';
 import { useRecordCounts } from '../../hooks/records/recordQueries';
+import { useFocusedQuery } from '../../hooks/useFocusedQuery';
 import type { RouteProps } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens';
 import { FollowUpLinks } from './FollowUpLinks';
@@ -35,7 +35,7 @@ function RecentRecords() {
   const { t } = useFormatContext();
   const navigation = useNavigation();
   const { database } = useServices();
-  const { data: items } = useQuery(getRecentRecordsQuery(database));
+  const { data: items } = useFocusedQuery(getRecentRecordsQuery(database));
   const openRecord = useCallback(
     (recordId: string) => navigation.navigate('RecordDetail', { recordId }),
     [navigation],

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
 import { PhotoThumbnail } from '../../components/photos/PhotoImage';
 import { GROUPED_ICON_SIZE, LinkRow } from '../../components/ui/LinkRow';
@@ -10,6 +10,7 @@ import {
   getPhotoSetsQuery,
   INITIAL_PHOTO_SET_COUNT,
 } from '../../hooks/home/homeQueries';
+import { useFocusedQuery } from '../../hooks/useFocusedQuery';
 
 const PAGE_ROW_COUNT = 10;
 
@@ -20,7 +21,7 @@ export function UnfiledPhotos() {
   const navigation = useNavigation();
   const { database } = useServices();
   const [rowCount, setRowCount] = useState(INITIAL_PHOTO_SET_COUNT);
-  const { data: photoSets = [] } = useQuery({
+  const { data: photoSets = [] } = useFocusedQuery({
     ...getPhotoSetsQuery(database, rowCount),
     placeholderData: keepPreviousData,
   });
