@@ -3,6 +3,7 @@ import { convertRecordToValues } from '../../src/domain/forms/draft';
 import { createFormSchema } from '../../src/domain/forms/formSchema';
 import {
   createRepeatedInputs,
+  MARK_VALUES,
   tourDiaryDefinition,
 } from '../../src/domain/records/tourDiary';
 import { createI18n } from '../../src/i18n/createI18n';
@@ -69,6 +70,19 @@ it('marks several dates once, never over a tour, and undoes each change', async 
   ).toHaveLength(3);
   await undoChange(services, undoId);
   expect(await listStatuses()).toBe('missing leave tour missing leave');
+});
+
+it('changes the kind of a date that has two marks', async () => {
+  const date = '2026-03-08';
+  for (const dayKind of ['holiday', 'headquarters']) {
+    await saveTestRecord(services, 'tourDiary', {
+      ...MARK_VALUES,
+      date,
+      dayKind,
+    });
+  }
+  await markDates(services, { dates: [date], dayKind: 'leave' });
+  expect(await listStatuses()).toMatch(/^leave /);
 });
 
 it('reads a leave day of version 1 as leave, and lets the form change its kind', async () => {

@@ -33,11 +33,13 @@ export function markDates(
     );
     const inputs = sortedDates.flatMap((date): RecordInput[] => {
       const dateEntries = entries.filter(entry => entry.date === date);
-      const id = dateEntries[0]?.id ?? createUuid();
+      const ids = dateEntries[0]
+        ? dateEntries.map(({ id }) => id)
+        : [createUuid()];
       const fields = { ...MARK_VALUES, date, dayKind, isLeave };
       return dateEntries.some(entry => entry.dayKind === 'tour')
         ? []
-        : [{ id, type: 'tourDiary', fields }];
+        : ids.map(id => ({ id, type: 'tourDiary', fields }));
     });
     await applyRecordInputs(sql, inputs);
   }).catch(error => {
