@@ -1,6 +1,7 @@
 import { readFileSync, rmSync } from 'node:fs';
 import { insertSampleRecords } from '../../dev/sampleData/insertSampleRecords';
 import { derivePatrolInputs } from '../../src/domain/patrol/patrolEntry';
+import { listTourRecords } from '../../src/repositories/diary/diaryRepository';
 import { listTracks } from '../../src/repositories/patrol/patrolRepository';
 import { parseMapOverlay } from '../../src/services/map/parseMapOverlay';
 import {
@@ -82,6 +83,23 @@ it('fills the entry, and trims its km, mode and records to an earlier end', asyn
   expect(changeEndTime({ ...values, ...corrections }, '08:25')).toMatchObject(
     corrections,
   );
+});
+
+it('gives a kill to the patrol that visited its site, not to the day of the attack', async () => {
+  const services = await startTestPatrol();
+  const earlierTour = await saveTestRecord(services, 'tourDiary', {
+    date: '2027-02-02',
+  });
+  await saveTestRecord(services, 'livestockKill', {
+    observedAt: '2027-02-02T23:00:00+05:30',
+    visitedAt: '2027-02-03T08:10:00+05:30',
+  });
+  advanceClock(20);
+  const draft = await endTestPatrol(services);
+  expect(draft.values.workDone).toMatch(/^Livestock kills \(1\)/);
+  const entry = await savePatrolDraft(services, draft, { mode: 'foot' });
+  expect(await listTourRecords(services.database, entry)).toHaveLength(1);
+  expect(await listTourRecords(services.database, earlierTour)).toEqual([]);
 });
 
 it('stores the trimmed route beside a corrected distance, and restores it with a later end', async () => {

@@ -1,9 +1,25 @@
 import { getRecordDateTime, type FieldRecord } from '../records/record';
 import { getLocalDate, getLocalTime } from '../time/dateTime';
-import { getTourPeriod, type TourTimes } from './tourTimes';
+import { getTourPeriod, type TourPeriod, type TourTimes } from './tourTimes';
 
 export interface Tour extends TourTimes {
   id: string;
+}
+
+/** Returns when the user did the work of record. That of a kill is the site visit, not the attack. */
+export function getWorkDateTime(record: FieldRecord): string {
+  return (
+    (record.type === 'livestockKill' && record.visitedAt) ||
+    getRecordDateTime(record)
+  );
+}
+
+export function isInTourPeriod(
+  dateTime: string,
+  { startDate, endDate, endTime }: TourPeriod,
+): boolean {
+  const minute = getLocalDate(dateTime) + getLocalTime(dateTime);
+  return minute >= startDate && minute <= endDate + endTime;
 }
 
 /** A tour without an end time runs to the end of its date. */
@@ -35,7 +51,7 @@ export function filterTourRecords(
 ): FieldRecord[] {
   const tours = upsertTour(savedTours, tour);
   return records.filter(record => {
-    const dateTime = getRecordDateTime(record);
+    const dateTime = getWorkDateTime(record);
     const owner =
       tours.find(candidate => isDuringTour(dateTime, candidate)) ??
       tours.find(({ date }) => date === getLocalDate(dateTime));

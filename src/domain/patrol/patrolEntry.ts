@@ -1,9 +1,10 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { listSummarizedTypes, mergeWorkSummary } from '../diary/summarizeWork';
+import { getWorkDateTime } from '../diary/tourRecords';
 import { TIME_NAMES, type TourTimes } from '../diary/tourTimes';
 import type { FormatContext } from '../formatContext';
 import type { FormValues } from '../records/definition';
-import { getRecordDateTime, type FieldRecord } from '../records/record';
+import type { FieldRecord } from '../records/record';
 import { replaceLocalDate, replaceLocalTime } from '../time/dateTime';
 import { toDiaryKm } from './describeTrack';
 import {
@@ -55,7 +56,7 @@ export function createPatrolInputs(
   const span = getEntrySpan(times, startedAt);
   const points = track && trimTrackToEntry(track, span).points;
   const patrolRecords = records.filter(record => {
-    const timeMs = Date.parse(getRecordDateTime(record));
+    const timeMs = Date.parse(getWorkDateTime(record));
     return timeMs >= span.startMs && timeMs <= span.endMs;
   });
   return {

@@ -11,7 +11,12 @@ import {
   type MissingDates,
 } from '../../domain/diary/calendarDays';
 import { WORK_RECORD_TYPES } from '../../domain/diary/summarizeWork';
-import { filterTourRecords, type Tour } from '../../domain/diary/tourRecords';
+import {
+  filterTourRecords,
+  getWorkDateTime,
+  isInTourPeriod,
+  type Tour,
+} from '../../domain/diary/tourRecords';
 import { getTourPeriod, type TourPeriod } from '../../domain/diary/tourTimes';
 import type { FieldRecord } from '../../domain/records/record';
 import type { DiaryEntry } from '../../domain/records/tourDiary';
@@ -87,22 +92,24 @@ export async function listCalendarDays(
   });
 }
 
-/** Returns the records in period other than diary entries, oldest first. */
-export function listWorkRecords(
+/** Returns the records other than diary entries whose work was done in period, oldest first. */
+export async function listWorkRecords(
   sql: SqlExecutor,
-  { startDate, endDate, endTime }: TourPeriod,
+  period: TourPeriod,
 ): Promise<FieldRecord[]> {
-  return selectRecords(
+  const records = await selectRecords(
     sql,
-    `WHERE type IN (SELECT value FROM json_each(?)) AND local_date BETWEEN ? AND ?
-      AND local_date || local_time <= ?
-    ORDER BY local_date, local_time, row_id`,
-    [
-      JSON.stringify(WORK_RECORD_TYPES),
-      startDate,
-      endDate,
-      `${endDate}${endTime}:59`,
-    ],
+    `WHERE row_id IN (
+      SELECT row_id FROM records
+      WHERE type IN (SELECT value FROM json_each(?1)) AND local_date BETWEEN ?2 AND ?3
+      UNION ALL
+      SELECT row_id FROM records WHERE type = 'livestockKill' AND local_date < ?2
+        AND substr(iif(json_valid(data), data ->> 'visitedAt', ''), 1, 10) BETWEEN ?2 AND ?3
+    ) ORDER BY local_date, local_time, row_id`,
+    [JSON.stringify(WORK_RECORD_TYPES), period.startDate, period.endDate],
+  );
+  return records.filter(record =>
+    isInTourPeriod(getWorkDateTime(record), period),
   );
 }
 
