@@ -1,3 +1,9 @@
+import { waitFor } from '@testing-library/react-native';
+import { insertSampleRecords } from '../../dev/sampleData/insertSampleRecords';
+import { createI18n } from '../../src/i18n/createI18n';
+import { endPatrol } from '../../src/usecases/patrol/endPatrol';
+import { setClock } from '../support/followUpFixtures';
+import { saveTestRecord } from '../support/recordFixtures';
 import {
   expectNoView,
   expectView,
@@ -35,4 +41,35 @@ it('stops the service during a pause, also after a restart, until Resume', async
   await pressViews('patrol-end');
   await expectView('field-distanceKm');
   expect(backgroundLocation.notification).toBeNull();
+});
+
+it('takes the next day’s records out of a forgotten patrol without a route', async () => {
+  await renderApp(async services => {
+    await insertSampleRecords(services, []);
+    for (const [observedAt, species] of [
+      ['2026-03-10T13:00:00+05:30', 'Leopard'],
+      ['2026-03-11T07:00:00+05:30', 'Sambar'],
+    ]) {
+      await saveTestRecord(services, 'sighting', { observedAt, species });
+    }
+    setClock('2026-03-10');
+    await services.patrolRecorder.startPatrol(null);
+    jest.setSystemTime(new Date('2026-03-11T17:00:00+05:30'));
+    await endPatrol(services, {
+      t: createI18n('en').t,
+      language: 'en',
+      girthUnit: 'cm',
+    });
+    jest.useRealTimers();
+  });
+  await pressViews('open-drafts');
+  const input = await findView('field-workDone');
+  expect(input.props.value).toMatch(/^Sightings \(2\)/);
+
+  await pressViews('field-endsNextDay');
+  await waitFor(() =>
+    expect(input.props.value).toBe(
+      'Sightings (1): Leopard × 1 (Direct sighting)',
+    ),
+  );
 });

@@ -46,6 +46,14 @@ it('offers to end a long tour on the same day, and shows the next day in its row
   );
 });
 
+it('sends a long tour that lists records back to the form, where they follow its end', () => {
+  const workDone = 'Sightings (1): Leopard × 1 (Direct sighting)';
+  const fields = { ...tour, endsNextDay: true, workDone };
+  expect(listTimeQuestions({ fields }, false, context)).toMatchObject([
+    { code: 'longTour', correction: null },
+  ]);
+});
+
 it.each(['leave', 'holiday', 'headquarters'])(
   'offers to remove the %s of a tour’s date',
   async dayKind => {

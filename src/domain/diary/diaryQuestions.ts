@@ -10,6 +10,7 @@ import {
   type TourDiaryFields,
 } from '../records/tourDiary';
 import { formatDate } from '../time/formatDate';
+import { listSummarizedTypes } from './summarizeWork';
 import { TIME_NAMES } from './tourTimes';
 
 type DiaryAttempt = Pick<
@@ -37,7 +38,7 @@ export function listTimeQuestions(
   hasTrack: boolean,
   { t }: FormatContext,
 ): SaveQuestion[] {
-  const { startTime, endTime } = attempt.fields;
+  const { startTime, endTime, workDone } = attempt.fields;
   if (!hasNewTourTimes(attempt)) {
     return [];
   }
@@ -56,10 +57,11 @@ export function listTimeQuestions(
       code: 'longTour',
       title: t('tour.longTourTitle'),
       message: t('tour.longTour', { startTime, endTime, duration }),
-      // A patrol's km and records follow its times only in the form.
-      correction: hasTrack
-        ? null
-        : { label: t('tour.endSameDay'), changes: { endsNextDay: false } },
+      // A track's km and a summary of records follow the times only in the form.
+      correction:
+        hasTrack || listSummarizedTypes(workDone).length > 0
+          ? null
+          : { label: t('tour.endSameDay'), changes: { endsNextDay: false } },
     },
   ];
 }

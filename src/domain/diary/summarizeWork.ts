@@ -146,3 +146,19 @@ export function mergeWorkSummary(
   }
   return lines.join('\n').trim();
 }
+
+/** Returns workDone in which no summary line lists any of previousRecords that records lacks. */
+export function removeLostRecords(
+  workDone: string,
+  previousRecords: readonly FieldRecord[],
+  records: readonly FieldRecord[],
+  context: FormatContext,
+): string {
+  const ids = new Set(records.map(({ id }) => id));
+  const types = listSummarizedTypes(workDone).filter(type =>
+    previousRecords.some(record => record.type === type && !ids.has(record.id)),
+  );
+  return types.length > 0
+    ? mergeWorkSummary(workDone, records, context, types)
+    : workDone;
+}

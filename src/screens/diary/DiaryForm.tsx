@@ -144,7 +144,7 @@ function DiaryEntryForm({ source }: Pick<TypeFormProps, 'source'>) {
       ]}
       renderCustomField={props =>
         props.field.name === 'workDone' ? (
-          <WorkDoneField {...props} />
+          <WorkDoneField {...props} hasTrack={hasTrack} />
         ) : (
           // Where the phone is now says nothing about another date.
           props.field.name === 'location' &&
