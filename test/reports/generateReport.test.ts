@@ -188,6 +188,13 @@ describe('a write during an export', () => {
   });
 });
 
+it('converts a first statement once, although it writes its methods', async () => {
+  await insertTestRecords(services, 'tree', [{ tallyId: 'a' }]);
+  const spy = jest.spyOn(services.adapters.pdfPrinter, 'printPdf');
+  await generateTestReport(services, { type: 'tree', tallyId: 'a' });
+  expect(spy).toHaveBeenCalledTimes(1);
+});
+
 it('refuses a KML file without locations', async () => {
   await insertTestRecords(services, 'tree', [{}]);
   await expect(

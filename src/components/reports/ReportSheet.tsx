@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatContext } from '../../context/PreferencesContext';
 import {
   createDefaultOptions,
-  getStatementTallyId,
   listReportedTypes,
   type ReportRequest,
   type ReportSelection,
@@ -42,9 +41,7 @@ export function ReportSheet({ selection, title, onClose }: ReportSheetProps) {
     omitsCoordinates: !locationChoice.includesLocation,
     selection,
   };
-  const task = useReportTask(
-    Boolean(getStatementTallyId(selection, request.format)),
-  );
+  const task = useReportTask();
 
   function restartTask() {
     task.discard();

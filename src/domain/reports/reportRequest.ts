@@ -62,16 +62,6 @@ export function listReportedTypes(type: ReportType): readonly RecordType[] {
   return type === 'pack' ? PACK_TYPES : [type];
 }
 
-/** Returns the id of the tally whose statement is requested, if any. */
-export function getStatementTallyId(
-  selection: ReportSelection,
-  format: ReportFormat,
-): string | undefined {
-  return format === 'pdf' && 'tallyId' in selection
-    ? selection.tallyId
-    : undefined;
-}
-
 export function createDefaultOptions({
   language,
   girthUnit,

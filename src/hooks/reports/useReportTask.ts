@@ -11,17 +11,13 @@ export function useRevision(): number {
   return useDatabaseQuery('revision', loadCurrentRevision).data ?? 0;
 }
 
-/**
- * A report that a later write has outdated is no result, and sets isOutdated. Only a statement
- * writes, and so needs reloadsQueries.
- */
-export function useReportTask(reloadsQueries = false) {
+/** A report that a later write has outdated is no result, and sets isOutdated. */
+export function useReportTask() {
   const services = useServices();
   const task = useTaskRunner(
     'generateReport',
     (controls, request: ReportRequest) =>
       generateReport(services, { ...request, ...controls }),
-    { reloadsQueries },
   );
   const revision = useRevision();
   const isOutdated = revision > (task.result?.revision ?? Infinity);

@@ -10,18 +10,10 @@ import {
   type ReportContext,
   type ReportRequest,
 } from '../../domain/reports/reportRequest';
-import {
-  splitAtTransfers,
-  type ReportAuthor,
-} from '../../domain/reports/staffBlocks';
+import { splitAtTransfers } from '../../domain/reports/staffBlocks';
 import { countMatchingRecords } from '../../repositories/records/recordListRepository';
 import { listStaffMembers } from '../../repositories/staff/staffMemberRepository';
-
-export interface ReportSource {
-  sql: SqlExecutor;
-  author: ReportAuthor;
-  context: ReportContext;
-}
+import type { ReportSource } from './reportJob';
 
 /** Returns the register of each type that is worth printing, with the number of its entries. */
 async function listFilledRegisters(
@@ -53,9 +45,10 @@ async function listFilledRegisters(
 
 /** Returns a plan for each posting and type that has entries, and the sum of those entries. */
 export async function planRegisters(
-  { sql, author, context }: ReportSource,
+  { services, author, context }: ReportSource,
   selection: PeriodSelection | PackSelection,
 ) {
+  const sql = services.database;
   const plans = [];
   const periods = splitAtTransfers(author, selection.dateRange);
   for (const { posting, dateRange } of periods) {

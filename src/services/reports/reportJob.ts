@@ -3,11 +3,14 @@ import type { ReportAuthor } from '../../domain/reports/staffBlocks';
 import type { DamagedRecord } from '../../domain/storage/storedRecord';
 import type { AppServices } from '../appServices';
 
-/** What every writer of report files needs. */
-export interface ReportJob {
+export interface ReportSource {
   services: AppServices;
   context: ReportContext;
   author: ReportAuthor;
+}
+
+/** What every writer of report files needs. */
+export interface ReportJob extends ReportSource {
   /** The number of selected records; at least 1. */
   recordCount: number;
   /** The selected records that have been left out so far, by id. */

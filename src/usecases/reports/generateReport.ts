@@ -3,7 +3,6 @@ import { AppError, toAppError } from '../../domain/errors';
 import { buildReportFileName } from '../../domain/reports/reportFileName';
 import {
   createReportContext,
-  getStatementTallyId,
   type ReportFormat,
   type ReportRequest,
 } from '../../domain/reports/reportRequest';
@@ -17,7 +16,6 @@ import type {
 } from '../../services/reports/reportJob';
 import { runOnSnapshot } from '../../services/reports/runOnSnapshot';
 import { throwIfCancelled, yieldToUi } from '../../services/tasks/cancellation';
-import { ensurePinnedMethods } from '../trees/changeVolumeMethods';
 import { resolveReportScope } from './reportScope';
 
 const MIME_TYPES: Record<ReportFormat, string> = {
@@ -46,7 +44,7 @@ async function writeReportFiles(
   const context = createReportContext(request);
   const { t, format } = context;
   const scope = await resolveReportScope(
-    { sql: database, author, context },
+    { services, author, context },
     request.selection,
   );
   if (scope.recordCount === 0) {
@@ -96,11 +94,7 @@ export async function generateReport(
   services: AppServices,
   input: ReportInput,
 ): Promise<GeneratedReport & { revision: number }> {
-  const tallyId = getStatementTallyId(input.selection, input.format);
   try {
-    if (tallyId) {
-      await ensurePinnedMethods(services, tallyId);
-    }
     return await runOnSnapshot(services.database, assertUnchanged =>
       writeReportFiles(services, input, assertUnchanged),
     );

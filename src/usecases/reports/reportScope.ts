@@ -12,10 +12,9 @@ import {
 } from '../../domain/reports/registers/tallyRegister';
 import { redactTypedLocations } from '../../domain/reports/reportFields';
 import type { FileNameParts } from '../../domain/reports/reportFileName';
-import {
-  getStatementTallyId,
-  type PackSelection,
-  type ReportSelection,
+import type {
+  PackSelection,
+  ReportSelection,
 } from '../../domain/reports/reportRequest';
 import { getLocalDate, getLocalTime } from '../../domain/time/dateTime';
 import { formatTallyHeading } from '../../domain/trees/tally';
@@ -28,18 +27,17 @@ import { loadTallyDetails } from '../../repositories/trees/tallyRepository';
 import { writeCsv } from '../../services/exports/writeCsv';
 import { writeKml } from '../../services/exports/writeKml';
 import { writeXlsx } from '../../services/exports/writeXlsx';
-import {
-  planRegisters,
-  type ReportSource,
-} from '../../services/reports/planRegisters';
+import { planRegisters } from '../../services/reports/planRegisters';
 import type {
   ReportJob,
   ReportOmissions,
+  ReportSource,
 } from '../../services/reports/reportJob';
 import { writeRecordPdf } from '../../services/reports/writeRecordPdf';
 import { writeRegisterPdf } from '../../services/reports/writeRegisterPdf';
 import { resolveIncidentScope } from '../incidents/resolveIncidentScope';
 import { resolveSummaryScope } from '../summary/resolveSummaryScope';
+import { ensurePinnedMethods } from '../trees/changeVolumeMethods';
 
 const EXPORT_WRITERS = { xlsx: writeXlsx, csv: writeCsv, kml: writeKml };
 
@@ -53,13 +51,13 @@ async function resolveRegisterScope(
   input: ReportSource,
   selection: RecordSelection | PackSelection,
 ): Promise<ReportScope> {
-  const { sql, context } = input;
+  const { services, context } = input;
   const { t } = context;
   const isPack = selection.type === 'pack';
   const dateRange =
     isPack || selection.dateRange
       ? selection.dateRange
-      : await findMatchingDateRange(sql, selection);
+      : await findMatchingDateRange(services.database, selection);
   if (!dateRange) {
     throw new AppError('reportEmpty', 'selection matches no record');
   }
@@ -87,8 +85,10 @@ async function resolveTallyScope(
   input: ReportSource,
   tallyId: string,
 ): Promise<ReportScope> {
-  const { sql, context } = input;
-  const details = await loadTallyDetails(sql, tallyId);
+  const { services, context } = input;
+  // Only the first statement writes, and runOnSnapshot restarts it before anything is printed.
+  await ensurePinnedMethods(services, tallyId);
+  const details = await loadTallyDetails(services.database, tallyId);
   const tally = redactTallyHeading(details.tally, context);
   const { dateRange } = tally;
   if (!dateRange) {
@@ -114,9 +114,10 @@ async function resolveTallyScope(
 }
 
 async function resolveRecordScope(
-  { sql, context }: ReportSource,
+  { services, context }: ReportSource,
   recordId: string,
 ): Promise<ReportScope> {
+  const sql = services.database;
   const source = await loadValidRecord(sql, recordId);
   if (!source) {
     const isStored = (await countMatchingRecords(sql, { recordId })) > 0;
@@ -145,11 +146,12 @@ export async function resolveReportScope(
   input: ReportSource,
   selection: ReportSelection,
 ): Promise<ReportScope> {
+  const sql = input.services.database;
   if (selection.type === 'pack') {
     return resolveRegisterScope(input, selection);
   }
   if ('measure' in selection) {
-    return resolveSummaryScope(input.sql, selection, input.context);
+    return resolveSummaryScope(sql, selection, input.context);
   }
   const { format, omitsCoordinates } = input.context;
   if (format === 'kml' && omitsCoordinates) {
@@ -158,9 +160,8 @@ export async function resolveReportScope(
       'format kml excludes omitsCoordinates',
     );
   }
-  const tallyId = getStatementTallyId(selection, format);
-  if (tallyId) {
-    return resolveTallyScope(input, tallyId);
+  if (format === 'pdf' && selection.tallyId) {
+    return resolveTallyScope(input, selection.tallyId);
   }
   const pdfScope = await (selection.recordId === undefined
     ? resolveRegisterScope(input, selection)
@@ -169,7 +170,7 @@ export async function resolveReportScope(
     ? pdfScope
     : {
         ...pdfScope,
-        recordCount: await countMatchingRecords(input.sql, selection),
+        recordCount: await countMatchingRecords(sql, selection),
         writeFiles: job => EXPORT_WRITERS[format](job, selection),
       };
 }
