@@ -118,15 +118,6 @@ function formatLine(
   );
 }
 
-/** Returns a line of a diary's Work done for each of types among records. */
-export function summarizeWork(
-  records: readonly FieldRecord[],
-  context: FormatContext,
-  types = WORK_RECORD_TYPES,
-): string[] {
-  return types.flatMap(type => formatLine(type, records, '', context) || []);
-}
-
 /** Returns workDone with one current summary of records. It replaces one in either language. */
 export function mergeWorkSummary(
   workDone: string,

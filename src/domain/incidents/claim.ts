@@ -1,5 +1,4 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { parseISO } from 'date-fns/parseISO';
+import { countDates, shiftDate } from '../diary/calendarDates';
 import type { FormatContext } from '../formatContext';
 import type { FieldConflict, RecordChange } from '../records/definition';
 import type { LivestockKillFields } from '../records/livestockKill';
@@ -63,10 +62,10 @@ export function listClaimConflicts({
 /** Counts from the attack, which is when the owner began to wait. */
 export function countWaitingDays(
   { observedAt }: LivestockKillFields,
-  now: Date,
+  today: string,
 ): number {
-  const attackDate = parseISO(getLocalDate(observedAt));
-  return Math.max(0, differenceInCalendarDays(now, attackDate));
+  const startDate = shiftDate(getLocalDate(observedAt), 1);
+  return countDates({ startDate, endDate: today });
 }
 
 /** Returns an empty string when the claim has every paper. */

@@ -28,11 +28,6 @@ export interface ReportAuthor {
 
 export type RecordPosting = PostingDetails & Partial<Posting>;
 
-export interface PostingPeriod {
-  posting: RecordPosting;
-  dateRange: DateRange;
-}
-
 export function findRecordPosting(
   { profile, postings }: ReportAuthor,
   record: FieldRecord,
@@ -45,7 +40,7 @@ export function findRecordPosting(
 export function splitAtTransfers(
   { profile, postings }: ReportAuthor,
   { startDate, endDate }: DateRange,
-): PostingPeriod[] {
+): { posting: RecordPosting; dateRange: DateRange }[] {
   const transferDates = postings
     .flatMap(({ effectiveFrom }) => effectiveFrom ?? [])
     .filter(date => date > startDate && date <= endDate);

@@ -1,7 +1,7 @@
 import { openTestServices } from '../../../test/support/openTestServices';
 import { saveTestRecord } from '../../../test/support/recordFixtures';
 import { getTourPeriod } from '../../domain/diary/tourTimes';
-import { summarizeWork } from '../../domain/diary/summarizeWork';
+import { mergeWorkSummary } from '../../domain/diary/summarizeWork';
 import { MARK_VALUES } from '../../domain/records/tourDiary';
 import { createI18n } from '../../i18n/createI18n';
 import { markDates } from '../../usecases/diary/markDates';
@@ -18,10 +18,11 @@ beforeEach(async () => {
 });
 
 async function summarizeTour(values) {
-  return summarizeWork(
-    await listWorkRecords(services.database, getTourPeriod(values)),
-    context,
+  const records = await listWorkRecords(
+    services.database,
+    getTourPeriod(values),
   );
+  return mergeWorkSummary('', records, context).split('\n');
 }
 
 it('finds the last tour of a date, past a leave day and a backdated entry', async () => {

@@ -1,4 +1,3 @@
-import { parseISO } from 'date-fns/parseISO';
 import { StyleSheet, View } from 'react-native';
 import { RecordCardList } from '../../components/records/RecordCardList';
 import { AppText } from '../../components/ui/AppText';
@@ -29,7 +28,7 @@ const PENDING_FILTER = {
 function ClaimDelay({ claim }: { claim: Claim }) {
   const context = useFormatContext();
   const { t } = context;
-  const count = countWaitingDays(claim, parseISO(useToday()));
+  const count = countWaitingDays(claim, useToday());
   const papers = formatMissingPapers(claim, context);
   return (
     <View style={styles.delay}>

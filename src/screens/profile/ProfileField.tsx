@@ -1,10 +1,6 @@
-import { useMemo } from 'react';
 import { useController } from 'react-hook-form';
 import { PickerField } from '../../components/forms/PickerField';
-import {
-  SuggestionField,
-  type SuggestionInputProps,
-} from '../../components/forms/SuggestionField';
+import { SuggestionField } from '../../components/forms/SuggestionField';
 import { TextField } from '../../components/forms/TextField';
 import { useFormatContext } from '../../context/PreferencesContext';
 import { DESIGNATIONS } from '../../domain/profile/profile';
@@ -20,37 +16,6 @@ import {
   type FieldNavigation,
 } from '../../hooks/forms/useFieldNavigation';
 import type { ProfileFormState } from '../../hooks/profile/useProfileForm';
-
-function CircleField(fieldProps: SuggestionInputProps) {
-  const { language } = useFormatContext();
-  const circles = useMemo(() => listCircleSuggestions(language), [language]);
-  return (
-    <SuggestionField {...fieldProps} shortcuts={circles} candidates={circles} />
-  );
-}
-
-/** Offers the divisions of circleName as chips, and searches those of every circle. */
-function DivisionField({
-  circleName,
-  ...fieldProps
-}: SuggestionInputProps & { circleName: string }) {
-  const { language } = useFormatContext();
-  const allDivisions = useMemo(
-    () => listDivisionSuggestions(language),
-    [language],
-  );
-  const circleDivisions = useMemo(
-    () => listDivisionSuggestions(language, circleName),
-    [language, circleName],
-  );
-  return (
-    <SuggestionField
-      {...fieldProps}
-      shortcuts={circleDivisions}
-      candidates={[...circleDivisions, ...allDivisions]}
-    />
-  );
-}
 
 /** Where the keyboard's Next key leads. */
 const NEXT_NAMES: Partial<Record<ProfileTextFieldName, ProfileTextFieldName>> =
@@ -76,7 +41,7 @@ export function ProfileField({
   form: { control, values, setValue },
   fieldNavigation,
 }: ProfileFieldProps) {
-  const { t } = useFormatContext();
+  const { t, language } = useFormatContext();
   const { field, fieldState } = useController({ control, name });
   const fieldProps = {
     name,
@@ -117,16 +82,28 @@ export function ProfileField({
           }))}
         />
       );
-    case 'circle':
-      return <CircleField {...officeProps} />;
-    case 'division':
+    case 'circle': {
+      const circles = listCircleSuggestions(language);
       return (
-        <DivisionField
+        <SuggestionField
           {...officeProps}
-          circleName={values.circle}
+          shortcuts={circles}
+          candidates={circles}
+        />
+      );
+    }
+    case 'division': {
+      // The circle's divisions are the chips, and a search covers those of every circle.
+      const divisions = listDivisionSuggestions(language, values.circle);
+      return (
+        <SuggestionField
+          {...officeProps}
+          shortcuts={divisions}
+          candidates={[...divisions, ...listDivisionSuggestions(language)]}
           onChoose={chooseDivision}
         />
       );
+    }
     default:
       return <TextField {...inputProps} />;
   }

@@ -2,7 +2,6 @@ import type { SqlExecutor } from '../../database/database';
 import {
   listSummarizedTypes,
   mergeWorkSummary,
-  summarizeWork,
 } from '../../domain/diary/summarizeWork';
 import { filterTourRecords, upsertTour } from '../../domain/diary/tourRecords';
 import { getTourPeriod } from '../../domain/diary/tourTimes';
@@ -73,11 +72,10 @@ async function listSummaryEdits(
   for (const tour of otherTours) {
     const records = await listWorkRecords(sql, getTourPeriod(tour));
     const previousRecords = filterTourRecords(records, tour, otherTours);
-    const uneditedTypes = summarizedTypes.filter(type =>
-      summarizeWork(previousRecords, context, [type]).some(line =>
-        tour.workDone.includes(line),
-      ),
-    );
+    const uneditedTypes = summarizedTypes.filter(type => {
+      const line = mergeWorkSummary('', previousRecords, context, [type]);
+      return line !== '' && tour.workDone.includes(line);
+    });
     const workDone = mergeWorkSummary(
       tour.workDone,
       filterTourRecords(records, tour, tours),

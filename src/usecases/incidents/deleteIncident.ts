@@ -1,6 +1,6 @@
-import { deleteRows } from '../../database/tables';
 import { loadIncident } from '../../repositories/incidents/incidentRepository';
 import type { AppServices } from '../../services/appServices';
+import { deleteRecordRows } from '../../services/records/deleteRecordRows';
 import { runUndoableTransaction } from '../../services/storage/undo';
 
 /** Deletes the readable claims of an incident with their drafts, and returns the id of the Undo. */
@@ -12,7 +12,6 @@ export async function deleteIncident(
   return runUndoableTransaction(database, async sql => {
     const incident = await loadIncident(sql, incidentId);
     const claimIds = incident?.claims.map(({ id }) => id) ?? [];
-    await deleteRows(sql, 'records', claimIds);
-    await deleteRows(sql, 'drafts', claimIds);
+    await deleteRecordRows(sql, claimIds);
   });
 }

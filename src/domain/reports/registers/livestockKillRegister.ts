@@ -34,7 +34,7 @@ export function createLivestockKillRegister(
   selection: PeriodSelection,
 ): Register<Claim> {
   const { t } = context;
-  const now = new Date();
+  const today = toLocalDate(new Date());
   const {
     createColumn,
     createDateTimeColumn,
@@ -56,7 +56,7 @@ export function createLivestockKillRegister(
   ];
   const pendingClaims: Register<Claim>['appendix'] = {
     title: t('claims.pending'),
-    note: t('claims.pendingNote', { date: formatLocalDate(toLocalDate(now)) }),
+    note: t('claims.pendingNote', { date: formatLocalDate(today) }),
     selection: {
       ...selection,
       dateRange: { ...selection.dateRange, startDate: EARLIEST_DATE },
@@ -73,7 +73,7 @@ export function createLivestockKillRegister(
         heading: t('claims.waitingDaysHeading'),
         widthPercent: 8,
         style: 'number',
-        formatCell: claim => String(countWaitingDays(claim, now)),
+        formatCell: claim => String(countWaitingDays(claim, today)),
       },
       {
         heading: t('claims.missingPapers'),
