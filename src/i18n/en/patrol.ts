@@ -24,7 +24,7 @@ export const patrol = {
     'The route has a gap. A battery saver can cause this. In this app’s settings, tap Battery and choose “Unrestricted” or “No restrictions”.',
   batterySaverIos:
     'The route has a gap. Turn off Low Power Mode, set this app’s Location to “Always”, and do not swipe the app away.',
-  idle: 'The route stands still for a long time from {{time}}. Did the patrol end then?',
+  idle: 'No movement was recorded for a long time from {{time}}. Did the patrol end then?',
   trimmed: 'The route after {{time}} is left out.',
   discardMessage:
     'This patrol’s route of {{distance}}, its details and its photos will be removed. Saved records stay as they are.',
