@@ -16,6 +16,16 @@ export const PROGRESS_NAMES: Record<
   paid: ['appliedDate', 'decidedDate', 'paidAmountInr'],
 };
 
+/** Each decision is a step of its own. A claim that returns from one keeps its application. */
+function isNewStep(
+  { compensationStatus: previousStatus }: LivestockKillFields,
+  { compensationStatus: status }: LivestockKillFields,
+): boolean {
+  return status === 'applied'
+    ? previousStatus === 'not_applied'
+    : previousStatus !== status;
+}
+
 /** Clears the progress that the status does not have. A change of status dates the step that it reaches. */
 export function deriveClaimValues(
   claim: LivestockKillFields,
@@ -29,12 +39,10 @@ export function deriveClaimValues(
     ]),
   );
   const dateName = names.filter(name => name !== 'paidAmountInr').at(-1);
-  if (
-    change &&
-    dateName &&
-    !PROGRESS_NAMES[change.previous.compensationStatus].includes(dateName)
-  ) {
-    values[dateName] ??= getLocalDate(change.now);
+  if (change && dateName && isNewStep(change.previous, claim)) {
+    values[dateName] =
+      (dateName in change.inputFields && claim[dateName]) ||
+      getLocalDate(change.now);
   }
   return { ...values, papers: claim.papers?.length ? claim.papers : null };
 }

@@ -98,7 +98,7 @@ function planStatusChange(
     }
   }
   const fields = { [name]: value, ...(timeName && { [timeName]: statusTime }) };
-  const derived = deriveRecord({ ...record, ...fields }, record, now);
+  const derived = deriveRecord({ ...record, ...fields }, record, now, fields);
   const isConsistent =
     derived.conflicts.length === 0 &&
     getDefinition(record.type).schema.safeParse(derived.record).success &&

@@ -62,6 +62,8 @@ export interface RecordChange<Fields> {
   previous: Fields;
   /** ISO 8601. */
   now: string;
+  /** The fields that the edit names, also those that it sets to their previous value. */
+  inputFields: object;
 }
 
 export interface FieldConflict {

@@ -6,11 +6,12 @@ export function deriveRecord<Row extends FieldRecord>(
   edited: Row,
   previous: Row | undefined,
   now: string,
+  inputFields: object = {},
 ): { record: Row; conflicts: FieldConflict[] } {
   const { deriveValues, listConflicts } = getDefinition(edited.type);
   const record = {
     ...edited,
-    ...deriveValues?.(edited, previous && { previous, now }),
+    ...deriveValues?.(edited, previous && { previous, now, inputFields }),
   };
   const conflicts = (listConflicts?.(record) ?? []).filter(
     ({ name }) =>

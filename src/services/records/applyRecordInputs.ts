@@ -43,7 +43,7 @@ function buildRecord(
     updatedAt: previous?.updatedAt ?? now,
   };
   const edited = parseRecord(type, row, validFields);
-  const { record, conflicts } = deriveRecord(edited, previous, now);
+  const { record, conflicts } = deriveRecord(edited, previous, now, fields);
   if (conflicts[0]) {
     const { name, errorCode } = conflicts[0];
     throw new AppError(errorCode, `${name} of record ${id} is out of order`);

@@ -103,6 +103,21 @@ it('dates each step of a claim, clears those that it leaves, and restores them o
   expect(await loadRecord(id)).toEqual(paidClaim);
 });
 
+it.each([
+  [{}, '2026-05-02'],
+  [{ decidedDate: '2026-03-12' }, '2026-03-12'],
+])(
+  'with the fields %j, dates the payment of a rejected claim %s',
+  async (fields, expectedDate) => {
+    const { id } = await saveTestRecord(services, 'livestockKill');
+    setClock('2026-03-12');
+    await setClaimStatus(id, 'rejected');
+    setClock('2026-05-02');
+    const { record } = await setClaimStatus(id, 'paid', fields);
+    expect(record.decidedDate).toBe(expectedDate);
+  },
+);
+
 it('invents no date for a step that was not seen', async () => {
   const claim = await saveTestRecord(services, 'livestockKill', {
     compensationStatus: 'paid',
