@@ -160,6 +160,23 @@ it('links only the claims that share a time and a location', async () => {
   ]);
 });
 
+it('adds only the corrected claim of an incident, and links it to the stored ones', async () => {
+  const buildLines = animal => [
+    'Date,Owner,Village,Animal,Number,Lat,Long',
+    `10/03/2026 09:30,Owner 1,Talala,${animal},1,21.1,70.8`,
+    '10/03/2026 09:30,Owner 2,Talala,Goat,2,21.1,70.8',
+    '10/03/2026 09:30,Owner 3,Talala,Sheep,1,21.1,70.8',
+  ];
+  await importContent(services, buildLines('Cwo'));
+  await importContent(services, buildLines('Cow'));
+  const records = await listRecords();
+  expect(records).toMatchObject([
+    { ownerName: 'Owner 2', incidentId: null },
+    { ownerName: 'Owner 3', incidentId: records[0].id },
+    { ownerName: 'Owner 1', incidentId: records[0].id },
+  ]);
+});
+
 it.each([
   [
     'compensationStatus',
@@ -229,6 +246,18 @@ it('files the rows of another staff ID under that person, once, with Undo', asyn
   expect((await previewContent(services, text)).staffRows).toEqual([]);
   await undoChange(services, undoId);
   expect((await previewContent(services, text)).staffRows).toHaveLength(1);
+});
+
+it('adds only the new rows of a changed file of other staff, for each person', async () => {
+  const lines = [`${HEADINGS},Staff ID`, `${TEAK},G-7`];
+  await importContent(services, lines);
+  expect(
+    await previewContent(services, [lines[0], `${TEAK},G-8`, lines[1], TEAK]),
+  ).toMatchObject({
+    staffRows: [{ rowNumber: 2 }],
+    knownRows: [{ rowNumber: 3 }],
+    newRows: [{ rowNumber: 4 }],
+  });
 });
 
 it.each([

@@ -1,7 +1,8 @@
 import type { SqlExecutor } from '../../database/database';
-import { splitIntoChunks } from '../../domain/collections';
+import { cacheResults, splitIntoChunks } from '../../domain/collections';
 import type { FormatContext } from '../../domain/formatContext';
 import type { AcceptedRow } from '../../domain/imports/readRegister';
+import { getIncidentId } from '../../domain/incidents/incident';
 import {
   getDefinition,
   type RecordFields,
@@ -9,6 +10,11 @@ import {
 } from '../../domain/records/record';
 import { listValueColumns } from '../../domain/reports/exportColumns';
 import { createDefaultOptions } from '../../domain/reports/reportRequest';
+import {
+  getMemberId,
+  getRecordAuthor,
+  type RecordAuthor,
+} from '../../domain/staff/staffRecord';
 import { getLocalDate } from '../../domain/time/dateTime';
 import {
   BATCH_LENGTH,
@@ -18,6 +24,7 @@ import { yieldToUi } from '../tasks/cancellation';
 
 interface Comparison {
   type: RecordType;
+  source: 'own' | 'staff';
   context: FormatContext;
   /** The records that a row already matches by id. */
   excludedIds: ReadonlySet<string>;
@@ -25,51 +32,61 @@ interface Comparison {
 }
 
 /**
- * Returns the rows that would be exported like a stored record, as in a corrected copy of a file
- * or an export without ids. A record matches at most one row, because two trees can be equal.
+ * Returns the rows that would be exported like a stored record of their author, as in a corrected
+ * copy of a file or an export without ids, each with getIncidentId of that record. A record matches
+ * at most one row, because two trees can be equal.
  */
 export async function findEqualRows(
   sql: SqlExecutor,
   rows: readonly AcceptedRow[],
-  { type, context, excludedIds, signal }: Comparison,
-): Promise<Set<AcceptedRow>> {
-  const { getDateTime } = getDefinition(type);
+  { type, source, context, excludedIds, signal }: Comparison,
+): Promise<Map<AcceptedRow, string>> {
+  const { fields: definedFields, getDateTime } = getDefinition(type);
   const dates = [
     ...new Set(rows.map(({ fields }) => getLocalDate(getDateTime(fields)))),
   ].sort();
   const dateRange = { startDate: dates[0] ?? '', endDate: dates.at(-1) ?? '' };
+  // The app assigns the ids, so they differ between two imports of one row.
   const columns = listValueColumns(type, {
     ...context,
     ...createDefaultOptions(context),
     omitsCoordinates: false,
-  });
-  const toKey = (fields: RecordFields) =>
-    columns.map(column => column.getValue(fields)).join('\0');
+  }).filter(
+    ({ key }) => !definedFields.find(({ name }) => name === key)?.isExportOnly,
+  );
+  const getCachedMemberId = cacheResults(getMemberId);
+  const toKey = (fields: RecordFields, author?: RecordAuthor | null) =>
+    [
+      source === 'staff' && getCachedMemberId(author?.staffId ?? ''),
+      ...columns.map(column => column.getValue(fields)),
+    ].join('\0');
 
-  const countsByKey = new Map<string, number>();
-  await readRecordBatches(sql, { type, dateRange }, new Map(), records => {
-    for (const key of records
-      .filter(({ id }) => !excludedIds.has(id))
-      .map(toKey)) {
-      countsByKey.set(key, (countsByKey.get(key) ?? 0) + 1);
+  const incidentIdsByKey = new Map<string, string[]>();
+  const filter = { type, source, dateRange };
+  await readRecordBatches(sql, filter, new Map(), records => {
+    for (const record of records.filter(({ id }) => !excludedIds.has(id))) {
+      const key = toKey(record, getRecordAuthor(record));
+      const incidentIds = incidentIdsByKey.get(key) ?? [];
+      incidentIds.push(getIncidentId(record));
+      incidentIdsByKey.set(key, incidentIds);
     }
     return yieldToUi(signal);
   });
 
-  const equalRows = new Set<AcceptedRow>();
+  const incidentIdsByRow = new Map<AcceptedRow, string>();
   for (const batch of splitIntoChunks(
-    countsByKey.size > 0 ? rows : [],
+    incidentIdsByKey.size > 0 ? rows : [],
     BATCH_LENGTH,
   )) {
     for (const row of batch) {
-      const key = toKey(row.fields);
-      const count = countsByKey.get(key);
-      if (count) {
-        countsByKey.set(key, count - 1);
-        equalRows.add(row);
+      const incidentId = incidentIdsByKey
+        .get(toKey(row.fields, row.author))
+        ?.pop();
+      if (incidentId) {
+        incidentIdsByRow.set(row, incidentId);
       }
     }
     await yieldToUi(signal);
   }
-  return equalRows;
+  return incidentIdsByRow;
 }

@@ -63,11 +63,16 @@ function assignIds(
 /**
  * Links the claims of one attack: rows with a time and a location, and with all facts equal.
  * A row whose facts differ from its incident's gets another, because saving would overwrite them.
+ * The first row of an incident gives it its id, which for a stored row can be in storedIncidentIds.
  */
-function assignIncidents(rows: readonly ImportRow[]): void {
+function assignIncidents(
+  rows: readonly ImportRow[],
+  storedIncidentIds: ReadonlyMap<AcceptedRow, string>,
+): void {
   const incidentIdsByFacts = new Map<string, string>();
   const factsByIncidentId = new Map<string, string>();
-  for (const { id, recordId, fields } of rows) {
+  for (const row of rows) {
+    const { id, recordId, fields } = row;
     const claim = fields as RecordFields<'livestockKill'>;
     const facts = JSON.stringify(
       FACT_NAMES.map(name => getFieldValue(claim, { name })),
@@ -78,7 +83,8 @@ function assignIncidents(rows: readonly ImportRow[]): void {
       claim.location &&
       getLocalTime(claim.observedAt)
     ) {
-      claim.incidentId = incidentIdsByFacts.get(facts) ?? null;
+      claim.incidentId =
+        incidentIdsByFacts.get(facts) ?? storedIncidentIds.get(row) ?? null;
       incidentIdsByFacts.set(facts, claim.incidentId ?? id);
     }
     const incidentId = getIncidentId({ id, incidentId: claim.incidentId });
@@ -103,9 +109,6 @@ export async function previewImport(
     [0, 1],
   );
   const rows = assignIds(request, acceptedRows);
-  if (type === 'livestockKill') {
-    assignIncidents(rows);
-  }
   const unstoredRows = await excludeStoredRows(database, 'records', rows);
 
   const { staffId = '' } = (await loadProfile(database)) ?? {};
@@ -116,26 +119,31 @@ export async function previewImport(
     getAuthorId(row) === getCachedMemberId(staffId);
 
   const ownRows = unstoredRows.filter(isOwnRow);
-  const equalRows = await findEqualRows(
-    database,
-    ownRows.filter(row => !row.recordId),
-    {
-      type,
-      context,
-      excludedIds: new Set(rows.map(({ id }) => id)),
-      signal: controls.signal,
-    },
-  );
-  const newRows = ownRows.filter(row => !equalRows.has(row));
-
-  const staffRows = await excludeStoredRows(
+  const unstoredStaffRows = await excludeStoredRows(
     database,
     'staff_records',
     unstoredRows.filter(row => !isOwnRow(row)),
     row => getStaffRowId(getAuthorId(row), row.id),
   );
 
+  const excludedIds = new Set(rows.map(({ id }) => id));
+  const compareRows = (source: 'own' | 'staff', sourceRows: ImportRow[]) =>
+    findEqualRows(
+      database,
+      sourceRows.filter(row => !row.recordId),
+      { type, source, context, excludedIds, signal: controls.signal },
+    );
+  const equalRows = new Map([
+    ...(await compareRows('own', ownRows)),
+    ...(await compareRows('staff', unstoredStaffRows)),
+  ]);
+  const newRows = ownRows.filter(row => !equalRows.has(row));
+  const staffRows = unstoredStaffRows.filter(row => !equalRows.has(row));
+
   const addedRows = new Set([...newRows, ...staffRows]);
   const knownRows = rows.filter(row => !addedRows.has(row));
+  if (type === 'livestockKill') {
+    assignIncidents([...knownRows, ...addedRows], equalRows);
+  }
   return { ...otherRows, type, newRows, staffRows, knownRows };
 }
