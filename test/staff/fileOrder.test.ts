@@ -105,6 +105,18 @@ it('sends a correction of a sent record with any period, and no other record out
   await expectNotesInEveryOrder(paths, ['moved']);
 });
 
+it('sends a correction after a share that Android reported as cancelled', async () => {
+  const { documents } = guard.adapters;
+  const { shareFiles } = documents;
+  documents.shareFiles = files => shareFiles(files).then(() => false);
+  const paths = [await sendTestStaffFile(guard)];
+  await editTree(guard, { notes: 'corrected' });
+  // This share was really cancelled, so the officer never opens its file.
+  await sendTestStaffFile(guard);
+  paths.push(await sendTestStaffFile(guard, { dateRange: APRIL_2026 }));
+  await expectNotesInEveryOrder(paths, ['corrected']);
+});
+
 describe('after a restore of an older backup onto a new phone with a wrong clock', () => {
   let newPhone, oldPhonePath;
   beforeEach(async () => {

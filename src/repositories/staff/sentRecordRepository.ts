@@ -51,20 +51,16 @@ export interface SentRecords {
   extraRecords: [string, string][];
 }
 
-/** An extra record keeps its first ancestry, so its correction is repeated in case one file is never opened. */
+/** With `IGNORE` a known record keeps its first ancestry, so later files repeat its correction. */
 export async function writeSentRecords(
   sql: SqlExecutor,
-  { periodRecords, extraRecords }: SentRecords,
+  records: readonly [string, string][],
+  resolution: 'IGNORE' | 'REPLACE',
 ): Promise<void> {
-  for (const [resolution, records] of [
-    ['REPLACE', periodRecords],
-    ['IGNORE', extraRecords],
-  ] as const) {
-    await sql.execute(
-      `INSERT OR ${resolution} INTO sent_records SELECT value ->> 0, value ->> 1 FROM json_each(?)`,
-      [JSON.stringify(records)],
-    );
-  }
+  await sql.execute(
+    `INSERT OR ${resolution} INTO sent_records SELECT value ->> 0, value ->> 1 FROM json_each(?)`,
+    [JSON.stringify(records)],
+  );
 }
 
 export async function loadLogicalTime(sql: SqlExecutor): Promise<LogicalTime> {

@@ -56,13 +56,21 @@ export async function sendStaffFile(
       assertUnchanged => createStaffFile(services, request, assertUnchanged),
     );
     throwIfCancelled(request.signal);
+    const { periodRecords, extraRecords } = sentRecords;
+    // Android can report a sent file as cancelled, or kill the app while the chat app is open.
+    await writeSentRecords(
+      database,
+      [...periodRecords, ...extraRecords],
+      'IGNORE',
+    );
     const isDelivered = await (request.delivery === 'share'
       ? adapters.documents.shareFiles([file])
       : adapters.documents.saveFile(file));
     if (!isDelivered) {
       return null;
     }
-    await writeSentRecords(database, sentRecords);
+    // The correction of an extra record is repeated, in case one file is never opened.
+    await writeSentRecords(database, periodRecords, 'REPLACE');
     return { damagedRecordCount };
   } catch (error) {
     throw toAppError(error, 'staffFileNotSent');
