@@ -2,24 +2,30 @@ import type { SqlExecutor } from '../../database/database';
 import { parseJsonObject } from '../../domain/storage/storedRow';
 import type { UserTable } from '../storage/userTables';
 
-export interface RowState {
-  id: string;
-  ancestry: string;
-  isDeleted: number;
-}
-
-/** Returns the state of each of ids that tableName holds or once held. */
-export async function loadRowStates(
+/** Returns the ancestry of each of ids that tableName holds or once held. */
+export async function loadAncestries(
   sql: SqlExecutor,
   tableName: string,
   ids: readonly string[],
-): Promise<Map<string, RowState>> {
-  const states = await sql.execute<RowState>(
-    `SELECT id, ancestry, is_deleted AS isDeleted FROM row_states
-    WHERE table_name = ? AND id IN (SELECT value FROM json_each(?))`,
+): Promise<Map<string, string>> {
+  const states = await sql.execute<{ id: string; ancestry: string }>(
+    'SELECT id, ancestry FROM row_states WHERE table_name = ? AND id IN (SELECT value FROM json_each(?))',
     [tableName, JSON.stringify(ids)],
   );
-  return new Map(states.map(state => [state.id, state]));
+  return new Map(states.map(({ id, ancestry }) => [id, ancestry]));
+}
+
+/** Returns the unparsed data of each of ids that tableName holds. */
+export async function loadRowTexts(
+  sql: SqlExecutor,
+  tableName: string,
+  ids: readonly string[],
+): Promise<Map<string, string>> {
+  const rows = await sql.execute<{ id: string; data: string }>(
+    `SELECT id, data FROM ${tableName} WHERE id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(ids)],
+  );
+  return new Map(rows.map(({ id, data }) => [id, data]));
 }
 
 /** Returns a row unchecked, with empty data when there is none. */

@@ -24,7 +24,7 @@ import { forEachJsonBatch } from '../../domain/storage/storedRow';
 import type { TaskControls } from '../../domain/tasks/task';
 import type { DateRange } from '../../domain/time/dateRange';
 import { getLocalDate, toLocalDate } from '../../domain/time/dateTime';
-import { loadRowStates } from '../../repositories/backup/mergeRepository';
+import { loadAncestries } from '../../repositories/backup/mergeRepository';
 import {
   countMatchingRecords,
   readRecordBatches,
@@ -93,11 +93,11 @@ export async function writeStaffEntries(
   for (const filter of [{ dateRange }, { recordIds }]) {
     await readRecordBatches(database, filter, damagedRecords, async records => {
       const ids = records.map(({ id }) => id);
-      const states = await loadRowStates(database, 'records', ids);
+      const ancestries = await loadAncestries(database, 'records', ids);
       const rows = [];
       for (const record of records) {
         const { range, beat } = findRecordPosting(author, record);
-        const versions = states.get(record.id)?.ancestry ?? '';
+        const versions = ancestries.get(record.id) ?? '';
         rows.push({
           record: toSentRecord(record, request),
           versions,

@@ -4,15 +4,17 @@ import { loadCurrentRevision } from '../../../database/tables';
 import type { ReplacedData } from '../../../domain/backup/backupTask';
 import { createRowSummary } from '../../../domain/backup/merge';
 import { compareAncestry } from '../../../domain/storage/ancestry';
-import type { StoredRow } from '../../../domain/storage/storedRow';
+import {
+  parseJsonObject,
+  type StoredRow,
+} from '../../../domain/storage/storedRow';
 import { listLastBackups } from '../../../repositories/backup/backupRepository';
 import {
   listRowRevisions,
-  loadRowStates,
+  loadAncestries,
+  loadRowTexts,
   loadUserRow,
-  type RowState,
 } from '../../../repositories/backup/mergeRepository';
-import { listDamagedRecordIds } from '../../../repositories/records/recordRepository';
 import { measureLocalData } from '../../../repositories/storage/userRowRepository';
 import {
   USER_TABLES,
@@ -29,27 +31,35 @@ const OUTCOMES_BY_RELATION = {
   ancestor: 'updated',
 } as const;
 
-async function compareCopies(
-  sql: SqlExecutor,
+/** localText is the data of this phone's copy, and is undefined when that was deleted. */
+function compareCopies(
   table: UserTable,
   backupRow: StoredRow,
-  localState: RowState,
-): Promise<RowOutcome> {
-  const relation = compareAncestry(
-    localState.ancestry,
-    backupRow.ancestry ?? '',
-  );
-  if (localState.isDeleted) {
+  localAncestry: string,
+  localText: string | undefined,
+): RowOutcome {
+  const relation = compareAncestry(localAncestry, backupRow.ancestry ?? '');
+  if (localText === undefined) {
     if (table.rowName !== 'posting' || backupRow.data.effectiveFrom !== null) {
       return 'deleted';
     }
     // Only a merge deletes a first posting, as a duplicate. It returns when it was edited since.
     return relation === 'same' || relation === 'descendant' ? 'same' : 'added';
   }
+  // Most rows are unchanged, and then need neither parsing nor validation.
+  const isUnchanged = localText === JSON.stringify(backupRow.data);
+  const localData = isUnchanged ? backupRow.data : parseJsonObject(localText);
+  const isRepairable =
+    !isUnchanged &&
+    table.recordType &&
+    !table.schema.safeParse(localData).success &&
+    table.schema.safeParse(backupRow.data).success;
+  if (isRepairable) {
+    return 'conflicting';
+  }
   if (relation !== 'diverged') {
     return OUTCOMES_BY_RELATION[relation];
   }
-  const { data: localData } = await loadUserRow(sql, table, backupRow.id);
   if (isDeepEqual(localData, backupRow.data)) {
     return 'same';
   }
@@ -80,7 +90,7 @@ async function isDraftSuperseded(
   );
   return outcome
     ? outcome === 'localWins' || outcome === 'deleted'
-    : (await loadRowStates(sql, 'records', [recordId])).size > 0;
+    : (await loadAncestries(sql, 'records', [recordId])).size > 0;
 }
 
 async function planTable(
@@ -91,13 +101,7 @@ async function planTable(
   const outcomes = new Map<string, RowOutcome>();
   const localRows = await listRowRevisions(sql, table);
 
-  async function classifyRow(
-    row: StoredRow,
-    state?: RowState,
-  ): Promise<RowOutcome> {
-    if (state) {
-      return compareCopies(sql, table, row, state);
-    }
+  async function classifyNewRow(row: StoredRow): Promise<RowOutcome> {
     if (table.merge === 'singleRow' && localRows.length > 0) {
       return 'localWins';
     }
@@ -108,21 +112,15 @@ async function planTable(
   }
 
   async function planRows(rows: StoredRow[]) {
-    const states = await loadRowStates(
-      sql,
-      table.tableName,
-      rows.map(({ id }) => id),
-    );
-    const damagedIds =
-      table.recordType && states.size > 0
-        ? await listDamagedRecordIds(sql, [...states.keys()])
-        : [];
+    const ids = rows.map(({ id }) => id);
+    const ancestries = await loadAncestries(sql, table.tableName, ids);
+    const localTexts = await loadRowTexts(sql, table.tableName, ids);
     for (const row of rows) {
-      const isRepairable =
-        damagedIds.includes(row.id) && table.schema.safeParse(row.data).success;
-      const outcome = isRepairable
-        ? 'conflicting'
-        : await classifyRow(row, states.get(row.id));
+      const ancestry = ancestries.get(row.id);
+      const outcome =
+        ancestry === undefined
+          ? await classifyNewRow(row)
+          : compareCopies(table, row, ancestry, localTexts.get(row.id));
       outcomes.set(row.id, outcome);
       if (outcome !== 'same' && outcome !== 'localWins') {
         const summary =
