@@ -64,6 +64,14 @@ it.each([
 });
 
 it.each([
+  ['tourDiary', { Date: '07/01/2026 to 09/01/2026' }],
+  ['tourDiary', { Date: 'તા. ૭/૧/૨૬ થી તા. ૯/૧/૨૬' }],
+  ['sighting', { Date: '7 Jan 2026 - 9 Jan 2026', Time: '17:30' }],
+])('rejects a %s with a range of dates, %j', async (type, cells) => {
+  expect(await parseCells(type, cells)).toBe('severalDates');
+});
+
+it.each([
   [{ Date: '07/01/2026 17:30' }],
   [{ Date: '7 Jan 2026, 5:30 PM' }],
   [{ Date: '2026-01-07T17:30:00' }],

@@ -121,6 +121,9 @@ export function parseDate(
   if (!readings) {
     return { ok: false, errorCode: 'notADate' };
   }
+  if (findDateReadings(readings.timeText.replace(/^\D+/, ''))?.date) {
+    return { ok: false, errorCode: 'severalDates' };
+  }
   const isSwapped = order?.notation === readings.notation && order.isSwapped;
   if (isSwapped === null && isAmbiguousDate(readings)) {
     return { ok: false, errorCode: 'ambiguousDate' };

@@ -87,6 +87,7 @@ export const errors = {
   importFailed:
     'The records could not be added. Nothing was changed. Try again.',
   notADate: 'Write a real date with the day first, such as 25/01/2026.',
+  severalDates: 'This cell has two dates. Give each day its own row.',
   ambiguousDate:
     'The day and the month can be read in two ways. Say above which date is meant.',
   notATime: 'Write a time such as 17:30 or 5:30 pm.',
