@@ -74,6 +74,14 @@ it.each([
     ],
   ],
   [
+    'initials in a title, which look like a unit',
+    [
+      'Range: Sasan,,,Prepared by: K. M. Guard',
+      HEADINGS.replace(' (m)', ''),
+      ...LINES,
+    ],
+  ],
+  [
     'semicolons and decimal commas',
     [
       'Trees, Sasan',
@@ -111,6 +119,15 @@ it.each([
     'units below the headings',
     ['Date,Species,Girth,Height,Condition', ',,(cm),(m),', ...LINES],
   ],
+  [
+    'three rows of headings',
+    [
+      'Date,Species,Measurement,,Condition',
+      'Date,Species,Girth,Height,Condition',
+      'Date,Species,cm,m,Condition',
+      ...LINES,
+    ],
+  ],
   ...['xlsx', 'biff8', 'ods', 'html'].map(bookType => [
     `merged cells in ${bookType}`,
     writeWorkbook(bookType),
@@ -118,6 +135,14 @@ it.each([
   ['the 1904 date system', writeWorkbook('xlsx', { date1904: true })],
 ])('reads the same trees with %s', async (_name, content) => {
   expect(await parseContent('tree', content)).toMatchObject(EXPECTED_RESULT);
+});
+
+it('reads the first page, although the second has one more heading', async () => {
+  const lines = [HEADINGS, LINES[0], 'Page 2', `${HEADINGS},Remarks`, LINES[1]];
+  expect(await parseContent('tree', lines)).toMatchObject({
+    records: EXPECTED_RESULT.records,
+    rejectedRows: [{ rowNumber: 4 }],
+  });
 });
 
 it('reads rich text, prefixed tags and cells without a reference', async () => {

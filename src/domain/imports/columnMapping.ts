@@ -12,6 +12,8 @@ import { HEADING_SEARCH_ROW_COUNT, type Sheet, type SheetRow } from './sheet';
 /** One matching cell can be a title or a value. */
 const MIN_MATCH_COUNT = 2;
 const SAMPLE_ROW_COUNT = 20;
+/** Where a heading puts its unit. Elsewhere, "K. M." is more likely the initials in a title above it. */
+const UNIT_PART_PATTERN = /([([]|\bin |\S+માં).*|\S+$/is;
 
 /** How a file is read. The app proposes it, and the user can change every part. */
 export interface ColumnMapping extends HeadingMatch {
@@ -89,12 +91,45 @@ function scoreMapping({
 }: ColumnMapping): number {
   const indexes = Object.values(columnIndexes) as number[];
   const unitCount = indexes.filter(index =>
-    findHeadingUnit(headings[index] ?? ''),
+    findHeadingUnit(headings[index]?.match(UNIT_PART_PATTERN)?.[0] ?? ''),
   ).length;
   return indexes.length < MIN_MATCH_COUNT
     ? 0
     : indexes.length +
         (ambiguousKeys.length + unitCount) / (headings.length + 1);
+}
+
+function findBestMapping(mappings: readonly ColumnMapping[]): ColumnMapping {
+  const scores = mappings.map(scoreMapping);
+  return mappings[scores.indexOf(Math.max(...scores))] as ColumnMapping;
+}
+
+/** True when other has most columns of mapping in the same positions. */
+function isSameTable(mapping: ColumnMapping, other: ColumnMapping): boolean {
+  const columns = Object.entries(mapping.columnIndexes);
+  const sharedCount = columns.filter(
+    ([key, index]) => other.columnIndexes[key] === index,
+  ).length;
+  return (
+    other.type === mapping.type &&
+    other.sheetIndex === mapping.sheetIndex &&
+    sharedCount >= MIN_MATCH_COUNT &&
+    2 * sharedCount > columns.length
+  );
+}
+
+/** Headings that a later page repeats can match better, and would leave out the rows above them. */
+function listFirstPageMappings(mappings: readonly ColumnMapping[]) {
+  const bestMapping = findBestMapping(mappings);
+  const tableMappings = mappings.filter(
+    other => other === bestMapping || isSameTable(bestMapping, other),
+  );
+  const rowIndexes = tableMappings.map(other => other.headingRowIndex);
+  let lastIndex = Math.min(...rowIndexes);
+  while (rowIndexes.includes(lastIndex + 1)) {
+    lastIndex++;
+  }
+  return tableMappings.filter(other => other.headingRowIndex <= lastIndex);
 }
 
 export function proposeMapping(
@@ -131,8 +166,7 @@ export function proposeMapping(
       );
     });
   });
-  const scores = mappings.map(scoreMapping);
-  return mappings[scores.indexOf(Math.max(...scores))] as ColumnMapping;
+  return findBestMapping(listFirstPageMappings(mappings));
 }
 
 function omitKey<Value>(values: Record<string, Value>, key: string) {

@@ -41,7 +41,7 @@ export interface RejectedRow {
 export interface RegisterRows {
   acceptedRows: AcceptedRow[];
   rejectedRows: RejectedRow[];
-  /** The titles, totals and repeated headings below the headings. */
+  /** The rows above the headings, and the titles, totals and repeated headings below them. */
   skippedRows: SheetRow[];
   /** The fields that a row needs and that have neither a column nor a constant. */
   missingNames: FieldName[];
@@ -112,7 +112,7 @@ export function* readRegister(
   const columnCount = (isCsv && mapping.headings.length) || Infinity;
   const acceptedRows: AcceptedRow[] = [];
   const rejectedRows: RejectedRow[] = [];
-  const skippedRows: SheetRow[] = [];
+  const skippedRows = allRows.slice(0, Math.max(mapping.headingRowIndex, 0));
 
   function addEntry(row: SheetRow): void {
     const { rowNumber, cells } = row;
