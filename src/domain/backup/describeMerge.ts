@@ -16,13 +16,13 @@ export function describeRowCounts(
   { t }: FormatContext,
 ): string {
   const { record: recordCount, ...otherCounts } = counts;
-  return [
-    ...(recordCount ? [t('backup.recordCount', { count: recordCount })] : []),
+  return joinDetails([
+    recordCount && t('backup.recordCount', { count: recordCount }),
     ...Object.entries(otherCounts).map(
       ([rowName, count]) =>
         `${t(`rowNames.${rowName as RowLabel['rowName']}`)}: ${count}`,
     ),
-  ].join(' · ');
+  ]);
 }
 
 export function describeRowNames(

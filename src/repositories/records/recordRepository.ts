@@ -168,10 +168,7 @@ export async function loadValidRecord(
   sql: SqlExecutor,
   recordId: string,
 ): Promise<RecordWithPhotos | null> {
-  const stored = await loadRecordWithPhotos(sql, recordId);
-  return stored && !isDamaged(stored.record)
-    ? { record: stored.record, photos: stored.photos }
-    : null;
+  return (await loadValidRecords(sql, [recordId])).get(recordId) ?? null;
 }
 
 function listRecordsById(sql: SqlExecutor, recordIds: readonly string[]) {

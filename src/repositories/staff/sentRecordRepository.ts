@@ -45,16 +45,12 @@ export function listDeletions(sql: SqlExecutor) {
   );
 }
 
-/** The id of each record, with its ancestry. */
-export interface SentRecords {
-  periodRecords: [string, string][];
-  extraRecords: [string, string][];
-}
+export type SentRecord = [id: string, ancestry: string];
 
 /** With `IGNORE` a known record keeps its first ancestry, so later files repeat its correction. */
 export async function writeSentRecords(
   sql: SqlExecutor,
-  records: readonly [string, string][],
+  records: readonly SentRecord[],
   resolution: 'IGNORE' | 'REPLACE',
 ): Promise<void> {
   await sql.execute(

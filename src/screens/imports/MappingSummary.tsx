@@ -149,20 +149,12 @@ export function MappingSummary({
           label={t('imports.dateQuestion', { rowNumber: dateDoubt.rowNumber })}
           hint={t('imports.dateHint')}
           value={String(mapping.isDateSwapped)}
-          options={[
-            {
-              value: 'false',
-              label: formatDate(dateDoubt.date, language, LONG_DATE_PATTERN),
-            },
-            {
-              value: 'true',
-              label: formatDate(
-                dateDoubt.swappedDate,
-                language,
-                LONG_DATE_PATTERN,
-              ),
-            },
-          ]}
+          options={[dateDoubt.date, dateDoubt.swappedDate].map(
+            (date, index) => ({
+              value: String(index > 0),
+              label: formatDate(date, language, LONG_DATE_PATTERN),
+            }),
+          )}
           onChange={answer =>
             onChange({ ...mapping, isDateSwapped: answer === 'true' })
           }

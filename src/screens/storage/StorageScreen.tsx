@@ -21,12 +21,11 @@ import { useNotices } from '../../hooks/ui/useNotices';
 import { useAction } from '../../hooks/useAction';
 import {
   measureStorage,
+  REMOVABLE_CATEGORIES,
   STORAGE_CATEGORIES,
   type RemovableCategory,
 } from '../../services/storage/measureStorage';
 import { deleteRemovableFiles } from '../../usecases/storage/cleanUpStorage';
-
-const REMOVABLE_CATEGORIES = ['leftovers', 'recoveryFiles'] as const;
 
 type StorageUsage = Awaited<ReturnType<typeof measureStorage>>;
 

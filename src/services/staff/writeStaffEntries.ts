@@ -33,7 +33,7 @@ import {
   listDeletions,
   listExtraRecordIds,
   loadLogicalTime,
-  type SentRecords,
+  type SentRecord,
 } from '../../repositories/staff/sentRecordRepository';
 import type { AppServices } from '../appServices';
 import { yieldToUi } from '../tasks/cancellation';
@@ -66,7 +66,8 @@ export async function writeStaffEntries(
 ) {
   const { dateRange, signal, onProgress } = request;
   const damagedRecords = new Map<string, DamagedRecord>();
-  const sentRecords: SentRecords = { periodRecords: [], extraRecords: [] };
+  const periodRecords: SentRecord[] = [];
+  const extraRecords: SentRecord[] = [];
   const recordIds = await listExtraRecordIds(database, dateRange);
   const deletions = await listDeletions(database);
   const rowCount =
@@ -107,9 +108,9 @@ export async function writeStaffEntries(
         if (filter.dateRange) {
           const date = getLocalDate(getRecordDateTime(record));
           lastDate = date > lastDate ? date : lastDate;
-          sentRecords.periodRecords.push([record.id, versions]);
+          periodRecords.push([record.id, versions]);
         } else {
-          sentRecords.extraRecords.push([record.id, versions]);
+          extraRecords.push([record.id, versions]);
         }
       }
       await writeRows(rows);
@@ -138,5 +139,5 @@ export async function writeStaffEntries(
     `${directory}/${STAFF_HEADER_PATH}`,
     JSON.stringify(header),
   );
-  return { sentRecords, damagedRecordCount: damagedRecords.size };
+  return { periodRecords, extraRecords, damagedRecords };
 }

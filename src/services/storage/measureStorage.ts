@@ -15,6 +15,7 @@ import {
 } from './directories';
 import { listDownloadDirectories } from './resumableTransfers';
 
+export const REMOVABLE_CATEGORIES = ['leftovers', 'recoveryFiles'] as const;
 export const STORAGE_CATEGORIES = [
   'photos',
   'records',
@@ -22,11 +23,10 @@ export const STORAGE_CATEGORIES = [
   'baseMaps',
   'thumbnails',
   'pendingUpload',
-  'leftovers',
-  'recoveryFiles',
+  ...REMOVABLE_CATEGORIES,
 ] as const;
 export type StorageCategory = (typeof STORAGE_CATEGORIES)[number];
-export type RemovableCategory = 'leftovers' | 'recoveryFiles';
+export type RemovableCategory = (typeof REMOVABLE_CATEGORIES)[number];
 
 interface RemovableFiles {
   storeIds: string[];

@@ -51,12 +51,11 @@ export async function sendStaffFile(
 ): Promise<{ damagedRecordCount: number } | null> {
   const { database, adapters } = services;
   try {
-    const { file, sentRecords, damagedRecordCount } = await runOnSnapshot(
-      database,
-      assertUnchanged => createStaffFile(services, request, assertUnchanged),
-    );
+    const { file, periodRecords, extraRecords, damagedRecords } =
+      await runOnSnapshot(database, assertUnchanged =>
+        createStaffFile(services, request, assertUnchanged),
+      );
     throwIfCancelled(request.signal);
-    const { periodRecords, extraRecords } = sentRecords;
     // Android can report a sent file as cancelled, or kill the app while the chat app is open.
     await writeSentRecords(
       database,
@@ -71,7 +70,7 @@ export async function sendStaffFile(
     }
     // The correction of an extra record is repeated, in case one file is never opened.
     await writeSentRecords(database, periodRecords, 'REPLACE');
-    return { damagedRecordCount };
+    return { damagedRecordCount: damagedRecords.size };
   } catch (error) {
     throw toAppError(error, 'staffFileNotSent');
   }
