@@ -1,7 +1,8 @@
 import { utils, write } from '@e965/xlsx';
 import { strToU8, unzipSync, zipSync } from 'fflate';
 import { isRegisterFile } from '../../src/services/imports/readSheets';
-import { parseContent } from './importFixtures';
+import { openTestServices } from '../support/openTestServices';
+import { parseContent, previewContent } from './importFixtures';
 
 const HEADINGS = 'Date,Species,Girth (cm),Height (m),Condition';
 const LINES = [
@@ -143,6 +144,12 @@ it('reads the first page, although the second has one more heading', async () =>
     records: EXPECTED_RESULT.records,
     rejectedRows: [{ rowNumber: 4 }],
   });
+});
+
+it('lists the rows above the headings as skipped', async () => {
+  const lines = ['Trees', 'Neem,09/03/2026,90', HEADINGS, LINES[0], 'Total'];
+  const { skippedRows } = await previewContent(await openTestServices(), lines);
+  expect(skippedRows.map(({ rowNumber }) => rowNumber)).toEqual([1, 2, 5]);
 });
 
 it('reads rich text, prefixed tags and cells without a reference', async () => {
