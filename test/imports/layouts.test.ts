@@ -258,3 +258,64 @@ it('recognises a register by its bytes', () => {
     ),
   ).toEqual([true, true, true, false, false, false]);
 });
+
+it.each([
+  ['Date,Species,Girth (inches),Height (m),Condition', [120.5, 80, 120.5]],
+  ['Date,Species,Height (m),Girth (cm),Condition', [120.5, 80, 120.5]],
+  ['DATE,Species,Girth,Height (m),Condition', [120.5, 80, 40, 120.5]],
+])(
+  'with a second table headed %s, reads the girths %j',
+  async (headings, expectedGirths) => {
+    const { records, rejectedRows } = await parseContent('tree', [
+      HEADINGS,
+      ...LINES,
+      headings,
+      '08/01/2026,Teak,40,12,Healthy',
+      HEADINGS,
+      LINES[0],
+    ]);
+    expect(records.map(({ girthCm }) => girthCm)).toEqual(expectedGirths);
+    expect(
+      rejectedRows.find(({ rowNumber }) => rowNumber === 5)?.errorCode,
+    ).toBe(expectedGirths.includes(40) ? undefined : 'otherTable');
+  },
+);
+
+it.each([
+  [
+    ['2:00,5:30', '8:00,11:00'],
+    ['ambiguousClock', null],
+  ],
+  [
+    ['૨:૦૦,૫:૩૦', '8 am,5 pm'],
+    ['ambiguousClock', null],
+  ],
+  [
+    ['2:00,5:30', '8:00,17:00'],
+    [null, null],
+  ],
+  [['2:00 AM,સવારે 5:30'], [null]],
+])('gives tours at %j the warnings %j', async (times, expectedCodes) => {
+  const { newRows } = await previewContent(await openTestServices(), [
+    'Date,Start time,End time,From,To,Mode,Purpose',
+    ...times.map(
+      (text, index) => `1${index}/01/2026,${text},Sasan,Talala,Foot,Patrol`,
+    ),
+  ]);
+  expect(newRows.map(({ warningCode }) => warningCode)).toEqual(expectedCodes);
+});
+
+it.each([
+  ['Girth (inches)', 101.6],
+  ['Girth in inches', 101.6],
+  ['ઘેરાવો (ઇંચમાં)', 101.6],
+  ['Girth (cms)', 40],
+  ['Girth in millimetres', 4],
+])('reads 40 under %s as %d cm', async (heading, girthCm) => {
+  expect(
+    await parseContent('tree', [
+      HEADINGS.replace('Girth (cm)', heading),
+      '07/01/2026,Teak,40,12,Healthy',
+    ]),
+  ).toMatchObject({ records: [{ girthCm }] });
+});

@@ -10,7 +10,7 @@ import {
 import { HEADING_SEARCH_ROW_COUNT, type Sheet, type SheetRow } from './sheet';
 
 /** One matching cell can be a title or a value. */
-const MIN_MATCH_COUNT = 2;
+export const MIN_MATCH_COUNT = 2;
 const SAMPLE_ROW_COUNT = 20;
 /** Where a heading puts its unit. Elsewhere, "K. M." is more likely the initials in a title above it. */
 const UNIT_PART_PATTERN = /([([]|\bin |\S+માં).*|\S+$/is;
@@ -38,12 +38,16 @@ export type MappingChoice = Partial<
   Pick<ColumnMapping, 'type' | 'sheetIndex' | 'headingRowIndex'>
 >;
 
+export function isWordCell(text: string): boolean {
+  return /^[^\d૦-૯]/.test(text);
+}
+
 function countWordCells({ cells }: SheetRow): number {
-  return cells.filter(text => /^[^\d૦-૯]/.test(text)).length;
+  return cells.filter(isWordCell).length;
 }
 
 /** A heading in upperCells also covers the blank cells to its right. */
-function joinHeadings(
+export function joinHeadings(
   cells: readonly string[],
   upperCells: readonly string[],
 ): HeadingTexts[] {

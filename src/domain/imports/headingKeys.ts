@@ -30,7 +30,10 @@ function splitHeading(heading: string): string[] {
   return applyReplacements(toComparisonKey(text), WORD_REPLACEMENTS)
     .split(' ')
     .filter(Boolean)
-    .map(word => toLabelKey(word).replace(SUFFIX_PATTERN, '$1'));
+    .map(word => toLabelKey(word))
+    .map(key =>
+      findLengthUnit(key) ? key : key.replace(SUFFIX_PATTERN, '$1'),
+    );
 }
 
 /** Returns a key that ignores word order and units, so that "Name of owner" equals "Owner’s name". */

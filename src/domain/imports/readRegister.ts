@@ -1,23 +1,20 @@
-import { isInGujarat } from '../location/location';
 import type { FieldName } from '../records/definition';
-import {
-  getDefinition,
-  getFieldValue,
-  type RecordFields,
-} from '../records/record';
+import { type RecordFields } from '../records/record';
 import { idSchema } from '../schemas';
 import type { RecordAuthor } from '../staff/staffRecord';
 import type { Steps } from '../tasks/task';
-import { getLocalDate, toLocalDate } from '../time/dateTime';
+import { toLocalDate } from '../time/dateTime';
 import {
   isOwnExport,
   listUnusedIndexes,
   type ColumnMapping,
 } from './columnMapping';
+import { createTableFilter } from './createTableFilter';
 import { listImportFields } from './importColumns';
 import { inspectColumns, type DateDoubt } from './inspectColumns';
 import { createRegisterRowParser, type RowIssue } from './parseRow';
 import { createEntryFilter, createTextReader } from './rowTexts';
+import { createClockInspector, findWarning } from './rowWarnings';
 import { assertRowCount, type Sheet, type SheetRow } from './sheet';
 import { TYPE_RULES, type RowTexts, type WarningCode } from './typeRules';
 
@@ -48,39 +45,6 @@ export interface RegisterRows {
   dateDoubt?: DateDoubt;
 }
 
-/** True for a claim or rescue that has its initial status only because the file gives none. */
-function hasAssumedStatus(
-  { type, constants }: ColumnMapping,
-  fields: RecordFields,
-  texts: RowTexts,
-): boolean {
-  const { status } = getDefinition(type);
-  return (
-    status !== undefined &&
-    !(texts[status.name] ?? constants[status.name]) &&
-    getFieldValue(fields, status) === status.options[0]
-  );
-}
-
-function findWarning(
-  mapping: ColumnMapping,
-  fields: RecordFields,
-  texts: RowTexts,
-  today: string,
-): WarningCode | null {
-  const { type } = mapping;
-  if (getLocalDate(getDefinition(type).getDateTime(fields)) > today) {
-    return 'futureDate';
-  }
-  if (fields.location && !isInGujarat(fields.location)) {
-    return 'outsideGujarat';
-  }
-  return (
-    TYPE_RULES[type].findWarning?.(fields) ??
-    (hasAssumedStatus(mapping, fields, texts) ? 'assumedStatus' : null)
-  );
-}
-
 function createNoteAppender(mapping: ColumnMapping) {
   const indexes = mapping.keepsUnusedColumns ? listUnusedIndexes(mapping) : [];
   const { name = 'notes' } =
@@ -105,6 +69,8 @@ export function* readRegister(
   const rows = allRows.slice(mapping.headingRowIndex + 1);
   const { cellContexts, dateDoubt } = yield* inspectColumns(rows, mapping);
   const isEntry = createEntryFilter(allRows, mapping);
+  const isInTable = createTableFilter(mapping);
+  const clockInspector = createClockInspector<AcceptedRow>(mapping);
   const readTexts = createTextReader(mapping);
   const appendNotes = createNoteAppender(mapping);
   const parseRow = createRegisterRowParser(mapping, cellContexts);
@@ -114,7 +80,7 @@ export function* readRegister(
   const rejectedRows: RejectedRow[] = [];
   const skippedRows = allRows.slice(0, Math.max(mapping.headingRowIndex, 0));
 
-  function addEntry(row: SheetRow): void {
+  function addEntry(row: SheetRow, isOtherTable: boolean): void {
     const { rowNumber, cells } = row;
     const ownTexts = readTexts(row);
     const {
@@ -126,18 +92,21 @@ export function* readRegister(
     } = ownTexts;
     const texts = TYPE_RULES[mapping.type].prepareTexts?.(ownTexts) ?? ownTexts;
     appendNotes(texts, row);
-    const result = cells.slice(columnCount).some(Boolean)
-      ? [{ errorCode: 'rowTooLong' as const }]
-      : parseRow(texts, row);
+    const result: RecordFields | RejectedRow['issues'] =
+      isOtherTable || cells.slice(columnCount).some(Boolean)
+        ? [{ errorCode: isOtherTable ? 'otherTable' : 'rowTooLong' }]
+        : parseRow(texts, row);
     if (!Array.isArray(result)) {
-      acceptedRows.push({
+      const acceptedRow = {
         rowNumber,
         fields: result,
         recordId:
           (isOwnExport(mapping) && idSchema.safeParse(recordId).data) || null,
         author: staffId ? { staffId, name, range, beat } : null,
         warningCode: findWarning(mapping, result, texts, today),
-      });
+      };
+      acceptedRows.push(acceptedRow);
+      clockInspector.inspectRow(acceptedRow, texts);
     } else if (
       cells.filter(Boolean).length > 1 &&
       Object.keys(ownTexts).length > 0
@@ -149,12 +118,16 @@ export function* readRegister(
   }
 
   for (const [index, row] of rows.entries()) {
+    const isOtherTable = !isInTable(row);
     if (isEntry(row)) {
-      addEntry(row);
+      addEntry(row, isOtherTable);
     } else {
       skippedRows.push(row);
     }
     yield index / rows.length;
+  }
+  for (const row of clockInspector.listAmbiguousRows()) {
+    row.warningCode ??= 'ambiguousClock';
   }
   assertRowCount(acceptedRows.length + rejectedRows.length);
   const requiredNames = rejectedRows.flatMap(({ issues }) =>

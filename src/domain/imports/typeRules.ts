@@ -15,6 +15,7 @@ export type RowTexts = Partial<Record<string, string>>;
 /** Why a row that is imported is probably wrong. */
 export type WarningCode =
   | 'futureDate'
+  | 'ambiguousClock'
   | 'outsideGujarat'
   | 'implausibleGirth'
   | 'undatedRelease'

@@ -29,6 +29,11 @@ function convertTo24Hours(hour: number, period: RegExpExecArray): number {
   return (hour % 12) + (isAfterNoon ? 12 : 0);
 }
 
+/** True when text says am, pm or a part of the day. */
+export function hasDayPeriod(text: string): boolean {
+  return PERIOD_PATTERN.test(toComparisonKey(text));
+}
+
 /** Reads a time of day on the 24-hour clock, or with a period in English or Gujarati, as `HH:mm`. */
 export function parseTime(text: string): ParseResult<string> {
   const key = toComparisonKey(text).replace(FILLER_PATTERN, '');

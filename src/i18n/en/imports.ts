@@ -52,6 +52,8 @@ export const importWarnings = {
   outsideGujarat: 'It will be added, but its location is outside Gujarat.',
   implausibleGirth:
     'It will be added, but its girth is unusual for its height. Check the units.',
+  ambiguousClock:
+    'It will be added with a time before sunrise. For the afternoon, write pm after the time in the file.',
   assumedStatus:
     'It has no status, so it will be listed as pending every month. Under Columns you can give all rows one status.',
   undatedRelease:
@@ -106,6 +108,8 @@ export const errors = {
   cellMergedNumber:
     'This cell is merged with the row above, so the number could be for each row or for all together. Give each row its own.',
   cellConflict: 'This does not agree with the other columns of the row.',
+  otherTable:
+    'This row is in a second table, with other columns or units. Put that table in a sheet of its own.',
   rowTooLong:
     'The row has more cells than there are headings, so its values may have shifted. Look for an extra comma.',
 };
