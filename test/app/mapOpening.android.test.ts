@@ -1,10 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { getOverlayFixturePath } from '../support/mapOverlayFixtures';
 import {
   expectView,
   findView,
   layOutView,
   pressViews,
   renderApp,
+  restartApp,
+  typeText,
 } from './support/renderApp';
 
 /** Unlike pressViews it lays out no view, so the map still waits for its size. */
@@ -40,4 +43,38 @@ it("disables a resumed measurement's crosshair button until the map has appeared
   await findView('map-view');
   await expectView('map-zoom-in');
   expect(screen.getByTestId('measure-add-crosshair')).toBeEnabled();
+});
+
+it('shows the file that it was opened for, and not an earlier guidance target', async () => {
+  const { incomingFiles } = await renderApp();
+  await pressViews('open-map', 'map-go-to');
+  await typeText('field-coordinates', '23.5, 72.5');
+  await pressViews('map-go-to-submit', 'header-back');
+  await act(async () =>
+    incomingFiles.openWithApp(getOverlayFixturePath('beat.kml')),
+  );
+  await findView('map-view');
+  await expectView('map-target');
+  await expectView('map-overlay-label');
+});
+
+it('saves a marked point after its sheet was closed and the app restarted', async () => {
+  const adapters = await renderApp();
+  await act(async () =>
+    adapters.incomingFiles.openWithApp(getOverlayFixturePath('beat.kml')),
+  );
+  await findView('map-view');
+  await pressViews('map-zoom-in', 'map-zoom-in', 'map-tools', 'map-tool-point');
+  await pressViews('measure-add-crosshair');
+  await typeText('field-overlayName', 'Waterhole');
+  await pressViews('sheet-close');
+  await restartApp(adapters);
+  await pressViews('open-map');
+  await expectView('measure-add-crosshair');
+  expect(screen.getByTestId('measure-finish')).toBeEnabled();
+  await pressViews('measure-finish', 'measure-save');
+  await expectView('map-tools');
+  await pressViews('map-overlays');
+  await expectView('overlay-row');
+  expect(await screen.findByText('Waterhole')).toBeOnTheScreen();
 });

@@ -24,10 +24,12 @@ const GUJARAT_CAMERA: MapCamera = { center: { lat: 22.4, lng: 71.3 }, zoom: 6 };
 
 export interface MapSubject {
   center?: Coordinates;
+  /** The route or file that the map was opened for. */
+  bounds?: Bounds;
   isPicking?: boolean;
   /** The bounds of the records or, without any, of the visible overlays. */
   contentBounds?: Bounds | null;
-  /** Applies even when contentBounds then overflows the view. */
+  /** Applies even when bounds then overflows the view. */
   minZoom?: number;
 }
 
@@ -90,18 +92,19 @@ export function fitCamera(
 
 /** Returns the camera that shows what the map was opened for. */
 export function selectInitialCamera(
-  { center, isPicking, contentBounds, minZoom = 0 }: MapSubject,
+  { center, bounds, isPicking, contentBounds, minZoom = 0 }: MapSubject,
   position: Coordinates | null,
   size: Size,
 ): MapCamera {
   if (center) {
     return { center, zoom: POINT_ZOOM };
   }
+  if (bounds) {
+    const camera = fitCamera(bounds, size);
+    return { ...camera, zoom: clampZoom(Math.max(camera.zoom, minZoom)) };
+  }
   if (position && (isPicking || !contentBounds)) {
     return { center: position, zoom: POINT_ZOOM };
   }
-  const camera = contentBounds
-    ? fitCamera(contentBounds, size)
-    : GUJARAT_CAMERA;
-  return { ...camera, zoom: clampZoom(Math.max(camera.zoom, minZoom)) };
+  return contentBounds ? fitCamera(contentBounds, size) : GUJARAT_CAMERA;
 }

@@ -69,8 +69,8 @@ export function useCameraControl(
     }
   });
 
-  // A map that was opened at a point stays there for an earlier target, and follows a new one.
-  const keepsCenterRef = useRef(Boolean(subject.center));
+  // A map that was opened for a place stays there for an earlier target, and follows a new one.
+  const keepsCenterRef = useRef(Boolean(subject.center ?? subject.bounds));
   const handleTarget = useEffectEvent(() => {
     if (target && !keepsCenterRef.current) {
       showPosition();

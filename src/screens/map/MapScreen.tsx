@@ -132,7 +132,8 @@ export function MapScreen({ route }: RouteProps<'Map'>) {
             subject={{
               center,
               minZoom,
-              contentBounds: bounds ?? contentBounds,
+              bounds,
+              contentBounds,
               isPicking: Boolean(resultId),
             }}
             guidance={guidance}

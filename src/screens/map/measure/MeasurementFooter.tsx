@@ -97,14 +97,12 @@ export function MeasurementFooter({
         onPress={addPosition}
         testID="measure-add-position"
       />
-      {!isSinglePoint && (
-        <FooterButton
-          label={t('common.save')}
-          isDisabled={!createMeasuredGeometry(measurement)}
-          onPress={() => openSheet('save')}
-          testID="measure-finish"
-        />
-      )}
+      <FooterButton
+        label={t('common.save')}
+        isDisabled={!createMeasuredGeometry(measurement)}
+        onPress={() => openSheet('save')}
+        testID="measure-finish"
+      />
       {sheetName === 'gps' && <GpsSheet onClose={() => openSheet(null)} />}
       {sheetName === 'save' && (
         <SaveMeasurementSheet
