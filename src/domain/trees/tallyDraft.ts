@@ -101,10 +101,7 @@ export function deriveCarriedState(
       species,
       condition,
       compartment: lastTree.compartment ?? '',
-      treeNumber: incrementTreeNumber(
-        lastTree.treeNumber ?? '',
-        previousTree?.treeNumber ?? '',
-      ),
+      treeNumber: incrementTreeNumber(lastTree, previousTree?.treeNumber ?? ''),
       ...(isCopiedIn && { observedAt }),
     },
   };
