@@ -44,7 +44,7 @@ export function useTileStatus(isEnabled: boolean, viewport: Viewport) {
   const { connectivity } = useAdapters();
   const { t } = useFormatContext();
   const { showNotice } = useNotices();
-  const [isOffline, setIsOffline] = useState(false);
+  const [isServerUnreachable, setIsServerUnreachable] = useState(false);
   const [attempt, setAttempt] = useState<TileAttempt>({
     number: 1,
     status: 'starting',
@@ -54,7 +54,7 @@ export function useTileStatus(isEnabled: boolean, viewport: Viewport) {
 
   if (
     isEnabled &&
-    isOffline &&
+    isServerUnreachable &&
     attempt.status === 'loaded' &&
     !usesSameTiles(viewport, attempt.viewport)
   ) {
@@ -63,7 +63,7 @@ export function useTileStatus(isEnabled: boolean, viewport: Viewport) {
 
   useEffect(() => {
     const handleState = (state: ConnectionState) =>
-      setIsOffline(state.isUnreachable || state.isOffline);
+      setIsServerUnreachable(state.isUnreachable || state.isOffline);
     connectivity.getState().then(handleState);
     return connectivity.subscribe(handleState);
   }, [connectivity]);
@@ -74,7 +74,9 @@ export function useTileStatus(isEnabled: boolean, viewport: Viewport) {
   });
   const isPending =
     attempt.status === 'starting' || attempt.status === 'loading';
-  const tileTimeoutMs = isOffline ? CACHE_TIMEOUT_MS : DOWNLOAD_TIMEOUT_MS;
+  const tileTimeoutMs = isServerUnreachable
+    ? CACHE_TIMEOUT_MS
+    : DOWNLOAD_TIMEOUT_MS;
   const timeoutMs =
     attempt.status === 'starting' ? START_TIMEOUT_MS : tileTimeoutMs;
   // A covered map draws no tiles, so its timeout does not run.
@@ -89,7 +91,7 @@ export function useTileStatus(isEnabled: boolean, viewport: Viewport) {
   return {
     hasFailed: isEnabled && attempt.status === 'failed',
     /** True while it is unknown whether the cache holds the tiles of viewport. */
-    isCheckingCache: isEnabled && isOffline && isPending,
+    isCheckingCache: isEnabled && isServerUnreachable && isPending,
     attemptNumber: attempt.number,
     retryTiles,
     markMapReady() {
