@@ -1,9 +1,8 @@
-import { useContext, useMemo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useContext, useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFormatContext } from '../../context/PreferencesContext';
 import type { MapCamera, Viewport } from '../../domain/map/viewport';
 import type { Size } from '../../domain/pixels';
-import { useLayoutSize } from '../../hooks/ui/useLayoutSize';
 import { MAP_COLORS } from '../../theme/mapColors';
 import { radius, sizes, spacing } from '../../theme/tokens';
 import { createStyleHook, PaletteNameContext } from '../../theme/usePalette';
@@ -16,6 +15,8 @@ import { ScaleBar } from './ScaleBar';
 import { useOverlayGroup } from './useOverlayGroup';
 
 const MAX_LABEL_COUNT = 6;
+/** From the side of the window to the content of a Card in a ScrollBody. */
+const CARD_INSET = 2 * spacing.md + sizes.border;
 
 function OverlayLayer({ viewport }: { viewport: Viewport }) {
   const colors = MAP_COLORS[useContext(PaletteNameContext)];
@@ -43,26 +44,30 @@ export function MapPreview({
 }: MapPreviewProps) {
   const styles = useStyles();
   const { t } = useFormatContext();
-  const [size, onLayout] = useLayoutSize();
+  // The usual width draws the map with its screen. Only another width draws it again.
+  const [width, setWidth] = useState(
+    Math.round(useWindowDimensions().width - 2 * CARD_INSET),
+  );
   const viewport = useMemo(
-    () => size && { ...size, ...getCamera(size) },
-    [size, getCamera],
+    () => ({ width, height, ...getCamera({ width, height }) }),
+    [width, height, getCamera],
   );
   return (
     <View
-      onLayout={onLayout}
+      // A covered screen can have no width.
+      onLayout={event =>
+        setWidth(Math.round(event.nativeEvent.layout.width) || width)
+      }
       style={[styles.frame, { height }]}
       testID={testID}
     >
-      {viewport && (
-        <View aria-hidden style={StyleSheet.absoluteFill}>
-          <GridLayer viewport={viewport} layerScale={1} />
-          <BaseMapLayer viewport={viewport} layerScale={1} />
-          <OverlayLayer viewport={viewport} />
-          {children(viewport)}
-          <ScaleBar camera={viewport} style={styles.scaleBar} />
-        </View>
-      )}
+      <View aria-hidden style={StyleSheet.absoluteFill}>
+        <GridLayer viewport={viewport} layerScale={1} />
+        <BaseMapLayer viewport={viewport} layerScale={1} />
+        <OverlayLayer viewport={viewport} />
+        {children(viewport)}
+        <ScaleBar camera={viewport} style={styles.scaleBar} />
+      </View>
       <Touchable
         accessibilityLabel={t('map.openMap')}
         onPress={() => onPress()}

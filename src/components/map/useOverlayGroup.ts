@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import type { MapGroup } from '../../adapters/map';
 import { queryOverlayGeometry } from '../../domain/map/overlayGeometry';
+import type { IndexedOverlay } from '../../domain/map/overlayIndex';
 import { selectVisibleLabels } from '../../domain/map/overlayLabels';
 import { getViewportBounds, type Viewport } from '../../domain/map/viewport';
 import { useIndexedOverlays } from '../../hooks/map/useMapOverlays';
@@ -16,7 +17,7 @@ export function useOverlayGroup(
   viewport: Viewport,
   colors: ShapeColors,
   maxMarkerCount: number,
-): MapGroup {
+): MapGroup & { overlays: IndexedOverlay[] } {
   const overlays = useIndexedOverlays(getViewportBounds(viewport));
   const shapes = useMemo(() => {
     const geometry = queryOverlayGeometry(overlays, viewport);
@@ -34,5 +35,5 @@ export function useOverlayGroup(
       ),
     [overlays, viewport, colors, maxMarkerCount],
   );
-  return { key: 'overlays', shapes, markers };
+  return { key: 'overlays', shapes, markers, overlays };
 }

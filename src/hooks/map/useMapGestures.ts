@@ -1,5 +1,5 @@
 import isEqual from 'fast-deep-equal';
-import { useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { Animated } from 'react-native';
 import {
   useCompetingGestures,
@@ -9,13 +9,19 @@ import {
   usePinchGesture,
   useSimultaneousGestures,
   useTapGesture,
+  type LongPressGestureConfig,
+  type PanGestureConfig,
+  type PinchGestureConfig,
+  type TapGestureConfig,
 } from 'react-native-gesture-handler';
+import useLatestCallback from 'use-latest-callback';
 import type { MapRendererProps } from '../../adapters/map';
 import { panCamera, scaleCamera } from '../../domain/map/camera';
 import {
   calculateOffset,
   createProjection,
   type MapCamera,
+  type Viewport,
 } from '../../domain/map/viewport';
 import type { Point } from '../../domain/pixels';
 
@@ -23,130 +29,138 @@ const DOUBLE_TAP_SCALE = 2;
 const DOUBLE_TAP_DISTANCE_PX = 32;
 const TAP_DISTANCE_PX = 10;
 
+type GestureProps = Omit<MapRendererProps, 'groups'>;
+
+function createGestureController(
+  getProps: () => GestureProps,
+  onHold: (point: Point | null) => void,
+) {
+  const translation = new Animated.ValueXY();
+  const scale = new Animated.Value(1);
+  const isDraggingRef = { current: false };
+  let drawnViewport = getProps().viewport;
+  let liveViewport = drawnViewport;
+  let tappedViewport = drawnViewport;
+  let activeGestureCount = 0;
+  let hasMoved = false;
+
+  function transformLayer({ center, zoom }: MapCamera) {
+    liveViewport = { ...drawnViewport, center, zoom };
+    translation.setValue(calculateOffset(liveViewport, drawnViewport.center));
+    scale.setValue(2 ** (zoom - drawnViewport.zoom));
+  }
+
+  function moveCamera(camera: MapCamera) {
+    hasMoved = true;
+    transformLayer(camera);
+    getProps().onCameraMove(camera);
+  }
+
+  const locatePoint = (point: Point) =>
+    createProjection(liveViewport).toCoordinates(point);
+
+  const lifecycle = {
+    onActivate() {
+      activeGestureCount += 1;
+      isDraggingRef.current = true;
+    },
+    onDeactivate() {
+      activeGestureCount -= 1;
+      if (activeGestureCount === 0) {
+        const { center, zoom } = liveViewport;
+        getProps().onCameraIdle({ center, zoom });
+        // A marker moves with the finger, so it can receive the release of a drag as a press.
+        setTimeout(() => (isDraggingRef.current = activeGestureCount > 0), 0);
+      }
+    },
+  };
+  const pan: PanGestureConfig = {
+    ...lifecycle,
+    averageTouches: true,
+    onUpdate: ({ changeX, changeY }) =>
+      moveCamera(panCamera(liveViewport, { x: changeX, y: changeY })),
+  };
+  const pinch: PinchGestureConfig = {
+    ...lifecycle,
+    onUpdate: ({ scaleChange, focalX: x, focalY: y }) =>
+      moveCamera(scaleCamera(liveViewport, scaleChange, { x, y })),
+  };
+  const doubleTap: TapGestureConfig = {
+    numberOfTaps: 2,
+    maxDistance: DOUBLE_TAP_DISTANCE_PX,
+    onActivate: point =>
+      getProps().onCameraIdle(
+        scaleCamera(liveViewport, DOUBLE_TAP_SCALE, point),
+      ),
+  };
+  const singleTap: TapGestureConfig = {
+    maxDistance: TAP_DISTANCE_PX,
+    onBegin() {
+      tappedViewport = liveViewport;
+    },
+    onActivate(point) {
+      // This follows the double-tap timeout, within which a tapped cluster can move the camera.
+      if (isEqual(liveViewport, tappedViewport)) {
+        getProps().onPress(locatePoint(point));
+      }
+    },
+  };
+  // It counts on release, so a finger that rests and then drags only pans.
+  const longPress: LongPressGestureConfig = {
+    onActivate({ x, y }) {
+      lifecycle.onActivate();
+      hasMoved = false;
+      onHold({ x, y });
+    },
+    onDeactivate(event) {
+      lifecycle.onDeactivate();
+      onHold(null);
+      if (!event.canceled && !hasMoved) {
+        getProps().onLongPress(locatePoint(event));
+      }
+    },
+  };
+
+  return {
+    configs: { pan, pinch, doubleTap, singleTap, longPress },
+    transform: [...translation.getTranslateTransform(), { scale }],
+    isDraggingRef,
+    /** A redraw can arrive after the next gesture began, which then continues from its own camera. */
+    alignRedrawnLayer(viewport: Viewport) {
+      drawnViewport = viewport;
+      transformLayer(activeGestureCount > 0 ? liveViewport : viewport);
+    },
+  };
+}
+
 /**
  * Returns the map's gesture, and the transform that moves a layer drawn for viewport to the
  * camera of the running gesture. A frame sets three animated values and renders nothing.
  */
-export function useMapGestures({
-  viewport,
-  onCameraMove,
-  onCameraIdle,
-  onPress,
-  onLongPress,
-}: Omit<MapRendererProps, 'groups'>) {
-  const [translation] = useState(() => new Animated.ValueXY());
-  const [scale] = useState(() => new Animated.Value(1));
-  const liveViewportRef = useRef(viewport);
-  const tappedViewportRef = useRef(viewport);
-  const activeGestureCountRef = useRef(0);
-  const isDraggingRef = useRef(false);
+export function useMapGestures(props: GestureProps) {
+  const getProps = useLatestCallback(() => props);
   const [heldPoint, setHeldPoint] = useState<Point | null>(null);
-  const hasMovedRef = useRef(false);
-
-  function transformLayer(camera: MapCamera) {
-    liveViewportRef.current = {
-      ...viewport,
-      center: camera.center,
-      zoom: camera.zoom,
-    };
-    translation.setValue(calculateOffset(camera, viewport.center));
-    scale.setValue(2 ** (camera.zoom - viewport.zoom));
-  }
-
-  // A redraw can arrive after the next gesture began, which then continues from its own camera.
-  const alignRedrawnLayer = useEffectEvent(() =>
-    transformLayer(
-      activeGestureCountRef.current > 0 ? liveViewportRef.current : viewport,
-    ),
+  // The library sends each new config to its native handler, and the map renders on every fix.
+  const [{ configs, transform, isDraggingRef, alignRedrawnLayer }] = useState(
+    () => createGestureController(getProps, setHeldPoint),
   );
-  useLayoutEffect(() => alignRedrawnLayer(), [viewport]);
-
-  function moveCamera(camera: MapCamera) {
-    hasMovedRef.current = true;
-    transformLayer(camera);
-    onCameraMove(camera);
-  }
-
-  const lifecycle = {
-    onActivate() {
-      activeGestureCountRef.current += 1;
-      isDraggingRef.current = true;
-    },
-    onDeactivate() {
-      activeGestureCountRef.current -= 1;
-      if (activeGestureCountRef.current === 0) {
-        const { center, zoom } = liveViewportRef.current;
-        onCameraIdle({ center, zoom });
-        // A marker moves with the finger, so it can receive the release of a drag as a press.
-        setTimeout(
-          () => (isDraggingRef.current = activeGestureCountRef.current > 0),
-          0,
-        );
-      }
-    },
-  };
-  const pan = usePanGesture({
-    ...lifecycle,
-    averageTouches: true,
-    onUpdate: ({ changeX, changeY }) =>
-      moveCamera(
-        panCamera(liveViewportRef.current, { x: changeX, y: changeY }),
-      ),
-  });
-  const pinch = usePinchGesture({
-    ...lifecycle,
-    onUpdate: ({ scaleChange, focalX, focalY }) =>
-      moveCamera(
-        scaleCamera(liveViewportRef.current, scaleChange, {
-          x: focalX,
-          y: focalY,
-        }),
-      ),
-  });
-  const doubleTap = useTapGesture({
-    numberOfTaps: 2,
-    maxDistance: DOUBLE_TAP_DISTANCE_PX,
-    onActivate: point =>
-      onCameraIdle(
-        scaleCamera(liveViewportRef.current, DOUBLE_TAP_SCALE, point),
-      ),
-  });
-  const locatePoint = (point: Point) =>
-    createProjection(liveViewportRef.current).toCoordinates(point);
-  const singleTap = useTapGesture({
-    maxDistance: TAP_DISTANCE_PX,
-    onBegin: () => {
-      tappedViewportRef.current = liveViewportRef.current;
-    },
-    onActivate(point) {
-      // This follows the double-tap timeout, within which a tapped cluster can move the camera.
-      if (isEqual(liveViewportRef.current, tappedViewportRef.current)) {
-        onPress(locatePoint(point));
-      }
-    },
-  });
-  // It counts on release, so a finger that rests and then drags only pans.
-  const longPress = useLongPressGesture({
-    onActivate({ x, y }) {
-      lifecycle.onActivate();
-      hasMovedRef.current = false;
-      setHeldPoint({ x, y });
-    },
-    onDeactivate(event) {
-      lifecycle.onDeactivate();
-      setHeldPoint(null);
-      if (!event.canceled && !hasMovedRef.current) {
-        onLongPress(locatePoint(event));
-      }
-    },
-  });
-
+  useLayoutEffect(
+    () => alignRedrawnLayer(props.viewport),
+    [alignRedrawnLayer, props.viewport],
+  );
   return {
     gesture: useCompetingGestures(
-      useSimultaneousGestures(pan, pinch, longPress),
-      useExclusiveGestures(doubleTap, singleTap),
+      useSimultaneousGestures(
+        usePanGesture(configs.pan),
+        usePinchGesture(configs.pinch),
+        useLongPressGesture(configs.longPress),
+      ),
+      useExclusiveGestures(
+        useTapGesture(configs.doubleTap),
+        useTapGesture(configs.singleTap),
+      ),
     ),
-    transform: [...translation.getTranslateTransform(), { scale }],
+    transform,
     isDraggingRef,
     /** Where a long press waits for its release. */
     heldPoint,

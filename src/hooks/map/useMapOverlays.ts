@@ -1,10 +1,5 @@
-import {
-  queryOptions,
-  useQueries,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { queryOptions, useQueries, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { hasIntersection, type Bounds } from '../../domain/map/bounds';
 import type { MapOverlay } from '../../domain/map/mapOverlay';
@@ -19,7 +14,6 @@ import { listMapOverlays } from '../../repositories/map/mapOverlayRepository';
 import type { AppServices } from '../../services/appServices';
 import { loadOverlayIndex } from '../../services/map/overlayStore';
 import { createStepRunner } from '../../services/tasks/createStepRunner';
-import { useDatabaseQuery } from '../useDatabaseQuery';
 
 const INDEX_QUERY_NAME = 'mapOverlayIndex';
 
@@ -33,29 +27,42 @@ function getIndexQuery(services: AppServices, overlay: MapOverlay) {
   });
 }
 
+function getListQuery({ database }: AppServices) {
+  return queryOptions({
+    queryKey: ['mapOverlays'],
+    async queryFn({ client }) {
+      const overlays = await listMapOverlays(database);
+      // Frees the index of each overlay that was hidden or removed.
+      client.removeQueries({
+        queryKey: [INDEX_QUERY_NAME],
+        predicate: ({ queryKey, state }) =>
+          state.status === 'success' &&
+          !overlays.some(
+            ({ isVisible, geometry }) =>
+              isVisible && geometry.id === queryKey[1],
+          ),
+      });
+      return overlays;
+    },
+  });
+}
+
 export function useMapOverlays() {
-  return useDatabaseQuery('mapOverlays', listMapOverlays);
+  return useQuery(getListQuery(useServices()));
 }
 
 /** Returns the visible overlays that intersect bounds, each as soon as its index is built. */
 export function useIndexedOverlays(bounds: Bounds): IndexedOverlay[] {
   const services = useServices();
-  const queryClient = useQueryClient();
-  const { data: allOverlays } = useMapOverlays();
-  useEffect(() => {
-    queryClient.removeQueries({
-      queryKey: [INDEX_QUERY_NAME],
-      predicate: ({ queryKey, state }) =>
-        state.status === 'success' &&
-        allOverlays?.every(
-          ({ isVisible, geometry }) =>
-            !isVisible || geometry.id !== queryKey[1],
-        ) === true,
-    });
-  }, [queryClient, allOverlays]);
-  const overlays = (allOverlays ?? []).filter(
-    overlay => overlay.isVisible && hasIntersection(overlay.bounds, bounds),
-  );
+  const { data: overlays = [] } = useQuery({
+    ...getListQuery(services),
+    select: allOverlays =>
+      allOverlays.filter(
+        overlay => overlay.isVisible && hasIntersection(overlay.bounds, bounds),
+      ),
+    // An empty selection then causes no second render.
+    placeholderData: [],
+  });
   return useQueries({
     queries: overlays.map(overlay => getIndexQuery(services, overlay)),
     // The result keeps its identity while its contents are equal.

@@ -1,5 +1,9 @@
+import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { FooterButton } from '../../components/ui/Button';
+import type { MapCamera } from '../../domain/map/viewport';
+import { useStore, type Store } from '../../hooks/ui/useStore';
 import { sizes } from '../../theme/tokens';
 import { usePalette } from '../../theme/usePalette';
 
@@ -30,6 +34,33 @@ export function Crosshair() {
         />
       </Svg>
     </View>
+  );
+}
+
+/** Holds the map's live camera, or null until the map has appeared. */
+export type CameraHandle = Store<Store<MapCamera> | null>;
+
+interface CrosshairButtonProps extends Omit<
+  ComponentProps<typeof FooterButton>,
+  'onPress'
+> {
+  cameraHandle: CameraHandle;
+  onPress(camera: MapCamera): void;
+}
+
+/** A footer button that takes the point under the crosshair. */
+export function CrosshairButton({
+  cameraHandle,
+  onPress,
+  ...buttonProps
+}: CrosshairButtonProps) {
+  const liveCamera = useStore(cameraHandle, camera => camera);
+  return (
+    <FooterButton
+      {...buttonProps}
+      isDisabled={!liveCamera}
+      onPress={() => liveCamera && onPress(liveCamera.getValue())}
+    />
   );
 }
 

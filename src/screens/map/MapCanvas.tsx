@@ -18,9 +18,8 @@ import {
   findTappedShapes,
   type ShapeMatch,
 } from '../../domain/map/overlayPlaces';
-import { expandViewport, getViewportBounds } from '../../domain/map/viewport';
+import { expandViewport } from '../../domain/map/viewport';
 import type { BaseLayer } from '../../hooks/map/useBaseLayer';
-import { useIndexedOverlays } from '../../hooks/map/useMapOverlays';
 import { useNotices } from '../../hooks/ui/useNotices';
 import { loadClusterBounds } from '../../repositories/map/mapRecordRepository';
 import { MAP_COLORS } from '../../theme/mapColors';
@@ -94,7 +93,6 @@ export function MapCanvas({
     colors.overlay,
     MAX_MARKER_COUNT - upperGroups.flatMap(({ markers }) => markers).length,
   );
-  const overlays = useIndexedOverlays(getViewportBounds(viewport));
   const routeGroups = useRouteGroups(layerViewport, colors, filter);
   const groups = [overlayGroup, ...routeGroups, ...upperGroups];
 
@@ -106,7 +104,9 @@ export function MapCanvas({
         groups={groups}
         onPress={point =>
           isPicking ||
-          setTappedShapes(findTappedShapes(overlays, point, viewport.zoom))
+          setTappedShapes(
+            findTappedShapes(overlayGroup.overlays, point, viewport.zoom),
+          )
         }
       />
       {tappedShapes.length > 0 && (

@@ -81,7 +81,7 @@ export function MapContent({
     [recordTypes, dateRange],
   );
   const closeSheet = () => openSheet(null);
-  useImperativeHandle(cameraRef, () => liveCamera);
+  useImperativeHandle(cameraRef, () => liveCamera, [liveCamera]);
 
   // A renderer that is replaced during a gesture never reports the end of it.
   useEffect(endGesture, [

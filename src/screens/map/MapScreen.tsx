@@ -1,17 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
-import { memo, useRef, useState } from 'react';
+import { memo, useState, type ComponentProps } from 'react';
 import { View } from 'react-native';
-import { FooterButton } from '../../components/ui/Button';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
 import { useFormatContext } from '../../context/PreferencesContext';
 import { useServices } from '../../context/ServicesContext';
-import type { MapCamera } from '../../domain/map/viewport';
 import { useGuidance } from '../../hooks/map/useGuidance';
 import { usePointPicker } from '../../hooks/map/usePointPicker';
 import { useDeviceState } from '../../hooks/settings/useDeviceState';
 import { useLayoutSize } from '../../hooks/ui/useLayoutSize';
-import type { Store } from '../../hooks/ui/useStore';
+import { createStore } from '../../hooks/ui/useStore';
 import { useOutletNotices } from '../../hooks/ui/useNotices';
 import type { RouteProps } from '../../navigation/routes';
 import { loadContentBounds } from '../../repositories/map/mapRecordRepository';
@@ -20,6 +18,7 @@ import {
   MEASUREMENT_ENTRY,
 } from '../../repositories/settings/deviceStateRepository';
 import { createStyleHook } from '../../theme/usePalette';
+import { CrosshairButton, type CameraHandle } from './Crosshair';
 import { MapContent, type SheetName } from './MapContent';
 import { MeasurementFooter } from './measure/MeasurementFooter';
 
@@ -67,12 +66,11 @@ function NoticeHolder() {
   return null;
 }
 
-export function MapScreen({ route }: RouteProps<'Map'>) {
-  const styles = useStyles();
-  const { t } = useFormatContext();
-  const { center, bounds, minZoom, resultId } = route.params ?? {};
-  const pickCenter = usePointPicker(resultId);
-  const cameraRef = useRef<Store<MapCamera>>(null);
+/** Loads what the map needs for its first view. Each result renders this, and not the whole screen. */
+function MapFrame({
+  subject,
+  ...contentProps
+}: Omit<ComponentProps<typeof MapContent>, 'size' | 'guidance'>) {
   const [size, onLayout] = useLayoutSize();
   const { database } = useServices();
   const { data: contentBounds } = useQuery({
@@ -80,23 +78,42 @@ export function MapScreen({ route }: RouteProps<'Map'>) {
     queryFn: () => loadContentBounds(database),
     throwOnError: true,
   });
-  const isMapReady = size !== null && contentBounds !== undefined;
-  // A sheet that is requested earlier opens with the map.
-  const [sheetName, setSheetName] = useState<SheetName | null>(null);
   // These load beside the bounds, so that the map does not render again for each.
   const guidance = useGuidance();
   useDeviceState(MAP_LAYER_ENTRY);
+  return (
+    <View onLayout={onLayout} style={useStyles().map} testID="map-view">
+      {size && contentBounds !== undefined ? (
+        <MapContent
+          {...contentProps}
+          size={size}
+          subject={{ ...subject, contentBounds }}
+          guidance={guidance}
+        />
+      ) : (
+        <NoticeHolder />
+      )}
+    </View>
+  );
+}
+
+export function MapScreen({ route }: RouteProps<'Map'>) {
+  const { t } = useFormatContext();
+  const { center, bounds, minZoom, resultId } = route.params ?? {};
+  const pickCenter = usePointPicker(resultId);
+  const [cameraHandle] = useState<CameraHandle>(() => createStore(null));
+  // A sheet that is requested earlier opens with the map.
+  const [sheetName, setSheetName] = useState<SheetName | null>(null);
   const [storedMeasurement = null, setMeasurement] =
     useDeviceState(MEASUREMENT_ENTRY);
   const measurement = resultId ? null : storedMeasurement;
-  const getCamera = () => cameraRef.current!.getValue();
 
   const footer = resultId ? (
-    <FooterButton
+    <CrosshairButton
+      cameraHandle={cameraHandle}
       label={t('map.usePoint')}
       icon="checkmark"
-      isDisabled={!isMapReady}
-      onPress={() => pickCenter(getCamera())}
+      onPress={pickCenter}
       testID="map-use-point"
     />
   ) : (
@@ -104,8 +121,7 @@ export function MapScreen({ route }: RouteProps<'Map'>) {
       <MeasurementFooter
         measurement={measurement}
         onChange={setMeasurement}
-        isMapReady={isMapReady}
-        getCamera={getCamera}
+        cameraHandle={cameraHandle}
       />
     )
   );
@@ -124,31 +140,17 @@ export function MapScreen({ route }: RouteProps<'Map'>) {
       }
       footer={footer}
     >
-      <View onLayout={onLayout} style={styles.map} testID="map-view">
-        {isMapReady ? (
-          <MapContent
-            cameraRef={cameraRef}
-            size={size}
-            subject={{
-              center,
-              minZoom,
-              bounds,
-              contentBounds,
-              isPicking: Boolean(resultId),
-            }}
-            guidance={guidance}
-            sheetName={sheetName}
-            onSheetChange={setSheetName}
-            measurement={measurement}
-            onMeasurementChange={setMeasurement}
-            onProposePoint={camera =>
-              pickCenter(camera, { needsConfirmation: true })
-            }
-          />
-        ) : (
-          <NoticeHolder />
-        )}
-      </View>
+      <MapFrame
+        cameraRef={cameraHandle.setValue}
+        subject={{ center, bounds, minZoom, isPicking: Boolean(resultId) }}
+        sheetName={sheetName}
+        onSheetChange={setSheetName}
+        measurement={measurement}
+        onMeasurementChange={setMeasurement}
+        onProposePoint={camera =>
+          pickCenter(camera, { needsConfirmation: true })
+        }
+      />
     </Screen>
   );
 }

@@ -72,6 +72,7 @@ export function useRecordGroup(
   const { data: damagedIds } = useQuery({
     queryKey: ['damagedPins', pinIds],
     queryFn: () => listDamagedRecordIds(database, pinIds),
+    enabled: pinIds.length > 0,
     // The usual result then renders no marker again.
     select: ids => (ids.length > 0 ? ids : undefined),
     placeholderData: keepPreviousData,

@@ -17,6 +17,7 @@ import {
 import type { MapCamera } from '../../../domain/map/viewport';
 import { useGpsTracker } from '../../../hooks/location/useGps';
 import { useNotices } from '../../../hooks/ui/useNotices';
+import { CrosshairButton, type CameraHandle } from '../Crosshair';
 import { GpsSheet } from '../sheets/GpsSheet';
 import type { MeasurementProps } from './MeasurementPanel';
 import { SaveMeasurementSheet } from './SaveMeasurementSheet';
@@ -25,9 +26,8 @@ import { SaveMeasurementSheet } from './SaveMeasurementSheet';
 export function MeasurementFooter({
   measurement,
   onChange,
-  isMapReady,
-  getCamera,
-}: MeasurementProps & { isMapReady: boolean; getCamera(): MapCamera }) {
+  cameraHandle,
+}: MeasurementProps & { cameraHandle: CameraHandle }) {
   const { t } = useFormatContext();
   const { getCurrentFix } = useGpsTracker();
   const showDialog = useDialog();
@@ -45,8 +45,7 @@ export function MeasurementFooter({
     }
   }
 
-  function addCrosshair() {
-    const camera = getCamera();
+  function addCrosshair(camera: MapCamera) {
     // A long distance is measured from far out, but a single point has to be exact.
     if (!isSinglePoint || camera.zoom >= MIN_PICK_ZOOM) {
       addPoint({
@@ -80,12 +79,12 @@ export function MeasurementFooter({
 
   return (
     <>
-      <FooterButton
+      <CrosshairButton
+        cameraHandle={cameraHandle}
         label={t('mapTools.crosshair')}
         accessibilityLabel={t('mapTools.addCrosshair')}
         icon="add"
         variant="secondary"
-        isDisabled={!isMapReady}
         onPress={addCrosshair}
         testID="measure-add-crosshair"
       />
