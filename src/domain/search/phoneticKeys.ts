@@ -1,4 +1,5 @@
 import Sanscript from '@indic-transliteration/sanscript';
+import { cacheResults } from '../collections';
 import { applyReplacements, type Replacement } from '../parsing/normalizeText';
 import { selectSimilarTerms } from './similarTerms';
 
@@ -60,8 +61,6 @@ const CONSONANT_REPLACEMENTS: readonly Replacement[] = [
 /** The start of a word that decides its first sound: a conjunct, a spelling with c, or one letter. */
 const ONSET_PATTERN = /^(.\u0ACD.|tch|c.h?|.?)/;
 
-const initialsByOnset = new Map<string, string>();
-
 function romanizeWord(word: string): string {
   const gujaratiWord = applyReplacements(word, LOANWORD_REPLACEMENTS);
   return applyReplacements(
@@ -82,15 +81,13 @@ export function createPhoneticKeys(word: string): PhoneticKeys {
   };
 }
 
+const getOnsetInitial = cacheResults((onset: string) =>
+  createPhoneticKeys(onset).consonantKey.charAt(0),
+);
+
 /** Returns the first letter of the consonant key of word, without creating the key, or '' when word starts with a vowel or h. */
 export function getInitialConsonant(word: string): string {
-  const onset = ONSET_PATTERN.exec(word)![0];
-  let initial = initialsByOnset.get(onset);
-  if (initial === undefined) {
-    initial = createPhoneticKeys(onset).consonantKey.charAt(0);
-    initialsByOnset.set(onset, initial);
-  }
-  return initial;
+  return getOnsetInitial(ONSET_PATTERN.exec(word)![0]);
 }
 
 export function isSameScript(first: string, second: string): boolean {

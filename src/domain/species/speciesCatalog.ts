@@ -1,4 +1,5 @@
 import type { Language } from '../../i18n/messages';
+import { cacheResults } from '../collections';
 import { toComparisonKey } from '../parsing/normalizeText';
 import collectiveNames from './collectiveNames.json';
 import everydayNames from './everydayNames.json';
@@ -73,12 +74,11 @@ function createAliasIndex(kind: SpeciesKind): Map<string, Taxon> {
 }
 
 /** Built on first use, to keep it out of start-up. */
-const aliasIndexes: Partial<Record<SpeciesKind, Map<string, Taxon>>> = {};
+const getAliasIndex = cacheResults(createAliasIndex);
 
 /** Returns the taxon that has this name. A name that is only similar gives null. */
 export function findTaxon(name: string, kind: SpeciesKind): Taxon | null {
-  aliasIndexes[kind] ??= createAliasIndex(kind);
-  return aliasIndexes[kind].get(toAliasKey(name)) ?? null;
+  return getAliasIndex(kind).get(toAliasKey(name)) ?? null;
 }
 
 /** Returns null for an unknown name, and for a name of several species. */

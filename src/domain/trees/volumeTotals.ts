@@ -1,5 +1,6 @@
-import { cacheResults } from '../collections';
+import { cacheResults, groupItems } from '../collections';
 import type { FormatContext } from '../formatContext';
+import { sumBy } from '../numbers';
 import { formatSpeciesName, getSpeciesKey } from '../species/speciesCatalog';
 import {
   createVolumeCalculator,
@@ -32,34 +33,22 @@ export function calculateVolumeTotals(
 ): VolumeTotals {
   const calculateVolume = createVolumeCalculator(methods);
   const getKey = cacheResults((name: string) => getSpeciesKey(name, 'tree'));
-  const createSum = () => ({ treeCount: 0, volumeM3: 0 });
-  const [total, fromTables, estimated] = [
-    createSum(),
-    createSum(),
-    createSum(),
-  ];
-  const speciesSums = new Map<string, VolumeSum & { species: string }>();
-  const usedTables = new Set<VolumeTable>();
-  for (const tree of trees) {
-    const { species } = tree;
-    const { volumeM3, table } = calculateVolume(tree);
-    const key = getKey(species);
-    const speciesSum = speciesSums.get(key) ?? { ...createSum(), species };
-    speciesSums.set(key, speciesSum);
-    if (table) {
-      usedTables.add(table);
-    }
-    for (const sum of [total, speciesSum, table ? fromTables : estimated]) {
-      sum.treeCount += 1;
-      sum.volumeM3 += volumeM3;
-    }
-  }
+  const volumes = trees.map(tree => ({
+    species: tree.species,
+    ...calculateVolume(tree),
+  }));
+  const sumVolumes = (group: typeof volumes): VolumeSum => ({
+    treeCount: group.length,
+    volumeM3: sumBy(group, ({ volumeM3 }) => volumeM3),
+  });
   return {
-    total,
-    fromTables,
-    estimated,
-    bySpecies: [...speciesSums.values()],
-    usedTables: [...usedTables],
+    total: sumVolumes(volumes),
+    fromTables: sumVolumes(volumes.filter(({ table }) => table)),
+    estimated: sumVolumes(volumes.filter(({ table }) => !table)),
+    bySpecies: groupItems(volumes, ({ species }) => getKey(species)).map(
+      group => ({ ...sumVolumes(group), species: group[0].species }),
+    ),
+    usedTables: [...new Set(volumes.flatMap(({ table }) => table ?? []))],
     formFactor: methods.formFactor,
   };
 }
@@ -72,12 +61,12 @@ function formatSources(
   tables: readonly VolumeTable[],
   { language }: FormatContext,
 ): string {
-  return [...new Set(tables.map(({ source }) => source))]
-    .map(source => {
-      const speciesNames = tables
-        .filter(table => table.source === source)
-        .map(({ species }) => formatSpeciesName(species, 'tree', language));
-      return `${source} (${speciesNames.join(', ')})`;
+  return groupItems(tables, ({ source }) => source)
+    .map(group => {
+      const speciesNames = group.map(({ species }) =>
+        formatSpeciesName(species, 'tree', language),
+      );
+      return `${group[0].source} (${speciesNames.join(', ')})`;
     })
     .join('; ');
 }

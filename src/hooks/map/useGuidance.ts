@@ -2,7 +2,7 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import type { Coordinates } from '../../domain/location/location';
-import { getPinLocation, type GuidanceTarget } from '../../domain/map/guidance';
+import { getPinLocation } from '../../domain/map/guidance';
 import { loadValidRecord } from '../../repositories/records/recordRepository';
 import { GUIDANCE_TARGET_ENTRY } from '../../repositories/settings/deviceStateRepository';
 import { useDeviceState } from '../settings/useDeviceState';
@@ -46,7 +46,7 @@ export function useGuidance() {
     /** Undefined while it loads. */
     target,
     record,
-    startGuidance: (newTarget: GuidanceTarget) => setStoredTarget(newTarget),
+    startGuidance: setStoredTarget,
     stopGuidance,
   };
 }

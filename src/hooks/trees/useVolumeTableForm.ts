@@ -54,8 +54,8 @@ export function useVolumeTableForm({
   const { id } = input;
   const savedTable = tables.find(other => other.id === id);
   const otherDrafts = drafts.filter(other => other.id !== id);
-  const [isResumed] = useState(otherDrafts.length < drafts.length);
-  const [hasDraft, setHasDraft] = useState(isResumed);
+  const hasDraft = otherDrafts.length < drafts.length;
+  const [isResumed] = useState(hasDraft);
   const saveAction = useAction(saveVolumeTable);
   const deleteAction = useUndoableAction(deleteVolumeTable, () =>
     t('volume.deleted'),
@@ -105,7 +105,6 @@ export function useVolumeTableForm({
     changeInput(changes: Partial<VolumeTableInput>) {
       const draft = { ...input, ...changes };
       setInput(draft);
-      setHasDraft(true);
       onDraftsChange([...otherDrafts, draft]);
     },
     /** onInvalid receives the key of the first input that has an error. */

@@ -10,33 +10,8 @@ export interface CaptionProps {
   onCaptionChange(caption: string): void;
 }
 
-/** Holds the text itself, because a Sheet receives new props one render late. */
-function CaptionInput({
-  caption,
-  onCaptionChange,
-  onSubmit,
-}: CaptionProps & { onSubmit(): void }) {
-  const { t } = useFormatContext();
-  const [text, setText] = useState(caption);
-  return (
-    <TextField
-      name="caption"
-      label={t('photos.captionLabel')}
-      hint={t('photos.captionHint')}
-      value={text}
-      onChange={newText => {
-        setText(newText);
-        onCaptionChange(newText);
-      }}
-      maxLength={MAX_CAPTION_LENGTH}
-      autoFocus
-      onSubmitEditing={onSubmit}
-    />
-  );
-}
-
 /** Opens a sheet for the optional caption of the stamp. */
-export function CaptionButton(captionProps: CaptionProps) {
+export function CaptionButton({ caption, onCaptionChange }: CaptionProps) {
   const { t } = useFormatContext();
   const [isOpen, setIsOpen] = useState(false);
   const closeSheet = () => setIsOpen(false);
@@ -44,7 +19,7 @@ export function CaptionButton(captionProps: CaptionProps) {
     <>
       <IconButton
         icon="text-outline"
-        color={captionProps.caption ? 'accent' : 'text'}
+        color={caption ? 'accent' : 'text'}
         accessibilityLabel={t('photos.caption')}
         onPress={() => setIsOpen(true)}
         testID="camera-caption"
@@ -55,7 +30,16 @@ export function CaptionButton(captionProps: CaptionProps) {
           onClose={closeSheet}
           doneTestID="caption-done"
         >
-          <CaptionInput {...captionProps} onSubmit={closeSheet} />
+          <TextField
+            name="caption"
+            label={t('photos.captionLabel')}
+            hint={t('photos.captionHint')}
+            value={caption}
+            onChange={onCaptionChange}
+            maxLength={MAX_CAPTION_LENGTH}
+            autoFocus
+            onSubmitEditing={closeSheet}
+          />
         </DoneSheet>
       )}
     </>

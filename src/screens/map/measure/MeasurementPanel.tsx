@@ -3,13 +3,13 @@ import { MapPanel } from '../../../components/map/MapBadge';
 import { AppText } from '../../../components/ui/AppText';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Fill } from '../../../components/ui/Layout';
-import { useDialog } from '../../../context/DialogContext';
 import { useFormatContext } from '../../../context/PreferencesContext';
 import { formatMeasuredValue } from '../../../domain/map/describeMeasurement';
 import {
   isSelfIntersecting,
   type Measurement,
 } from '../../../domain/map/measurement';
+import { useDeleteQuestion } from '../../../hooks/ui/useDestructiveQuestions';
 
 export interface MeasurementProps {
   measurement: Measurement;
@@ -21,7 +21,7 @@ export interface MeasurementProps {
 export function MeasurementPanel({ measurement, onChange }: MeasurementProps) {
   const context = useFormatContext();
   const { t } = context;
-  const showDialog = useDialog();
+  const confirmAndDelete = useDeleteQuestion();
   const { kind, points } = measurement;
   const pointCount = points.length;
   // The intersection test is quadratic in pointCount.
@@ -33,19 +33,14 @@ export function MeasurementPanel({ measurement, onChange }: MeasurementProps) {
     };
   }, [measurement, context]);
 
-  async function confirmAndDiscard() {
-    const isConfirmed =
-      pointCount === 0 ||
-      (await showDialog({
-        title: t('mapTools.discardTitle'),
-        message: t('mapTools.discardMessage', { count: pointCount }),
-        confirmLabel: t('mapTools.discard'),
-        isDestructive: true,
-      })) === 'confirm';
-    if (isConfirmed) {
-      onChange(null);
-    }
-  }
+  const discardMeasurement = () => onChange(null);
+  const confirmAndDiscard = () =>
+    confirmAndDelete({
+      title: t('mapTools.discardTitle'),
+      message: t('mapTools.discardMessage', { count: pointCount }),
+      confirmLabel: t('mapTools.discard'),
+      onDelete: discardMeasurement,
+    });
 
   const progressText =
     pointCount === 0
@@ -75,7 +70,7 @@ export function MeasurementPanel({ measurement, onChange }: MeasurementProps) {
       <IconButton
         icon="close"
         accessibilityLabel={t('mapTools.discard')}
-        onPress={confirmAndDiscard}
+        onPress={pointCount > 0 ? confirmAndDiscard : discardMeasurement}
         testID="measure-discard"
       />
     </MapPanel>
