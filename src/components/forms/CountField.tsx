@@ -1,8 +1,9 @@
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormatContext } from '../../context/PreferencesContext';
 import { stepCount } from '../../domain/fields/numberCodecs';
 import { radius, sizes, typography } from '../../theme/tokens';
 import { createStyleHook } from '../../theme/usePalette';
+import { AppTextInput } from '../ui/AppTextInput';
 import { IconButton } from '../ui/IconButton';
 import { Fill } from '../ui/Layout';
 import { FieldFrame, useInputBoxStyle } from './FieldFrame';
@@ -37,7 +38,7 @@ export function CountField({
           testID={`field-${name}-decrement`}
         />
         <Fill>
-          <TextInput
+          <AppTextInput
             aria-label={label}
             inputMode="numeric"
             selectTextOnFocus

@@ -1,20 +1,14 @@
-import type { PropsWithChildren, Ref } from 'react';
-import { Platform, TextInput, View, type TextInputProps } from 'react-native';
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
 import { spacing, typography } from '../../theme/tokens';
-import { createStyleHook, usePalette } from '../../theme/usePalette';
+import { createStyleHook } from '../../theme/usePalette';
+import { AppTextInput, type AppTextInputProps } from '../ui/AppTextInput';
 import { FieldFrame, useInputBoxStyle, type FieldProps } from './FieldFrame';
-
-/**
- * Autocorrect rewrites local names of places, people and species, so no input asks for it.
- * On Android `false` also sets NO_SUGGESTIONS, which can turn off Gujarati transliteration.
- */
-export const AUTO_CORRECT = Platform.OS === 'android' ? undefined : false;
 
 export interface TextFieldProps
   extends
     FieldProps<string>,
-    Omit<TextInputProps, 'value' | 'onChange' | 'style'> {
-  ref?: Ref<TextInput>;
+    Omit<AppTextInputProps, 'value' | 'onChange' | 'style'> {
   /** Puts children beside the input, where they add no height. */
   hasInlineChildren?: boolean;
 }
@@ -32,15 +26,12 @@ export function TextField({
   ...inputProps
 }: PropsWithChildren<TextFieldProps>) {
   const styles = useStyles();
-  const colors = usePalette();
   const boxStyle = useInputBoxStyle(error);
   return (
     <FieldFrame {...{ name, label, isRequired, hint, error }}>
       <View style={[styles.content, hasInlineChildren && styles.inlineContent]}>
-        <TextInput
+        <AppTextInput
           aria-label={label}
-          autoCorrect={AUTO_CORRECT}
-          placeholderTextColor={colors.mutedText}
           testID={`field-${name}`}
           {...inputProps}
           onChangeText={onChange}

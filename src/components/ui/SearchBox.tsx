@@ -1,8 +1,7 @@
-import { TextInput } from 'react-native';
 import { useFormatContext } from '../../context/PreferencesContext';
 import { radius, sizes, spacing, typography } from '../../theme/tokens';
-import { createStyleHook, usePalette } from '../../theme/usePalette';
-import { AUTO_CORRECT } from '../forms/TextField';
+import { createStyleHook } from '../../theme/usePalette';
+import { AppTextInput } from './AppTextInput';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
@@ -15,19 +14,16 @@ interface SearchBoxProps {
 
 export function SearchBox({ value, onChange, testID }: SearchBoxProps) {
   const styles = useStyles();
-  const colors = usePalette();
   const { t } = useFormatContext();
   return (
     <Row style={styles.box}>
       <Icon name="search-outline" color="mutedText" size={sizes.iconSmall} />
-      <TextInput
+      <AppTextInput
         value={value}
         onChangeText={onChange}
         aria-label={t('records.search')}
         placeholder={t('records.search')}
-        placeholderTextColor={colors.mutedText}
         autoCapitalize="none"
-        autoCorrect={AUTO_CORRECT}
         returnKeyType="search"
         style={styles.input}
         testID={testID}

@@ -1,11 +1,14 @@
-import type { ComponentPropsWithRef } from 'react';
 import { useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   FieldError,
   useInputBoxStyle,
 } from '../../components/forms/FieldFrame';
 import { AppText, MutedText } from '../../components/ui/AppText';
+import {
+  AppTextInput,
+  type AppTextInputProps,
+} from '../../components/ui/AppTextInput';
 import { Button } from '../../components/ui/Button';
 import { IconButton } from '../../components/ui/IconButton';
 import { Column } from '../../components/ui/Layout';
@@ -32,10 +35,10 @@ interface GirthClassRowsProps {
 function Cell({
   error,
   ...inputProps
-}: ComponentPropsWithRef<typeof TextInput> & { error?: string }) {
+}: AppTextInputProps & { error?: string }) {
   const { text: color } = usePalette();
   return (
-    <TextInput
+    <AppTextInput
       {...inputProps}
       inputMode="decimal"
       style={[useInputBoxStyle(error), styles.column, styles.input, { color }]}
