@@ -78,3 +78,11 @@ it('saves a marked point after its sheet was closed and the app restarted', asyn
   await expectView('overlay-row');
   expect(await screen.findByText('Waterhole')).toBeOnTheScreen();
 });
+
+it('asks before it drops typed coordinates', async () => {
+  await renderApp();
+  await pressViews('open-map', 'map-go-to');
+  await typeText('field-coordinates', '21.12');
+  await pressViews('sheet-close', 'dialog-cancel');
+  expect(await findView('field-coordinates')).toHaveDisplayValue('21.12');
+});

@@ -19,6 +19,7 @@ export function GoToSheet({ crosshair, onSubmit, onClose }: GoToSheetProps) {
   return (
     <ScrollSheet
       title={t('map.goTo')}
+      hasUnsavedInput={result !== null}
       onClose={onClose}
       footer={
         <FooterButton
