@@ -1,5 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { TallyLink } from '../../components/trees/TallyLinks';
@@ -14,6 +12,7 @@ import { useFormatContext } from '../../context/PreferencesContext';
 import { useServices } from '../../context/ServicesContext';
 import { searchTallies } from '../../domain/trees/searchTallies';
 import { createEmptyTally, type Tally } from '../../domain/trees/tally';
+import { useFocusedQuery } from '../../hooks/useFocusedQuery';
 import type { RouteProps } from '../../navigation/routes';
 import { listTallies } from '../../repositories/trees/tallyRepository';
 import { HeadingSheet } from './HeadingSheet';
@@ -23,11 +22,9 @@ export function TallyListScreen({ navigation }: RouteProps<'TallyList'>) {
   const { database } = useServices();
   const [searchText, setSearchText] = useState('');
   const [newTallyId, setNewTallyId] = useState<string | null>(null);
-  const talliesQuery = useQuery({
+  const talliesQuery = useFocusedQuery({
     queryKey: ['tallies'],
     queryFn: () => listTallies(database),
-    // A covered list reloads once when it is shown again, not after each tree.
-    enabled: useIsFocused(),
   });
 
   function renderTallies(tallies: readonly Tally[]) {

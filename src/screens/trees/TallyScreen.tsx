@@ -1,5 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { RecordCardList } from '../../components/records/RecordCardList';
 import { ReportSheet } from '../../components/reports/ReportSheet';
@@ -19,6 +17,7 @@ import {
 import { useRecordSelection } from '../../hooks/records/useRecordSelection';
 import { useUndoableAction } from '../../hooks/storage/useUndoableAction';
 import { useScreenCloser } from '../../hooks/ui/useScreenCloser';
+import { useFocusedQuery } from '../../hooks/useFocusedQuery';
 import type { RouteProps } from '../../navigation/routes';
 import { loadTallyDetails } from '../../repositories/trees/tallyRepository';
 import { deleteTally } from '../../usecases/trees/changeTally';
@@ -32,11 +31,9 @@ export function TallyScreen({ route, navigation }: RouteProps<'Tally'>) {
   const { database } = useServices();
   const closeScreen = useScreenCloser();
   const [isPrinting, setIsPrinting] = useState(false);
-  const detailsQuery = useQuery({
+  const detailsQuery = useFocusedQuery({
     queryKey: ['tallyDetails', tallyId],
     queryFn: () => loadTallyDetails(database, tallyId),
-    // The totals read every tree, so they wait while the form above this screen adds more.
-    enabled: useIsFocused(),
   });
   const filter = { type: 'tree', tallyId } as const;
   const pagesQuery = useRecordPages(filter);
