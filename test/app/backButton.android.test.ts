@@ -3,6 +3,8 @@ import { insertSampleRecords } from '../../dev/sampleData/insertSampleRecords';
 import { setUpFakeDrive } from '../backup/setUpFakeDrive';
 import { createTestArchive, populateUserData } from '../support/backupFixtures';
 import { openTestServices } from '../support/openTestServices';
+import { TEST_DATE_TIME, TEST_LOCATION } from '../support/recordFixtures';
+import { insertTestRecords } from '../support/reportFixtures';
 import {
   expectNoView,
   expectView,
@@ -52,6 +54,31 @@ it('cancels a dialog and keeps the sheet below it', async () => {
   await pressBackButton();
   await expectNoView('dialog');
   await expectView('overlay-row');
+});
+
+it('closes a screen that covers an open sheet, and keeps the sheet', async () => {
+  await renderApp(services =>
+    insertTestRecords(services, 'rescue', [
+      {
+        events: [
+          {
+            kind: 'released',
+            dateTime: TEST_DATE_TIME,
+            location: TEST_LOCATION,
+          },
+        ],
+      },
+    ]),
+  );
+  await pressViews(
+    'recent-record',
+    'step-released',
+    'releaseLocation-line',
+    'releaseLocation-pick-on-map',
+  );
+  await expectView('map-use-point');
+  await pressBackButton();
+  await expectView('event-save');
 });
 
 it('keeps the profile popup of the first launch open', async () => {

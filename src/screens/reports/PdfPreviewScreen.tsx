@@ -13,7 +13,6 @@ import { useFormatContext } from '../../context/PreferencesContext';
 import { useServices } from '../../context/ServicesContext';
 import { toAppError, type AppError } from '../../domain/errors';
 import { useRevision } from '../../hooks/reports/useReportTask';
-import { useBackButton } from '../../hooks/ui/useBackButton';
 import type { RouteProps } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens';
 import { createStyleHook } from '../../theme/usePalette';
@@ -75,8 +74,6 @@ export function PdfPreviewScreen({
     }
   }, [isOutdated, navigation]);
 
-  // Otherwise a sheet that is open on the screen below would take the press.
-  useBackButton(navigation.goBack);
   usePreventRemove(isLoading, ({ data }) => setPendingExit(data.action));
   useEffect(() => {
     if (pendingExit && !isLoading) {
