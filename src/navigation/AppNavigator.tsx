@@ -86,6 +86,8 @@ export function AppNavigator() {
             screenOptions={{
               headerShown: false,
               animation: isMotionReduced ? 'none' : 'default',
+              // From iOS 26 a drag anywhere goes back, and so competes with the map and the photos.
+              fullScreenGestureEnabled: false,
             }}
             layout={renderNavigatorLayout}
             screenLayout={renderScreenLayout}

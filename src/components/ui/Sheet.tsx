@@ -1,4 +1,7 @@
+import { NavigationContext } from '@react-navigation/native';
 import {
+  useContext,
+  useEffect,
   useId,
   useLayoutEffect,
   type PropsWithChildren,
@@ -85,6 +88,7 @@ function SheetLayer({ hasUnsavedInput, onClose, ...props }: SheetProps) {
   const styles = useStyles();
   const acceptPress = usePressGuard();
   const confirmDiscard = useDiscardQuestion();
+  const navigation = useContext(NavigationContext);
 
   async function closeSheet() {
     if (!hasUnsavedInput || (await confirmDiscard())) {
@@ -93,6 +97,13 @@ function SheetLayer({ hasUnsavedInput, onClose, ...props }: SheetProps) {
   }
 
   useBackButton(closeSheet);
+  // The back swipe of iOS would close the whole screen without a question.
+  useEffect(() => {
+    if (hasUnsavedInput) {
+      navigation?.setOptions({ gestureEnabled: false });
+      return () => navigation?.setOptions({ gestureEnabled: true });
+    }
+  }, [hasUnsavedInput, navigation]);
   return (
     <View
       role="dialog"
