@@ -55,7 +55,7 @@ export function CoordinatesInput({
       }
     >
       {point && (
-        <View aria-live="polite">
+        <View aria-live="polite" collapsable={false}>
           <MutedText>{t('location.understood')}</MutedText>
           <AppText
             selectable

@@ -25,7 +25,8 @@ export function ReportStatus({
   testID,
 }: ReportStatusProps) {
   return (
-    <Row gap="sm" style={styles.row} aria-live="polite">
+    // A phone flattens a view that has only aria-live, which drops the live region.
+    <Row gap="sm" style={styles.row} aria-live="polite" collapsable={false}>
       <Icon name={icon} color={color} />
       <Fill>
         <AppText variant="smallStrong" testID={testID}>
