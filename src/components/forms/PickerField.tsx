@@ -32,7 +32,8 @@ export function PickerField<Value extends string>({
       <View style={[boxStyle, styles.box]}>
         <Picker
           selectedValue={value}
-          onValueChange={selectedValue => onChange(selectedValue)}
+          // Android also reports a tap on the selected option.
+          onValueChange={newValue => newValue !== value && onChange(newValue)}
           accessibilityLabel={frameProps.label}
           mode="dropdown"
           dropdownIconColor={colors.mutedText}
