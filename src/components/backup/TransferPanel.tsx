@@ -4,6 +4,7 @@ import type { QuestionProps } from '../../context/BackupTaskContext';
 import { useFormatContext } from '../../context/PreferencesContext';
 import { describePosting } from '../../domain/backup/describeMerge';
 import { isTransferDateValid } from '../../domain/backup/merge';
+import { runAfterNativeMount } from '../../hooks/ui/runAfterNativeMount';
 import { ChipsField } from '../forms/ChipsField';
 import { DateTimeField } from '../forms/DateFields';
 import { AppText, MutedText } from '../ui/AppText';
@@ -61,7 +62,9 @@ export function TransferPanel({
     >
       <ScrollBody
         ref={scrollRef}
-        onContentSizeChange={() => error && scrollRef.current?.scrollToEnd()}
+        onContentSizeChange={() =>
+          error && runAfterNativeMount(() => scrollRef.current?.scrollToEnd())
+        }
       >
         {SIDES.map(side => {
           const posting = histories[side].at(

@@ -1,5 +1,6 @@
 import { useRef, useState, type PropsWithChildren } from 'react';
 import { Animated, ScrollView, View } from 'react-native';
+import { runAfterNativeMount } from '../../hooks/ui/runAfterNativeMount';
 import { useLayoutSize } from '../../hooks/ui/useLayoutSize';
 import { radius, sizes, spacing } from '../../theme/tokens';
 import { createStyleHook } from '../../theme/usePalette';
@@ -35,7 +36,9 @@ export function ScrollStrip({
         }
         onContentSizeChange={width => {
           setContentWidth(width);
-          scrollRef.current?.scrollTo({ x: initialOffset, animated: false });
+          runAfterNativeMount(() =>
+            scrollRef.current?.scrollTo({ x: initialOffset, animated: false }),
+          );
         }}
       >
         {children}

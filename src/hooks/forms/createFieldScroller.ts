@@ -7,8 +7,7 @@ import type {
   View,
 } from 'react-native';
 import { spacing } from '../../theme/tokens';
-
-const SCROLL_EVENT_INTERVAL_MS = 100;
+import { runAfterNativeMount } from '../ui/runAfterNativeMount';
 
 /** Scrolls a form to one of its fields. contentRef wraps all content of the scroll view. */
 export function createFieldScroller() {
@@ -20,7 +19,9 @@ export function createFieldScroller() {
   function scrollIfHidden(top: number, height: number) {
     const bottom = top + height + spacing.lg;
     if (top < viewport.top || bottom > viewport.top + viewport.height) {
-      scrollRef.current?.scrollTo({ y: top, animated: false });
+      runAfterNativeMount(() =>
+        scrollRef.current?.scrollTo({ y: top, animated: false }),
+      );
     }
   }
 
@@ -28,7 +29,6 @@ export function createFieldScroller() {
     contentRef,
     scrollProps: {
       ref: scrollRef,
-      scrollEventThrottle: SCROLL_EVENT_INTERVAL_MS,
       onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
         viewport.top = nativeEvent.contentOffset.y;
       },

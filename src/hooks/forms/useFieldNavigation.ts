@@ -12,6 +12,7 @@ function createFieldNavigation(t: TFunction) {
   const inputs = new Map<string, TextInput | null>();
   const activeNameStore = createStore('');
   const [nextLabel, doneLabel] = [t('form.next'), t('common.done')];
+  let hasLayout = false;
 
   /** Focuses the text input of name. Any other field is shown with the keyboard closed. */
   function moveToField(name = '') {
@@ -33,6 +34,7 @@ function createFieldNavigation(t: TFunction) {
     scrollProps: {
       ...scroller.scrollProps,
       onLayout(event: LayoutChangeEvent) {
+        hasLayout = true;
         scroller.scrollProps.onLayout(event);
         const activeName = activeNameStore.getValue();
         if (inputs.get(activeName)?.isFocused()) {
@@ -55,6 +57,19 @@ function createFieldNavigation(t: TFunction) {
         inputAccessoryViewButtonLabel: hasNextInput ? nextLabel : doneLabel,
       } as const;
     },
+    /**
+     * Returns further props for an input that takes the focus when it mounts. Android focuses it
+     * before it has a position, and an open keyboard then causes no onLayout.
+     */
+    getAutoFocusProps: (name: string) => ({
+      autoFocus: true,
+      onFocus() {
+        activeNameStore.setValue(name);
+        if (hasLayout) {
+          scroller.revealField(name);
+        }
+      },
+    }),
   };
 }
 

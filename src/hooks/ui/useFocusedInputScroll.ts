@@ -6,8 +6,10 @@ import {
   type View,
 } from 'react-native';
 import { spacing } from '../../theme/tokens';
+import { runAfterNativeMount } from './runAfterNativeMount';
 import { useKeyboardInset } from './useKeyboardInset';
 
+/** With a longer scrollEventThrottle, Android can drop the last event of a scroll. */
 const FRAME_DURATION_MS = 16;
 
 export type ScrollProps = ScrollViewProps & { ref?: Ref<ScrollView> };
@@ -27,7 +29,9 @@ export function useFocusedInputScroll(props: ScrollProps): ScrollProps {
       (_left, top, _width, height) => {
         const minOffset = top + height + spacing.lg - viewportHeight;
         if (offsetRef.current < minOffset) {
-          scrollRef.current?.scrollTo({ y: minOffset, animated: false });
+          runAfterNativeMount(() =>
+            scrollRef.current?.scrollTo({ y: minOffset, animated: false }),
+          );
         }
       },
     );

@@ -1,4 +1,3 @@
-import { useEffect, useEffectEvent } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ChipLine } from '../../components/forms/ChipsField';
 import { Heading } from '../../components/ui/AppText';
@@ -46,9 +45,8 @@ export function LineHeading({ form, lineIndex, onRemove }: LineHeadingProps) {
 /** The owner of a later line. While empty, it offers the owners of the lines above. */
 export function OwnerField({
   lineIndex,
-  isNew,
   ...props
-}: RecordFieldProps & { lineIndex: number; isNew: boolean }) {
+}: RecordFieldProps & { lineIndex: number }) {
   const { form, fieldNavigation } = props;
   const { name } = props.field;
   const ownerNames = useWatch({
@@ -67,13 +65,6 @@ export function OwnerField({
     },
     testID: 'shortcut-ownerName',
   }));
-
-  const focusInput = useEffectEvent(
-    () => isNew && fieldNavigation.moveToField(name),
-  );
-  useEffect(() => {
-    focusInput();
-  }, []);
 
   return (
     <RecordField {...props}>

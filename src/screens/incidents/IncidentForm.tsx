@@ -87,7 +87,7 @@ function LoadedIncidentForm({
             <OwnerField
               {...props}
               lineIndex={lineIndex}
-              isNew={claimIds[lineIndex] === newLineId}
+              autoFocus={claimIds[lineIndex] === newLineId}
             />
           )
         );

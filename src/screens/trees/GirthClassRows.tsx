@@ -91,7 +91,8 @@ export function GirthClassRows({
                 aria-label={[rowNumber, t(`volume.${name}`, { unit })].join(
                   '. ',
                 )}
-                autoFocus={key === autoFocusKey}
+                {...(key === autoFocusKey &&
+                  fieldNavigation.getAutoFocusProps(key))}
                 error={errors[key]}
                 value={input[name]}
                 onChangeText={text =>

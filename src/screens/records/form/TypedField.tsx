@@ -60,7 +60,7 @@ export function TypedField({
     ...fieldProps,
     ref,
     onFocus,
-    autoFocus,
+    ...(autoFocus && fieldNavigation.getAutoFocusProps(name)),
     children,
     hasInlineChildren:
       placement === 'wide' && !isActive && fieldProps.value === '',

@@ -18,6 +18,7 @@ import type { RecordType } from '../../../domain/records/record';
 import type { TaskControls } from '../../../domain/tasks/task';
 import { useUndoOffer } from '../../../hooks/storage/useUndoableAction';
 import { useTaskRunner } from '../../../hooks/tasks/useTaskRunner';
+import { runAfterNativeMount } from '../../../hooks/ui/runAfterNativeMount';
 import {
   changeRecords,
   type BulkChangeResult,
@@ -124,7 +125,8 @@ export function ChangeSheet({
         ref={scrollRef}
         // The field with the issue is always the last.
         onContentSizeChange={() =>
-          isSubmitted && scrollRef.current?.scrollToEnd()
+          isSubmitted &&
+          runAfterNativeMount(() => scrollRef.current?.scrollToEnd())
         }
       >
         <ChipsField
