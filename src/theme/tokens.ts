@@ -29,6 +29,12 @@ export const sizes = {
   thumbnail: 56,
 } as const;
 
+/**
+ * The maxWidth of a view that may have flexGrow. At '100%', a rounding error on a screen of
+ * fractional width exceeds the limit, and Yoga then leaves the view at the width of its content.
+ */
+export const MAX_GROWN_WIDTH = '100.01%';
+
 /** Line heights are about 1.45 times the size, so Gujarati vowel signs are not clipped. */
 export const typography = {
   caption: { fontSize: 12, lineHeight: 18 },

@@ -8,7 +8,7 @@ import {
   deleteDriveAccount,
   loadDriveAccount,
 } from '../../repositories/backup/driveAccountRepository';
-import { spacing } from '../../theme/tokens';
+import { MAX_GROWN_WIDTH, spacing } from '../../theme/tokens';
 import { AppText, MutedText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: spacing.gap,
   },
-  texts: { flexGrow: 1, maxWidth: '100%' },
+  texts: { flexGrow: 1, maxWidth: MAX_GROWN_WIDTH },
 });

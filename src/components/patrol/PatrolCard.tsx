@@ -15,7 +15,7 @@ import { usePatrol, usePatrolNotification } from '../../hooks/patrol/usePatrol';
 import { useCurrentTimeMs } from '../../hooks/ui/useCurrentTimeMs';
 import { useNotices } from '../../hooks/ui/useNotices';
 import { useAction } from '../../hooks/useAction';
-import { sizes, spacing } from '../../theme/tokens';
+import { MAX_GROWN_WIDTH, sizes, spacing } from '../../theme/tokens';
 import { createStyleHook } from '../../theme/usePalette';
 import { endPatrol } from '../../usecases/patrol/endPatrol';
 import { AppText, Heading, MutedText } from '../ui/AppText';
@@ -174,6 +174,6 @@ const useStyles = createStyleHook(colors => ({
   heading: { minHeight: sizes.touchTarget },
   title: { flex: 1 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  figure: { flexGrow: 1, maxWidth: '100%' },
+  figure: { flexGrow: 1, maxWidth: MAX_GROWN_WIDTH },
   button: { flexGrow: 1 },
 }));

@@ -1,6 +1,6 @@
 import { ActivityIndicator } from 'react-native';
 import { useFormatContext } from '../../context/PreferencesContext';
-import { radius, sizes, spacing } from '../../theme/tokens';
+import { MAX_GROWN_WIDTH, radius, sizes, spacing } from '../../theme/tokens';
 import { createStyleHook, usePalette } from '../../theme/usePalette';
 import { AppText } from './AppText';
 import { ErrorBanner } from './Banner';
@@ -125,7 +125,7 @@ const useStyles = createStyleHook(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    maxWidth: '100%',
+    maxWidth: MAX_GROWN_WIDTH,
     paddingHorizontal: spacing.gap,
     paddingVertical: spacing.xs,
     borderRadius: radius.md,

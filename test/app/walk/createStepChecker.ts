@@ -10,6 +10,7 @@ import {
   assertNoError,
   assertNoUnreferencedFile,
   assertScreenMatchesTables,
+  assertViewsCanGrow,
 } from './invariants';
 import { readScreen } from './readScreen';
 
@@ -39,6 +40,7 @@ export async function createStepChecker(phone) {
     const previousTables = tables;
     tables = await readUserTables(phone.database);
     assertNoError(phone, screenState);
+    assertViewsCanGrow(screenState);
     assertScreenMatchesTables(screenState, tables);
     await assertConsistentTables(phone, tables);
     if (descriptions.at(-1) === 'restart') {

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { RECORD_TABLES } from '../../../src/domain/backup/archiveLayout';
 import { isCancellation } from '../../../src/services/tasks/cancellation';
 import { throwConsoleError } from '../../setup';
@@ -46,6 +47,15 @@ export function assertNoError(phone, { views, findViews }) {
     ),
   );
   expect(brokenTexts).toEqual([]);
+}
+
+/** A growing view needs MAX_GROWN_WIDTH. Chromium does not show the fault. */
+export function assertViewsCanGrow({ views }) {
+  const limitedViews = views.filter(({ props }) => {
+    const { flex, flexGrow, maxWidth } = StyleSheet.flatten(props.style) ?? {};
+    return (flexGrow ?? flex) > 0 && maxWidth === '100%';
+  });
+  expect(limitedViews.map(getText)).toEqual([]);
 }
 
 /** Holds once the app is idle. */
