@@ -102,7 +102,8 @@ const useStyles = createStyleHook(colors => ({
   plot: { borderBottomWidth: sizes.border, borderColor: colors.inputBorder },
   bars: { flexDirection: 'row' },
   target: {
-    flex: 1,
+    // With `flex: 1`, Yoga adds a button's minWidth to its share, and an amount of 0 is no button.
+    width: '50%',
     justifyContent: 'flex-end',
     paddingHorizontal: sizes.border,
   },
