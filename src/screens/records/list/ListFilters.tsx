@@ -10,6 +10,7 @@ import { formatFieldMatch } from '../../../domain/records/fieldMatch';
 import { getDefinition, type RecordType } from '../../../domain/records/record';
 import type { DateRange, Period } from '../../../domain/time/dateRange';
 import { formatDateRange } from '../../../domain/time/formatDate';
+import { useKeyboardInset } from '../../../hooks/ui/useKeyboardInset';
 import type { RouteParameters } from '../../../navigation/routes';
 import { spacing } from '../../../theme/tokens';
 
@@ -45,6 +46,8 @@ export function ListFilters({
   ]);
   const fixedRange = typeof period === 'object' ? period : undefined;
   const changePeriod = (value?: Period) => onChange({ period: value });
+  // Above the keyboard, the pills would take the height of the first match.
+  const isSearching = useKeyboardInset() > 0 && searchText !== '';
 
   return (
     <View style={styles.filters}>
@@ -55,58 +58,62 @@ export function ListFilters({
           testID="record-search"
         />
       </View>
-      {/* The key scrolls the row back to a new pill. */}
-      <ScrollRow key={JSON.stringify([fieldMatch, fixedRange])}>
-        {subset && (
-          <Chip
-            isRemovable
-            label={subset.label}
-            color={recordType}
-            onPress={() => onChange({ subset: undefined })}
-            testID="filter-remove-subset"
-          />
-        )}
-        {fieldMatch && (
-          <Chip
-            isRemovable
-            label={formatFieldMatch(recordType, fieldMatch, context)}
-            color={recordType}
-            onPress={() => onChange({ fieldMatch: undefined })}
-            testID="filter-remove-value"
-          />
-        )}
-        {fixedRange && (
-          <Chip
-            isRemovable
-            label={formatDateRange(fixedRange, language)}
-            onPress={changePeriod}
-            testID="filter-remove-dates"
-          />
-        )}
-        <DateRangeChips
-          value={period}
-          onChange={changePeriod}
-          onEdit={setEditedRange}
-        />
-      </ScrollRow>
-      {statusOptions.length > 0 && (
-        <ScrollRow>
-          {statusOptions.map(status => (
-            <Chip
-              key={status}
-              label={t(`options.${status}`)}
-              color={recordType}
-              selectionRole="checkbox"
-              isSelected={statuses.includes(status)}
-              onPress={() =>
-                onChange({
-                  statuses: toggleOption(statusOptions, statuses, status),
-                })
-              }
-              testID={`filter-${status}`}
+      {!isSearching && (
+        <>
+          {/* The key scrolls the row back to a new pill. */}
+          <ScrollRow key={JSON.stringify([fieldMatch, fixedRange])}>
+            {subset && (
+              <Chip
+                isRemovable
+                label={subset.label}
+                color={recordType}
+                onPress={() => onChange({ subset: undefined })}
+                testID="filter-remove-subset"
+              />
+            )}
+            {fieldMatch && (
+              <Chip
+                isRemovable
+                label={formatFieldMatch(recordType, fieldMatch, context)}
+                color={recordType}
+                onPress={() => onChange({ fieldMatch: undefined })}
+                testID="filter-remove-value"
+              />
+            )}
+            {fixedRange && (
+              <Chip
+                isRemovable
+                label={formatDateRange(fixedRange, language)}
+                onPress={changePeriod}
+                testID="filter-remove-dates"
+              />
+            )}
+            <DateRangeChips
+              value={period}
+              onChange={changePeriod}
+              onEdit={setEditedRange}
             />
-          ))}
-        </ScrollRow>
+          </ScrollRow>
+          {statusOptions.length > 0 && (
+            <ScrollRow>
+              {statusOptions.map(status => (
+                <Chip
+                  key={status}
+                  label={t(`options.${status}`)}
+                  color={recordType}
+                  selectionRole="checkbox"
+                  isSelected={statuses.includes(status)}
+                  onPress={() =>
+                    onChange({
+                      statuses: toggleOption(statusOptions, statuses, status),
+                    })
+                  }
+                  testID={`filter-${status}`}
+                />
+              ))}
+            </ScrollRow>
+          )}
+        </>
       )}
       {editedRange && (
         <DateRangeSheet
