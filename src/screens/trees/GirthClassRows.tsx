@@ -157,9 +157,10 @@ const styles = StyleSheet.create({
     paddingRight: sizes.touchTarget + spacing.xs,
   },
   column: { flex: 1, minWidth: 0 },
+  // Not centred: on Android, a drag that starts on a centred input does not scroll the page.
   input: {
     fontSize: typography.body.fontSize,
-    paddingHorizontal: spacing.xs,
-    textAlign: 'center',
+    paddingLeft: spacing.sm,
+    paddingRight: 0,
   },
 });
