@@ -12,17 +12,26 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_ROW_COUNT = 60;
 const STEP_ROW_COUNT = 500;
 
+function parseRows(text: string, delimiter: string, rowCount: number) {
+  return Papa.parse<string[]>(text, {
+    delimiter,
+    // On Hermes, Papa's own guess reads the whole text again for each quoted cell.
+    newline: '\n',
+    preview: rowCount,
+    // The fast mode splits the whole text, whatever the preview.
+    fastMode: false,
+  });
+}
+
 /**
  * Returns the delimiter that gives the most cells in rows of one length. Papa's own guess fails
  * on title rows, which have one cell.
  */
 function findDelimiter(text: string): string {
   const scores = DELIMITERS.map(delimiter => {
-    const lengths = Papa.parse<string[]>(text, {
-      delimiter,
-      preview: SAMPLE_ROW_COUNT,
-      fastMode: false,
-    }).data.map(({ length }) => length);
+    const lengths = parseRows(text, delimiter, SAMPLE_ROW_COUNT).data.map(
+      ({ length }) => length,
+    );
     return Math.max(
       ...lengths.map(
         length =>
@@ -40,13 +49,11 @@ export function* readCsv(content: string): Steps<Sheet[]> {
   const rows: SheetRow[] = [];
   let rowNumber = 0;
   for (let offset = 0; offset < text.length;) {
-    const { data, errors, meta } = Papa.parse<string[]>(text.slice(offset), {
+    const { data, errors, meta } = parseRows(
+      text.slice(offset),
       delimiter,
-      newline: '\n',
-      preview: STEP_ROW_COUNT,
-      // The fast mode splits the whole text, whatever the preview.
-      fastMode: false,
-    });
+      STEP_ROW_COUNT,
+    );
     // An unclosed quote would swallow the following rows.
     if (errors[0]) {
       throw new AppError('registerQuotes', `CSV error ${errors[0].code}`, {

@@ -10,9 +10,12 @@ import type { PackedEntry } from '../map/zipEntries';
 import { createNumberCellFormatter } from './formatNumberCell';
 import { forEachElement, parseElement, readElementText } from './xlsxParts';
 
-/** The column, the other attributes, and either a plain value or any other content. Only that needs the XML parser. */
+/**
+ * The column, the other attributes, and either a plain value or any other content. Only that needs the XML parser.
+ * Content is matched tag by tag, because Hermes runs `[^]*?` to the end of the row for each cell.
+ */
 const CELL_PATTERN =
-  /<c(?: r="([A-Z]+)\d+")?([^>/]*)(?:><v>([^<&_]*)<\/v><\/c>|\/>|>([^]*?)<\/c>)/g;
+  /<c(?: r="([A-Z]+)\d+")?([^>/]*)(?:><v>([^<&_]*)<\/v><\/c>|\/>|>((?:[^<]*<)+?)\/c>)/g;
 
 /** What the cells of all sheets refer to. */
 interface WorkbookTables {

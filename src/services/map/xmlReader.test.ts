@@ -20,7 +20,7 @@ describe('a document that is read in parts', () => {
     (
       position,
       index,
-    ) => `<Placemark id="a>b"><name>${index}</name><open/><!-- <Folder> -->
+    ) => `<Placemark id="a>b"><name>${index}</name><open/><!-- <Folder> --><![CDATA[<Folder>]]>
       <description><![CDATA[<Placemark>]]></description>
       <Point><coordinates>${position}</coordinates></Point></Placemark>`,
   );
@@ -60,6 +60,8 @@ describe('a document that is read in parts', () => {
   it.each([
     ['a missing end', largeKml.slice(0, largeKml.indexOf('</Folder>'))],
     ['an unclosed element', largeKml.replace('1200</name>', '1200')],
+    ['an unclosed comment', largeKml.replace('</Folder>', '<!--$&')],
+    ['an unclosed CDATA section', largeKml.replace('</Folder>', '<![CDATA[$&')],
   ])('is rejected with %s', async (_, content) => {
     expect(await parseContent('trees.kml', content)).toEqual({
       ok: false,

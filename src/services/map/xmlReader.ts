@@ -2,9 +2,12 @@ import { parse, toContentString, type TNode } from 'txml/txml';
 import { cacheResults } from '../../domain/collections';
 import { AppError } from '../../domain/errors';
 
-// CDATA sections and comments are matched whole, so the markup inside them is skipped.
+/**
+ * A tag, or the start of a comment or CDATA section. It does not match their ends, because Hermes
+ * runs `[^]*?` to the end of the document for each match.
+ */
 const TAG_PATTERN =
-  /<(?:(\/?)(?:[\w.-]+:)?([^\s<>/!?]+)((?:"[^"<]*"|'[^'<]*'|[^"'<>])*>)?|!--[\s\S]*?(?:-->|$)|!\[CDATA\[[\s\S]*?(?:\]\]>|$))/g;
+  /<(?:(\/?)(?:[\w.-]+:)?([^\s<>/!?]+)((?:"[^"<]*"|'[^'<]*'|[^"'<>])*>)?|!--|!\[CDATA\[)/g;
 /** txml never returns from one of these elements when its end tag is missing. */
 const END_TAG_GUARD = '</script></style>';
 
@@ -46,11 +49,12 @@ export function createXmlReader(text: string) {
   function readTag() {
     let match: RegExpExecArray | null;
     tagPattern.lastIndex = offset;
-    do {
-      match = tagPattern.exec(source);
-      assertWellFormed(match);
-    } while (!match[2]);
-    assertWellFormed(match[3]);
+    while ((match = tagPattern.exec(source)) && !match[2]) {
+      const endText = match[0] === '<!--' ? '-->' : ']]>';
+      tagPattern.lastIndex = source.indexOf(endText, tagPattern.lastIndex);
+      assertWellFormed(tagPattern.lastIndex >= 0);
+    }
+    assertWellFormed(match?.[2] && match[3]);
     offset = tagPattern.lastIndex;
     return {
       name: match[2],
