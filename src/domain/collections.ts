@@ -55,9 +55,12 @@ export function toggleOption<Option>(
   return newSelection.length > 0 ? newSelection : undefined;
 }
 
-/** Sorts "Beat 2" before "Beat 10". */
+let labelCollator: Intl.Collator | undefined;
+
+/** Sorts "Beat 2" before "Beat 10". On Android, localeCompare builds a Java collator for each call. */
 export function compareLabels(first: string, second: string): number {
-  return first.localeCompare(second, undefined, { numeric: true });
+  labelCollator ??= new Intl.Collator(undefined, { numeric: true });
+  return labelCollator.compare(first, second);
 }
 
 /** Returns computeResult with its results cached by getKey. */
