@@ -35,6 +35,10 @@ describe.each(PLATFORMS)('in the %s bundle', platform => {
     ['beat.kml', `\uFEFF${kml}`],
     ['beat.kmz', zipSync({ 'હદ.kml': strToU8(kml) })],
     ['beat.geojson', readOverlayFixture('beat.geojson')],
+    [
+      'comments.kml',
+      kml.replace('<Placemark', `${'<!-- <Folder> -->'.repeat(1000)}$&`),
+    ],
   ])('imports and tiles %s', async (fileName, content) => {
     const { labels, polygons, lines } = await importOverlay(fileName, content);
     expect(labels.map(({ name }) => name)).toContain('સાસણ બીટ');

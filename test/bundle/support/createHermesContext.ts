@@ -23,7 +23,30 @@ const MISSING_MEMBERS = {
   'Object.getPrototypeOf(Uint8Array).prototype': 'toReversed toSorted with',
 };
 
-/** Returns a V8 context without the globals and methods that Hermes lacks. */
+const LAZY_WILDCARD_PATTERN = /\[(\^|\\s\\S)\][*+]\?/;
+const MAX_LAZY_TEXT_LENGTH = 10_000;
+
+/** Makes calls throw that V8 runs quickly and Hermes does not, so no test has to measure time. */
+function rejectSlowCalls({ RegExp: regExpClass, String: stringClass }) {
+  const { exec } = regExpClass.prototype;
+  regExpClass.prototype.exec = function (text) {
+    // See matchWidth1Loop in Hermes's lib/Regex/Executor.cpp.
+    if (
+      text?.length > MAX_LAZY_TEXT_LENGTH &&
+      LAZY_WILDCARD_PATTERN.test(this.source)
+    ) {
+      throw new Error(
+        `Hermes reads the rest of text for each match of ${this}`,
+      );
+    }
+    return exec.call(this, text);
+  };
+  stringClass.prototype.localeCompare = () => {
+    throw new Error('Hermes builds a collator for each localeCompare call');
+  };
+}
+
+/** Returns a V8 context without the globals and methods that Hermes lacks or runs slowly. */
 export function createHermesContext() {
   const context = createContext();
   const globalObject = runInContext('globalThis', context);
@@ -34,6 +57,7 @@ export function createHermesContext() {
     const builtIn = runInContext(expression, context);
     names.split(' ').forEach(name => delete builtIn[name]);
   }
+  rejectSlowCalls(globalObject);
   return Object.assign(context, {
     atob,
     btoa,
