@@ -11,6 +11,8 @@ import { removeFormulaGuard } from '../exports/writeCsv';
 const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_ROW_COUNT = 60;
 const STEP_ROW_COUNT = 500;
+/** Hermes copies a slice, so each step takes only about the text that its rows need. */
+const MIN_SLICE_LENGTH = 64 * 1024;
 
 function parseRows(text: string, delimiter: string, rowCount: number) {
   return Papa.parse<string[]>(text, {
@@ -48,12 +50,17 @@ export function* readCsv(content: string): Steps<Sheet[]> {
   const delimiter = findDelimiter(text);
   const rows: SheetRow[] = [];
   let rowNumber = 0;
+  let sliceLength = MIN_SLICE_LENGTH;
   for (let offset = 0; offset < text.length;) {
     const { data, errors, meta } = parseRows(
-      text.slice(offset),
+      text.slice(offset, offset + sliceLength),
       delimiter,
       STEP_ROW_COUNT,
     );
+    if (!meta.truncated && offset + sliceLength < text.length) {
+      sliceLength *= 2;
+      continue;
+    }
     // An unclosed quote would swallow the following rows.
     if (errors[0]) {
       throw new AppError('registerQuotes', `CSV error ${errors[0].code}`, {
