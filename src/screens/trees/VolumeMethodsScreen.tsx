@@ -7,6 +7,7 @@ import { QueryState } from '../../components/ui/QueryState';
 import { Screen, ScrollBody } from '../../components/ui/Screen';
 import { ScrollSheet } from '../../components/ui/Sheet';
 import { useFormatContext } from '../../context/PreferencesContext';
+import { compareLabels } from '../../domain/collections';
 import { decimalCodec } from '../../domain/fields/numberCodecs';
 import { formatSpeciesName } from '../../domain/species/speciesCatalog';
 import { formatGirthRange } from '../../domain/trees/girthClasses';
@@ -144,7 +145,7 @@ export function VolumeMethodsScreen({
             {drafts.map(renderDraft)}
             {[...tables]
               .sort((first, second) =>
-                formatName(first).localeCompare(formatName(second)),
+                compareLabels(formatName(first), formatName(second)),
               )
               .map(renderTable)}
             <Heading>{t('volume.otherTrees')}</Heading>
