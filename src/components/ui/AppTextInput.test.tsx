@@ -1,5 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
+// eslint-disable-next-line @react-native/no-deep-imports -- The native commands have no public export.
 import { Commands } from 'react-native/Libraries/Components/TextInput/RCTSingelineTextInputNativeComponent';
 import { createFakeDevice } from '../../../test/adapters/createFakeDevice';
 import { createMemoryStore } from '../../../test/adapters/createMemoryStore';
