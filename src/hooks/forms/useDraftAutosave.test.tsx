@@ -12,8 +12,8 @@ import { ServicesContext } from '../../context/ServicesContext';
 import { createI18n } from '../../i18n/createI18n';
 import { listDrafts } from '../../repositories/forms/draftRepository';
 import { discardDraft } from '../../usecases/forms/discardDraft';
+import { getBackupStatusQuery } from '../backup/useBackupStatus';
 import { useDraftAutosave } from './useDraftAutosave';
-import { getBackupStatusQuery } from './useDrafts';
 
 const draft = buildTestDraft('tree');
 
