@@ -72,6 +72,8 @@ test('a backup restores before a profile exists, and later closes an open form',
   await expect(getControl(page, 'backup-result')).toBeVisible();
   await tapControls(page, 'incoming-close');
   await expect(getControl(page, 'home')).toBeVisible();
-  await tapControls(page, 'tile-sighting', 'open-drafts');
+  await tapControls(page, 'tile-sighting');
+  // Home has the same link, and stays in view while the list loads.
+  await getControl(page, 'record-list').getByTestId('open-drafts').click();
   await expect(getControl(page, 'field-count')).toHaveValue('7');
 });
