@@ -92,10 +92,10 @@ export function* readRegister(
     } = ownTexts;
     const texts = TYPE_RULES[mapping.type].prepareTexts?.(ownTexts) ?? ownTexts;
     appendNotes(texts, row);
-    const result: RecordFields | RejectedRow['issues'] =
-      isOtherTable || cells.slice(columnCount).some(Boolean)
-        ? [{ errorCode: isOtherTable ? 'otherTable' : 'rowTooLong' }]
-        : parseRow(texts, row);
+    const errorCode =
+      (isOtherTable && 'otherTable') ||
+      (cells.slice(columnCount).some(Boolean) && 'rowTooLong');
+    const result = errorCode ? [{ errorCode } as const] : parseRow(texts, row);
     if (!Array.isArray(result)) {
       const acceptedRow = {
         rowNumber,
