@@ -8,8 +8,10 @@ import { PENDING_COMPENSATION_STATUSES } from '../../domain/records/livestockKil
 import { ACTIVE_RESCUE_STATUSES } from '../../domain/rescues/rescueStatus';
 import { toLocalDate } from '../../domain/time/dateTime';
 import { listPhotoSets } from '../../repositories/photos/photoSetRepository';
-import { loadRecordPage } from '../../repositories/records/recordListRepository';
-import { countRecordsWithStatus } from '../../repositories/records/recordRepository';
+import {
+  countMatchingRecords,
+  loadRecordPage,
+} from '../../repositories/records/recordListRepository';
 import { countDayRecords } from '../../repositories/sharing/dayRepository';
 import { loadTallyOfDate } from '../../repositories/trees/tallyRepository';
 import { getBackupStatusQuery } from '../backup/useBackupStatus';
@@ -37,8 +39,8 @@ export const getPhotoSetsQuery = defineQuery(
 
 export const getPendingCountQuery = defineQuery(
   'pendingCount',
-  (sql, recordType: PendingRecordType) =>
-    countRecordsWithStatus(sql, recordType, PENDING_STATUSES[recordType]),
+  (sql, type: PendingRecordType) =>
+    countMatchingRecords(sql, { type, statuses: PENDING_STATUSES[type] }),
 );
 
 export const getRecentRecordsQuery = defineQuery('recentRecords', sql =>

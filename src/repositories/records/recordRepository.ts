@@ -3,7 +3,6 @@ import type { SqlExecutor } from '../../database/database';
 import { loadCurrentRevision, upsertRows } from '../../database/tables';
 import { getIncidentId } from '../../domain/incidents/incident';
 import { toIdentifierKey } from '../../domain/parsing/normalizeText';
-import type { OptionValue } from '../../domain/records/definition';
 import {
   getRecordDateTime,
   getRecordStatus,
@@ -208,17 +207,4 @@ export async function countRecordsByType(
   );
   const [row] = await sql.execute(`SELECT ${counts.join()}`);
   return row as Record<RecordType, number>;
-}
-
-export async function countRecordsWithStatus(
-  sql: SqlExecutor,
-  type: RecordType,
-  statuses: readonly OptionValue[],
-): Promise<number> {
-  const [row] = await sql.execute<{ record_count: number }>(
-    `SELECT count(*) AS record_count FROM records
-    WHERE type = ? AND status IN (SELECT value FROM json_each(?)) AND status IS NOT NULL`,
-    [type, JSON.stringify(statuses)],
-  );
-  return row?.record_count ?? 0;
 }

@@ -7,10 +7,8 @@ import {
 } from '../../../test/support/recordFixtures';
 import { ACTIVE_RESCUE_STATUSES } from '../../domain/rescues/rescueStatus';
 import { loadDraft } from '../../repositories/forms/draftRepository';
-import {
-  countRecordsWithStatus,
-  loadValidRecord,
-} from '../../repositories/records/recordRepository';
+import { countMatchingRecords } from '../../repositories/records/recordListRepository';
+import { loadValidRecord } from '../../repositories/records/recordRepository';
 import { undoChange } from '../../services/storage/undo';
 import { updateRecord } from './saveRecord';
 
@@ -33,7 +31,10 @@ async function loadRecord(recordId) {
 
 it('closes and reopens a rescue, and the follow-up count follows', async () => {
   const countActiveRescues = () =>
-    countRecordsWithStatus(services.database, 'rescue', ACTIVE_RESCUE_STATUSES);
+    countMatchingRecords(services.database, {
+      type: 'rescue',
+      statuses: ACTIVE_RESCUE_STATUSES,
+    });
   await saveTestRecord(services, 'rescue');
   await saveTestRecord(services, 'rescue', { action: 'died' });
   const { id: recordId } = await saveTestRecord(services, 'rescue', {
