@@ -59,6 +59,27 @@ test('Release shows an unsaved edit, and saves it with the release', async ({
   await expect(getControl(page, 'value-condition')).toHaveText('Recovered');
 });
 
+test('a second tap on Release starts now, and offers the time and location entered before', async ({
+  page,
+}) => {
+  await fillNewRecord(page, 'rescue', { rescuedAt: '2025-01-10' });
+  await saveForm(page);
+  await tapControls(page, 'rescue-release');
+  await expect(getControl(page, 'releaseLocation-value')).toBeVisible();
+  await fillFields(page, { releasedAt: '2025-02-01' });
+  await tapControls(page, 'header-back');
+  await expect(getControl(page, 'unsaved-edit')).toBeVisible();
+  await updateSimulation(page, { gpsLat: 21.3001 });
+  await page.reload();
+  await tapControls(page, 'follow-up-rescue', 'record-row', 'rescue-release');
+  await expect(getControl(page, 'record-form')).toContainText('21.3001');
+  await tapControls(page, 'release-resume');
+  await expect(getControl(page, 'field-releasedAt')).toHaveValue('2025-02-01');
+  await expect(getControl(page, 'releaseLocation-value')).toContainText(
+    '21.1243',
+  );
+});
+
 test('an abandoned release stays out of a later edit, and a second release is a new one', async ({
   page,
 }) => {

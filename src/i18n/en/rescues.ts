@@ -46,6 +46,7 @@ export const rescues = {
   unsavedRelease:
     'You started a release and did not save it. It is not part of this edit.',
   resumeRelease: 'Continue the release',
+  usePreviousRelease: 'Use the release entered earlier',
   removeEvent: 'Did not happen',
   removeEventsTitle: 'Take this out of the history?',
   removeEventsMessage:

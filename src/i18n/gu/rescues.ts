@@ -46,6 +46,7 @@ export const rescues = {
   unsavedRelease:
     'મુક્ત કર્યાની નોંધ શરૂ કરી હતી, પણ સાચવી નથી. તે આ સુધારામાં સામેલ નથી.',
   resumeRelease: 'મુક્ત કર્યાની નોંધ પૂરી કરો',
+  usePreviousRelease: 'મુક્ત કર્યાની અગાઉ ભરેલી વિગત વાપરો',
   removeEvent: 'આ બન્યું નથી',
   removeEventsTitle: 'ઘટનાક્રમમાંથી કાઢી નાખવું છે?',
   removeEventsMessage:

@@ -108,23 +108,27 @@ export function RescueForm({ source, route }: TypeFormProps) {
     <RecordForm
       form={form}
       header={
-        isRelease ? (
+        (isRelease || isReleaseOffered) && (
           <Banner
-            tone="warning"
-            message={t('rescues.releaseWithEdit')}
-            testID="release-with-edit"
-          />
-        ) : (
-          isReleaseOffered && (
-            <Banner tone="info" message={t('rescues.unsavedRelease')}>
+            tone={isRelease ? 'warning' : 'info'}
+            message={t(
+              isRelease ? 'rescues.releaseWithEdit' : 'rescues.unsavedRelease',
+            )}
+            testID={isRelease ? 'release-with-edit' : undefined}
+          >
+            {isReleaseOffered && (
               <Button
-                label={t('rescues.resumeRelease')}
+                label={t(
+                  isRelease
+                    ? 'rescues.usePreviousRelease'
+                    : 'rescues.resumeRelease',
+                )}
                 variant="secondary"
                 onPress={resumeRelease}
                 testID="release-resume"
               />
-            </Banner>
-          )
+            )}
+          </Banner>
         )
       }
       timeNames={['rescuedAt']}
