@@ -59,18 +59,15 @@ export function Button({
 }
 
 /** A Button for the footer of a Screen or Sheet, where buttons share the width and wrap. */
-export function FooterButton(props: Omit<ButtonProps, 'style'>) {
-  return <Button {...props} style={useStyles().footerButton} />;
+export function FooterButton({ style, ...props }: ButtonProps) {
+  return <Button {...props} style={[useStyles().footerButton, style]} />;
 }
 
 /** The main FooterButton of a form, by default Save, below the error of its last attempt. */
 export function SubmitButton({
   error,
   ...buttonProps
-}: Omit<ButtonProps, 'style' | 'label'> & {
-  label?: string;
-  error: Error | null;
-}) {
+}: Omit<ButtonProps, 'label'> & { label?: string; error: Error | null }) {
   const { t } = useFormatContext();
   return (
     <>

@@ -27,7 +27,7 @@ export function ErrorState({
   );
 }
 
-interface QueryStateProps<Data> {
+export interface QueryStateProps<Data> {
   query: { data: Data | undefined; error: unknown; refetch(): unknown };
   children(data: Data): ReactNode;
 }

@@ -1,7 +1,5 @@
 import { useState } from 'react';
 import { FooterButton } from '../../components/ui/Button';
-import { QueryState } from '../../components/ui/QueryState';
-import { Screen } from '../../components/ui/Screen';
 import { useFormatContext } from '../../context/PreferencesContext';
 import { getLineName } from '../../domain/incidents/claimLines';
 import type { FieldName } from '../../domain/records/definition';
@@ -16,6 +14,7 @@ import {
   SaveButton,
   type TypeFormProps,
 } from '../records/form/RecordForm';
+import { RecordFallback } from '../records/RecordFallback';
 import { LineHeading, OwnerField } from './ClaimLineFields';
 
 const LINE_ROWS: FieldName[][] = [['ownerName'], ['livestockType', 'number']];
@@ -111,14 +110,11 @@ function LoadedIncidentForm({
 }
 
 export function IncidentForm({ source, route }: TypeFormProps) {
-  const { t } = useFormatContext();
   const addsLine = route.params.mode === 'addClaim';
   const sourceQuery = useIncidentSource(source, addsLine);
   return sourceQuery.data ? (
     <LoadedIncidentForm source={sourceQuery.data} hasNewLine={addsLine} />
   ) : (
-    <Screen title={t('recordNames.livestockKill')}>
-      <QueryState query={sourceQuery}>{() => null}</QueryState>
-    </Screen>
+    <RecordFallback query={sourceQuery} recordType="livestockKill" />
   );
 }

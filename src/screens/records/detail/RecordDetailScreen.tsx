@@ -1,6 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import { EmptyState } from '../../../components/ui/EmptyState';
-import { QueryState } from '../../../components/ui/QueryState';
 import { Screen } from '../../../components/ui/Screen';
 import { useFormatContext } from '../../../context/PreferencesContext';
 import { useServices } from '../../../context/ServicesContext';
@@ -14,6 +12,7 @@ import { DiaryDetail } from '../../diary/DiaryDetail';
 import { IncidentDetail } from '../../incidents/IncidentDetail';
 import { RescueDetail } from '../../rescues/RescueDetail';
 import { TreeDetail } from '../../trees/TreeDetail';
+import { RecordFallback } from '../RecordFallback';
 import { DamagedRecordDetails } from './DamagedRecordDetails';
 import { DeleteRecordButton, RecordDetail } from './RecordDetail';
 
@@ -39,18 +38,7 @@ export function RecordDetailScreen({ route }: RouteProps<'RecordDetail'>) {
     getRecordQuery(useServices().database, recordId),
   );
   if (!recordQuery.data) {
-    return (
-      <Screen title={t('common.appName')}>
-        <QueryState query={recordQuery}>
-          {() => (
-            <EmptyState
-              icon="document-outline"
-              message={t('records.notFound')}
-            />
-          )}
-        </QueryState>
-      </Screen>
-    );
+    return <RecordFallback query={recordQuery} />;
   }
   const { record, photos } = recordQuery.data;
   return isDamaged(record) ? (

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PhotoField } from '../../../components/photos/PhotoField';
 import { ErrorBanner } from '../../../components/ui/Banner';
-import { Button, type ButtonProps } from '../../../components/ui/Button';
+import { FooterButton, type ButtonProps } from '../../../components/ui/Button';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Screen, ScrollBody } from '../../../components/ui/Screen';
 import { useFormatContext } from '../../../context/PreferencesContext';
@@ -17,7 +17,7 @@ import { useIsCapturingPhoto } from '../../../hooks/photos/usePhotoCapture';
 import { useIsTaskRunning } from '../../../hooks/tasks/useTaskRunner';
 import { useScreenCloser } from '../../../hooks/ui/useScreenCloser';
 import type { RouteProps } from '../../../navigation/routes';
-import { sizes, spacing } from '../../../theme/tokens';
+import { spacing } from '../../../theme/tokens';
 import { FormSections, type FormLayout } from './FormSections';
 
 /** The props of each record type's own form. */
@@ -29,7 +29,7 @@ interface SaveButtonProps extends Partial<ButtonProps> {
   form: RecordFormState;
 }
 
-export function SaveButton({ form, style, ...buttonProps }: SaveButtonProps) {
+export function SaveButton({ form, ...buttonProps }: SaveButtonProps) {
   const { t } = useFormatContext();
   const isCapturing = useIsCapturingPhoto();
   const isSaving = useFormStatus(form, 'isSaving');
@@ -37,11 +37,10 @@ export function SaveButton({ form, style, ...buttonProps }: SaveButtonProps) {
   const isDisabled =
     useIsTaskRunning('importPhotos') || isCapturing || isSaving;
   return (
-    <Button
+    <FooterButton
       label={t('common.save')}
       isDisabled={isDisabled}
       onPress={() => form.submitForm()}
-      style={[styles.saveButton, style]}
       testID="record-save"
       {...buttonProps}
     />
@@ -160,7 +159,6 @@ export function RecordForm({
 }
 
 const styles = StyleSheet.create({
-  saveButton: { flexGrow: 1, minHeight: sizes.footerButton },
   body: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   content: { gap: spacing.sm },
 });

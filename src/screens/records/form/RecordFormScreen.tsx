@@ -1,7 +1,3 @@
-import { EmptyState } from '../../../components/ui/EmptyState';
-import { QueryState } from '../../../components/ui/QueryState';
-import { Screen } from '../../../components/ui/Screen';
-import { useFormatContext } from '../../../context/PreferencesContext';
 import { useFormSource } from '../../../hooks/forms/useFormSource';
 import type { RouteProps } from '../../../navigation/routes';
 import { DiaryForm } from '../../diary/DiaryForm';
@@ -9,6 +5,7 @@ import { IncidentForm } from '../../incidents/IncidentForm';
 import { RescueForm } from '../../rescues/RescueForm';
 import { SightingForm } from '../../sightings/SightingForm';
 import { TreeForm } from '../../trees/TreeForm';
+import { RecordFallback } from '../RecordFallback';
 
 const FORMS = {
   tree: TreeForm,
@@ -19,7 +16,6 @@ const FORMS = {
 };
 
 export function RecordFormScreen(routeProps: RouteProps<'RecordForm'>) {
-  const { t } = useFormatContext();
   const { recordType, recordId } = routeProps.route.params;
   const sourceQuery = useFormSource(recordType, recordId);
   const source = sourceQuery.data;
@@ -27,13 +23,5 @@ export function RecordFormScreen(routeProps: RouteProps<'RecordForm'>) {
     const Form = FORMS[source.draft.recordType];
     return <Form key={source.draft.recordId} {...routeProps} source={source} />;
   }
-  return (
-    <Screen title={t(`recordNames.${recordType}`)}>
-      <QueryState query={sourceQuery}>
-        {() => (
-          <EmptyState icon="document-outline" message={t('records.notFound')} />
-        )}
-      </QueryState>
-    </Screen>
-  );
+  return <RecordFallback query={sourceQuery} recordType={recordType} />;
 }
