@@ -17,13 +17,14 @@ export async function deleteRecordRows(
   await deleteRows(sql, 'records', recordIds);
   await deleteRows(sql, 'drafts', recordIds);
   for (const draft of await listDrafts(sql)) {
-    for (const claimId of readClaimLines(draft).ids) {
-      if (recordIds.includes(claimId)) {
-        const { values } = draft;
-        Object.assign(
-          values,
-          removeLine(readClaimLines(draft), values, claimId),
-        );
+    const { recordId, values } = draft;
+    const { ids } = readClaimLines(draft);
+    const deletedIds = ids.filter(id => recordIds.includes(id));
+    if (deletedIds.length === ids.length) {
+      await deleteRows(sql, 'drafts', [recordId]);
+    } else {
+      for (const id of deletedIds) {
+        Object.assign(values, removeLine(readClaimLines(draft), values, id));
         await writeDraft(sql, draft);
       }
     }

@@ -177,4 +177,14 @@ describe('deleteRecords', () => {
     const { values } = await loadDraft(services.database, 'goats');
     expect(values.claimLines.ids).toEqual(['goats']);
   });
+
+  it('deletes an unsaved edit with its last claim, whose values would pass to another', async () => {
+    await saveTestIncident(services);
+    scheduleEdit(
+      await loadRecord('goats'),
+      appendLine({ ids: [], removedIds: ['goats'] }, await loadRecord('calf')),
+    );
+    await deleteRecords(services, ['calf']);
+    expect(await listRows()).toMatchObject([{ id: 'goats', number: 3 }]);
+  });
 });
