@@ -1,10 +1,6 @@
 import { parseCoordinateText } from './coordinates/parseCoordinateText';
 import { LINK_PATTERN, parseMapLink } from './coordinates/parseMapLink';
-import {
-  createFailure,
-  mergeResults,
-  type PointResult,
-} from './coordinates/pointResult';
+import { mergeResults, type PointResult } from './coordinates/pointResult';
 import { normalizeText } from './normalizeText';
 
 /** A message preview ends in an ellipsis. Below four decimals the lost digits exceed 11 m. */
@@ -17,10 +13,10 @@ const ELIDED_NUMBER_PATTERN = /\d\.\d[^.]{1,40}\.\d{1,3}(…|\.{3})/;
 export function parseCoordinates(text: string): PointResult {
   const normalizedText = normalizeText(text);
   if (normalizedText === '') {
-    return createFailure('required');
+    return { ok: false, errorCode: 'required' };
   }
   if (ELIDED_NUMBER_PATTERN.test(normalizedText)) {
-    return createFailure('coordinatesTruncated');
+    return { ok: false, errorCode: 'coordinatesTruncated' };
   }
   // A shared message often holds a point beside a short link, or a link beside an address.
   return mergeResults([

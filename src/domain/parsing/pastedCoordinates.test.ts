@@ -99,3 +99,31 @@ it.each([
     expected,
   );
 });
+
+it.each([2, 20, 21, 200])('refuses %i points beside a map link', pointCount => {
+  const pairs = Array.from(
+    { length: pointCount },
+    (_, index) => `21.${1243 + index}, 70.8242`,
+  );
+  const link = 'https://maps.google.com/?q=21.1,70.8';
+  for (const lines of [
+    [...pairs, link],
+    [link, ...pairs],
+  ]) {
+    expect(parseCoordinates(lines.join('\n'))).toEqual({
+      ok: false,
+      errorCode: 'coordinatesMultiple',
+    });
+  }
+});
+
+it.each([
+  'https://maps.google.com/maps/api/staticmap?center=21.15,70.85&markers=21.1243,70.8242|21.2243,70.9242',
+  'https://maps.google.com/maps/api/staticmap?markers=21.1243,70.8242|21.2243,70.9242&markers=21.3243,70.9242',
+  '+91 00000 00000: N 21 07 27 E 70 49 27 to N 21 09 27 E 70 49 27 geo:21.1,70.8',
+])('refuses the several points of %s', text => {
+  expect(parseCoordinates(text)).toEqual({
+    ok: false,
+    errorCode: 'coordinatesMultiple',
+  });
+});

@@ -1,5 +1,4 @@
 import type { ParseResult } from '../parseResult';
-import { createFailure } from './pointResult';
 import {
   isMarker,
   isNumber,
@@ -60,11 +59,11 @@ export function convertToDegrees(angle: Angle): ParseResult<number> {
   const { components, axes, sign } = angle;
   const hasMinus = components[0]?.prefix === 'minus';
   if ((hasMinus && sign === 1) || new Set(axes).size > 1) {
-    return createFailure('coordinatesHemisphere');
+    return { ok: false, errorCode: 'coordinatesHemisphere' };
   }
   // Three digits, as in 21°08'045", are the decimals of the minutes even when below 60.
   if (components.slice(1).some(({ digits }) => !/^[0-5]?\d\b/.test(digits))) {
-    return createFailure('coordinatesMinutesRange');
+    return { ok: false, errorCode: 'coordinatesMinutesRange' };
   }
   const magnitudeDeg = components.reduce(
     (sum, { digits }, index) => sum + Number(digits) / 60 ** index,

@@ -1,7 +1,7 @@
 import type { ErrorCode } from '../../errors';
 import { isInGujarat, roundCoordinates } from '../../location/location';
 import { convertToDegrees, readAngle, type Angle } from './angle';
-import { createFailure, mergeResults, type PointResult } from './pointResult';
+import { mergeResults, type PointResult } from './pointResult';
 import { hasLongFraction, isNumber, type Token } from './tokens';
 
 /** Twice the tokens of the longest notation; it bounds the search for a split. */
@@ -33,7 +33,7 @@ function findTruncation(first: Angle, second: Angle): ErrorCode | null {
 function resolvePoint(first: Angle, second: Angle): PointResult {
   const firstAxis = first.axes[0] ?? 'lat';
   if (firstAxis === (second.axes[0] ?? 'lng')) {
-    return createFailure('coordinatesHemisphere');
+    return { ok: false, errorCode: 'coordinatesHemisphere' };
   }
   const lat = convertToDegrees(firstAxis === 'lat' ? first : second);
   const lng = convertToDegrees(firstAxis === 'lat' ? second : first);
@@ -44,15 +44,15 @@ function resolvePoint(first: Angle, second: Angle): PointResult {
     return lng;
   }
   if (Math.abs(lat.value) > 90) {
-    return createFailure('coordinatesLatitudeRange');
+    return { ok: false, errorCode: 'coordinatesLatitudeRange' };
   }
   if (Math.abs(lng.value) > 180) {
-    return createFailure('coordinatesLongitudeRange');
+    return { ok: false, errorCode: 'coordinatesLongitudeRange' };
   }
   const value = roundCoordinates({ lat: lat.value, lng: lng.value });
   const findError = isInGujarat(value) ? findTruncation : findLooseNotation;
   const errorCode = findError(first, second);
-  return errorCode ? createFailure(errorCode) : { ok: true, value };
+  return errorCode ? { ok: false, errorCode } : { ok: true, value };
 }
 
 /** In "12 21.1243, 70.8242" the 12 is not degrees, so two notations need all their unit marks. */
@@ -87,15 +87,15 @@ function listReadings(tokens: readonly Token[]): PointResult[] {
 export function parseCoordinatePair(tokens: readonly Token[]): PointResult {
   const numbers = tokens.filter(isNumber);
   if (numbers.some(number => number.isMistyped || number.digits[0] === '.')) {
-    return createFailure('coordinatesMistyped');
+    return { ok: false, errorCode: 'coordinatesMistyped' };
   }
   if (numbers.some(({ digits }) => digits.split('.').length > 2)) {
-    return createFailure('coordinatesTwoPoints');
+    return { ok: false, errorCode: 'coordinatesTwoPoints' };
   }
   // "21 08.123" is a latitude alone, not 21, 8.123.
   const singleAngle = readAngle(tokens);
   if (numbers.length < 2 || (singleAngle && convertToDegrees(singleAngle).ok)) {
-    return createFailure('coordinatesIncomplete');
+    return { ok: false, errorCode: 'coordinatesIncomplete' };
   }
   // A split on the wrong side of a hemisphere fails too, which must not hide the real cause.
   const readings = tokens.length > MAX_TOKEN_COUNT ? [] : listReadings(tokens);
@@ -103,6 +103,6 @@ export function parseCoordinatePair(tokens: readonly Token[]): PointResult {
     ...readings.filter(
       result => result.ok || result.errorCode !== 'coordinatesHemisphere',
     ),
-    readings[0] ?? createFailure('coordinatesAmbiguous'),
+    readings[0] ?? { ok: false, errorCode: 'coordinatesAmbiguous' },
   ]);
 }

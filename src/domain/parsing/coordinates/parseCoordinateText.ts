@@ -2,7 +2,7 @@ import { isInGujarat } from '../../location/location';
 import { createEmbeddedPointFinder } from './findEmbeddedPoints';
 import { normalizeCoordinateText } from './normalizeCoordinateText';
 import { parseCoordinatePair } from './parseCoordinatePair';
-import { createFailure, mergeResults, type PointResult } from './pointResult';
+import { isPointList, mergeResults, type PointResult } from './pointResult';
 import { tokenizeCoordinates } from './tokenizeCoordinates';
 import { hasCoordinateNotation, isNumber, type Token } from './tokens';
 
@@ -49,7 +49,7 @@ function readPhrases(tokens: readonly Token[]): PointResult[] {
       results.push(...points);
       pointCount += points.length;
       if (pointCount > MAX_POINT_COUNT) {
-        return [createFailure('coordinatesMultiple')];
+        return [{ ok: false, errorCode: 'coordinatesMultiple' }];
       }
     }
     if (pointCount === previousCount) {
@@ -64,14 +64,15 @@ export function parseCoordinateText(text: string): PointResult {
   const plainText = normalizeCoordinateText(text);
   if (/^\d+,\d+$/.test(plainText)) {
     // One number with a decimal comma is likelier than two whole degrees.
-    return createFailure('coordinatesIncomplete');
+    return { ok: false, errorCode: 'coordinatesIncomplete' };
   }
   const results = readPhrases(tokenizeCoordinates(plainText));
   const result = mergeResults(results);
   if (!result.ok) {
-    return GRID_PATTERN.test(plainText) &&
+    return !isPointList(result) &&
+      GRID_PATTERN.test(plainText) &&
       !LONG_FRACTION_PATTERN.test(plainText)
-      ? createFailure('coordinatesGrid')
+      ? { ok: false, errorCode: 'coordinatesGrid' }
       : result;
   }
   // Any two measurements are a point somewhere, so only one in Gujarat outweighs a failure.

@@ -1,5 +1,5 @@
 import { parseCoordinateText } from './parseCoordinateText';
-import { createFailure, mergeResults, type PointResult } from './pointResult';
+import { isPointList, mergeResults, type PointResult } from './pointResult';
 
 export const LINK_PATTERN =
   /\b(?:[a-z]{2,20}:\/\/|geo:(?=[-\d])|google\.navigation:|(?:[a-z]{1,20}\.){1,3}(?:com|org|net|in|gl|co|ly|apple)[/?])(?:\d, (?=-?\d+\.)|\S)+/gi;
@@ -47,7 +47,7 @@ export function parseMapLink(link: string): PointResult {
   const findPoints = (pattern: RegExp) =>
     Array.from(text.matchAll(pattern), ([, ...groups]) =>
       parseCoordinateText(groups.join(', ')),
-    ).filter(result => result.ok);
+    ).filter(result => result.ok || isPointList(result));
   for (const pattern of [
     ...(ROUTE_PATTERN.test(text) ? [ROUTE_END_PATTERN] : MARKER_PATTERNS),
     ...(NAMED_TARGET_PATTERN.test(text) ? [] : VIEW_CENTER_PATTERNS),
@@ -57,9 +57,8 @@ export function parseMapLink(link: string): PointResult {
       return mergeResults([...points, ...findPoints(ROUTE_START_PATTERN)]);
     }
   }
-  return createFailure(
-    SHORT_LINK_PATTERN.test(text)
-      ? 'coordinatesShortLink'
-      : 'coordinatesLinkWithoutPoint',
-  );
+  const errorCode = SHORT_LINK_PATTERN.test(text)
+    ? 'coordinatesShortLink'
+    : 'coordinatesLinkWithoutPoint';
+  return { ok: false, errorCode };
 }

@@ -1,4 +1,3 @@
-import type { ErrorCode } from '../../errors';
 import { calculateDistanceM } from '../../location/distance';
 import type { Coordinates } from '../../location/location';
 import type { ParseResult } from '../parseResult';
@@ -7,10 +6,9 @@ export type PointResult = ParseResult<Coordinates>;
 
 /** One point in two notations differs by rounding: a tenth of a second is 3 m. */
 const SAME_POINT_TOLERANCE_M = 5;
-const MULTIPLE_POINTS = createFailure('coordinatesMultiple');
 
-export function createFailure(errorCode: ErrorCode) {
-  return { ok: false, errorCode } as const;
+export function isPointList(result: PointResult): boolean {
+  return !result.ok && result.errorCode === 'coordinatesMultiple';
 }
 
 /** Returns the one point among results, whatever else failed, or else the first failure. */
@@ -20,10 +18,10 @@ export function mergeResults(results: readonly PointResult[]): PointResult {
   );
   const isOtherPoint = (point: Coordinates) =>
     value && calculateDistanceM(value, point) > SAME_POINT_TOLERANCE_M;
-  if (results.includes(MULTIPLE_POINTS) || others.some(isOtherPoint)) {
-    return MULTIPLE_POINTS;
+  if (results.some(isPointList) || others.some(isOtherPoint)) {
+    return { ok: false, errorCode: 'coordinatesMultiple' };
   }
   return value
     ? { ok: true, value }
-    : (results[0] ?? createFailure('coordinatesUnreadable'));
+    : (results[0] ?? { ok: false, errorCode: 'coordinatesUnreadable' });
 }
