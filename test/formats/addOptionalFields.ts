@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { appendLine } from '../../src/domain/incidents/claimLines';
-import { createLocationChoices } from '../../src/domain/sharing/locationPrivacy';
+import { createLocationChoices } from '../../src/domain/sharing/locationChoices';
 import { createTallyState } from '../../src/domain/trees/tallyDraft';
 import { writeDraft } from '../../src/repositories/forms/draftRepository';
 import { listMapOverlays } from '../../src/repositories/map/mapOverlayRepository';

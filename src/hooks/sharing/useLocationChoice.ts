@@ -6,7 +6,7 @@ import {
   isLocationIncluded,
   type LocationChoices,
   type ShareChannel,
-} from '../../domain/sharing/locationPrivacy';
+} from '../../domain/sharing/locationChoices';
 import { usePreferenceUpdater } from '../settings/usePreferenceUpdater';
 
 const NO_CHOICES: LocationChoices = {};

@@ -38,9 +38,13 @@ function convertDecimalCommas(text: string): string {
   );
 }
 
+export function convertWideCharacters(text: string): string {
+  return text.replace(/[！-～]/g, wide => wide.normalize('NFKC'));
+}
+
 /** Returns lower-case text with one spelling of each mark and a full stop as the decimal point. */
 export function normalizeCoordinateText(text: string): string {
-  const asciiText = text.replace(/[！-～]/g, wide => wide.normalize('NFKC'));
+  const asciiText = convertWideCharacters(text);
   const plainText = applyReplacements(asciiText, SYMBOL_REPLACEMENTS);
   return convertDecimalCommas(plainText.toLowerCase());
 }
