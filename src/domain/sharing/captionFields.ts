@@ -1,8 +1,6 @@
-import { formatRupees, rupeeCodec } from '../fields/numberCodecs';
-import { multilineCodec } from '../fields/textCodecs';
+import { multilineCodec, textCodec } from '../fields/textCodecs';
 import type { FormatContext } from '../formatContext';
 import type { Location } from '../location/location';
-import { toComparisonKey } from '../parsing/normalizeText';
 import type { FieldName } from '../records/definition';
 import { listFilledFields, type FilledField } from '../records/formatRecord';
 import {
@@ -11,6 +9,7 @@ import {
   type FieldRecord,
 } from '../records/record';
 import { containsLocation } from './locationPrivacy';
+import { containsPrivateValue, isPrivateField } from './privateValues';
 
 /** The heading of a caption holds these. */
 const TIME_NAMES: readonly FieldName[] = [
@@ -21,8 +20,13 @@ const TIME_NAMES: readonly FieldName[] = [
   'endTime',
 ];
 
-export interface CaptionContext extends FormatContext {
+export interface ChatContext extends FormatContext {
   includesLocation: boolean;
+}
+
+export interface CaptionContext extends ChatContext {
+  /** Of every record in the message. */
+  privateValues: readonly unknown[];
 }
 
 /** One `label: text` line of a caption. */
@@ -33,8 +37,13 @@ export interface CaptionField {
   text: string | null;
 }
 
-function isPrivateField({ isPrivate, codec }: FilledField): boolean {
-  return isPrivate || codec === rupeeCodec;
+/** False for an owner or a place, which can share a word with a witness. */
+function isFreeText(field: FilledField): boolean {
+  return (
+    field.codec === multilineCodec ||
+    (field.codec === textCodec &&
+      !('isRequired' in field || 'historyCategory' in field))
+  );
 }
 
 function createMapLink({ lat, lng }: Location): string {
@@ -46,18 +55,6 @@ export function listCaptionFields(
   record: FieldRecord,
   context: CaptionContext,
 ): CaptionField[] {
-  const fields = listFilledFields(record, context);
-  const privateKeys = fields
-    .filter(isPrivateField)
-    .map(field => getFieldValue(record, field))
-    .flatMap(value =>
-      typeof value === 'number'
-        ? [String(value), formatRupees(value)]
-        : String(value).split(/[,;\n]/),
-    )
-    .map(toComparisonKey)
-    .filter(Boolean);
-
   function formatText(field: FilledField): string | null {
     const { codec, text } = field;
     const location = getFieldLocation(record, field);
@@ -68,8 +65,8 @@ export function listCaptionFields(
         : null;
     }
     const repeatsPrivateValue =
-      codec === multilineCodec &&
-      privateKeys.some(key => toComparisonKey(text).includes(key));
+      isFreeText(field) &&
+      context.privateValues.some(value => containsPrivateValue(text, value));
     const revealsLocation =
       !context.includesLocation &&
       typeof getFieldValue(record, field) === 'string' &&
@@ -79,7 +76,7 @@ export function listCaptionFields(
       : text;
   }
 
-  return fields
+  return listFilledFields(record, context)
     .filter(({ name }) => !TIME_NAMES.includes(name))
     .map(field => ({
       name: field.name,

@@ -6,7 +6,9 @@ import {
   listCaptionFields,
   type CaptionContext,
   type CaptionField,
+  type ChatContext,
 } from './captionFields';
+import { listPrivateValues } from './privateValues';
 
 /** Lets a type send several of its records as one item of a caption. */
 export interface CaptionGrouping<Row = FieldRecord> {
@@ -39,8 +41,10 @@ const GROUPINGS: Partial<Record<RecordType, CaptionGrouping>> = {
 /** Returns the items of a caption in the order of records. `record` gives an item's heading. */
 export function listCaptionItems(
   records: readonly FieldRecord[],
-  context: CaptionContext,
+  chatContext: ChatContext,
 ): { record: FieldRecord; fields: CaptionField[] }[] {
+  const privateValues = records.flatMap(listPrivateValues);
+  const context = { ...chatContext, privateValues };
   return groupItems(
     records,
     record =>

@@ -6,7 +6,7 @@ import {
   type RecordWithPhotos,
 } from '../storage/storedRecord';
 import type { FieldRecord } from '../records/record';
-import type { CaptionContext } from './captionFields';
+import type { ChatContext } from './captionFields';
 import { formatCaption } from './formatCaption';
 import { hasLocationStamp } from './locationPrivacy';
 
@@ -58,7 +58,7 @@ export function selectChatPhotos(
 
 export function buildChatMessage(
   { entries, damagedPhotoIds, ...captionRequest }: ChatSource,
-  context: CaptionContext,
+  context: ChatContext,
 ): ChatMessage {
   const { t, includesLocation } = context;
   const records = entries.flatMap(({ record }) =>

@@ -110,6 +110,59 @@ it.each([
   expect(caption.omittedLabels).toHaveLength(2);
 });
 
+it.each([
+  ['Ram', 'Rambhai saw it'],
+  ['રામ', 'શ્રીરામભાઈએ જોયું'],
+  ['Ram Testwala', 'Ram saw it'],
+  ['Ram Testwala', 'Seen by Testwala'],
+  ['Kana and Ram', 'Ramji saw it'],
+  ['Ram (sarpanch) 00000 12345', 'Call 0000012345'],
+  ['કાનાભાઈ અને રામભાઈ', 'રામભાઈએ જોયું'],
+  ['રામભાઈ', 'રામભાઇએ જોયું'],
+  ['રામભાઈ', 'રામે જોયું'],
+])('leaves the witness %s out of the text %s', (witnessNames, text) => {
+  const record = buildTestRecord('livestockKill', {
+    witnessNames,
+    notes: text,
+    carcassCondition: text,
+  });
+  const caption = formatRecords([record]);
+  expect(caption.text).not.toContain(text);
+  expect(caption.omittedLabels).toEqual(
+    expect.arrayContaining(['Notes', 'Carcass condition']),
+  );
+});
+
+it('leaves out a text that repeats a private value of another record', () => {
+  const records = [
+    buildTestRecord('tourDiary', { workDone: 'Went on Rambhai’s call' }),
+    buildTestRecord('rescue', { informantName: 'Rambhai' }),
+    buildTestRecord('livestockKill', { claimAmountInr: 125000 }),
+    buildTestRecord('sighting', { notes: 'The owner asks for 125,000' }),
+  ];
+  const { text } = formatRecords(records, { reportDate: '2026-03-10' });
+  expect(text).not.toMatch(/Rambhai|25,000/);
+});
+
+it.each([
+  [{ claimAmountInr: 500 }, 'Dragged 1500 m'],
+  [{ paidAmountInr: 0 }, 'Found at 10 am'],
+  [{ witnessNames: 'R. K. Testwala and Kana' }, 'Neck and rump eaten'],
+  [{ witnessNames: 'કાનાભાઈ અને રામ ભાઈ' }, 'માલિકના ભાઈ અને પડોશી આવ્યા'],
+])('keeps a note that is unrelated to %j', (fields, notes) => {
+  const record = buildTestRecord('livestockKill', { ...fields, notes });
+  expect(formatRecords([record]).text).toContain(notes);
+});
+
+it('keeps an owner and a village that share a word with a witness', () => {
+  const record = buildTestRecord('livestockKill', {
+    ownerName: 'Kana Testwala',
+    village: 'Rampur',
+    witnessNames: 'Ram Testwala',
+  });
+  expect(formatRecords([record]).text).toMatch(/Kana Testwala[^]*Rampur/);
+});
+
 it('describes a leave day without the placeholder values of a tour', () => {
   const record = buildTestRecord('tourDiary', {
     ...MARK_VALUES,

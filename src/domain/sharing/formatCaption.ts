@@ -4,7 +4,7 @@ import { getRecordDateTime, type FieldRecord } from '../records/record';
 import type { ReportAuthor } from '../reports/staffBlocks';
 import { getLocalDate } from '../time/dateTime';
 import { formatDate } from '../time/formatDate';
-import type { CaptionContext } from './captionFields';
+import type { ChatContext } from './captionFields';
 import { listCaptionItems } from './captionGroups';
 
 interface CaptionRequest {
@@ -18,7 +18,7 @@ interface CaptionRequest {
 function describeAuthor(
   { profile, postings }: ReportAuthor,
   localDate: string,
-  { t }: CaptionContext,
+  { t }: ChatContext,
 ) {
   const posting = findPostingOnDate(postings, localDate) ?? profile;
   const unitName =
@@ -36,7 +36,7 @@ function describeAuthor(
 /** Returns the text of a chat message, and the labels of the filled fields that it leaves out. */
 export function formatCaption(
   { records, author, reportDate }: CaptionRequest,
-  context: CaptionContext,
+  context: ChatContext,
 ): { text: string; omittedLabels: string[] } {
   const { t, language } = context;
   const items = listCaptionItems(records, context);
