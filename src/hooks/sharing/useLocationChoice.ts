@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { useState } from 'react';
 import { usePreferences } from '../../context/PreferencesContext';
 import type { RecordType } from '../../domain/records/record';
@@ -7,9 +8,9 @@ import {
   type LocationChoices,
   type ShareChannel,
 } from '../../domain/sharing/locationChoices';
-import { usePreferenceUpdater } from '../settings/usePreferenceUpdater';
-
-const NO_CHOICES: LocationChoices = {};
+import { updatePreferences } from '../../usecases/settings/updatePreferences';
+import { useNotices } from '../ui/useNotices';
+import { useAction } from '../useAction';
 
 export type LocationChoice = ReturnType<typeof useLocationChoice>;
 
@@ -18,15 +19,15 @@ export function useLocationChoice(
   channel: ShareChannel,
   recordTypes: readonly RecordType[],
 ) {
-  const updatePreferences = usePreferenceUpdater();
-  const storedChoices = usePreferences().locationChoices ?? NO_CHOICES;
-  // A change applies at once, and holds until the stored choices change.
-  const [change, setChange] = useState({
-    base: storedChoices,
-    choices: storedChoices,
-  });
-  const choices =
-    change.base === storedChoices ? change.choices : storedChoices;
+  const { showError } = useNotices();
+  const { mutate, isSuccess } = useAction(updatePreferences, 'preferences');
+  const { locationChoices: storedChoices = {} } = usePreferences();
+  // A change applies at once, and holds until it is stored: an earlier write can land after it.
+  const [pendingChoices, setPendingChoices] = useState<LocationChoices>();
+  if (isSuccess && isEqual(pendingChoices, storedChoices)) {
+    setPendingChoices(undefined);
+  }
+  const choices = pendingChoices ?? storedChoices;
   return {
     includesLocation: isLocationIncluded(choices, channel, recordTypes),
     setIncludesLocation(isIncluded: boolean) {
@@ -34,8 +35,8 @@ export function useLocationChoice(
         ...choices,
         ...createLocationChoices(channel, recordTypes, isIncluded),
       };
-      setChange({ base: storedChoices, choices: locationChoices });
-      updatePreferences({ locationChoices });
+      setPendingChoices(locationChoices);
+      mutate({ locationChoices }, { onError: showError });
     },
   };
 }
