@@ -9,6 +9,7 @@ import {
   saveForm,
   tapControls,
   test,
+  updateSimulation,
 } from './support/app';
 import { countTaps } from './support/countTaps';
 import { capturePhoto } from './support/photos';
@@ -97,6 +98,28 @@ test('a pride with three photos needs no keyboard, and is sent in 2 taps', async
   expect(tapCount).toBe(2);
   expect(text).toContain('કુલ સંખ્યા: 9\nનર: 2\nમાદા: 3\nબચ્ચાં: 4');
   expect(text).toMatch(/21\.1243.*Sasan/s);
+});
+
+test('a photo without a fix is sent with a warning, because its caption can give the location', async ({
+  page,
+}) => {
+  await updateSimulation(page, { gpsMode: 'noFix' });
+  await tapControls(page, 'home-camera', 'camera-caption');
+  await getControl(page, 'field-caption').fill('21.1243, 70.8242');
+  await tapControls(page, 'caption-done');
+  await expect(getControl(page, 'camera-stamp')).toContainText('GPS મળ્યું નથી');
+  await capturePhoto(page);
+  await tapControls(page, 'camera-done', 'photo-type-sighting');
+  await fillFields(page, {
+    species: 'સિંહ',
+    count: '1',
+    coordinates: '21.1243, 70.8242',
+  });
+  await saveForm(page);
+  await tapControls(page, 'record-share-text');
+  const preview = getControl(page, 'share-preview');
+  await expect(preview.getByTestId('photo-thumbnail')).toHaveCount(1);
+  await expect(preview).toContainText('સ્થળ છાપ્યું નથી ને');
 });
 
 test('a total that was stepped stays, also after a restart', async ({

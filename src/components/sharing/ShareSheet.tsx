@@ -51,7 +51,7 @@ function MessagePreview(message: ChatMessage) {
         )}
         {needsPhotoCheck && (
           <AppText variant="small" color="warning">
-            {t('sharing.checkGallery')}
+            {t('sharing.checkPhotos')}
           </AppText>
         )}
         <AppText selectable variant="small" testID="share-text-preview">

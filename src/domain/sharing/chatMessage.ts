@@ -8,7 +8,6 @@ import {
 import type { FieldRecord } from '../records/record';
 import type { ChatContext } from './captionFields';
 import { formatCaption } from './formatCaption';
-import { hasLocationStamp } from './locationPrivacy';
 
 /** Chat apps refuse or cut a longer selection. */
 const MAX_CHAT_PHOTO_COUNT = 30;
@@ -31,8 +30,13 @@ export interface ChatMessage {
   /** Texts for users that name what the records hold and the message does not. */
   omissions: string[];
   omitsStampedPhotos: boolean;
-  /** True when the location is left out, and one of photos can have another app's stamp. */
+  /** True when the location is left out, and a photo can give it in a typed caption or another app's stamp. */
   needsPhotoCheck: boolean;
+}
+
+/** A version 1 photo has no source, so it counts as stamped whenever it has coordinates. */
+function hasLocationStamp({ source, lat }: Photo): boolean {
+  return source !== 'gallery' && lat !== null;
 }
 
 /** Returns the photos that are sent if their files are intact. Equal photos count once. */
@@ -80,8 +84,7 @@ export function buildChatMessage(
     text: caption.text,
     photos,
     omitsStampedPhotos: stampedCount > 0,
-    needsPhotoCheck:
-      !includesLocation && photos.some(({ source }) => source !== 'camera'),
+    needsPhotoCheck: !includesLocation && photos.length > 0,
     omissions: [
       ...caption.omittedLabels,
       ...omittedCounts.flatMap(([key, count]) =>

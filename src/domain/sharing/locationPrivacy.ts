@@ -9,7 +9,6 @@ import { tokenizeCoordinates } from '../parsing/coordinates/tokenizeCoordinates'
 import { isNumber } from '../parsing/coordinates/tokens';
 import { normalizeText } from '../parsing/normalizeText';
 import { parseCoordinates } from '../parsing/parseCoordinates';
-import type { Photo } from '../photos/photo';
 
 /** The whole degrees of Gujarat. */
 const LAT = '(?<!\\d)0?2[0-4]';
@@ -53,11 +52,6 @@ const MEASUREMENT_PATTERN = new RegExp(
 const DOTTED_DATE_PATTERN = /\b\d\d?\.\d\d?\.20\d\d\b/g;
 /** Both angles of a point in Gujarat have two digits, so a tree number or a count needs no parsing. */
 const TWO_NUMBERS_PATTERN = /\d\d\D.*\d\d/;
-
-/** A version 1 photo has no source, so it counts as stamped whenever it has coordinates. */
-export function hasLocationStamp({ source, lat }: Photo): boolean {
-  return source !== 'gallery' && lat !== null;
-}
 
 /** Reduces text to its groups of digits, with "," for a separator and "w" for a word that no notation has. */
 function toDigitGroups(text: string): string {
