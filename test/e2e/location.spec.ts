@@ -94,3 +94,20 @@ test('saves typed coordinates without the permission, and copies them in the cho
     .poll(() => page.evaluate(() => navigator.clipboard.readText()))
     .toBe(expectedText);
 });
+
+test('an unmoved crosshair keeps the fix that GPS refined while the map was open', async ({
+  page,
+}) => {
+  await openHome(page, { gpsAccuracyM: 300 });
+  await tapControls(page, 'tile-add-sighting');
+  const accuracy = page.getByTestId('location-accuracy');
+  await expect(accuracy).toContainText('±300 m');
+  await tapControls(page, 'location-line', 'location-pick-on-map');
+  await expect(getControl(page, 'map-use-point')).toBeVisible();
+  await updateSimulation(page, { gpsLat: 21.126, gpsAccuracyM: 6 });
+  await expect(accuracy).toHaveText('GPS · ±6 m');
+  await tapControls(page, 'map-use-point');
+  await expect(getControl(page, 'location-line')).toContainText(
+    '21.126000, 70.824200GPS · ±6 m',
+  );
+});

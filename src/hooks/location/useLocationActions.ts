@@ -75,6 +75,8 @@ export function useLocationActions(
   const { showError } = useNotices();
   const [taskName, setTaskName] = useState<GpsTaskName | null>(null);
   const [wasCleared, setWasCleared] = useState(false);
+  // GPS can refine input.location while the map is open.
+  const mapStartRef = useRef<Location>(null);
   const isFillingAutomatically = useAutomaticLocation(
     canFillAutomatically && !wasCleared && taskName === null,
     input,
@@ -87,10 +89,10 @@ export function useLocationActions(
   }
 
   function takeMapPoint(point: Coordinates) {
-    const { location } = input;
     // A crosshair that was not moved must not turn a poor or mock fix into a picked point.
-    const isUnmoved =
-      location && calculateDistanceM(location, point) < MIN_MAP_MOVE_M;
+    const isUnmoved = [mapStartRef.current, input.location].some(
+      start => start && calculateDistanceM(start, point) < MIN_MAP_MOVE_M,
+    );
     changeInput(
       isUnmoved
         ? { ...input, typedText: '', isAutomatic: false }
@@ -137,11 +139,13 @@ export function useLocationActions(
     takeAverage: (location: Location) =>
       changeInput({ ...input, location, isAutomatic: false }),
     acceptAccuracy: () => changeInput({ ...input, isAccuracyAccepted: true }),
-    openMap: (center: Coordinates | null) =>
+    openMap(center: Coordinates | null) {
+      mapStartRef.current = input.location;
       navigation.navigate('Map', {
         resultId,
         center: center ? roundCoordinates(center) : undefined,
-      }),
+      });
+    },
     /** Erasing the text restores the previous location. */
     typeText: (typedText: string) => changeInput({ ...input, typedText }),
     clearLocation() {
