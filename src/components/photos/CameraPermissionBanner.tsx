@@ -20,7 +20,7 @@ export function CameraPermissionBanner({
     >
       <Button
         variant="secondary"
-        label={t(isBlocked ? 'photos.openSettings' : 'photos.allowCamera')}
+        label={t(isBlocked ? 'location.blockedAction' : 'photos.allowCamera')}
         onPress={onRequestAccess}
         testID="camera-allow"
       />

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
 import { useFormatContext } from '../../context/PreferencesContext';
+import { formatPhotoPosition } from '../../domain/photos/describePhoto';
 import type { Photo } from '../../domain/photos/photo';
 import {
   mediaColors,
@@ -26,11 +27,6 @@ export function PhotoCarousel({ photos }: { photos: Photo[] }) {
   // An edit can remove the selected photo.
   const index = Math.min(selectedIndex, photos.length - 1);
   const pagingProps = { photos, index, onIndexChange: setSelectedIndex };
-  const formatPosition = (photoIndex: number) =>
-    t('photos.position', {
-      photoNumber: photoIndex + 1,
-      photoCount: photos.length,
-    });
   const openViewer = () =>
     navigation.navigate('PhotoViewer', { photos, initialIndex: index });
   const tapGesture = useTapGesture({
@@ -49,7 +45,11 @@ export function PhotoCarousel({ photos }: { photos: Photo[] }) {
                 <PhotoImage
                   photoId={id}
                   variant="original"
-                  accessibilityLabel={formatPosition(photoIndex)}
+                  accessibilityLabel={formatPhotoPosition(
+                    photos,
+                    photoIndex,
+                    t,
+                  )}
                 />
               </View>
             )}
@@ -65,7 +65,7 @@ export function PhotoCarousel({ photos }: { photos: Photo[] }) {
             style={styles.position}
             testID="photo-position"
           >
-            {formatPosition(index)}
+            {formatPhotoPosition(photos, index, t)}
           </AppText>
         </PaletteNameContext>
       )}

@@ -49,6 +49,10 @@ export function roundCoordinates({ lat, lng }: Coordinates): Coordinates {
   return { lat: roundNumber(lat, 7) + 0, lng: roundNumber(lng, 7) + 0 };
 }
 
+export function createMapLocation(point: Coordinates): Location {
+  return { ...roundCoordinates(point), accuracyM: null, source: 'map' };
+}
+
 export function isPoorAccuracy(accuracyM: number | null): boolean {
   return accuracyM !== null && accuracyM > POOR_ACCURACY_M;
 }

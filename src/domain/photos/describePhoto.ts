@@ -5,6 +5,14 @@ import { formatCoordinates } from '../location/formatCoordinates';
 import { formatDateTime } from '../time/formatDate';
 import { getPhotoLocation, type PhotoOrigin } from './photo';
 
+export function formatPhotoPosition(
+  { length: photoCount }: readonly PhotoOrigin[],
+  index: number,
+  t: FormatContext['t'],
+): string {
+  return t('photos.position', { photoNumber: index + 1, photoCount });
+}
+
 /** Never presents an import time as the capture time. */
 export function formatPhotoTime(
   { takenAt, timeSource }: PhotoOrigin,

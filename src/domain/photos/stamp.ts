@@ -100,7 +100,7 @@ export function createStamp(
   const lines = [
     // The quotation marks keep a caption apart from what the app measured.
     caption.trim() && `“${collapseWhitespace(caption)}”`,
-    fix?.isMocked && t('photos.stampMockLocation'),
+    fix?.isMocked && t('photos.warnings.mocked'),
     fix ? formatFixLine(fix, formatContext) : t('photos.stampNoFix'),
     fixAgeS && t('photos.fixAge', { fixAgeS }),
     usesGpsTime ? t('photos.stampGpsTime', { dateTime }) : dateTime,

@@ -1,3 +1,4 @@
+import { deduplicatePhotos } from '../incidents/incident';
 import type { Photo } from '../photos/photo';
 import type { ReportAuthor } from '../reports/staffBlocks';
 import {
@@ -44,18 +45,16 @@ export function selectChatPhotos(
   entries: ChatSelection['entries'],
   includesLocation: boolean,
 ) {
-  const photosByHash = new Map(
-    entries
-      .flatMap(({ record, photos }) => (isDamaged(record) ? [] : photos))
-      .map(photo => [photo.sha256, photo]),
+  const uniquePhotos = deduplicatePhotos(
+    entries.flatMap(({ record, photos }) => (isDamaged(record) ? [] : photos)),
   );
-  const allowedPhotos = [...photosByHash.values()].filter(
+  const allowedPhotos = uniquePhotos.filter(
     photo => includesLocation || !hasLocationStamp(photo),
   );
   const candidates = allowedPhotos.slice(0, MAX_CHAT_PHOTO_COUNT);
   return {
     candidates,
-    stampedCount: photosByHash.size - allowedPhotos.length,
+    stampedCount: uniquePhotos.length - allowedPhotos.length,
     excessCount: allowedPhotos.length - candidates.length,
   };
 }

@@ -10,6 +10,7 @@ import {
 } from '../../domain/location/gpsLocation';
 import {
   createLocationInput,
+  createMapLocation,
   roundCoordinates,
   type Coordinates,
   type Location,
@@ -96,11 +97,7 @@ export function useLocationActions(
     changeInput(
       isUnmoved
         ? { ...input, typedText: '', isAutomatic: false }
-        : createLocationInput({
-            ...roundCoordinates(point),
-            accuracyM: null,
-            source: 'map',
-          }),
+        : createLocationInput(createMapLocation(point)),
     );
   }
 

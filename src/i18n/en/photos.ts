@@ -27,7 +27,6 @@ export const photos = {
   cameraBlocked:
     'The camera is blocked in the phone’s settings. You can still add photos from the gallery.',
   allowCamera: 'Allow camera',
-  openSettings: 'Open settings',
   cameraFailed:
     'The camera did not start. Close other apps that use it, or add a photo from the gallery.',
   flashOff: 'Flash off',
@@ -63,7 +62,6 @@ export const photos = {
   },
   stampFix: 'Lat, Long: {{coordinates}} · {{accuracy}}',
   stampNoFix: 'No GPS fix',
-  stampMockLocation: 'Mock location, not from GPS',
   stampGpsTime: '{{dateTime}} (GPS time)',
 };
 

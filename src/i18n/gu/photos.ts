@@ -25,7 +25,6 @@ export const photos = {
   cameraDenied: 'કેમેરાની પરવાનગી નથી. ગેલેરીમાંથી ફોટા ઉમેરી શકાશે.',
   cameraBlocked: 'ફોનના સેટિંગમાં કેમેરાની પરવાનગી બંધ છે. ગેલેરીમાંથી ફોટા ઉમેરી શકાશે.',
   allowCamera: 'પરવાનગી આપો',
-  openSettings: 'સેટિંગ ખોલો',
   cameraFailed:
     'કેમેરા ચાલુ થયો નથી. કેમેરા વાપરતી બીજી એપ બંધ કરો, અથવા ગેલેરીમાંથી ફોટો ઉમેરો.',
   flashOff: 'ફ્લેશ બંધ',
@@ -61,7 +60,6 @@ export const photos = {
   },
   stampFix: 'અક્ષાંશ, રેખાંશ: {{coordinates}} · {{accuracy}}',
   stampNoFix: 'GPS મળ્યું નથી',
-  stampMockLocation: 'નકલી (મૉક) લોકેશન, GPSનું નથી',
   stampGpsTime: '{{dateTime}} (GPSનો સમય)',
 };
 

@@ -5,6 +5,7 @@ import { PhotoPagerBar } from '../../components/photos/PhotoPagerBar';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
 import { useFormatContext } from '../../context/PreferencesContext';
+import { formatPhotoPosition } from '../../domain/photos/describePhoto';
 import { usePhotoSharing } from '../../hooks/photos/usePhotoSharing';
 import type { RouteProps } from '../../navigation/routes';
 import { mediaColors } from '../../theme/tokens';
@@ -18,11 +19,6 @@ export function PhotoViewerScreen({ route }: RouteProps<'PhotoViewer'>) {
   const [isZoomed, setIsZoomed] = useState(false);
   const shareAction = usePhotoSharing();
   const currentPhoto = photos[index];
-  const formatPosition = (photoIndex: number) =>
-    t('photos.position', {
-      photoNumber: photoIndex + 1,
-      photoCount: photos.length,
-    });
 
   function showPhoto(newIndex: number) {
     setIndex(newIndex);
@@ -33,7 +29,7 @@ export function PhotoViewerScreen({ route }: RouteProps<'PhotoViewer'>) {
   return (
     <DarkScreenFrame>
       <Screen
-        title={formatPosition(index)}
+        title={formatPhotoPosition(photos, index, t)}
         headerAction={
           <IconButton
             icon="share-social-outline"
@@ -53,7 +49,7 @@ export function PhotoViewerScreen({ route }: RouteProps<'PhotoViewer'>) {
             renderPhoto={({ id }, photoIndex, pageSize) => (
               <ZoomablePhoto
                 photoId={id}
-                accessibilityLabel={formatPosition(photoIndex)}
+                accessibilityLabel={formatPhotoPosition(photos, photoIndex, t)}
                 viewSize={pageSize}
                 isZoomed={isZoomed && photoIndex === index}
                 onZoomedChange={setIsZoomed}

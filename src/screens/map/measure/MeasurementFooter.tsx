@@ -6,7 +6,7 @@ import { describeLocationSource } from '../../../domain/location/describeLocatio
 import { createGpsLocation } from '../../../domain/location/gpsLocation';
 import {
   isUnreliableLocation,
-  roundCoordinates,
+  createMapLocation,
   type Location,
 } from '../../../domain/location/location';
 import { MIN_PICK_ZOOM } from '../../../domain/map/camera';
@@ -48,11 +48,7 @@ export function MeasurementFooter({
   function addCrosshair(camera: MapCamera) {
     // A long distance is measured from far out, but a single point has to be exact.
     if (!isSinglePoint || camera.zoom >= MIN_PICK_ZOOM) {
-      addPoint({
-        ...roundCoordinates(camera.center),
-        accuracyM: null,
-        source: 'map',
-      });
+      addPoint(createMapLocation(camera.center));
     } else {
       showNotice(t('map.zoomInFirst'));
     }
