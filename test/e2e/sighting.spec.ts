@@ -100,7 +100,7 @@ test('a pride with three photos needs no keyboard, and is sent in 2 taps', async
   expect(text).toMatch(/21\.1243.*Sasan/s);
 });
 
-test('a photo without a fix is sent with a warning, because its caption can give the location', async ({
+test('a photo without a fix is left out with the location when its caption has coordinates', async ({
   page,
 }) => {
   await updateSimulation(page, { gpsMode: 'noFix' });
@@ -118,8 +118,10 @@ test('a photo without a fix is sent with a warning, because its caption can give
   await saveForm(page);
   await tapControls(page, 'record-share-text');
   const preview = getControl(page, 'share-preview');
+  await expect(preview).toContainText('સિંહ');
+  await expect(preview.getByTestId('photo-thumbnail')).toHaveCount(0);
+  await tapControls(page, 'field-includesCoordinates');
   await expect(preview.getByTestId('photo-thumbnail')).toHaveCount(1);
-  await expect(preview).toContainText('સ્થળ છાપ્યું નથી ને');
 });
 
 test('a total that was stepped stays, also after a restart', async ({

@@ -86,6 +86,7 @@ const PHOTO_ORIGIN = {
   accuracyM: 6,
   isMocked: true,
   fixAgeS: 12,
+  hasCaptionLocation: true,
   timeSource: 'capture',
   source: 'camera',
 };

@@ -11,14 +11,14 @@ const LANGUAGE_OPTIONS = LANGUAGES.map(value => ({
 
 export function LanguageField() {
   const { t, language } = useFormatContext();
-  const updatePreferences = usePreferenceUpdater();
+  const { changePreferences } = usePreferenceUpdater();
   return (
     <SegmentedField
       name="language"
       label={t('settings.language')}
       options={LANGUAGE_OPTIONS}
       value={language}
-      onChange={value => updatePreferences({ language: value })}
+      onChange={value => changePreferences({ language: value })}
     />
   );
 }

@@ -51,7 +51,7 @@ function MessagePreview(message: ChatMessage) {
         )}
         {needsPhotoCheck && (
           <AppText variant="small" color="warning">
-            {t('sharing.checkPhotos')}
+            {t('sharing.checkGallery')}
           </AppText>
         )}
         <AppText selectable variant="small" testID="share-text-preview">

@@ -29,6 +29,8 @@ export const photoSchema = storedFileSchema.extend({
   isMocked: z.boolean().optional(),
   /** Present when the coordinates are of a fix that was no longer current at the shutter. */
   fixAgeS: z.number().min(0).optional(),
+  /** True when the caption on the stamp holds coordinates or a link. */
+  hasCaptionLocation: z.boolean().optional(),
   takenAt: dateTimeSchema,
   /** What takenAt is the time of. Version 1 stored neither this nor source. */
   timeSource: z.enum(['capture', 'import']).optional(),

@@ -5,6 +5,7 @@ import { formatCoordinates } from '../location/formatCoordinates';
 import { CURRENT_FIX_DURATION_MS, type GpsFix } from '../location/gpsFix';
 import type { Size } from '../pixels';
 import type { Profile } from '../profile/profile';
+import { containsLocation } from '../sharing/locationPrivacy';
 import { getLocalDate, toDateTime } from '../time/dateTime';
 import { formatDate } from '../time/formatDate';
 import type { PhotoOrigin } from './photo';
@@ -113,6 +114,7 @@ export function createStamp(
       lng: fix?.lng ?? null,
       accuracyM: fix?.accuracyM ?? null,
       ...(fix?.isMocked && { isMocked: true }),
+      ...(containsLocation(caption) && { hasCaptionLocation: true }),
       fixAgeS,
       takenAt,
       timeSource: 'capture',

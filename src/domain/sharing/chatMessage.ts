@@ -1,12 +1,12 @@
 import { deduplicatePhotos } from '../incidents/incident';
 import type { Photo } from '../photos/photo';
+import type { FieldRecord } from '../records/record';
 import type { ReportAuthor } from '../reports/staffBlocks';
 import {
   isDamaged,
   type DamagedRecord,
   type RecordWithPhotos,
 } from '../storage/storedRecord';
-import type { FieldRecord } from '../records/record';
 import type { ChatContext } from './captionFields';
 import { formatCaption } from './formatCaption';
 
@@ -31,13 +31,13 @@ export interface ChatMessage {
   /** Texts for users that name what the records hold and the message does not. */
   omissions: string[];
   omitsStampedPhotos: boolean;
-  /** True when the location is left out, and a photo can give it in a typed caption or another app's stamp. */
+  /** True when the location is left out, and one of photos can have another app's stamp. */
   needsPhotoCheck: boolean;
 }
 
 /** A version 1 photo has no source, so it counts as stamped whenever it has coordinates. */
-function hasLocationStamp({ source, lat }: Photo): boolean {
-  return source !== 'gallery' && lat !== null;
+function hasLocationStamp({ source, lat, hasCaptionLocation }: Photo): boolean {
+  return hasCaptionLocation || (source !== 'gallery' && lat !== null);
 }
 
 /** Returns the photos that are sent if their files are intact. Equal photos count once. */
@@ -83,7 +83,8 @@ export function buildChatMessage(
     text: caption.text,
     photos,
     omitsStampedPhotos: stampedCount > 0,
-    needsPhotoCheck: !includesLocation && photos.length > 0,
+    needsPhotoCheck:
+      !includesLocation && photos.some(({ source }) => source !== 'camera'),
     omissions: [
       ...caption.omittedLabels,
       ...omittedCounts.flatMap(([key, count]) =>

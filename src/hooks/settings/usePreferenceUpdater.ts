@@ -4,8 +4,11 @@ import { useNotices } from '../ui/useNotices';
 import { useAction } from '../useAction';
 
 export function usePreferenceUpdater() {
-  const { mutate } = useAction(updatePreferences);
+  const { mutate, isSuccess } = useAction(updatePreferences, 'preferences');
   const { showError } = useNotices();
-  return (changes: Partial<Preferences>) =>
-    mutate(changes, { onError: showError });
+  return {
+    isSaved: isSuccess,
+    changePreferences: (changes: Partial<Preferences>) =>
+      mutate(changes, { onError: showError }),
+  };
 }

@@ -8,9 +8,7 @@ import {
   type LocationChoices,
   type ShareChannel,
 } from '../../domain/sharing/locationChoices';
-import { updatePreferences } from '../../usecases/settings/updatePreferences';
-import { useNotices } from '../ui/useNotices';
-import { useAction } from '../useAction';
+import { usePreferenceUpdater } from '../settings/usePreferenceUpdater';
 
 export type LocationChoice = ReturnType<typeof useLocationChoice>;
 
@@ -19,12 +17,11 @@ export function useLocationChoice(
   channel: ShareChannel,
   recordTypes: readonly RecordType[],
 ) {
-  const { showError } = useNotices();
-  const { mutate, isSuccess } = useAction(updatePreferences, 'preferences');
+  const { changePreferences, isSaved } = usePreferenceUpdater();
   const { locationChoices: storedChoices = {} } = usePreferences();
   // A change applies at once, and holds until it is stored: an earlier write can land after it.
   const [pendingChoices, setPendingChoices] = useState<LocationChoices>();
-  if (isSuccess && isEqual(pendingChoices, storedChoices)) {
+  if (isSaved && isEqual(pendingChoices, storedChoices)) {
     setPendingChoices(undefined);
   }
   const choices = pendingChoices ?? storedChoices;
@@ -36,7 +33,7 @@ export function useLocationChoice(
         ...createLocationChoices(channel, recordTypes, isIncluded),
       };
       setPendingChoices(locationChoices);
-      mutate({ locationChoices }, { onError: showError });
+      changePreferences({ locationChoices });
     },
   };
 }

@@ -11,8 +11,8 @@ export const sharing = {
   damagedPhotos_other: '{{count}} damaged photos',
   damagedRecords_one: '{{count}} damaged record',
   damagedRecords_other: '{{count}} damaged records',
-  checkPhotos:
-    'A photo goes as it is. Check that no caption or other app has stamped the location on it.',
+  checkGallery:
+    'A gallery photo goes as it is. Check that no other app has stamped the location on it.',
   clipboardHint:
     'The text is also copied. Paste it if the chat shows only the photos.',
   sendDay: 'Send today’s report',

@@ -11,7 +11,8 @@ export const sharing = {
   damagedPhotos_other: '{{count}} બગડેલા ફોટા',
   damagedRecords_one: '{{count}} બગડેલી નોંધ',
   damagedRecords_other: '{{count}} બગડેલી નોંધો',
-  checkPhotos: 'ફોટો જેમ છે તેમ જશે. તેના પર તમે કે બીજી એપે સ્થળ છાપ્યું નથી ને, તે જોઈ લો.',
+  checkGallery:
+    'ગેલેરીનો ફોટો જેમ છે તેમ જશે. તેના પર બીજી એપે સ્થળ છાપ્યું નથી ને, તે જોઈ લો.',
   clipboardHint: 'લખાણ કૉપી પણ થશે. ચેટમાં ફક્ત ફોટા દેખાય તો તે પેસ્ટ કરો.',
   sendDay: 'આજનો અહેવાલ મોકલો',
   dayRecords_one: 'આજની {{count}} નોંધ',

@@ -23,7 +23,7 @@ type ChoiceName = 'colorScheme' | 'coordinateFormat' | 'girthUnit';
 export function DisplaySettings() {
   const { t } = useFormatContext();
   const preferences = usePreferences();
-  const updatePreferences = usePreferenceUpdater();
+  const { changePreferences } = usePreferenceUpdater();
 
   function getFieldProps(
     name: ChoiceName,
@@ -35,7 +35,7 @@ export function DisplaySettings() {
       options: values.map(value => ({ value, label: t(`settings.${value}`) })),
       value: preferences[name],
       onChange: (value: Preferences[ChoiceName]) =>
-        updatePreferences({ [name]: value }),
+        changePreferences({ [name]: value }),
     };
   }
 
