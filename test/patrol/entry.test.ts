@@ -1,5 +1,6 @@
 import { readFileSync, rmSync } from 'node:fs';
 import { insertSampleRecords } from '../../dev/sampleData/insertSampleRecords';
+import { listTrackWarnings } from '../../src/domain/patrol/describeTrack';
 import { derivePatrolInputs } from '../../src/domain/patrol/patrolEntry';
 import { listTourRecords } from '../../src/repositories/diary/diaryRepository';
 import { listTracks } from '../../src/repositories/patrol/patrolRepository';
@@ -115,6 +116,54 @@ it('stores the trimmed route beside a corrected distance, and restores it with a
   expect(
     (await savePatrolDraft(services, draft, { date: '2027-02-01' })).track,
   ).toEqual(draft.track);
+});
+
+describe('an entry that is longer than its recording', () => {
+  /** Walks from 08:00 to 08:20, and ends the patrol at 09:00 after a process kill. */
+  async function recordInterruptedPatrol(isPaused = false) {
+    const firstServices = await startTestPatrol();
+    await travelRoute(firstServices, 'foot', 20.5);
+    if (isPaused) {
+      await firstServices.patrolRecorder.pausePatrol();
+    }
+    advanceClock(40);
+    const services = await restartTestServices(firstServices);
+    return { services, draft: await endTestPatrol(services) };
+  }
+
+  it.each([
+    [{}, false, ''],
+    [{ endTime: '08:23' }, false, ''],
+    [{ endTime: '10:00' }, false, '1 gap without GPS, of 1 h 40 min.'],
+    [{ startTime: '07:30' }, false, '1 gap without GPS, of 30 min.'],
+    [
+      { startTime: '07:30', endTime: '00:20', endsNextDay: true },
+      false,
+      '2 gaps without GPS, 16 h 30 min in all.',
+    ],
+    [
+      { date: '2027-02-01', startTime: '14:00', endTime: '15:00' },
+      false,
+      '1 gap without GPS, of 40 min.',
+    ],
+    [{}, true, ''],
+    [{ endTime: '08:45' }, true, ''],
+    [{ endTime: '09:03' }, true, ''],
+    [{ endTime: '09:50' }, true, '1 gap without GPS, of 1 h 30 min.'],
+  ])(
+    'with %j and isPaused %s states "%s"',
+    async (inputs, isPaused, expectedText) => {
+      const { services, draft } = await recordInterruptedPatrol(isPaused);
+      const { track } = await savePatrolDraft(services, draft, inputs);
+      expect(listTrackWarnings(track, FORMAT_CONTEXT.t).join()).toBe(
+        expectedText,
+      );
+      expect(track.distanceM).toBe(draft.track.distanceM);
+      expect((await savePatrolDraft(services, draft)).track).toEqual(
+        draft.track,
+      );
+    },
+  );
 });
 
 it('ends a patrol that was forgotten for days where it stopped moving', async () => {

@@ -10,6 +10,7 @@ import { toDiaryKm } from './describeTrack';
 import {
   calculatePathDistanceM,
   inferTravelMode,
+  MAX_SILENCE_MS,
   trimTrack,
   type TimeSpan,
   type Track,
@@ -38,12 +39,27 @@ export function getEntrySpan(times: TourTimes, startedAt: string): TimeSpan {
   };
 }
 
-/** Times that miss the track altogether correct a wrong clock, and so keep all of it. */
-export function trimTrackToEntry(track: Track, span: TimeSpan): Track {
-  return Math.max(span.startMs, track.startMs) <=
-    Math.min(span.endMs, track.endMs)
-    ? trimTrack(track, span)
-    : track;
+/**
+ * Trims track to span, and extends it over the minutes of span outside the patrol, which are gaps.
+ * Times that miss the track altogether correct a wrong clock, and so keep all of it.
+ */
+export function fitTrackToEntry(track: Track, span: TimeSpan): Track {
+  const isOverlapping =
+    Math.max(span.startMs, track.startMs) <= Math.min(span.endMs, track.endMs);
+  const firstMinuteMs = track.startMs - (track.startMs % millisecondsInMinute);
+  const startMs = isOverlapping ? span.startMs : firstMinuteMs;
+  const endMs = startMs + span.endMs - span.startMs;
+  const unpausedEndMs = endMs - (track.finalPauseMs ?? 0);
+  const lastPointMs = track.points.at(-1)?.timestampMs ?? track.endMs;
+  const addsFinalGap =
+    Number.isFinite(endMs) &&
+    unpausedEndMs - track.endMs >= millisecondsInMinute &&
+    unpausedEndMs - lastPointMs > MAX_SILENCE_MS;
+  return {
+    ...(isOverlapping ? trimTrack(track, span) : track),
+    ...(startMs < firstMinuteMs && { startMs }),
+    ...(addsFinalGap && { endMs }),
+  };
 }
 
 /** Returns the inputs that the patrol gives an entry with these times and this workDone. */
@@ -54,7 +70,7 @@ export function createPatrolInputs(
   workDone = '',
 ) {
   const span = getEntrySpan(times, startedAt);
-  const points = track && trimTrackToEntry(track, span).points;
+  const points = track && fitTrackToEntry(track, span).points;
   const patrolRecords = records.filter(record => {
     const timeMs = Date.parse(getWorkDateTime(record));
     return timeMs >= span.startMs && timeMs <= span.endMs;

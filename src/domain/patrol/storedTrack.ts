@@ -12,7 +12,7 @@ import { encodeOutline } from './trackOutline';
 
 /**
  * A diary entry's track. The file holds the whole recording, so that a trim can be corrected;
- * the other properties describe the part inside the entry's times.
+ * the other properties describe it within the entry's times.
  */
 export const storedTrackSchema = storedFileSchema.extend({
   /** When the patrol began, in the offset of the entry's local times. */
@@ -63,6 +63,7 @@ const trackFileSchema = z.object({
   startMs: z.number(),
   endMs: z.number(),
   isMocked: z.boolean(),
+  finalPauseMs: z.number().optional(),
   points: z.custom<PointTuple[]>(
     value => Array.isArray(value) && value.every(isPointTuple),
   ),

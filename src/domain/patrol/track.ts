@@ -29,6 +29,8 @@ export interface TimeSpan {
 export interface Track extends TimeSpan {
   points: readonly TrackPoint[];
   isMocked: boolean;
+  /** The time from endMs to the end of the patrol, for which it was paused. */
+  finalPauseMs?: number;
 }
 
 interface TrackStep {

@@ -34,8 +34,8 @@ export const patrol = {
   measured: 'GPS મુજબ અંતર',
   entered: 'તમે સુધારેલું અંતર',
   corrected: 'અંતર જાતે સુધારીને {{distanceKm}} કિ.મી. કરેલ છે.',
-  gaps_one: '{{count}} વાર GPS મળ્યું નહીં, {{duration}} સુધી.',
-  gaps_other: '{{count}} વાર GPS મળ્યું નહીં, કુલ {{duration}} સુધી.',
+  gaps_one: '{{count}} વાર GPS નોંધાયું નથી, {{duration}} સુધી.',
+  gaps_other: '{{count}} વાર GPS નોંધાયું નથી, કુલ {{duration}} સુધી.',
   gapDistance: 'તેનું સીધી લીટીનું {{distance}} અંતર ગણ્યું નથી.',
   mocked: 'આ રૂટનો અમુક ભાગ નકલી (મૉક) લોકેશન એપે આપેલો છે.',
   mockedRoutes_one:

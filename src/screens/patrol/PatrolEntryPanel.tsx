@@ -9,10 +9,7 @@ import {
   formatClockTime,
   listTrackWarnings,
 } from '../../domain/patrol/describeTrack';
-import {
-  getEntrySpan,
-  trimTrackToEntry,
-} from '../../domain/patrol/patrolEntry';
+import { getEntrySpan, fitTrackToEntry } from '../../domain/patrol/patrolEntry';
 import { summarizeTrack } from '../../domain/patrol/storedTrack';
 import { findIdleStartMs, type Track } from '../../domain/patrol/track';
 import type { RecordFormState } from '../../hooks/forms/useRecordForm';
@@ -33,7 +30,7 @@ export function PatrolEntryPanel({
     compute: values => getEntrySpan(values, startedAt),
   });
   const { summary, idleStartMs } = useMemo(() => {
-    const trimmedTrack = trimTrackToEntry(track, { startMs, endMs });
+    const trimmedTrack = fitTrackToEntry(track, { startMs, endMs });
     return {
       summary: summarizeTrack(trimmedTrack),
       idleStartMs: findIdleStartMs({ ...trimmedTrack, endMs }),

@@ -6,10 +6,7 @@ import {
 import { filterTourRecords, upsertTour } from '../../domain/diary/tourRecords';
 import { getTourPeriod } from '../../domain/diary/tourTimes';
 import type { FormatContext } from '../../domain/formatContext';
-import {
-  getEntrySpan,
-  trimTrackToEntry,
-} from '../../domain/patrol/patrolEntry';
+import { getEntrySpan, fitTrackToEntry } from '../../domain/patrol/patrolEntry';
 import { summarizeTrack } from '../../domain/patrol/storedTrack';
 import type { FieldRecord } from '../../domain/records/record';
 import type { TourDiaryFields } from '../../domain/records/tourDiary';
@@ -47,7 +44,7 @@ async function attachTrack(
   const wholeTrack = await loadWholeTrack(services, storedTrack);
   const span = getEntrySpan(input.fields, storedTrack.startedAt);
   const summary =
-    wholeTrack && summarizeTrack(trimTrackToEntry(wholeTrack, span));
+    wholeTrack && summarizeTrack(fitTrackToEntry(wholeTrack, span));
   const track = { ...storedTrack, ...summary };
   return { ...input, fields: { ...input.fields, track } };
 }

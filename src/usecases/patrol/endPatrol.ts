@@ -20,6 +20,27 @@ import { loadProfile } from '../../repositories/profile/profileRepository';
 import type { AppServices } from '../../services/appServices';
 import { addTrack } from '../../services/patrol/trackStore';
 
+/** Returns null when no point was recorded. */
+function createTrack(
+  { startedAt, silenceMs, isMocked, lastPoint }: PatrolState,
+  points: Track['points'],
+  patrolEndMs: number,
+): Track | null {
+  if (!lastPoint) {
+    return null;
+  }
+  const startMs = Date.parse(startedAt);
+  // The time of a pause is no gap.
+  const endMs = Math.min(patrolEndMs, lastPoint.timestampMs + silenceMs);
+  return {
+    startMs,
+    endMs,
+    finalPauseMs: patrolEndMs - endMs,
+    isMocked,
+    points,
+  };
+}
+
 /**
  * An entry cannot end after the next day. A patrol forgotten for longer ends at its long rest,
  * and without one the user must enter the end.
@@ -51,23 +72,9 @@ export function endPatrol(
   const { database, patrolRecorder } = services;
   return patrolRecorder
     .endPatrol(async (patrol, points) => {
-      const {
-        id: recordId,
-        startedAt,
-        silenceMs,
-        isMocked,
-        lastPoint,
-      } = patrol;
+      const { id: recordId, startedAt } = patrol;
       const endMs = getPatrolEndMs(patrol, Date.now());
-      const track = lastPoint
-        ? {
-            startMs: Date.parse(startedAt),
-            // The time of a pause is no gap.
-            endMs: Math.min(endMs, lastPoint.timestampMs + silenceMs),
-            isMocked,
-            points,
-          }
-        : null;
+      const track = createTrack(patrol, points, endMs);
       const times = createEntryTimes(patrol, track, endMs);
       const records = await listWorkRecords(database, getTourPeriod(times));
       const fromPlace =
