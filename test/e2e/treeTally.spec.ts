@@ -196,6 +196,7 @@ test('a tally with a heading is found again, continued, and gives its volume sta
   await tapControls(page, 'form-factor-save', 'volume-table-add');
   await getControl(page, 'shortcut-species').first().click();
   await page.keyboard.type('Working plan\n31\n45\n0.05\n0.12\n');
+  await tapControls(page, 'header-back', 'dialog-cancel');
   await page.reload();
   await tapControls(
     page,

@@ -1,20 +1,13 @@
-import { z } from 'zod';
 import { decimalCodec } from '../fields/numberCodecs';
 import type { FormatContext } from '../formatContext';
 import { convertGirthToUnit, formatGirth, girthCodec } from './girthCodec';
-import {
-  calculateBasalAreaM2,
-  girthClassSchema,
-  type GirthClass,
-} from './volume';
+import { calculateBasalAreaM2, type GirthClass } from './volume';
 
 /** No tree in Gujarat fills a cylinder of its girth and this height. A figure in cubic feet does. */
 const MAX_CYLINDER_HEIGHT_M = 40;
 
-export const classInputSchema = z.record(girthClassSchema.keyof(), z.string());
-
-export type ClassInput = z.infer<typeof classInputSchema>;
 export type ClassFieldName = keyof GirthClass;
+export type ClassInput = Record<ClassFieldName, string>;
 
 export function createClassInput(
   { minGirthCm, maxGirthCm, volumeM3 }: Partial<GirthClass>,

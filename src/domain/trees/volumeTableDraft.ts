@@ -1,50 +1,36 @@
-import { z } from 'zod';
 import type { FormatContext } from '../formatContext';
-import { idSchema } from '../schemas';
-import { GIRTH_UNITS, type GirthUnit } from '../settings/preferences';
-import { classInputSchema, createClassInput } from './girthClasses';
+import type { GirthUnit } from '../settings/preferences';
+import { createClassInput, type ClassInput } from './girthClasses';
 import { convertGirthInput } from './girthCodec';
 import type { VolumeTable } from './volume';
 
-export const volumeTableDraftSchema = z.object({
-  /** The id of the table, which is not stored yet when the table is new. */
-  id: idSchema,
-  girthUnit: z.enum(GIRTH_UNITS),
-  species: z.string(),
-  source: z.string(),
-  classes: z.array(classInputSchema),
-});
+interface ClassRows {
+  /** The unit in which classes were typed. */
+  girthUnit: GirthUnit;
+  classes: ClassInput[];
+}
 
-/** The inputs of a volume table as they were typed. */
-export type VolumeTableDraft = z.infer<typeof volumeTableDraftSchema>;
-
-/** Returns the inputs of the one of tables that has id, or else those of a new table. */
-export function createVolumeTableDraft(
-  id: string,
-  tables: readonly VolumeTable[],
+/** Depends on no setting and no other table, so only a change of table makes its draft stale. */
+export function convertTableToValues(
+  table: VolumeTable | undefined,
   context: FormatContext,
-): VolumeTableDraft {
-  const savedTable = tables.find(table => table.id === id);
-  return {
-    id,
-    girthUnit: context.girthUnit,
-    species: savedTable?.species ?? '',
-    // The tables of all species usually come from one working plan.
-    source: (savedTable ?? tables.at(-1))?.source ?? '',
-    classes: (savedTable?.classes ?? [{}]).map(girthClass =>
-      createClassInput(girthClass, context),
-    ),
-  };
+) {
+  const girthUnit: GirthUnit = 'cm';
+  const classes = (table?.classes ?? [{}]).map(girthClass =>
+    createClassInput(girthClass, { ...context, girthUnit }),
+  );
+  const rows: ClassRows = { girthUnit, classes };
+  return { species: table?.species ?? '', source: table?.source ?? null, rows };
 }
 
 export function convertTableDraftUnit(
-  draft: VolumeTableDraft,
+  draft: ClassRows,
   girthUnit: GirthUnit,
-): VolumeTableDraft {
+): ClassRows {
   const classes = draft.classes.map(({ minGirthCm, maxGirthCm, volumeM3 }) => ({
     minGirthCm: convertGirthInput(minGirthCm, draft.girthUnit, girthUnit),
     maxGirthCm: convertGirthInput(maxGirthCm, draft.girthUnit, girthUnit),
     volumeM3,
   }));
-  return { ...draft, girthUnit, classes };
+  return { girthUnit, classes };
 }

@@ -6,10 +6,9 @@ import type { FormatContext } from '../formatContext';
 import { describeIssue } from '../forms/formSchema';
 import { requiredTextSchema } from '../schemas';
 import { getSpeciesKey } from '../species/speciesCatalog';
-import type { ClassFieldName } from './girthClasses';
+import type { ClassFieldName, ClassInput } from './girthClasses';
 import { girthCodec } from './girthCodec';
 import { girthClassSchema, type GirthClass, type VolumeTable } from './volume';
-import type { VolumeTableDraft } from './volumeTableDraft';
 
 const CLASS_CODECS = {
   minGirthCm: girthCodec,
@@ -17,7 +16,11 @@ const CLASS_CODECS = {
   volumeM3: decimalCodec,
 };
 
-export type VolumeTableInput = Omit<VolumeTableDraft, 'id' | 'girthUnit'>;
+export interface VolumeTableInput {
+  species: string;
+  source: string;
+  classes: ClassInput[];
+}
 
 /** Texts for users, by `species`, `source` or `<ClassFieldName>-<row index>`. */
 export type VolumeTableErrors = Partial<Record<string, string>>;

@@ -1,5 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, useWatch } from 'react-hook-form';
 import { useDialog } from '../../context/DialogContext';
 import { useFormatContext } from '../../context/PreferencesContext';
 import { describeIssue } from '../../domain/forms/formSchema';
@@ -7,15 +5,14 @@ import {
   findTransferDateIssue,
   hasPostingChanged,
   type Posting,
-  type ProfileDetails,
 } from '../../domain/profile/profile';
 import {
   convertProfileToValues,
   PROFILE_TEXT_FIELDS,
   profileFormSchema,
-  type ProfileValues,
 } from '../../domain/profile/profileForm';
 import { formatDate } from '../../domain/time/formatDate';
+import { useInputDraft } from '../forms/useInputDraft';
 import { useRecordCounts } from '../records/recordQueries';
 import { useProfile } from './useProfile';
 
@@ -26,33 +23,25 @@ export function useProfileForm(posting?: Posting) {
   const formatContext = useFormatContext();
   const savedProfile = useProfile().data ?? null;
   const hasRecords = Object.values(useRecordCounts().data ?? {}).some(Boolean);
-  const { control, formState, setValue } = useForm<
-    ProfileValues,
-    unknown,
-    ProfileDetails
-  >({
-    defaultValues: convertProfileToValues(
-      savedProfile && { ...savedProfile, ...posting },
-    ),
-    resolver: zodResolver(profileFormSchema, {
-      error: issue => describeIssue(issue, formatContext),
-    }),
-    mode: 'onChange',
+  const draft = useInputDraft('profile', posting?.id ?? 'own', {
+    ...convertProfileToValues(savedProfile && { ...savedProfile, ...posting }),
+    effectiveFrom: posting?.effectiveFrom ?? null,
   });
-  const values = useWatch({ control }) as ProfileValues;
-  const { data: details, error } = profileFormSchema.safeParse(values);
+  const { data: details, error } = profileFormSchema.safeParse(draft.values, {
+    error: issue => describeIssue(issue, formatContext),
+  });
+  const findError = (name: string) =>
+    error?.issues.find(({ path }) => path[0] === name)?.message;
 
   return {
-    control,
-    setValue,
-    values,
+    ...draft,
+    findError,
     /** Undefined until every field is valid. */
     details,
     invalidFieldNames: [
       ...PROFILE_TEXT_FIELDS,
       'confirmedStaff' as const,
-    ].filter(name => error?.issues.some(({ path }) => path[0] === name)),
-    isDirty: formState.isDirty,
+    ].filter(findError),
     /** True when saving would change the posting that existing records print under. */
     needsPostingReason: Boolean(
       hasRecords &&

@@ -15,11 +15,13 @@ import { useUndoOffer } from '../storage/useUndoableAction';
 import { useNotices } from '../ui/useNotices';
 import { useAction } from '../useAction';
 
-interface FieldChange {
-  fields: Partial<RecordFields>;
+export interface SaveOptions {
   /** False for a change that a second tap reverts, which needs no notice. */
-  offersUndo: boolean;
+  offersUndo?: boolean;
+  onSaved?(): void;
 }
+
+type FieldChange = SaveOptions & { fields: Partial<RecordFields> };
 
 /**
  * Saves changes to savedRecord in the order of the taps, each with an Undo. The returned record
@@ -35,12 +37,13 @@ export function useRecordUpdater<Row extends FieldRecord>(savedRecord: Row) {
   const statusName = getDefinition(type).status?.name ?? '';
 
   const { mutate, isPending } = useAction(
-    async (services, { fields, offersUndo }: FieldChange) => {
+    async (services, { fields, offersUndo = true, onSaved }: FieldChange) => {
       try {
         const { record, undoId } = await updateRecord(services, {
           recordId,
           fields,
         });
+        onSaved?.();
         const status = statusName in fields && getRecordStatus(record);
         // The Undo outlasts this screen, so its notice must name the record.
         const { title } = summarizeRecord(record, context);
@@ -72,10 +75,10 @@ export function useRecordUpdater<Row extends FieldRecord>(savedRecord: Row) {
     isSaving: isPending,
     saveFields(
       fields: Partial<RecordFields<Row['type']>>,
-      { offersUndo = true } = {},
+      options?: SaveOptions,
     ) {
       setUnsettled({ savedRecord, fields: { ...unsettled.fields, ...fields } });
-      mutate({ fields, offersUndo });
+      mutate({ fields, ...options });
     },
   };
 }

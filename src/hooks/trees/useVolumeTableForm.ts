@@ -10,63 +10,54 @@ import {
 import type { GirthClass, VolumeTable } from '../../domain/trees/volume';
 import {
   convertTableDraftUnit,
-  createVolumeTableDraft,
-  type VolumeTableDraft,
+  convertTableToValues,
 } from '../../domain/trees/volumeTableDraft';
-import {
-  parseVolumeTableInput,
-  type VolumeTableInput,
-} from '../../domain/trees/volumeTableForm';
+import { parseVolumeTableInput } from '../../domain/trees/volumeTableForm';
 import {
   deleteVolumeTable,
   saveVolumeTable,
 } from '../../usecases/trees/changeVolumeMethods';
+import { useInputDraft } from '../forms/useInputDraft';
 import { useUndoableAction } from '../storage/useUndoableAction';
 import { useDiscardQuestion } from '../ui/useDestructiveQuestions';
 import { useAction } from '../useAction';
 
 export interface VolumeTableFormOptions {
   tables: readonly VolumeTable[];
-  drafts: readonly VolumeTableDraft[];
   /** Undefined starts a new table. */
   tableId?: string;
-  onDraftsChange(drafts: VolumeTableDraft[]): void;
 }
 
 /** Edits one table, writes its draft on each change, and leaves the screen once it is saved or deleted. */
 export function useVolumeTableForm({
   tables,
-  drafts,
   tableId,
-  onDraftsChange,
 }: VolumeTableFormOptions) {
   const context = useFormatContext();
   const { t } = context;
   const navigation = useNavigation();
   const showDialog = useDialog();
   const confirmDiscard = useDiscardQuestion();
-  const [input, setInput] = useState(() => {
-    const draft = drafts.find(other => other.id === tableId);
-    return draft
-      ? convertTableDraftUnit(draft, context.girthUnit)
-      : createVolumeTableDraft(tableId ?? createUuid(), tables, context);
-  });
-  const { id } = input;
+  const [id] = useState(() => tableId ?? createUuid());
   const savedTable = tables.find(other => other.id === id);
-  const otherDrafts = drafts.filter(other => other.id !== id);
-  const hasDraft = otherDrafts.length < drafts.length;
-  const [isResumed] = useState(hasDraft);
+  const { values, isDirty, isResumed, changeValues, deleteDraft } =
+    useInputDraft('volumeTable', id, convertTableToValues(savedTable, context));
+  const input = {
+    species: values.species,
+    // The tables of all species usually come from one working plan.
+    source: values.source ?? tables.at(-1)?.source ?? '',
+    classes: convertTableDraftUnit(values.rows, context.girthUnit).classes,
+  };
   const saveAction = useAction(saveVolumeTable);
   const deleteAction = useUndoableAction(deleteVolumeTable, () =>
     t('volume.deleted'),
   );
-  const deleteDraft = () => onDraftsChange(otherDrafts);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const otherTables = tables.filter(other => other.id !== id);
   const { table, errors } = parseVolumeTableInput(input, otherTables, context);
   const isFinished = saveAction.isSuccess || deleteAction.isSuccess;
 
-  usePreventRemove(hasDraft && !isFinished, async ({ data }) => {
+  usePreventRemove(isDirty && !isFinished, async ({ data }) => {
     if (await confirmDiscard()) {
       deleteDraft();
       navigation.dispatch(data.action);
@@ -102,11 +93,7 @@ export function useVolumeTableForm({
     errors: isSubmitted ? errors : {},
     isSaving: saveAction.isPending || isFinished,
     actionError: saveAction.error ?? deleteAction.error,
-    changeInput(changes: Partial<VolumeTableInput>) {
-      const draft = { ...input, ...changes };
-      setInput(draft);
-      onDraftsChange([...otherDrafts, draft]);
-    },
+    changeValues,
     /** onInvalid receives the key of the first input that has an error. */
     async submitTable(onInvalid: (key: string) => void) {
       setIsSubmitted(true);

@@ -8,6 +8,7 @@ export const form = {
     'Unsaved details and their photos will be removed. Saved records stay as they are.',
   leaveTitle: 'Leave without saving?',
   leaveMessage: 'What you typed here will be lost.',
+  unsaved: 'A change is not saved yet',
   keep: 'Keep',
   next: 'Next',
   suggestions: 'Suggestions: {{label}}',

@@ -40,7 +40,6 @@ export const tally = {
   heading: 'Heading of the tally',
   headingHint: 'Printed once, above the trees. Fill in only what you need.',
   addHeading: 'Add village, survey no., applicant',
-  unsavedHeading: 'A change is not saved yet',
   compartmentChanged: 'Compartment changed for the whole tally',
   compartmentHint: 'A change here applies to every tree of this tally.',
   severalCompartments:

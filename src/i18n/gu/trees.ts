@@ -39,7 +39,6 @@ export const tally = {
   heading: 'ગણતરીનું મથાળું',
   headingHint: 'વૃક્ષોની યાદી ઉપર એક વાર છપાશે. જરૂર હોય તેટલું જ ભરો.',
   addHeading: 'ગામ, સર્વે નં., અરજદાર ઉમેરો',
-  unsavedHeading: 'ફેરફાર સાચવવાનો બાકી છે',
   compartmentChanged: 'આખી ગણતરીનું કમ્પાર્ટમેન્ટ બદલાયું',
   compartmentHint: 'અહીંનો ફેરફાર આ ગણતરીનાં બધાં વૃક્ષોને લાગુ પડશે.',
   severalCompartments:

@@ -4,7 +4,6 @@ import { baseMapSchema } from '../../domain/map/baseMap';
 import { guidanceTargetSchema } from '../../domain/map/guidance';
 import { MAP_LAYERS, type MapLayer } from '../../domain/map/mapLayer';
 import { measurementSchema } from '../../domain/map/measurement';
-import { volumeTableDraftSchema } from '../../domain/trees/volumeTableDraft';
 
 /** A value in the key-value store that outlasts its screen and a restart. Backups leave it out. */
 export interface DeviceStateEntry<Value> {
@@ -53,26 +52,6 @@ export const BASE_MAPS_ENTRY = createJsonEntry(
   'baseMaps',
   z.array(baseMapSchema).default([]),
 );
-
-export const VOLUME_TABLE_DRAFTS_ENTRY = createJsonEntry(
-  'volumeTableDrafts',
-  z.array(volumeTableDraftSchema).default([]),
-);
-
-/** The unsaved texts of a small form, by field name. */
-export type TextDraft = Partial<Record<string, string>>;
-
-const textDraftSchema = z.record(z.string(), z.string()).default({});
-
-export function createTextDraftEntry(
-  formKey: string,
-): DeviceStateEntry<TextDraft> {
-  return {
-    ...createJsonEntry(`textDraft.${formKey}`, textDraftSchema),
-    formatValue: draft =>
-      Object.keys(draft).length > 0 ? JSON.stringify(draft) : null,
-  };
-}
 
 export async function loadDeviceState<Value>(
   store: KeyValueStore,

@@ -1,11 +1,11 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { Controller, useForm } from 'react-hook-form';
+import { useState } from 'react';
 import { DateTimeField } from '../../components/forms/DateFields';
 import { TextField } from '../../components/forms/TextField';
+import { UnsavedInputBanner } from '../../components/forms/UnsavedInputBanner';
 import { FooterButton } from '../../components/ui/Button';
 import { ScrollSheet } from '../../components/ui/Sheet';
 import { useFormatContext } from '../../context/PreferencesContext';
-import { convertRecordToValues } from '../../domain/forms/draft';
+import { createFormValues } from '../../domain/forms/draft';
 import { createEditDefinition } from '../../domain/forms/editDefinition';
 import { createFormSchema, describeIssue } from '../../domain/forms/formSchema';
 import { PROGRESS_NAMES } from '../../domain/incidents/claim';
@@ -13,18 +13,17 @@ import type { Claim } from '../../domain/incidents/incident';
 import {
   listInputFields,
   type FieldName,
-  type FormValues,
+  type InputField,
 } from '../../domain/records/definition';
 import { formatFieldLabel } from '../../domain/records/formatRecord';
 import type { LivestockKillFields } from '../../domain/records/livestockKill';
 import { getFieldValue } from '../../domain/records/record';
+import { useInputDraft } from '../../hooks/forms/useInputDraft';
+import type { SaveOptions } from '../../hooks/records/useRecordUpdater';
 
 export interface ClaimControlProps {
   claim: Claim;
-  saveFields(
-    fields: Partial<LivestockKillFields>,
-    options?: { offersUndo: boolean },
-  ): void;
+  saveFields(fields: Partial<LivestockKillFields>, options?: SaveOptions): void;
 }
 
 /** Edits the number, dates and amounts of a claim. */
@@ -44,40 +43,46 @@ export function ClaimSheet({
   const fields = listInputFields(definition).sort(
     (first, second) => names.indexOf(first.name) - names.indexOf(second.name),
   );
-  const { control, formState, handleSubmit, setError } = useForm<
-    FormValues,
-    unknown,
-    object
-  >({
-    defaultValues: convertRecordToValues(claim, context.girthUnit),
-    resolver: zodResolver(createFormSchema<object>(definition, context), {
-      error: issue => describeIssue(issue, context, fields),
-    }),
+  const savedValues = createFormValues(
+    definition,
+    field => getFieldValue(claim, field),
+    context.girthUnit,
+  );
+  const draft = useInputDraft('claim', claim.id, savedValues);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const schema = createFormSchema<object>(definition, context);
+  const { data: validFields, error } = schema.safeParse(draft.values, {
+    error: issue => describeIssue(issue, context, fields),
   });
-  const submitSheet = handleSubmit(validFields => {
-    const futureField = fields.find(field => {
-      const value = getFieldValue(validFields, field);
-      return value !== null && field.codec.isInFuture?.(value, new Date());
-    });
-    if (futureField) {
-      setError(futureField.name, {
-        message: context.t('errors.eventInFuture'),
-      });
-      return;
+
+  function findError(field: InputField): string | undefined {
+    const value = validFields && getFieldValue(validFields, field);
+    return value && field.codec.isInFuture?.(value, new Date())
+      ? context.t('errors.eventInFuture')
+      : error?.issues.find(({ path }) => path[0] === field.name)?.message;
+  }
+
+  function submitSheet() {
+    setIsSubmitted(true);
+    if (validFields && !fields.some(findError)) {
+      saveFields(
+        Object.fromEntries(
+          fields.map(field => [field.name, getFieldValue(validFields, field)]),
+        ),
+        { onSaved: draft.deleteDraft },
+      );
+      onClose();
     }
-    saveFields(
-      Object.fromEntries(
-        fields.map(field => [field.name, getFieldValue(validFields, field)]),
-      ),
-    );
-    onClose();
-  });
+  }
 
   return (
     <ScrollSheet
       title={claim.ownerName}
-      hasUnsavedInput={formState.isDirty}
-      onClose={onClose}
+      hasUnsavedInput={draft.isDirty}
+      onClose={() => {
+        draft.deleteDraft();
+        onClose();
+      }}
       footer={
         <FooterButton
           label={context.t('common.save')}
@@ -87,31 +92,27 @@ export function ClaimSheet({
         />
       }
     >
-      {fields.map(({ name, codec }) => (
-        <Controller
-          key={name}
-          control={control}
-          name={name}
-          render={({ field, fieldState }) => {
-            const { type } = codec.control;
-            const props = {
-              name,
-              label: formatFieldLabel(name, context),
-              value: String(field.value),
-              onChange: field.onChange,
-              error: fieldState.error?.message,
-            };
-            return type === 'date' ? (
-              <DateTimeField {...props} mode={type} />
-            ) : (
-              <TextField
-                {...props}
-                inputMode={type === 'numeric' ? type : undefined}
-              />
-            );
-          }}
-        />
-      ))}
+      {draft.isResumed && <UnsavedInputBanner />}
+      {fields.map(field => {
+        const { name } = field;
+        const { type } = field.codec.control;
+        const props = {
+          name,
+          label: formatFieldLabel(name, context),
+          value: String(draft.values[name]),
+          onChange: (text: string) => draft.changeValues({ [name]: text }),
+          error: isSubmitted ? findError(field) : undefined,
+        };
+        return type === 'date' ? (
+          <DateTimeField key={name} {...props} mode={type} />
+        ) : (
+          <TextField
+            key={name}
+            {...props}
+            inputMode={type === 'numeric' ? type : undefined}
+          />
+        );
+      })}
     </ScrollSheet>
   );
 }

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { DateTimeField } from '../../components/forms/DateFields';
 import { SubmitButton } from '../../components/ui/Button';
 import { Sheet } from '../../components/ui/Sheet';
@@ -22,15 +21,20 @@ export function PostingSheet({ posting, onClose }: PostingSheetProps) {
   const form = useProfileForm(posting);
   const confirmTransferDate = useTransferDateCheck();
   const saveAction = useAction(correctPosting);
-  const [effectiveFrom, setEffectiveFrom] = useState(posting.effectiveFrom);
+  const { effectiveFrom } = form.values;
   const newDate =
     effectiveFrom === posting.effectiveFrom ? null : effectiveFrom;
+
+  function closeSheet() {
+    form.deleteDraft();
+    onClose();
+  }
 
   async function submitForm() {
     if (!newDate || (await confirmTransferDate(newDate))) {
       saveAction.mutate(
         { ...posting, ...form.details, effectiveFrom },
-        { onSuccess: onClose },
+        { onSuccess: closeSheet },
       );
     }
   }
@@ -38,8 +42,8 @@ export function PostingSheet({ posting, onClose }: PostingSheetProps) {
   return (
     <Sheet
       title={t('postings.correct')}
-      hasUnsavedInput={form.isDirty || newDate !== null}
-      onClose={onClose}
+      hasUnsavedInput={form.isDirty}
+      onClose={closeSheet}
       footer={
         <SubmitButton
           error={saveAction.error}
@@ -57,7 +61,7 @@ export function PostingSheet({ posting, onClose }: PostingSheetProps) {
             name="effectiveFrom"
             label={t('postings.startDate')}
             value={effectiveFrom}
-            onChange={setEffectiveFrom}
+            onChange={date => form.changeValues({ effectiveFrom: date })}
             isRequired
           />
         )}

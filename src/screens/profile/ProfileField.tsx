@@ -1,4 +1,3 @@
-import { useController } from 'react-hook-form';
 import { PickerField } from '../../components/forms/PickerField';
 import { SuggestionField } from '../../components/forms/SuggestionField';
 import { TextField } from '../../components/forms/TextField';
@@ -38,18 +37,17 @@ interface ProfileFieldProps {
 export function ProfileField({
   name,
   isRequired,
-  form: { control, values, setValue },
+  form: { values, touchedNames, changeValues, findError },
   fieldNavigation,
 }: ProfileFieldProps) {
   const { t, language } = useFormatContext();
-  const { field, fieldState } = useController({ control, name });
   const fieldProps = {
     name,
     isRequired,
-    value: field.value,
-    onChange: field.onChange,
+    value: values[name],
+    onChange: (text: string) => changeValues({ [name]: text }),
     label: t(`profile.${name}`),
-    error: fieldState.error?.message,
+    error: touchedNames.includes(name) ? findError(name) : undefined,
   };
   const inputProps = {
     ...fieldProps,
@@ -64,9 +62,7 @@ export function ProfileField({
   };
 
   function chooseDivision(division: Suggestion) {
-    setValue('circle', resolveCircleName(values.circle, division), {
-      shouldValidate: true,
-    });
+    changeValues({ circle: resolveCircleName(values.circle, division) });
     officeProps.onChoose();
   }
 

@@ -1,8 +1,8 @@
 import type { PropsWithChildren } from 'react';
-import { Controller } from 'react-hook-form';
 import { View } from 'react-native';
 import { MoreDetailsSection } from '../../components/forms/FormSection';
 import { SwitchField } from '../../components/forms/SwitchField';
+import { UnsavedInputBanner } from '../../components/forms/UnsavedInputBanner';
 import { MutedText } from '../../components/ui/AppText';
 import { Column } from '../../components/ui/Layout';
 import { ScrollBody } from '../../components/ui/Screen';
@@ -26,7 +26,7 @@ export function ProfileFields({
   children,
 }: PropsWithChildren<ProfileFieldsProps>) {
   const fieldNavigation = useFieldNavigation();
-  const { control, values, invalidFieldNames } = form;
+  const { values, changeValues, invalidFieldNames } = form;
   const { t } = useFormatContext();
   const missingLabels = invalidFieldNames.map(name =>
     t(
@@ -52,6 +52,7 @@ export function ProfileFields({
   return (
     <ScrollBody {...fieldNavigation.scrollProps} testID="profile-scroll">
       <Column ref={fieldNavigation.contentRef} collapsable={false} gap="gap">
+        {form.isResumed && <UnsavedInputBanner />}
         {children}
         {!isPostingOnly && renderField('name', true)}
         {renderField('designation', true)}
@@ -67,17 +68,11 @@ export function ProfileFields({
           {renderField('headquarters', false)}
         </MoreDetailsSection>
         {!isPostingOnly && (
-          <Controller
-            control={control}
+          <SwitchField
             name="confirmedStaff"
-            render={({ field: { name, value, onChange } }) => (
-              <SwitchField
-                name={name}
-                label={t('profile.confirmedStaff')}
-                value={value}
-                onChange={onChange}
-              />
-            )}
+            label={t('profile.confirmedStaff')}
+            value={values.confirmedStaff}
+            onChange={confirmedStaff => changeValues({ confirmedStaff })}
           />
         )}
         {missingLabels.length > 0 && (

@@ -9,7 +9,6 @@ import { ScrollBody } from '../../components/ui/Screen';
 import { SheetPanel } from '../../components/ui/Sheet';
 import { useFormatContext } from '../../context/PreferencesContext';
 import { toLocalDate } from '../../domain/time/dateTime';
-import { useProfileDraft } from '../../hooks/profile/useProfileDraft';
 import {
   useProfileForm,
   useTransferDateCheck,
@@ -39,7 +38,6 @@ export function ProfileModal({
   const { showNotice } = useNotices();
   const acceptPress = usePressGuard();
   const form = useProfileForm();
-  const deleteDraft = useProfileDraft(form, !onClose);
   const saveAction = useAction(saveProfile);
   const [postingChange, setPostingChange] = useState<PostingChange | null>(
     null,
@@ -60,7 +58,7 @@ export function ProfileModal({
         { details: form.details, transferDate },
         {
           onSuccess() {
-            deleteDraft();
+            form.deleteDraft();
             showNotice(t('profile.saved'));
             onClose?.();
           },
@@ -73,6 +71,7 @@ export function ProfileModal({
     if (postingChange) {
       setPostingChange(null);
     } else if (onClose && (!form.isDirty || (await confirmDiscard()))) {
+      form.deleteDraft();
       onClose();
     }
   }

@@ -1,8 +1,7 @@
-import isEqual from 'fast-deep-equal';
-import { useState } from 'react';
 import { DateTimeField } from '../../components/forms/DateFields';
 import { FieldFrame } from '../../components/forms/FieldFrame';
 import { TextField } from '../../components/forms/TextField';
+import { UnsavedInputBanner } from '../../components/forms/UnsavedInputBanner';
 import { LocationField } from '../../components/location/LocationField';
 import { FooterButton } from '../../components/ui/Button';
 import { ScrollSheet } from '../../components/ui/Sheet';
@@ -18,12 +17,13 @@ import {
 import type { RescueEvent } from '../../domain/rescues/rescueEvents';
 import type { HistoryEntry } from '../../domain/rescues/rescueHistory';
 import { MAX_TEXT_LENGTH } from '../../domain/schemas';
+import { useInputDraft } from '../../hooks/forms/useInputDraft';
 
 interface RescueEventSheetProps {
   rescue: FieldRecord<'rescue'>;
   entry: HistoryEntry;
   /** Receives all events of the rescue. */
-  onSave(events: RescueEvent[]): void;
+  onSave(events: RescueEvent[], onSaved: () => void): void;
   onClose(): void;
 }
 
@@ -36,9 +36,20 @@ export function RescueEventSheet({
 }: RescueEventSheetProps) {
   const { t } = useFormatContext();
   const { event, eventIndex } = entry;
-  const [dateTime, setDateTime] = useState(event.dateTime);
-  const [careCentre, setCareCentre] = useState(event.careCentre ?? '');
-  const [location, setLocation] = useState(createLocationInput(event.location));
+  // An event has no id, and a later one can take the index of a removed one.
+  const formName = [
+    'rescueEvent',
+    eventIndex,
+    event.kind,
+    event.dateTime,
+  ].join();
+  const { values, isDirty, isResumed, changeValues, deleteDraft } =
+    useInputDraft(formName, rescue.id, {
+      dateTime: event.dateTime,
+      careCentre: event.careCentre ?? '',
+      location: createLocationInput(event.location),
+    });
+  const { dateTime, careCentre, location } = values;
   const locationResult = parseLocationInput(location);
   const editedEvent = {
     ...event,
@@ -55,15 +66,18 @@ export function RescueEventSheet({
   return (
     <ScrollSheet
       title={t(`rescueEvents.${event.kind}`)}
-      hasUnsavedInput={!locationResult.ok || !isEqual(editedEvent, event)}
-      onClose={onClose}
+      hasUnsavedInput={isDirty}
+      onClose={() => {
+        deleteDraft();
+        onClose();
+      }}
       footer={
         <>
           {remainingEvents && (
             <FooterButton
               label={t('rescues.removeEvent')}
               variant="secondary"
-              onPress={() => onSave(remainingEvents)}
+              onPress={() => onSave(remainingEvents, deleteDraft)}
               testID="event-remove"
             />
           )}
@@ -71,19 +85,20 @@ export function RescueEventSheet({
             label={t('common.save')}
             icon="checkmark"
             isDisabled={Boolean(errorCode) || !locationResult.ok}
-            onPress={() => onSave(events)}
+            onPress={() => onSave(events, deleteDraft)}
             testID="event-save"
           />
         </>
       }
     >
+      {isResumed && <UnsavedInputBanner />}
       <DateTimeField
         name="eventTime"
         mode="dateTime"
         label={t('fields.observedAt')}
         isRequired
         value={dateTime ?? ''}
-        onChange={setDateTime}
+        onChange={value => changeValues({ dateTime: value })}
         error={errorCode && t(`errors.${errorCode}`)}
       />
       {event.kind === 'shifted' && (
@@ -92,7 +107,7 @@ export function RescueEventSheet({
           label={t('fields.careCentre')}
           maxLength={MAX_TEXT_LENGTH}
           value={careCentre}
-          onChange={setCareCentre}
+          onChange={value => changeValues({ careCentre: value })}
         />
       )}
       {event.kind === 'released' && (
@@ -100,7 +115,7 @@ export function RescueEventSheet({
           <LocationField
             {...locationProps}
             value={location}
-            onChange={setLocation}
+            onChange={value => changeValues({ location: value })}
             canFillAutomatically={false}
           />
         </FieldFrame>

@@ -64,9 +64,9 @@ export function RescueHistory({ rescue }: { rescue: FieldRecord<'rescue'> }) {
           rescue={rescue}
           entry={editedEntry}
           onClose={() => setEditedEntry(null)}
-          onSave={events => {
+          onSave={(events, onSaved) => {
             setEditedEntry(null);
-            saveFields({ events });
+            saveFields({ events }, { onSaved });
           }}
         />
       )}

@@ -5,10 +5,12 @@ import { TouchableCard } from '../../components/ui/Card';
 import { Icon } from '../../components/ui/Icon';
 import { Fill } from '../../components/ui/Layout';
 import { useFormatContext } from '../../context/PreferencesContext';
+import { applyInputDraft } from '../../domain/forms/inputDraft';
 import type { Location } from '../../domain/location/location';
 import { formatTallyHeading, type Tally } from '../../domain/trees/tally';
+import { useStoredInputDrafts } from '../../hooks/forms/useInputDraft';
 import { sizes, spacing } from '../../theme/tokens';
-import { HeadingSheet, useHeadingDraft } from './HeadingSheet';
+import { convertTallyToValues, HeadingSheet } from './HeadingSheet';
 
 interface HeadingButtonProps {
   tally: Tally;
@@ -25,8 +27,9 @@ export function HeadingButton({
 }: HeadingButtonProps) {
   const { t } = useFormatContext();
   const [isEditing, setIsEditing] = useState(false);
-  const [draft = {}] = useHeadingDraft(tally.id);
-  const hasDraft = !isEditing && Object.keys(draft).length > 0;
+  const draft = useStoredInputDrafts('heading')?.[tally.id];
+  const hasDraft =
+    !isEditing && applyInputDraft(convertTallyToValues(tally), draft).isDirty;
   const isBlank = !tally.village && !tally.surveyNumber && !tally.applicant;
   const heading = formatTallyHeading(tally, t);
   return (
@@ -48,7 +51,7 @@ export function HeadingButton({
           )}
           {(hasDraft || isBlank) && (
             <AppText variant="caption" color={hasDraft ? 'warning' : 'accent'}>
-              {t(hasDraft ? 'tally.unsavedHeading' : 'tally.addHeading')}
+              {t(hasDraft ? 'form.unsaved' : 'tally.addHeading')}
             </AppText>
           )}
         </Fill>

@@ -1,5 +1,5 @@
-import { useState } from 'react';
 import { TextField } from '../../components/forms/TextField';
+import { UnsavedInputBanner } from '../../components/forms/UnsavedInputBanner';
 import { MutedText } from '../../components/ui/AppText';
 import { SubmitButton } from '../../components/ui/Button';
 import { ScrollSheet } from '../../components/ui/Sheet';
@@ -13,15 +13,11 @@ import {
   type Tally,
 } from '../../domain/trees/tally';
 import { useFieldNavigation } from '../../hooks/forms/useFieldNavigation';
-import { useDeviceState } from '../../hooks/settings/useDeviceState';
+import { useInputDraft } from '../../hooks/forms/useInputDraft';
 import { useUndoOffer } from '../../hooks/storage/useUndoableAction';
 import { useStore } from '../../hooks/ui/useStore';
 import { useAction } from '../../hooks/useAction';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
-import {
-  createTextDraftEntry,
-  type TextDraft,
-} from '../../repositories/settings/deviceStateRepository';
 import { listTallyVillages } from '../../repositories/trees/tallyRepository';
 import { saveTallyHeading } from '../../usecases/trees/changeTally';
 import { HistoryField } from '../records/form/HistoryFields';
@@ -36,9 +32,10 @@ interface HeadingSheetProps {
   onClose(): void;
 }
 
-/** The changed fields of a heading. A new tally gets another id at each attempt, so its tallyId is null. */
-export function useHeadingDraft(tallyId: string | null) {
-  return useDeviceState(createTextDraftEntry(`heading.${tallyId ?? 'new'}`));
+export function convertTallyToValues(tally: Tally) {
+  const { compartments, village, surveyNumber, applicant } = tally;
+  const compartment = compartments.length === 1 ? compartments.join() : '';
+  return { compartment, village, surveyNumber, applicant };
 }
 
 /** Edits what a tally's statement prints above its trees. */
@@ -49,15 +46,11 @@ export function HeadingSheet({
   onClose,
 }: HeadingSheetProps) {
   const { t } = useFormatContext();
-  const { id, compartments, village, surveyNumber, applicant, treeCount } =
-    tally;
-  const compartment = compartments.length === 1 ? compartments.join() : '';
-  const savedHeading = { id, compartment, village, surveyNumber, applicant };
-  const [storedDraft, storeDraft] = useHeadingDraft(onCreated ? null : id);
-  // An input needs its new value in the next render, which the stored draft reaches later.
-  const [editedDraft, setEditedDraft] = useState<TextDraft>();
-  const draft = editedDraft ?? storedDraft;
-  const inputs = { ...savedHeading, ...draft };
+  const { id, compartments, treeCount } = tally;
+  const savedValues = convertTallyToValues(tally);
+  // A new tally gets another id at each attempt.
+  const draft = useInputDraft('heading', onCreated ? 'new' : id, savedValues);
+  const inputs = draft.values;
   const fieldNavigation = useFieldNavigation();
   const activeName = useStore(fieldNavigation.activeNameStore, name => name);
   const offerUndo = useUndoOffer();
@@ -66,18 +59,16 @@ export function HeadingSheet({
     useDatabaseQuery('tallyVillages', listTallyVillages).data ?? [];
 
   function changeInput(name: HeadingFieldName, text: string) {
-    const newDraft = { ...draft, [name]: text };
-    setEditedDraft(newDraft);
-    storeDraft(newDraft);
+    draft.changeValues({ [name]: text });
   }
 
   function closeSheet() {
-    storeDraft({});
+    draft.deleteDraft();
     onClose();
   }
 
   function saveHeading() {
-    const heading = { ...inputs };
+    const heading = { ...inputs, id };
     for (const name of HEADING_FIELD_NAMES) {
       heading[name] = parseTextInput(inputs[name]) ?? '';
     }
@@ -85,7 +76,7 @@ export function HeadingSheet({
       {
         heading,
         replacesCompartments:
-          treeCount > 0 && heading.compartment !== compartment,
+          treeCount > 0 && heading.compartment !== savedValues.compartment,
       },
       {
         onSuccess(undoId) {
@@ -138,9 +129,7 @@ export function HeadingSheet({
   return (
     <ScrollSheet
       title={t('tally.heading')}
-      hasUnsavedInput={HEADING_FIELD_NAMES.some(
-        name => inputs[name] !== savedHeading[name],
-      )}
+      hasUnsavedInput={draft.isDirty}
       onClose={closeSheet}
       footer={
         <SubmitButton
@@ -152,6 +141,7 @@ export function HeadingSheet({
         />
       }
     >
+      {draft.isResumed && <UnsavedInputBanner />}
       <MutedText>{t('tally.headingHint')}</MutedText>
       <HeadingOffers
         treeLocation={treeLocation}

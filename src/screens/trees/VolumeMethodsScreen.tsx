@@ -9,6 +9,7 @@ import { ScrollSheet } from '../../components/ui/Sheet';
 import { useFormatContext } from '../../context/PreferencesContext';
 import { compareLabels } from '../../domain/collections';
 import { decimalCodec } from '../../domain/fields/numberCodecs';
+import { applyInputDraft } from '../../domain/forms/inputDraft';
 import { formatSpeciesName } from '../../domain/species/speciesCatalog';
 import { formatGirthRange } from '../../domain/trees/girthClasses';
 import {
@@ -16,13 +17,12 @@ import {
   formFactorSchema,
   type VolumeTable,
 } from '../../domain/trees/volume';
-import type { VolumeTableDraft } from '../../domain/trees/volumeTableDraft';
+import { convertTableToValues } from '../../domain/trees/volumeTableDraft';
 import { parseField } from '../../domain/trees/volumeTableForm';
-import { useDeviceState } from '../../hooks/settings/useDeviceState';
+import { useStoredInputDrafts } from '../../hooks/forms/useInputDraft';
 import { useAction } from '../../hooks/useAction';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import type { RouteProps } from '../../navigation/routes';
-import { VOLUME_TABLE_DRAFTS_ENTRY } from '../../repositories/settings/deviceStateRepository';
 import { loadVolumeMethods } from '../../repositories/trees/volumeRepository';
 import { saveFormFactor } from '../../usecases/trees/changeVolumeMethods';
 
@@ -86,25 +86,26 @@ export function VolumeMethodsScreen({
   const context = useFormatContext();
   const { t, language } = context;
   const methodsQuery = useDatabaseQuery('volumeMethods', loadVolumeMethods);
-  const [drafts = []] = useDeviceState(VOLUME_TABLE_DRAFTS_ENTRY);
+  const drafts = useStoredInputDrafts('volumeTable') ?? {};
   const [isEditingFactor, setIsEditingFactor] = useState(false);
   const formatName = ({ species }: { species: string }) =>
     formatSpeciesName(species, 'tree', language);
 
-  function renderDraft(draft: VolumeTableDraft) {
-    return (
+  function renderDraft(tableId: string, tables: readonly VolumeTable[]) {
+    const table = tables.find(({ id }) => id === tableId);
+    const savedValues = convertTableToValues(table, context);
+    const { values, isDirty } = applyInputDraft(savedValues, drafts[tableId]);
+    return isDirty ? (
       <LinkRow
-        key={draft.id}
+        key={tableId}
         icon="create-outline"
         iconColor="warning"
-        title={formatName(draft) || t('volume.table')}
+        title={formatName(values) || t('volume.table')}
         subtitle={t('volume.unsaved')}
-        onPress={() =>
-          navigation.navigate('VolumeTable', { tableId: draft.id })
-        }
+        onPress={() => navigation.navigate('VolumeTable', { tableId })}
         testID="volume-table-draft"
       />
-    );
+    ) : null;
   }
 
   function renderTable(table: VolumeTable) {
@@ -142,7 +143,7 @@ export function VolumeMethodsScreen({
         {({ tables, formFactor }) => (
           <ScrollBody>
             <AppText color="secondaryText">{t('volume.tablesHint')}</AppText>
-            {drafts.map(renderDraft)}
+            {Object.keys(drafts).map(id => renderDraft(id, tables))}
             {[...tables]
               .sort((first, second) =>
                 compareLabels(formatName(first), formatName(second)),

@@ -10,22 +10,20 @@ import {
   useFieldNavigation,
   useIsFieldActive,
 } from '../../hooks/forms/useFieldNavigation';
-import { useDeviceState } from '../../hooks/settings/useDeviceState';
 import {
   useVolumeTableForm,
   type VolumeTableFormOptions,
 } from '../../hooks/trees/useVolumeTableForm';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import type { RouteProps } from '../../navigation/routes';
-import { VOLUME_TABLE_DRAFTS_ENTRY } from '../../repositories/settings/deviceStateRepository';
 import { loadVolumeMethods } from '../../repositories/trees/volumeRepository';
 import { SpeciesField } from '../records/form/HistoryFields';
 import { GirthClassRows } from './GirthClassRows';
 
 function VolumeTableForm(options: VolumeTableFormOptions) {
-  const { t } = useFormatContext();
+  const { t, girthUnit } = useFormatContext();
   const form = useVolumeTableForm(options);
-  const { input, errors, changeInput } = form;
+  const { input, errors, changeValues } = form;
   const fieldNavigation = useFieldNavigation();
   const { getInputProps, registerField, revealField } = fieldNavigation;
   const isSpeciesActive = useIsFieldActive(fieldNavigation, 'species');
@@ -76,7 +74,7 @@ function VolumeTableForm(options: VolumeTableFormOptions) {
               isActive={isSpeciesActive}
               value={input.species}
               error={errors.species}
-              onChange={species => changeInput({ species })}
+              onChange={species => changeValues({ species })}
               onChoose={() => fieldNavigation.moveToField(nameAfterSpecies)}
               onMatchesShown={() => revealField('species')}
             />
@@ -88,14 +86,14 @@ function VolumeTableForm(options: VolumeTableFormOptions) {
               isRequired
               value={input.source}
               error={errors.source}
-              onChange={source => changeInput({ source })}
+              onChange={source => changeValues({ source })}
             />
           </Column>
           <GirthClassRows
             classes={input.classes}
             errors={errors}
             fieldNavigation={fieldNavigation}
-            onChange={classes => changeInput({ classes })}
+            onChange={classes => changeValues({ rows: { girthUnit, classes } })}
           />
         </Column>
       </ScrollBody>
@@ -105,19 +103,11 @@ function VolumeTableForm(options: VolumeTableFormOptions) {
 
 export function VolumeTableScreen({ route }: RouteProps<'VolumeTable'>) {
   const methodsQuery = useDatabaseQuery('volumeMethods', loadVolumeMethods);
-  const [drafts, setDrafts] = useDeviceState(VOLUME_TABLE_DRAFTS_ENTRY);
   return (
     <QueryState query={methodsQuery}>
-      {({ tables }) =>
-        drafts && (
-          <VolumeTableForm
-            tables={tables}
-            drafts={drafts}
-            tableId={route.params?.tableId}
-            onDraftsChange={setDrafts}
-          />
-        )
-      }
+      {({ tables }) => (
+        <VolumeTableForm tables={tables} tableId={route.params?.tableId} />
+      )}
     </QueryState>
   );
 }

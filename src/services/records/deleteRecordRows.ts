@@ -5,6 +5,7 @@ import {
   listDrafts,
   writeDraft,
 } from '../../repositories/forms/draftRepository';
+import { deleteInputDrafts } from '../../repositories/forms/inputDraftRepository';
 
 /**
  * Deletes records with their drafts. A deleted claim also leaves the unsaved edit of its incident,
@@ -16,6 +17,7 @@ export async function deleteRecordRows(
 ): Promise<void> {
   await deleteRows(sql, 'records', recordIds);
   await deleteRows(sql, 'drafts', recordIds);
+  await deleteInputDrafts(sql, recordIds);
   for (const draft of await listDrafts(sql)) {
     const { recordId, values } = draft;
     const { ids } = readClaimLines(draft);

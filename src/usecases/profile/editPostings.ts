@@ -7,6 +7,7 @@ import {
   type Posting,
 } from '../../domain/profile/profile';
 import { toDateTime } from '../../domain/time/dateTime';
+import { deleteInputDrafts } from '../../repositories/forms/inputDraftRepository';
 import {
   listPostings,
   loadProfile,
@@ -69,6 +70,7 @@ export function deletePosting(
 ): Promise<string> {
   return runUndoableTransaction(database, async sql => {
     await deleteRows(sql, 'postings', [postingId]);
+    await deleteInputDrafts(sql, [postingId]);
     await normalizePostings(sql);
   });
 }

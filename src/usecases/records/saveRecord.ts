@@ -2,6 +2,7 @@ import isEqual from 'fast-deep-equal';
 import { deleteRows } from '../../database/tables';
 import { AppError, toAppError } from '../../domain/errors';
 import type { FieldRecord, RecordFields } from '../../domain/records/record';
+import { deleteInputDrafts } from '../../repositories/forms/inputDraftRepository';
 import { loadValidRecord } from '../../repositories/records/recordRepository';
 import type { AppServices } from '../../services/appServices';
 import {
@@ -27,6 +28,7 @@ export async function saveFormRecords(
       database.runTransaction(async sql => {
         await deleteRows(sql, 'drafts', [draftId, ...deletedIds]);
         await deleteRows(sql, 'records', deletedIds);
+        await deleteInputDrafts(sql, deletedIds);
         return applyRecordInputs(sql, inputs);
       }),
     );

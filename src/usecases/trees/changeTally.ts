@@ -6,6 +6,7 @@ import {
 } from '../../domain/trees/tally';
 import { readTallyState } from '../../domain/trees/tallyDraft';
 import { listDrafts } from '../../repositories/forms/draftRepository';
+import { deleteInputDrafts } from '../../repositories/forms/inputDraftRepository';
 import { selectRecords } from '../../repositories/records/recordRepository';
 import type { AppServices } from '../../services/appServices';
 import { applyRecordInputs } from '../../services/records/applyRecordInputs';
@@ -67,5 +68,6 @@ export async function deleteTally(
     await deleteRecordRows(sql, [...treeIds, ...nextTreeIds]);
     await deleteRows(sql, 'tallies', [tallyId]);
     await deleteRows(sql, 'tally_methods', [tallyId]);
+    await deleteInputDrafts(sql, [tallyId]);
   });
 }

@@ -1,0 +1,32 @@
+/** The unsaved inputs of a form other than a record's, by name, each with the saved value that it would replace. */
+export type InputDraft = Record<string, { value: unknown; savedJson: string }>;
+
+export function createInputDraft<Values extends object>(
+  savedValues: Values,
+  changes: Partial<Values>,
+): InputDraft {
+  return Object.fromEntries(
+    Object.entries(changes).map(([name, value]) => [
+      name,
+      { value, savedJson: JSON.stringify(savedValues[name as keyof Values]) },
+    ]),
+  );
+}
+
+/** Ignores each input whose saved value has changed since it was typed. */
+export function applyInputDraft<Values extends object>(
+  savedValues: Values,
+  draft: InputDraft = {},
+): { values: Values; isDirty: boolean } {
+  const changes = Object.entries(draft).flatMap(
+    ([name, { value, savedJson }]) =>
+      savedJson === JSON.stringify(savedValues[name as keyof Values]) &&
+      savedJson !== JSON.stringify(value)
+        ? [[name, value]]
+        : [],
+  );
+  return {
+    values: { ...savedValues, ...Object.fromEntries(changes) },
+    isDirty: changes.length > 0,
+  };
+}
