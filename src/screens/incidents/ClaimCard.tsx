@@ -76,7 +76,9 @@ export function ClaimCard({
             value={claim.compensationStatus}
             onChange={compensationStatus => saveFields({ compensationStatus })}
           />
-          <ClaimProgress claim={claim} saveFields={saveFields} />
+          {claim.compensationStatus !== 'not_applied' && (
+            <ClaimProgress claim={claim} saveFields={saveFields} />
+          )}
           <ClaimPapers claim={claim} saveFields={saveFields} />
           <FieldValueRows
             fields={listClaimDetails(claim, facts, context).filter(

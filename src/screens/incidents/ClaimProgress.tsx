@@ -18,10 +18,6 @@ export function ClaimProgress({ claim, saveFields }: ClaimControlProps) {
   const { t, language } = useFormatContext();
   const [isEditing, setIsEditing] = useState(false);
   const { compensationStatus, appliedDate, decidedDate, paidAmountInr } = claim;
-  if (compensationStatus === 'not_applied') {
-    return null;
-  }
-
   const paymentText =
     paidAmountInr === null
       ? t('claims.enterPayment')

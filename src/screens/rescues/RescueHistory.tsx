@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import isEqual from 'fast-deep-equal';
 import { useState } from 'react';
 import { Timeline, type TimelineStep } from '../../components/records/Timeline';
 import { Heading } from '../../components/ui/AppText';
@@ -30,6 +31,11 @@ export function RescueHistory({ rescue }: { rescue: FieldRecord<'rescue'> }) {
   const navigation = useNavigation();
   const { saveFields } = useRecordUpdater(rescue);
   const [editedEntry, setEditedEntry] = useState<HistoryEntry | null>(null);
+  const history = listRescueHistory(rescue);
+  // An Undo can change the events while the sheet is open, and Save would then overwrite another.
+  if (editedEntry && !history.some(entry => isEqual(entry, editedEntry))) {
+    setEditedEntry(null);
+  }
   const firstStep: TimelineStep = {
     status: 'open',
     icon: 'flag-outline',
@@ -42,7 +48,7 @@ export function RescueHistory({ rescue }: { rescue: FieldRecord<'rescue'> }) {
       }),
     testID: 'step-rescued',
   };
-  const eventSteps = listRescueHistory(rescue).map((entry): TimelineStep => {
+  const eventSteps = history.map((entry): TimelineStep => {
     const { kind, careCentre, location } = entry.event;
     return {
       ...EVENT_STYLES[kind],
