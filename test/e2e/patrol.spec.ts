@@ -11,6 +11,7 @@ import {
   test,
 } from './support/app';
 import { countTaps } from './support/countTaps';
+import { downloadFile, readPdfPages } from './support/reports';
 
 /** Delivers readings as one burst, with the phone's clock at the first and then at the last. */
 async function replayReadings(page, readings) {
@@ -179,4 +180,40 @@ test('a forgotten patrol is trimmed to its rest, and a corrected distance shows 
   expect((await downloadPromise).suggestedFilename()).toBe(
     'Route_2026-03-10_0800.gpx',
   );
+});
+
+test('a later end after an interruption is a gap in the entry, on Detail and in the printed diary', async ({
+  page,
+}) => {
+  const startMs = Date.parse('2026-03-10T08:00:20+05:30');
+  await openHome(page, { gpsMode: 'noFix', tileMode: 'noKey' });
+  await tapControls(page, 'patrol-start');
+  await page.clock.setSystemTime(startMs - 20000);
+  await tapControls(page, 'dialog-confirm');
+  const legs = [{ travel: 'foot', durationS: 1200 }];
+  await replayReadings(
+    page,
+    simulateRoute({ seed: 7703, startMs, legs }).readings,
+  );
+  await expect(getControl(page, 'patrol-distance')).toHaveText(/^1\.\d km$/);
+  await addRecord(page, 'sighting');
+  await page.reload();
+  await page.clock.setSystemTime('2026-03-10T12:00:00+05:30');
+  await tapControls(page, 'patrol-end');
+  await fillFields(page, {
+    endTime: '10:00',
+    fromPlace: 'Sasan',
+    toPlace: 'Talala',
+    purpose: 'Patrolling',
+  });
+  const expectedText = '1 gap without GPS, of 1 h 40 min.';
+  await expect(getControl(page, 'patrol-summary')).toContainText(expectedText);
+  await saveForm(page);
+  await expect(getControl(page, 'route-warnings')).toContainText(expectedText);
+  await returnToHome(page);
+  await tapControls(page, 'open-reports', 'report-generate');
+  const pages = await readPdfPages(
+    (await downloadFile(page, 'file-save')).bytes,
+  );
+  expect(pages[0].text.replace(/\s+/g, ' ')).toContain(expectedText);
 });
