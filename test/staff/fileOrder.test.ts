@@ -117,6 +117,28 @@ it('sends a correction after a share that Android reported as cancelled', async 
   await expectNotesInEveryOrder(paths, ['corrected']);
 });
 
+it.each([
+  ['replace', restoreTestArchive],
+  [
+    'merge',
+    (phone, archivePath) =>
+      mergeTestArchive(phone, archivePath, {
+        restoreMode: { choice: 'confirm', returnsDeletedRows: true },
+      }),
+  ],
+])(
+  'returns a deleted record after a %s, in a file of another period',
+  async (_mode, restoreArchive) => {
+    const archivePath = await createTestArchive(guard);
+    const paths = [await sendTestStaffFile(guard)];
+    await deleteRecord(guard, tree.id);
+    paths.push(await sendTestStaffFile(guard, { dateRange: APRIL_2026 }));
+    await restoreArchive(guard, archivePath);
+    paths.push(await sendTestStaffFile(guard, { dateRange: APRIL_2026 }));
+    await expectNotesInEveryOrder(paths, ['first']);
+  },
+);
+
 describe('after a restore of an older backup onto a new phone with a wrong clock', () => {
   let newPhone, oldPhonePath;
   beforeEach(async () => {

@@ -47,14 +47,29 @@ export function listDeletions(sql: SqlExecutor) {
 
 export type SentRecord = [id: string, ancestry: string];
 
-/** With `IGNORE` a known record keeps its first ancestry, so later files repeat its correction. */
-export async function writeSentRecords(
+/**
+ * Records a file that may never be opened. When the officer can then hold either of two states of
+ * a record, its ancestry becomes empty, so later files repeat it even if a restore returns to one.
+ */
+export async function markRecordsOffered(
   sql: SqlExecutor,
   records: readonly SentRecord[],
-  resolution: 'IGNORE' | 'REPLACE',
 ): Promise<void> {
   await sql.execute(
-    `INSERT OR ${resolution} INTO sent_records SELECT value ->> 0, value ->> 1 FROM json_each(?)`,
+    `INSERT INTO sent_records SELECT value ->> 0, value ->> 1 FROM json_each(?)
+    UNION ALL SELECT id, '' FROM sent_records WHERE id NOT IN (SELECT id FROM records)
+    ON CONFLICT DO UPDATE SET ancestry = '' WHERE ancestry <> excluded.ancestry`,
+    [JSON.stringify(records)],
+  );
+}
+
+/** Stops files of other periods from repeating records, until they change again. */
+export async function markRecordsSent(
+  sql: SqlExecutor,
+  records: readonly SentRecord[],
+): Promise<void> {
+  await sql.execute(
+    'INSERT OR REPLACE INTO sent_records SELECT value ->> 0, value ->> 1 FROM json_each(?)',
     [JSON.stringify(records)],
   );
 }

@@ -3,7 +3,10 @@ import { toFileNameSegment } from '../../domain/reports/reportFileName';
 import { assertStaffFileLimit } from '../../domain/staff/staffFile';
 import type { TaskControls } from '../../domain/tasks/task';
 import { loadAuthor } from '../../repositories/profile/profileRepository';
-import { writeSentRecords } from '../../repositories/staff/sentRecordRepository';
+import {
+  markRecordsOffered,
+  markRecordsSent,
+} from '../../repositories/staff/sentRecordRepository';
 import type { AppServices } from '../../services/appServices';
 import { runOnSnapshot } from '../../services/reports/runOnSnapshot';
 import {
@@ -57,11 +60,7 @@ export async function sendStaffFile(
       );
     throwIfCancelled(request.signal);
     // Android can report a sent file as cancelled, or kill the app while the chat app is open.
-    await writeSentRecords(
-      database,
-      [...periodRecords, ...extraRecords],
-      'IGNORE',
-    );
+    await markRecordsOffered(database, [...periodRecords, ...extraRecords]);
     const isDelivered = await (request.delivery === 'share'
       ? adapters.documents.shareFiles([file])
       : adapters.documents.saveFile(file));
@@ -69,7 +68,7 @@ export async function sendStaffFile(
       return null;
     }
     // The correction of an extra record is repeated, in case one file is never opened.
-    await writeSentRecords(database, periodRecords, 'REPLACE');
+    await markRecordsSent(database, periodRecords);
     return { damagedRecordCount: damagedRecords.size };
   } catch (error) {
     throw toAppError(error, 'staffFileNotSent');
