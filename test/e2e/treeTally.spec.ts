@@ -251,3 +251,20 @@ test('a new heading offers the compartment that the user stands in', async ({
   await tapControls(page, 'place-compartment', 'tally-heading-save');
   await expect(getControl(page, 'field-compartment')).toHaveValue('15');
 });
+
+test('a heading scrolls to the matches of a village, in the space above a keyboard', async ({
+  page,
+}) => {
+  await openHome(page);
+  await tapControls(page, 'tile-tree', 'open-tallies', 'tally-add');
+  await fillFields(page, { 'tally-village': 'Talala' });
+  await tapControls(page, 'tally-heading-save');
+  await expect(getControl(page, 'record-form')).toBeVisible();
+  await returnToHome(page);
+  await tapControls(page, 'tile-tree', 'open-tallies', 'tally-add');
+  await page.setViewportSize({ width: 320, height: 320 });
+  await getControl(page, 'field-tally-village').fill('Tal');
+  await expect(getControl(page, 'suggestion-tally-village')).toBeInViewport({
+    ratio: 1,
+  });
+});

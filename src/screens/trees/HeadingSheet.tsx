@@ -1,8 +1,11 @@
+import { View } from 'react-native';
 import { TextField } from '../../components/forms/TextField';
 import { UnsavedInputBanner } from '../../components/forms/UnsavedInputBanner';
 import { MutedText } from '../../components/ui/AppText';
 import { SubmitButton } from '../../components/ui/Button';
-import { ScrollSheet } from '../../components/ui/Sheet';
+import { Column } from '../../components/ui/Layout';
+import { ScrollBody } from '../../components/ui/Screen';
+import { Sheet } from '../../components/ui/Sheet';
 import { useFormatContext } from '../../context/PreferencesContext';
 import { parseTextInput } from '../../domain/fields/textCodecs';
 import type { Location } from '../../domain/location/location';
@@ -113,7 +116,6 @@ export function HeadingSheet({
     };
     return name === 'compartment' || name === 'village' ? (
       <HistoryField
-        key={name}
         {...props}
         category={name}
         otherValues={name === 'village' ? tallyVillages : []}
@@ -122,12 +124,12 @@ export function HeadingSheet({
         onMatchesShown={() => fieldNavigation.revealField(name)}
       />
     ) : (
-      <TextField key={name} {...props} />
+      <TextField {...props} />
     );
   }
 
   return (
-    <ScrollSheet
+    <Sheet
       title={t('tally.heading')}
       hasUnsavedInput={draft.isDirty}
       onClose={closeSheet}
@@ -141,14 +143,26 @@ export function HeadingSheet({
         />
       }
     >
-      {draft.isResumed && <UnsavedInputBanner />}
-      <MutedText>{t('tally.headingHint')}</MutedText>
-      <HeadingOffers
-        treeLocation={treeLocation}
-        inputs={inputs}
-        onChoose={changeInput}
-      />
-      {HEADING_FIELD_NAMES.map(renderField)}
-    </ScrollSheet>
+      <ScrollBody {...fieldNavigation.scrollProps}>
+        <Column ref={fieldNavigation.contentRef} collapsable={false} gap="gap">
+          {draft.isResumed && <UnsavedInputBanner />}
+          <MutedText>{t('tally.headingHint')}</MutedText>
+          <HeadingOffers
+            treeLocation={treeLocation}
+            inputs={inputs}
+            onChoose={changeInput}
+          />
+          {HEADING_FIELD_NAMES.map((name, index) => (
+            <View
+              key={name}
+              ref={fieldNavigation.registerField(name)}
+              collapsable={false}
+            >
+              {renderField(name, index)}
+            </View>
+          ))}
+        </Column>
+      </ScrollBody>
+    </Sheet>
   );
 }
