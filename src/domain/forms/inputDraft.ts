@@ -3,10 +3,10 @@ export type InputDraft = Record<string, { value: unknown; savedJson: string }>;
 
 export function createInputDraft<Values extends object>(
   savedValues: Values,
-  changes: Partial<Values>,
+  values: Values,
 ): InputDraft {
   return Object.fromEntries(
-    Object.entries(changes).map(([name, value]) => [
+    Object.entries(values).map(([name, value]) => [
       name,
       { value, savedJson: JSON.stringify(savedValues[name as keyof Values]) },
     ]),

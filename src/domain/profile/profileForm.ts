@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { parseTextInput } from '../fields/textCodecs';
 import {
   profileDetailsSchema,
+  type Posting,
   type Profile,
   type ProfileDetails,
 } from './profile';
@@ -21,6 +22,8 @@ export const PROFILE_TEXT_FIELDS = [
 export type ProfileTextFieldName = (typeof PROFILE_TEXT_FIELDS)[number];
 export type ProfileValues = Record<ProfileTextFieldName, string> & {
   confirmedStaff: boolean;
+  /** The first date of a posting that is being corrected. */
+  effectiveFrom: string | null;
 };
 
 export const profileFormSchema = z.preprocess(
@@ -33,11 +36,14 @@ export const profileFormSchema = z.preprocess(
   profileDetailsSchema,
 ) as z.ZodType<ProfileDetails, ProfileValues>;
 
-export function convertProfileToValues(profile: Profile | null): ProfileValues {
+export function convertProfileToValues(
+  profile: Partial<Profile & Posting>,
+): ProfileValues {
   return {
     ...Object.fromEntries(
-      PROFILE_TEXT_FIELDS.map(name => [name, profile?.[name] ?? '']),
+      PROFILE_TEXT_FIELDS.map(name => [name, profile[name] ?? '']),
     ),
-    confirmedStaff: profile?.confirmedStaff ?? false,
+    confirmedStaff: profile.confirmedStaff ?? false,
+    effectiveFrom: profile.effectiveFrom ?? null,
   } as ProfileValues;
 }

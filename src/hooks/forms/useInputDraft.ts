@@ -1,5 +1,13 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import isEqual from 'fast-deep-equal';
+import { useRef, useState } from 'react';
+import {
+  useForm,
+  useWatch,
+  type FieldValues,
+  type Path,
+  type UseFormProps,
+} from 'react-hook-form';
 import { useServices } from '../../context/ServicesContext';
 import {
   applyInputDraft,
@@ -26,22 +34,38 @@ export function useStoredInputDrafts(formName: string) {
  * Holds the inputs of the form that edits the row rowId, and stores each change, so that it
  * outlasts a process kill. formName and rowId must not change while the caller is mounted.
  */
-export function useInputDraft<Values extends object>(
+export function useInputDraft<Values extends FieldValues, Output = Values>(
   formName: string,
   rowId: string,
   savedValues: Values,
+  options: Pick<
+    UseFormProps<NoInfer<Values>, unknown, Output>,
+    'resolver' | 'mode'
+  > = {},
 ) {
   const { database } = useServices();
   const { showError } = useNotices();
   const queryClient = useQueryClient();
   const storedDrafts = useStoredInputDrafts(formName);
   const [resumedDraft, setResumedDraft] = useState<InputDraft>();
-  const [typedDraft, setTypedDraft] = useState<InputDraft>();
   const queuedRef = useRef<{ draft?: InputDraft }>(null);
   if (storedDrafts && !resumedDraft) {
     setResumedDraft(storedDrafts[rowId] ?? {});
   }
-  const draft = { ...resumedDraft, ...typedDraft };
+  const resumed = applyInputDraft(savedValues, resumedDraft);
+  const {
+    control,
+    formState: { errors, isSubmitted },
+    getValues,
+    setValue,
+    setError,
+    handleSubmit,
+  } = useForm({
+    ...options,
+    values: resumed.values,
+    resetOptions: { keepDirtyValues: true },
+  });
+  const values = useWatch({ control }) as Values;
 
   function storeDraft(newDraft?: InputDraft) {
     queryClient.setQueryData<typeof storedDrafts>(
@@ -65,23 +89,23 @@ export function useInputDraft<Values extends object>(
       });
   }
 
-  const storeChanges = useEffectEvent(() => storeDraft(draft));
-  useEffect(() => {
-    if (resumedDraft && typedDraft) {
-      storeChanges();
-    }
-  }, [resumedDraft, typedDraft]);
-
   return {
-    ...applyInputDraft(savedValues, draft),
+    values,
+    errors,
+    setError,
+    handleSubmit,
+    isDirty: !isEqual(values, savedValues),
     /** True when the form opened with unsaved input. */
-    isResumed: applyInputDraft(savedValues, resumedDraft).isDirty,
-    touchedNames: Object.keys(draft),
-    changeValues: (changes: Partial<Values>) =>
-      setTypedDraft(previousDraft => ({
-        ...previousDraft,
-        ...createInputDraft(savedValues, changes),
-      })),
+    isResumed: resumed.isDirty,
+    changeValues(changes: Partial<Values>) {
+      for (const [name, value] of Object.entries(changes)) {
+        setValue(name as Path<Values>, value, {
+          shouldDirty: true,
+          shouldValidate: isSubmitted || options.mode === 'onChange',
+        });
+      }
+      storeDraft(createInputDraft(savedValues, getValues()));
+    },
     /** The inputs keep their values until the caller unmounts. */
     deleteDraft: () => storeDraft(),
   };

@@ -1,3 +1,4 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import { useDialog } from '../../context/DialogContext';
 import { useFormatContext } from '../../context/PreferencesContext';
 import { describeIssue } from '../../domain/forms/formSchema';
@@ -23,25 +24,27 @@ export function useProfileForm(posting?: Posting) {
   const formatContext = useFormatContext();
   const savedProfile = useProfile().data ?? null;
   const hasRecords = Object.values(useRecordCounts().data ?? {}).some(Boolean);
-  const draft = useInputDraft('profile', posting?.id ?? 'own', {
-    ...convertProfileToValues(savedProfile && { ...savedProfile, ...posting }),
-    effectiveFrom: posting?.effectiveFrom ?? null,
-  });
-  const { data: details, error } = profileFormSchema.safeParse(draft.values, {
-    error: issue => describeIssue(issue, formatContext),
-  });
-  const findError = (name: string) =>
-    error?.issues.find(({ path }) => path[0] === name)?.message;
+  const draft = useInputDraft(
+    'profile',
+    posting?.id ?? 'own',
+    convertProfileToValues({ ...savedProfile, ...posting }),
+    {
+      resolver: zodResolver(profileFormSchema, {
+        error: issue => describeIssue(issue, formatContext),
+      }),
+      mode: 'onChange',
+    },
+  );
+  const { data: details, error } = profileFormSchema.safeParse(draft.values);
 
   return {
     ...draft,
-    findError,
     /** Undefined until every field is valid. */
     details,
     invalidFieldNames: [
       ...PROFILE_TEXT_FIELDS,
       'confirmedStaff' as const,
-    ].filter(findError),
+    ].filter(name => error?.issues.some(({ path }) => path[0] === name)),
     /** True when saving would change the posting that existing records print under. */
     needsPostingReason: Boolean(
       hasRecords &&

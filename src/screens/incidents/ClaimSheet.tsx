@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { zodResolver } from '@hookform/resolvers/zod';
 import { DateTimeField } from '../../components/forms/DateFields';
 import { TextField } from '../../components/forms/TextField';
 import { UnsavedInputBanner } from '../../components/forms/UnsavedInputBanner';
@@ -13,7 +13,6 @@ import type { Claim } from '../../domain/incidents/incident';
 import {
   listInputFields,
   type FieldName,
-  type InputField,
 } from '../../domain/records/definition';
 import { formatFieldLabel } from '../../domain/records/formatRecord';
 import type { LivestockKillFields } from '../../domain/records/livestockKill';
@@ -48,32 +47,30 @@ export function ClaimSheet({
     field => getFieldValue(claim, field),
     context.girthUnit,
   );
-  const draft = useInputDraft('claim', claim.id, savedValues);
-  const [isSubmitted, setIsSubmitted] = useState(false);
-  const schema = createFormSchema<object>(definition, context);
-  const { data: validFields, error } = schema.safeParse(draft.values, {
-    error: issue => describeIssue(issue, context, fields),
+  const draft = useInputDraft('claim', claim.id, savedValues, {
+    resolver: zodResolver(createFormSchema<object>(definition, context), {
+      error: issue => describeIssue(issue, context, fields),
+    }),
   });
-
-  function findError(field: InputField): string | undefined {
-    const value = validFields && getFieldValue(validFields, field);
-    return value && field.codec.isInFuture?.(value, new Date())
-      ? context.t('errors.eventInFuture')
-      : error?.issues.find(({ path }) => path[0] === field.name)?.message;
-  }
-
-  function submitSheet() {
-    setIsSubmitted(true);
-    if (validFields && !fields.some(findError)) {
-      saveFields(
-        Object.fromEntries(
-          fields.map(field => [field.name, getFieldValue(validFields, field)]),
-        ),
-        { onSaved: draft.deleteDraft },
-      );
-      onClose();
+  const submitSheet = draft.handleSubmit(validFields => {
+    const futureField = fields.find(field => {
+      const value = getFieldValue(validFields, field);
+      return value !== null && field.codec.isInFuture?.(value, new Date());
+    });
+    if (futureField) {
+      draft.setError(futureField.name, {
+        message: context.t('errors.eventInFuture'),
+      });
+      return;
     }
-  }
+    saveFields(
+      Object.fromEntries(
+        fields.map(field => [field.name, getFieldValue(validFields, field)]),
+      ),
+      { onSaved: draft.deleteDraft },
+    );
+    onClose();
+  });
 
   return (
     <ScrollSheet
@@ -101,7 +98,7 @@ export function ClaimSheet({
           label: formatFieldLabel(name, context),
           value: String(draft.values[name]),
           onChange: (text: string) => draft.changeValues({ [name]: text }),
-          error: isSubmitted ? findError(field) : undefined,
+          error: draft.errors[name]?.message,
         };
         return type === 'date' ? (
           <DateTimeField key={name} {...props} mode={type} />

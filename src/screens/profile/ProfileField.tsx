@@ -37,7 +37,7 @@ interface ProfileFieldProps {
 export function ProfileField({
   name,
   isRequired,
-  form: { values, touchedNames, changeValues, findError },
+  form: { values, errors, changeValues },
   fieldNavigation,
 }: ProfileFieldProps) {
   const { t, language } = useFormatContext();
@@ -47,7 +47,7 @@ export function ProfileField({
     value: values[name],
     onChange: (text: string) => changeValues({ [name]: text }),
     label: t(`profile.${name}`),
-    error: touchedNames.includes(name) ? findError(name) : undefined,
+    error: errors[name]?.message,
   };
   const inputProps = {
     ...fieldProps,
