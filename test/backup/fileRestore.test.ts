@@ -1,4 +1,5 @@
 import { readdirSync, readFileSync } from 'node:fs';
+import { fakeZipArchiveModule } from '../libraries/fakeZipArchive';
 import {
   createTestArchive,
   createTestTask,
@@ -139,6 +140,18 @@ it("keeps the zip library's error as the cause of a failed extraction", async ()
     code: 'archiveDamaged',
     cause,
   });
+});
+
+it('rejects an entry that leaves only its enclosing directories, which the zip library allows', () => {
+  target.adapters.zip.extractEntries = (path, entryPaths, directory) =>
+    fakeZipArchiveModule.unzip(path, directory, 'UTF-8', entryPaths);
+  return expectRejection(
+    writeZipEntries({
+      [`a/b/c/${MANIFEST}/../../../../data/stores`]: 1,
+      [`a/b/c/${MANIFEST}`]: readZipEntries(archivePath)[MANIFEST],
+    }),
+    'archiveUnexpectedEntry',
+  );
 });
 
 it('checks the free space before unpacking', () => {

@@ -175,3 +175,37 @@ it.each([
     restoreTestArchive(await openTestServices(), writeZipEntries(entries)),
   ).rejects.toMatchObject({ code: 'archiveDamaged' });
 });
+
+describe('a map file whose id is a path', () => {
+  const id = '../../../outside';
+  const listOutsidePaths = services =>
+    fs
+      .readdirSync(services.rootDirectory, { recursive: true })
+      .filter(path => path.includes('outside'));
+
+  it('makes its archive fail, and writes no file', async () => {
+    const entries = readZipEntries(ARCHIVE_PATH);
+    entries['data/mapOverlays-0001.json'][0].id = id;
+    const services = await openTestServices();
+    await expect(
+      restoreTestArchive(services, writeZipEntries(entries)),
+    ).rejects.toMatchObject({ code: 'archiveDamaged' });
+    expect(listOutsidePaths(services)).toEqual([]);
+  });
+
+  it('stays in its database as a damaged row, and writes no file', async () => {
+    await executeSql(
+      rootDirectory,
+      'INSERT INTO map_overlays SELECT ?, data FROM map_overlays',
+      [id],
+    );
+    await executeSql(
+      rootDirectory,
+      'INSERT INTO map_overlay_geometries SELECT ?, geo_json FROM map_overlay_geometries',
+      [id],
+    );
+    const services = await openTestServices(rootDirectory);
+    expect(await listDamagedRows(services.database)).toMatchObject([{ id }]);
+    expect(listOutsidePaths(services)).toEqual([]);
+  });
+});

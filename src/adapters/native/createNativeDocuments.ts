@@ -47,7 +47,7 @@ export function createNativeDocuments(files: FileSystem): Documents {
     async pickFiles({ kind, maxCount, ...copyOptions }) {
       const documents = await pick({
         // Only open mode can keep a photo's GPS tags on Android. On iOS it would make
-        // keepLocalCopy move the user's original.
+        // copyPickedDocument move the user's original.
         ...(Platform.OS === 'android' ? { mode: 'open' } : { mode: 'import' }),
         type: kind === 'image' ? types.images : types.allFiles,
         allowMultiSelection: maxCount > 1,

@@ -65,6 +65,22 @@ export function assertJsonEntrySize({ path, sizeBytes }: ZipEntry): void {
   assertAtMost('archiveTooLarge', path, sizeBytes, MAX_JSON_FILE_BYTES);
 }
 
+function rejectEntry({ path }: ZipEntry): never {
+  const entryPath = path.slice(0, 80);
+  throw new AppError(
+    'archiveUnexpectedEntry',
+    `Entry ${entryPath} is outside the archive layout`,
+    { entryPath },
+  );
+}
+
+/** Throws when the path of entry can lead out of the directory that it is joined to. */
+export function assertContainedPath(entry: ZipEntry): void {
+  if (entry.path.split('/').includes('..')) {
+    rejectEntry(entry);
+  }
+}
+
 /** Throws unless each entry is the manifest, a data file of archiveNames or a stored file, and occurs once. */
 export function assertArchiveLayout(
   entries: readonly ZipEntry[],
@@ -75,12 +91,7 @@ export function assertArchiveLayout(
     if (entry.path === MANIFEST_PATH || archiveNames.includes(archiveName)) {
       assertJsonEntrySize(entry);
     } else if (!parseFileId(entry.path)) {
-      const entryPath = entry.path.slice(0, 80);
-      throw new AppError(
-        'archiveUnexpectedEntry',
-        `Entry ${entryPath} is outside the archive layout`,
-        { entryPath },
-      );
+      rejectEntry(entry);
     }
   }
   if (new Set(entries.map(({ path }) => path)).size < entries.length) {

@@ -2,6 +2,7 @@ import {
   measureOverlay,
   type OverlayCollection,
 } from '../../../domain/map/mapOverlay';
+import { idSchema } from '../../../domain/schemas';
 import type { FeatureMigration } from '../migration';
 
 function measureStoredGeometry(geoJson: unknown) {
@@ -26,14 +27,12 @@ export const MAP_MIGRATION: FeatureMigration = {
     async mapOverlays(row) {
       const { geoJson, ...details } = row;
       const measurements = measureStoredGeometry(geoJson);
-      if (!measurements) {
+      // The file takes the overlay's id, so every upgrade of one overlay gives the same row.
+      const fileId = idSchema.safeParse(row.id).data;
+      if (!measurements || !fileId) {
         return row;
       }
-      // The file takes the overlay's id, so every upgrade of one overlay gives the same row.
-      const geometry = await writeGeometryFile(
-        String(row.id),
-        JSON.stringify(geoJson),
-      );
+      const geometry = await writeGeometryFile(fileId, JSON.stringify(geoJson));
       return { ...details, ...measurements, geometry };
     },
   }),

@@ -1,6 +1,7 @@
 import type { Adapters } from '../../../adapters';
 import type { ZipEntry } from '../../../adapters/backup';
 import {
+  assertContainedPath,
   normalizeEntries,
   sumSizeBytes,
 } from '../../../domain/backup/archiveLayout';
@@ -42,6 +43,7 @@ export async function openZipReader(adapters: Adapters, archivePath: string) {
   const { entries, rootPrefix, isRepacked } = normalizeEntries(
     await listZipEntries(adapters, archivePath),
   );
+  entries.forEach(assertContainedPath);
 
   /** Rejects with `archiveDamaged` for an unreadable entry. A retry overwrites, so it needs no space. */
   async function extractEntries(
