@@ -91,7 +91,10 @@ export async function forEachRowBatch(
     FROM offsets CROSS JOIN ${tableName} AS source ON source.rowid = cursor
     WHERE byte_offset < ${MAX_BATCH_BYTES} ORDER BY cursor`;
   const loadBatch = (previousRow?: BatchRow) =>
-    sql.execute<BatchRow>(statement, [...parameters, previousRow?.cursor ?? 0]);
+    sql.execute<BatchRow>(statement, [
+      ...parameters,
+      previousRow?.cursor ?? Number.MIN_SAFE_INTEGER,
+    ]);
 
   let rows = await loadBatch();
   while (rows.length > 0) {

@@ -1,4 +1,3 @@
-import { selectJsonRows } from '../../src/database/database';
 import { listDifferences } from '../../src/domain/backup/describeConflict';
 import { convertRecordToValues } from '../../src/domain/forms/draft';
 import { createLocationInput } from '../../src/domain/location/location';
@@ -30,6 +29,7 @@ import {
   buildTestDraft,
   VALID_FIELDS,
 } from '../support/recordFixtures';
+import { selectJsonRows } from '../support/selectJsonRows';
 import {
   buildGuardProfile,
   openPhone,

@@ -14,6 +14,7 @@ import { deleteDamagedRows } from '../../src/usecases/storage/cleanUpStorage';
 import {
   createTestArchive,
   createTestTask,
+  mergeTestArchive,
   populateUserData,
   readUserData,
   restoreTestArchive,
@@ -112,6 +113,20 @@ it('lists, backs up and deletes a record whose bytes are no longer JSON', async 
   await expectDeletableDamage();
 });
 
+it('backs up and restores a record whose id is damaged, before and after its deletion', async () => {
+  await services.database.execute(
+    "UPDATE records SET id = 'a b' WHERE id = ?",
+    [tree.id],
+  );
+  tree.id = 'a b';
+  const archivePath = await createTestArchive(services);
+  await deleteRecord(services, tree.id);
+  await restoreTestArchive(services, await createTestArchive(services));
+  expect((await readUserData(services)).records).toHaveLength(5);
+  await restoreTestArchive(services, archivePath);
+  await expectDeletableDamage();
+});
+
 it('names damaged drafts, postings and map files, and deletes them on request', async () => {
   const { database } = services;
   await database.execute(
@@ -143,6 +158,18 @@ it('asks for a damaged profile again, and replaces it', async () => {
   expect(await loadProfile(services.database)).toBeNull();
   await saveProfile(services, { details: SAMPLE_PROFILE });
   expect(await listDamagedRows(services.database)).toEqual([]);
+});
+
+it('keeps one profile when a merge returns deleted rows after the profile was entered again', async () => {
+  const { database } = services;
+  const archivePath = await createTestArchive(services);
+  await database.execute("UPDATE profiles SET data = '{}'");
+  await saveProfile(services, { details: SAMPLE_PROFILE });
+  const { id } = await loadProfile(database);
+  await mergeTestArchive(services, archivePath, {
+    restoreMode: { choice: 'confirm', returnsDeletedRows: true },
+  });
+  expect(await database.execute('SELECT id FROM profiles')).toEqual([{ id }]);
 });
 
 it('names the map file whose geometry is missing, and still backs up', async () => {

@@ -1,6 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { SAMPLE_PROFILE } from '../../dev/sampleData/insertSampleRecords';
-import { selectJsonRows } from '../../src/database/database';
 import { RECORD_TYPES } from '../../src/domain/records/record';
 import {
   listDrafts,
@@ -28,6 +27,7 @@ import {
   saveTestRecord,
   TEST_DATE_TIME,
 } from './recordFixtures';
+import { selectJsonRows } from './selectJsonRows';
 
 /** A task whose user gives answersByKind[question.kind], and otherwise confirms, but prefers replacing to merging. */
 export function createTestTask(answersByKind = {}) {

@@ -11,7 +11,7 @@ export const ARCHIVE_MIME_TYPE = 'application/zip';
 const MAX_RECORD_COUNT = 200_000;
 const MAX_ARCHIVE_BYTES = 20e9;
 /** Version 1 put 1,000 rows of any size in one file, which stay below this. */
-const MAX_JSON_FILE_BYTES = 256e6;
+export const MAX_FILE_BYTES = 256e6;
 
 export const RECORD_TABLES = {
   tree: 'trees',
@@ -62,7 +62,7 @@ export function assertWithinLimits(recordCount: number, sizeBytes: number) {
 }
 
 export function assertJsonEntrySize({ path, sizeBytes }: ZipEntry): void {
-  assertAtMost('archiveTooLarge', path, sizeBytes, MAX_JSON_FILE_BYTES);
+  assertAtMost('archiveTooLarge', path, sizeBytes, MAX_FILE_BYTES);
 }
 
 function rejectEntry({ path }: ZipEntry): never {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { AppError } from '../errors';
+import { AppError, toAppError } from '../errors';
 import { sumBy, sumNumbers } from '../numbers';
-import { dateTimeSchema, idSchema } from '../schemas';
+import { dateTimeSchema } from '../schemas';
 import { preferencesSchema } from '../settings/preferences';
 import { ancestrySchema } from '../storage/ancestry';
 import { RECORD_TABLES } from './archiveLayout';
@@ -25,20 +25,23 @@ const manifestSchema = z.object({
 
 export type ArchiveManifest = z.infer<typeof manifestSchema>;
 
-/** The tables that an archive has besides those of user data. */
+/**
+ * The tables that an archive has besides those of user data. A backup copies their values from the
+ * database unchecked, so an invalid one becomes its default and fails no restore.
+ */
 export const METADATA_SCHEMAS = {
   deletedRows: z.object({
-    tableName: idSchema,
-    id: idSchema,
-    ancestry: ancestrySchema.default(''),
+    tableName: z.string(),
+    id: z.string(),
+    ancestry: ancestrySchema.catch(''),
   }),
   preferences: preferencesSchema,
   backupMeta: z.object({
-    lastBackupAt: dateTimeSchema.nullable().default(null),
-    lastFileBackupAt: dateTimeSchema.nullable().default(null),
-    driveFileId: z.string().nullable().default(null),
+    lastBackupAt: dateTimeSchema.nullable().catch(null),
+    lastFileBackupAt: dateTimeSchema.nullable().catch(null),
+    driveFileId: z.string().nullable().catch(null),
     /** See logicalTimeSchema. */
-    generation: z.int32().min(0).default(0),
+    generation: z.int32().min(0).catch(0),
     schemaVersion: z.int().min(1),
   }),
 };
@@ -59,6 +62,11 @@ export function assertArchiveValid(
   if (!isValid) {
     throw new AppError('archiveDamaged', requirement);
   }
+}
+
+export function isContentDamage(error: unknown): boolean {
+  const { code } = toAppError(error);
+  return code === 'archiveDamaged' || code === 'archiveNotRecognized';
 }
 
 export function assertSupportedVersion(schemaVersion: unknown): void {

@@ -1,8 +1,6 @@
 import type { FormatContext } from '../formatContext';
-import type { Preferences } from '../settings/preferences';
 import { formatDateTime } from '../time/formatDate';
-import type { ArchiveSummary, DamagedFiles } from './backupTask';
-import type { SupplementLink } from './driveArchive';
+import type { ArchiveSummary } from './backupTask';
 
 const OVERDUE_AFTER_MS = 7 * 24 * 60 * 60 * 1000;
 
@@ -16,28 +14,6 @@ export interface LastBackup {
   revision: number;
   /** The whole archive or supplement that has the tables. */
   driveFileId: string | null;
-}
-
-export interface CreatedArchive {
-  archive: ArchiveSummary;
-  /** The value of the revision counter in the snapshot. */
-  revision: number;
-  preferences: Preferences;
-  /** The stored files that it holds intact. */
-  storedFileIds: string[];
-  damagedFiles: DamagedFiles;
-}
-
-/** An archive whose upload can be continued. */
-export interface PendingUpload extends CreatedArchive {
-  /** The entry of the transfer directory that holds the archive. */
-  directoryName: string;
-  /** Null for a whole archive. */
-  link: SupplementLink | null;
-  md5: string;
-  /** The Drive files that are deleted once the upload has been verified. */
-  replacedFileIds: string[];
-  session: { url: string; accountEmail: string } | null;
 }
 
 export interface BackupChanges {

@@ -3,7 +3,7 @@ import { dateTimeSchema } from '../schemas';
 import { toDateTime } from '../time/dateTime';
 import { ARCHIVE_MIME_TYPE } from './archiveLayout';
 import { ARCHIVE_SCHEMA_VERSION } from './archiveManifest';
-import type { PendingUpload } from './backupStatus';
+import type { PendingUpload } from './pendingOperations';
 
 export const DRIVE_FILE_FIELDS =
   'id,size,md5Checksum,createdTime,appProperties';
@@ -11,7 +11,7 @@ export const DRIVE_FILE_FIELDS =
 /** Drive allows 124 bytes for a property's key and value, and a code point takes up to 4. */
 const MAX_OWNER_NAME_LENGTH = 28;
 
-const linkSchema = z.object({
+export const linkSchema = z.object({
   /** The whole archive. */
   baseFileId: z.string(),
   /** The part that, with its own predecessors, holds the files that the supplement leaves out. */

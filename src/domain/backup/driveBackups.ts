@@ -1,5 +1,6 @@
+import { z } from 'zod';
 import { groupItems } from '../collections';
-import type { Preferences } from '../settings/preferences';
+import { preferencesSchema } from '../settings/preferences';
 import { sumSizeBytes } from './archiveLayout';
 import type { ArchiveSummary } from './backupTask';
 import type { DriveArchive } from './driveArchive';
@@ -15,16 +16,18 @@ export interface DriveBackup {
 }
 
 /** What this phone knows about a Drive file that it wrote, restored, merged or chose to keep. */
-export interface KnownDriveFile {
-  id: string;
+export const knownDriveFileSchema = z.object({
+  id: z.string(),
   /** True when the phone has taken over its content, so that a new backup may delete it. */
-  isReplaceable: boolean;
+  isReplaceable: z.boolean(),
   /** The file's tables hold every write up to this revision. */
-  revision?: number;
+  revision: z.int().optional(),
   /** The stored files that it was seen to hold intact. */
-  storedFileIds: string[];
-  preferences?: Preferences;
-}
+  storedFileIds: z.array(z.string()),
+  preferences: preferencesSchema.optional(),
+});
+
+export type KnownDriveFile = z.infer<typeof knownDriveFileSchema>;
 
 /** Returns the part fileId and those that it depends on, or null when one is missing or damaged. */
 export function findChain(

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema } from '../schemas';
+import { createRowParser, idSchema } from '../schemas';
 
 /** Where the files of each kind lie, both in a store and in an archive. */
 const FILE_LAYOUTS = {
@@ -25,6 +25,10 @@ export type StoredFile = z.infer<typeof storedFileSchema>;
 export interface FileWithKind extends StoredFile {
   kind: FileKind;
 }
+
+export const parseFileWithKind = createRowParser<FileWithKind>(
+  storedFileSchema.extend({ kind: z.enum(FILE_KINDS) }),
+);
 
 const FILE_PATH_PATTERN = /^\w+\/([\w-]{1,64})\.\w+$/;
 

@@ -1,36 +1,35 @@
-import { selectJsonRows, type SqlExecutor } from '../../database/database';
+import type { SqlExecutor } from '../../database/database';
 import type {
   BackupChanges,
   BackupStatus,
   LastBackup,
-  PendingUpload,
 } from '../../domain/backup/backupStatus';
-import type { Preferences } from '../../domain/settings/preferences';
+import {
+  PENDING_OPERATION_SCHEMAS,
+  type OperationName,
+  type PendingOperation,
+} from '../../domain/backup/pendingOperations';
+import { parseJsonObject } from '../../domain/storage/storedRow';
 import { USER_TABLE_NAMES } from '../storage/userTables';
 
-interface PendingOperations {
-  upload: PendingUpload;
-  /** Restored preferences, until they have been copied to the preference store. */
-  preferences: Preferences;
-}
-
-export async function loadPendingOperation<
-  Name extends keyof PendingOperations,
->(sql: SqlExecutor, name: Name): Promise<PendingOperations[Name] | null> {
-  const [operation] = await selectJsonRows<PendingOperations[Name]>(
-    sql,
+/** Returns null when there is no such operation or it is damaged. */
+export async function loadPendingOperation<Name extends OperationName>(
+  sql: SqlExecutor,
+  name: Name,
+) {
+  const [row] = await sql.execute<{ data: string }>(
     'SELECT data FROM pending_operations WHERE name = ?',
     [name],
   );
-  return operation ?? null;
+  const result =
+    row && PENDING_OPERATION_SCHEMAS[name].safeParse(parseJsonObject(row.data));
+  return (result?.data ?? null) as PendingOperation<Name> | null;
 }
 
-export async function writePendingOperation<
-  Name extends keyof PendingOperations,
->(
+export async function writePendingOperation<Name extends OperationName>(
   sql: SqlExecutor,
   name: Name,
-  operation: PendingOperations[Name],
+  operation: PendingOperation<Name>,
 ): Promise<void> {
   await sql.execute(
     'INSERT OR REPLACE INTO pending_operations (name, data) VALUES (?, ?)',
@@ -40,7 +39,7 @@ export async function writePendingOperation<
 
 export async function deletePendingOperation(
   sql: SqlExecutor,
-  name: keyof PendingOperations,
+  name: OperationName,
 ): Promise<void> {
   await sql.execute('DELETE FROM pending_operations WHERE name = ?', [name]);
 }

@@ -1,5 +1,5 @@
-import { selectJsonRows, type SqlExecutor } from '../../database/database';
-import { upsertRows } from '../../database/tables';
+import type { SqlExecutor } from '../../database/database';
+import { selectValidRows, upsertRows } from '../../database/tables';
 import {
   findLastBackup,
   type LastBackup,
@@ -8,6 +8,7 @@ import type { DriveArchive } from '../../domain/backup/driveArchive';
 import {
   findChain,
   groupDriveBackups,
+  knownDriveFileSchema,
   type KnownDriveFile,
 } from '../../domain/backup/driveBackups';
 import { listLastBackups, writeLastBackup } from './backupRepository';
@@ -15,8 +16,9 @@ import { listLastBackups, writeLastBackup } from './backupRepository';
 export async function loadKnownDriveFiles(
   sql: SqlExecutor,
 ): Promise<Map<string, KnownDriveFile>> {
-  const files = await selectJsonRows<KnownDriveFile>(
+  const files = await selectValidRows(
     sql,
+    knownDriveFileSchema,
     'SELECT data FROM drive_files',
   );
   return new Map(files.map(file => [file.id, file]));

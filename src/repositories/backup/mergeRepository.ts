@@ -35,7 +35,8 @@ export async function loadUserRow(
   id: string,
 ) {
   const [row] = await sql.execute<{ data: string; ancestry: string }>(
-    `SELECT data, ancestry FROM ${tableName} CROSS JOIN row_states USING (id) WHERE table_name = ? AND id = ?`,
+    `SELECT data, ifnull(ancestry, '') AS ancestry FROM ${tableName} AS source
+    LEFT JOIN row_states AS state ON table_name = ? AND state.id = source.id WHERE source.id = ?`,
     [tableName, id],
   );
   const { data = '{}', ancestry = '' } = row ?? {};

@@ -1,5 +1,9 @@
 import type { SqlExecutor } from '../../database/database';
-import type { FileWithKind, StoredFile } from '../../domain/storage/storedFile';
+import {
+  parseFileWithKind,
+  type FileWithKind,
+  type StoredFile,
+} from '../../domain/storage/storedFile';
 
 /** Queues those of fileIds that no row references for deletion. */
 export async function insertUnreferencedFiles(
@@ -22,12 +26,15 @@ export async function listUnreferencedFileIds(
   return rows.map(({ id }) => id);
 }
 
-/** Returns each file that a row of user data references. */
-export function listReferencedFiles(sql: SqlExecutor): Promise<FileWithKind[]> {
-  return sql.execute<FileWithKind>(
-    `SELECT file_id AS id, kind, size_bytes AS sizeBytes, sha256 FROM file_references
-    WHERE table_name <> 'undo_rows' GROUP BY file_id`,
+/** Returns each file that a row of user data describes validly. */
+export async function listReferencedFiles(
+  sql: SqlExecutor,
+): Promise<FileWithKind[]> {
+  const rows = await sql.execute(
+    `SELECT DISTINCT file_id AS id, kind, size_bytes AS sizeBytes, sha256 FROM file_references
+    WHERE table_name <> 'undo_rows'`,
   );
+  return rows.flatMap(row => parseFileWithKind(row).data ?? []);
 }
 
 /** Returns fileId as a row describes it, or null when none references it. */

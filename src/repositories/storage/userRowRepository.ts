@@ -4,8 +4,11 @@ import {
   forEachRowBatch,
   upsertRows,
 } from '../../database/tables';
+import { MAX_FILE_BYTES } from '../../domain/backup/archiveLayout';
 import type { DeletedRow } from '../../domain/backup/archiveManifest';
 import type { DataCounts } from '../../domain/backup/backupTask';
+import { RECORD_TYPES } from '../../domain/records/record';
+import { idSchema } from '../../domain/schemas';
 import type { RowLabel, StoredRow } from '../../domain/storage/storedRow';
 import {
   DERIVED_TABLE_NAMES,
@@ -23,12 +26,14 @@ export async function readUserTables(
   onRows: UserRowHandler,
   tables = USER_TABLES,
 ): Promise<void> {
+  // A record whose column `type` is damaged would otherwise be in no table.
+  const typeExpression = `iif(type IN ('${RECORD_TYPES.join("', '")}') OR NOT json_valid(data), type, data ->> 'type')`;
   for (const table of tables) {
     const { tableName, recordType } = table;
     const query = {
       tableName,
       columns: `(SELECT ancestry FROM row_states WHERE table_name = '${tableName}' AND id = source.id) AS ancestry`,
-      condition: recordType ? `type = '${recordType}'` : 'true',
+      condition: recordType ? `${typeExpression} = '${recordType}'` : 'true',
     };
     await forEachRowBatch(sql, query, rows => onRows(table, rows));
   }
@@ -69,6 +74,10 @@ export function getRowLabel(
   return { rowName, title: typeof name === 'string' ? name : '' };
 }
 
+export function isRowValid({ schema }: UserTable, { id, data }: StoredRow) {
+  return idSchema.safeParse(id).success && schema.safeParse(data).success;
+}
+
 export interface DamagedRow extends RowLabel {
   tableName: string;
   id: string;
@@ -83,9 +92,9 @@ export async function listDamagedRows(
 ): Promise<DamagedRow[]> {
   const damagedRows: DamagedRow[] = [];
   function collectRows(table: UserTable, rows: StoredRow[]) {
-    const { tableName, schema } = table;
+    const { tableName } = table;
     for (const row of rows) {
-      if (!schema.safeParse(row.data).success) {
+      if (!isRowValid(table, row)) {
         damagedRows.push({ tableName, id: row.id, ...getRowLabel(table, row) });
       }
     }
@@ -135,12 +144,12 @@ export async function measureLocalData(
   const tableSizes = USER_TABLE_NAMES.map(
     name => `(SELECT total(octet_length(data)) FROM ${name})`,
   );
-  // The two zip headers of a file take about 250 bytes.
+  // The two zip headers of a file take about 250 bytes. Only a damaged row exceeds MAX_FILE_BYTES.
   const [row] = await sql.execute<DataCounts & { sizeBytes: number }>(
     `SELECT (SELECT count(*) FROM records) AS recordCount,
       (SELECT count(DISTINCT file_id) FROM file_references WHERE table_name <> 'undo_rows' AND kind = 'photo') AS photoCount,
       (SELECT total(size_bytes + 250) FROM (SELECT DISTINCT file_id, size_bytes FROM file_references
-        WHERE file_id NOT IN (SELECT value FROM json_each(?))))
+        WHERE size_bytes <= ${MAX_FILE_BYTES} AND file_id NOT IN (SELECT value FROM json_each(?))))
       + ${tableSizes.join(' + ')} AS sizeBytes`,
     [JSON.stringify([...excludedFileIds])],
   );

@@ -1,14 +1,14 @@
 import type { Adapters } from '../../../adapters';
 import { getParentDirectory } from '../../../adapters/paths';
 import {
-  assertArchiveLayout,
   assertWithinLimits,
   DATA_DIRECTORY_PATH,
-  MANIFEST_PATH,
 } from '../../../domain/backup/archiveLayout';
-import type { ArchiveManifest } from '../../../domain/backup/archiveManifest';
-import { summarizeManifest } from '../../../domain/backup/archiveManifest';
-import type { CreatedArchive } from '../../../domain/backup/backupStatus';
+import {
+  isContentDamage,
+  summarizeManifest,
+} from '../../../domain/backup/archiveManifest';
+import type { CreatedArchive } from '../../../domain/backup/pendingOperations';
 import type { BackupTask } from '../../../domain/backup/backupTask';
 import { AppError } from '../../../domain/errors';
 import {
@@ -26,22 +26,27 @@ import { assertFreeSpace } from '../../storage/assertFreeSpace';
 import { removeArchiveRows } from '../../storage/directories';
 import { throwIfCancelled } from '../../tasks/cancellation';
 import { checkLocalFiles, findDamagedFiles } from '../damagedFiles';
-import { listArchiveTableNames } from '../restore/unpackedArchive';
+import { inspectArchive } from '../restore/inspectArchive';
 import { writeSnapshot } from './writeSnapshot';
 
-async function verifyEntryList(
-  { zip }: Adapters,
-  manifest: ArchiveManifest,
-  storedFiles: readonly FileWithKind[],
+/** Runs the checks with which a restore begins, and finds each data file and stored file. */
+async function verifyArchive(
+  adapters: Adapters,
   archivePath: string,
+  storedFiles: readonly FileWithKind[],
 ) {
-  const entries = await zip.listEntries(archivePath);
-  assertArchiveLayout(entries, listArchiveTableNames(manifest));
+  const { entries, manifest } = await inspectArchive(
+    adapters,
+    archivePath,
+  ).catch(error => {
+    throw isContentDamage(error)
+      ? new AppError('backupFailed', String(error), {}, error)
+      : error;
+  });
   const sizesByPath = new Map(
     entries.map(({ path, sizeBytes }) => [path, sizeBytes]),
   );
   const isComplete =
-    sizesByPath.has(MANIFEST_PATH) &&
     Object.keys(manifest.dataHashes ?? {}).every(name =>
       sizesByPath.has(`${DATA_DIRECTORY_PATH}/${name}`),
     ) &&
@@ -95,7 +100,7 @@ export async function createArchive(
       { directory, archivePath, estimatedBytes, isCompressed: isSupplement },
       task,
     );
-    await verifyEntryList(adapters, manifest, intactFiles, archivePath);
+    await verifyArchive(adapters, archivePath, intactFiles);
     return {
       ...state,
       archive: {

@@ -9,7 +9,6 @@ import {
 } from '../../../domain/backup/archiveManifest';
 import { findLastBackup } from '../../../domain/backup/backupStatus';
 import type { BackupTask } from '../../../domain/backup/backupTask';
-import { AppError } from '../../../domain/errors';
 import type { StoredRow } from '../../../domain/storage/storedRow';
 import { toDateTime } from '../../../domain/time/dateTime';
 import { listLastBackups } from '../../../repositories/backup/backupRepository';
@@ -49,16 +48,11 @@ export async function writeSnapshot(
 ) {
   const { files } = adapters;
   const writer = await openTableWriter(files, directory, signal);
-  const scanner = createRowScanner();
+  const scanner = createRowScanner('databaseDamaged');
   let writtenCount = 0;
 
   async function appendRows(table: UserTable, rows: StoredRow[]) {
-    try {
-      // These are the checks of a restore, so that no archive is made which it would refuse.
-      scanner.scanRows(table, rows);
-    } catch (error) {
-      throw new AppError('databaseDamaged', String(error), {}, error);
-    }
+    scanner.scanRows(table, rows);
     await writer.appendUserRows(table, rows);
     writtenCount += rows.length;
     const fraction = writtenCount / Math.max(recordCount, writtenCount);

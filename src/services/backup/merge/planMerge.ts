@@ -101,9 +101,17 @@ async function planTable(
   const outcomes = new Map<string, RowOutcome>();
   const localRows = await listRowRevisions(sql, table);
 
-  async function classifyNewRow(row: StoredRow): Promise<RowOutcome> {
-    if (table.merge === 'singleRow' && localRows.length > 0) {
+  async function classifyRow(
+    row: StoredRow,
+    localAncestry?: string,
+    localText?: string,
+  ): Promise<RowOutcome> {
+    const isStored = localText !== undefined;
+    if (table.merge === 'singleRow' && localRows.length > 0 && !isStored) {
       return 'localWins';
+    }
+    if (isStored || localAncestry !== undefined) {
+      return compareCopies(table, row, localAncestry ?? '', localText);
     }
     return table.rowName === 'draft' &&
       (await isDraftSuperseded(sql, row.id, plan))
@@ -116,12 +124,13 @@ async function planTable(
     const ancestries = await loadAncestries(sql, table.tableName, ids);
     const localTexts = await loadRowTexts(sql, table.tableName, ids);
     for (const row of rows) {
-      const ancestry = ancestries.get(row.id);
-      const outcome =
-        ancestry === undefined
-          ? await classifyNewRow(row)
-          : compareCopies(table, row, ancestry, localTexts.get(row.id));
-      outcomes.set(row.id, outcome);
+      const { id } = row;
+      const outcome = await classifyRow(
+        row,
+        ancestries.get(id),
+        localTexts.get(id),
+      );
+      outcomes.set(id, outcome);
       if (outcome !== 'same' && outcome !== 'localWins') {
         const summary =
           plan.preview[outcome === 'combined' ? 'updated' : outcome];

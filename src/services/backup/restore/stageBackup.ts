@@ -1,5 +1,6 @@
 import type { FileSystem } from '../../../adapters/files';
 import type { SqlExecutor } from '../../../database/database';
+import { isContentDamage } from '../../../domain/backup/archiveManifest';
 import type {
   ArchiveSummary,
   BackupTask,
@@ -38,12 +39,7 @@ export interface RestoreSource {
 /** A backup whose tables are unpacked and verified. */
 export type StagedBackup = Awaited<ReturnType<typeof stageBackup>>;
 
-const CONTENT_DAMAGE_CODES: ErrorCode[] = [
-  'archiveDamaged',
-  'archiveNotRecognized',
-];
-const PART_DAMAGE_CODES: ErrorCode[] = [
-  ...CONTENT_DAMAGE_CODES,
+const TRANSFER_DAMAGE_CODES: ErrorCode[] = [
   'driveHasNoBackup',
   'driveTransferCorrupted',
 ];
@@ -59,15 +55,17 @@ export async function readPart<Result>(
   try {
     // The zip library reports a passing I/O error as it reports damage, so only a second failure counts.
     return await readContent().catch(error =>
-      CONTENT_DAMAGE_CODES.includes(toAppError(error).code)
-        ? readContent()
-        : Promise.reject(error),
+      isContentDamage(error) ? readContent() : Promise.reject(error),
     );
   } catch (error) {
-    if (!PART_DAMAGE_CODES.includes(toAppError(error).code)) {
+    const damage = toAppError(error);
+    if (
+      !isContentDamage(damage) &&
+      !TRANSFER_DAMAGE_CODES.includes(damage.code)
+    ) {
       throw error;
     }
-    part.damage = toAppError(error);
+    part.damage = damage;
     return null;
   }
 }

@@ -13,6 +13,8 @@ import {
   type MetadataTableName,
 } from '../../../domain/backup/archiveManifest';
 import { joinChunks } from '../../../domain/collections';
+import { createRowParser } from '../../../domain/schemas';
+import { ancestrySchema } from '../../../domain/storage/ancestry';
 import {
   isJsonObject,
   MAX_BATCH_BYTES,
@@ -71,13 +73,17 @@ export function listArchiveTableNames({ schemaVersion }: ArchiveManifest) {
 /** A directory in the archive's layout. Each method passes on one file's rows at a time. */
 export type UnpackedArchive = Awaited<ReturnType<typeof openUnpackedArchive>>;
 
+const parseAncestry = createRowParser(ancestrySchema.optional());
+
+/** Drops a damaged ancestry, so that a merge treats the row as diverged. */
 function toStoredRow(
   { idProperty = 'id' }: UserTable,
   data: JsonObject,
 ): StoredRow {
   const { [idProperty]: id, ancestry } = data;
   delete data.ancestry;
-  return { id, data, ancestry } as StoredRow;
+  assertArchiveValid(typeof id === 'string', `${idProperty} must be a string`);
+  return { id, data, ancestry: parseAncestry(ancestry).data };
 }
 
 export async function openUnpackedArchive(
@@ -120,10 +126,7 @@ export async function openUnpackedArchive(
     );
   }
 
-  /**
-   * Each id and ancestry is unchecked until verifyArchiveRows, and a row's data can be damaged.
-   * fraction is the share of the archive's rows that has been read.
-   */
+  /** A row's id and data can be damaged. fraction is the share of the archive's rows that has been read. */
   async function readUserTables(
     onRows: (table: UserTable, rows: StoredRow[], fraction: number) => unknown,
     tables = USER_TABLES,

@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import type { FileSystem } from '../../../adapters/files';
 import { DATA_DIRECTORY_PATH } from '../../../domain/backup/archiveLayout';
 import {
@@ -7,21 +6,15 @@ import {
   summarizeManifest,
 } from '../../../domain/backup/archiveManifest';
 import type { BackupTask } from '../../../domain/backup/backupTask';
-import { createRowParser, idSchema } from '../../../domain/schemas';
-import { ancestrySchema } from '../../../domain/storage/ancestry';
+import { AppError, type ErrorCode } from '../../../domain/errors';
 import {
-  storedFileSchema,
-  type FileKind,
+  parseFileWithKind,
   type FileWithKind,
 } from '../../../domain/storage/storedFile';
 import type { StoredRow } from '../../../domain/storage/storedRow';
+import { isRowValid } from '../../../repositories/storage/userRowRepository';
 import { type UserTable } from '../../../repositories/storage/userTables';
 import type { UnpackedArchive } from './unpackedArchive';
-
-const parseStoredFile = createRowParser(storedFileSchema);
-const parseRowIdentity = createRowParser(
-  z.object({ id: idSchema, ancestry: ancestrySchema.nullish() }),
-);
 
 /** Returns the files that row describes validly. */
 export function listRowFiles(
@@ -32,9 +25,12 @@ export function listRowFiles(
   for (const property in files) {
     if (data[property]) {
       for (const value of [data[property]].flat()) {
-        const file = parseStoredFile(value).data;
+        const file = parseFileWithKind({
+          ...value,
+          kind: files[property],
+        }).data;
         if (file) {
-          rowFiles.push({ ...file, kind: files[property] as FileKind });
+          rowFiles.push(file);
         }
       }
     }
@@ -42,21 +38,20 @@ export function listRowFiles(
   return rowFiles;
 }
 
-/** Checks the ids of an archive's rows as they are written or read, and collects their files. */
-export function createRowScanner() {
+/** Collects the files of an archive's rows as they are written or read. A repeated id throws errorCode. */
+export function createRowScanner(errorCode: ErrorCode) {
   const idsByTable = new Map<string, Set<string>>();
   const recordPhotoIds = new Set<string>();
   const filesById = new Map<string, FileWithKind>();
 
   function scanRows(table: UserTable, rows: readonly StoredRow[]) {
-    const { tableName, merge } = table;
+    const { tableName } = table;
     const ids = idsByTable.get(tableName) ?? new Set();
     idsByTable.set(tableName, ids);
     for (const row of rows) {
-      assertArchiveValid(
-        !ids.has(row.id) && parseRowIdentity(row).success,
-        'Each row must have a valid, unique id and a valid ancestry',
-      );
+      if (ids.has(row.id)) {
+        throw new AppError(errorCode, `Each id of ${tableName} must be unique`);
+      }
       ids.add(row.id);
       for (const file of listRowFiles(table, row)) {
         filesById.set(file.id, file);
@@ -65,10 +60,6 @@ export function createRowScanner() {
         }
       }
     }
-    assertArchiveValid(
-      merge !== 'singleRow' || ids.size <= 1,
-      `${tableName} must have at most 1 row`,
-    );
   }
 
   return {
@@ -98,8 +89,8 @@ async function areTablesUnchanged(
 }
 
 /**
- * Checks the rows against the manifest, and returns the files that they reference. A damaged row
- * is accepted only in unchanged tables, where it was already damaged on the phone.
+ * Checks the rows against the manifest, and returns the files that they reference. A damaged or
+ * surplus row is accepted only in unchanged tables, where the phone already had it.
  */
 export async function verifyArchiveRows(
   files: FileSystem,
@@ -116,13 +107,16 @@ export async function verifyArchiveRows(
     await archive.readMetadataTable(archiveName, () => undefined);
   }
   const acceptsDamagedRows = await areTablesUnchanged(files, archive);
-  const scanner = createRowScanner();
+  const scanner = createRowScanner('archiveDamaged');
   await archive.readUserTables((table, rows, fraction) => {
+    const { archiveName, merge } = table;
     scanner.scanRows(table, rows);
+    const hasSurplusRow =
+      merge === 'singleRow' && (manifest.rowCounts[archiveName] ?? 0) > 1;
     assertArchiveValid(
       acceptsDamagedRows ||
-        rows.every(({ data }) => table.schema.safeParse(data).success),
-      `Each row of ${table.archiveName} must be valid`,
+        (!hasSurplusRow && rows.every(row => isRowValid(table, row))),
+      `${archiveName} must have no damaged or surplus row`,
     );
     onProgress?.({ phase: 'preparing', fraction });
   });

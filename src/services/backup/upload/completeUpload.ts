@@ -1,4 +1,4 @@
-import type { PendingUpload } from '../../../domain/backup/backupStatus';
+import type { PendingUpload } from '../../../domain/backup/pendingOperations';
 import type { BackupResult } from '../../../domain/backup/backupTask';
 import type { DriveArchive } from '../../../domain/backup/driveArchive';
 import { buildArchiveMetadata } from '../../../domain/backup/driveArchive';

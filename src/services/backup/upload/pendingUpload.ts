@@ -1,5 +1,5 @@
 import { v4 as createUuid } from 'uuid';
-import type { PendingUpload } from '../../../domain/backup/backupStatus';
+import type { PendingUpload } from '../../../domain/backup/pendingOperations';
 import type {
   BackupQuestion,
   DamagedFiles,
