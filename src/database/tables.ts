@@ -160,3 +160,7 @@ export async function loadCurrentRevision(sql: SqlExecutor): Promise<number> {
   );
   return row?.revision ?? 0;
 }
+
+export async function advanceRevision(sql: SqlExecutor): Promise<void> {
+  await sql.execute('UPDATE revision_counter SET revision = revision + 1');
+}

@@ -1,36 +1,43 @@
+import { rmSync } from 'node:fs';
 import { SAMPLE_PROFILE } from '../../dev/sampleData/insertSampleRecords';
 import { loadBackupStatus } from '../../src/repositories/backup/backupRepository';
 import { writeUnfiledPhotos } from '../../src/repositories/photos/photoSetRepository';
 import { addMapOverlay } from '../../src/services/map/overlayStore';
+import { moveToKeptDatabases } from '../../src/services/recovery/keptDatabases';
 import { backUpToDrive } from '../../src/usecases/backup/backUpToDrive';
 import { backUpToFile } from '../../src/usecases/backup/backUpToFile';
 import { saveProfile } from '../../src/usecases/profile/saveProfile';
 import { deleteRecord } from '../../src/usecases/records/changeRecords';
+import { updatePreferences } from '../../src/usecases/settings/updatePreferences';
 import { receiveStaffFile } from '../../src/usecases/staff/receiveStaffFiles';
+import { deleteRemovableFiles } from '../../src/usecases/storage/cleanUpStorage';
 import {
   buildTestOverlay,
   createTestArchive,
   createTestTask,
+  mergeTestArchive,
   populateUserData,
   restoreTestArchive,
 } from '../support/backupFixtures';
+import { damageRow } from '../support/damageRow';
 import { addTestPhoto, saveTestRecord } from '../support/recordFixtures';
 import { buildGuardProfile, sendTestStaffFile } from '../support/staffFixtures';
 import { readZipEntries, writeTestFile, writeZipEntries } from './archiveFiles';
 import { restoreTestDrive, setUpFakeDrive } from './setUpFakeDrive';
 
 const drive = setUpFakeDrive();
-let services, tree;
+let services, tree, photos;
 
 beforeEach(async () => {
   services = await drive.openInstall();
-  ({ tree } = await populateUserData(services));
+  ({ tree, photos } = await populateUserData(services));
 });
 
 const loadStatus = (phone = services) => loadBackupStatus(phone.database);
 
 it.each([
   ['a deletion', () => deleteRecord(services, tree.id)],
+  ['a preference', () => updatePreferences(services, { girthUnit: 'cm' })],
   ['a map file', () => addMapOverlay(services, buildTestOverlay())],
   [
     'a transfer',
@@ -56,6 +63,68 @@ it.each([
     expect(await loadStatus()).toMatchObject({ hasChanges: true });
   },
 );
+
+/** Backs up to Drive without the tree's first photo, and returns the path of an archive that has it. */
+async function backUpWithoutPhoto() {
+  const archivePath = await createTestArchive(services);
+  rmSync(services.fileStore.getFilePath('photo', photos[0].id));
+  await backUpToDrive(services, createTestTask());
+  return archivePath;
+}
+
+describe('the status and the next upload', () => {
+  async function expectChanges(hasChanges) {
+    expect(await loadStatus()).toMatchObject({ hasChanges });
+    expect(await backUpToDrive(services, createTestTask())).toMatchObject({
+      kind: hasChanges ? 'uploaded' : 'unchanged',
+    });
+    expect(await loadStatus()).toMatchObject({ hasChanges: false });
+  }
+
+  it.each([
+    [{ girthUnit: 'cm' }, true],
+    [{ locationChoices: { tree: true } }, true],
+    [{ girthUnit: 'm' }, false],
+  ])('count the preference %j as a change: %s', async (changes, hasChanges) => {
+    await backUpToDrive(services, createTestTask());
+    await updatePreferences(services, changes);
+    await expectChanges(hasChanges);
+  });
+
+  it('count a photo that a merge has repaired', async () => {
+    await mergeTestArchive(services, await backUpWithoutPhoto());
+    await expectChanges(true);
+  });
+
+  it('count a photo that was taken from the kept recovery files', async () => {
+    await restoreTestArchive(services, await backUpWithoutPhoto());
+    await services.database.close();
+    await moveToKeptDatabases(services.adapters);
+    services = await drive.openInstall(services.rootDirectory);
+    await restoreTestDrive(services);
+    await deleteRemovableFiles(services, 'recoveryFiles');
+    await expectChanges(true);
+  });
+
+  it('count a photo that only the phone has, also after a second restore by merging', async () => {
+    await mergeTestArchive(services, await backUpWithoutPhoto());
+    await restoreTestDrive(services);
+    await restoreTestDrive(
+      services,
+      createTestTask({ restoreMode: 'confirm' }),
+    );
+    await expectChanges(true);
+  });
+
+  it('count the photos of an unreadable record only once', async () => {
+    await damageRow(
+      services.database,
+      "UPDATE records SET data = '{' WHERE type = 'tree'",
+    );
+    await expectChanges(true);
+    await expectChanges(false);
+  });
+});
 
 it("follows Drive's list, when the file goes and when its account returns", async () => {
   await backUpToDrive(services, createTestTask());
@@ -137,6 +206,14 @@ it('asks before it deletes the backup that has a valid copy of a damaged record'
   await backUpToDrive(services, task);
   expect(task.questions).toEqual([{ kind: 'damagedLocalRecords' }]);
   expect(drive.listFileIds()).toHaveLength(2);
+});
+
+it('offers no merge on a new phone where only the language was chosen', async () => {
+  const newPhone = await drive.openInstall();
+  await updatePreferences(newPhone, { language: 'gu' });
+  expect(
+    await mergeTestArchive(newPhone, await createTestArchive(services)),
+  ).toMatchObject([{ kind: 'restore', local: 'empty' }]);
 });
 
 describe('a phone without records', () => {

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { groupItems } from '../collections';
-import { preferencesSchema } from '../settings/preferences';
 import { sumSizeBytes } from './archiveLayout';
 import type { ArchiveSummary } from './backupTask';
 import type { DriveArchive } from './driveArchive';
@@ -24,7 +23,6 @@ export const knownDriveFileSchema = z.object({
   revision: z.int().optional(),
   /** The stored files that it was seen to hold intact. */
   storedFileIds: z.array(z.string()),
-  preferences: preferencesSchema.optional(),
 });
 
 export type KnownDriveFile = z.infer<typeof knownDriveFileSchema>;

@@ -15,7 +15,6 @@ const createdArchiveSchema = z.object({
   }),
   /** The value of the revision counter in the snapshot. */
   revision: z.int(),
-  preferences: preferencesSchema,
   /** The stored files that it holds intact. */
   storedFileIds: z.array(z.string()),
   damagedFiles: z.object({

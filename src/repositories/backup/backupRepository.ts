@@ -1,4 +1,5 @@
 import type { SqlExecutor } from '../../database/database';
+import { advanceRevision } from '../../database/tables';
 import type {
   BackupChanges,
   BackupStatus,
@@ -69,6 +70,17 @@ export async function writeLastBackup(
 function buildChangeCondition(revision: string): string {
   return `EXISTS (SELECT 1 FROM row_states
     WHERE revision > ${revision} AND NOT (is_deleted AND created_revision > ${revision}))`;
+}
+
+/**
+ * Records a change that no trigger sees, to the preferences or a stored file, and advances the
+ * revision by 1. Its state is that of a deleted row, so it does not count as user data.
+ */
+export async function recordExternalChange(sql: SqlExecutor): Promise<void> {
+  await advanceRevision(sql);
+  await sql.execute(
+    "INSERT OR REPLACE INTO row_states SELECT 'external', '', 0, revision, true, '' FROM revision_counter",
+  );
 }
 
 export async function hasChangedSince(

@@ -1,4 +1,5 @@
 import type { SqlExecutor } from '../../database/database';
+import { advanceRevision } from '../../database/tables';
 import { parseJsonObject } from '../../domain/storage/storedRow';
 import type { UserTable } from '../storage/userTables';
 
@@ -72,7 +73,7 @@ export async function markRowsChanged(
   sql: SqlExecutor,
   rows: readonly { table: UserTable; id: string }[],
 ): Promise<void> {
-  await sql.execute('UPDATE revision_counter SET revision = revision + 1');
+  await advanceRevision(sql);
   await sql.execute(
     `UPDATE row_states SET revision = (SELECT revision FROM revision_counter)
     WHERE (table_name, id) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))`,

@@ -1,7 +1,10 @@
 import type { BackupTask, DamagedFiles } from '../../domain/backup/backupTask';
 import { countRows, createRowSummary } from '../../domain/backup/merge';
 import type { FileWithKind } from '../../domain/storage/storedFile';
-import type { UserRowHandler } from '../../repositories/storage/userRowRepository';
+import {
+  readUserTables,
+  type UserRowHandler,
+} from '../../repositories/storage/userRowRepository';
 import type { AppServices } from '../appServices';
 import { isFileIntact } from '../storage/durableFiles';
 import { throwIfCancelled } from '../tasks/cancellation';
@@ -59,4 +62,21 @@ export async function findDamagedFiles(
     owners: owners.namedRows,
     ownerCount: countRows(owners),
   };
+}
+
+/** Returns those of storedFiles that the current store holds intact, and describes the others. */
+export async function inspectLocalFiles(
+  services: AppServices,
+  storedFiles: readonly FileWithKind[],
+  task: BackupTask,
+) {
+  const { intactFiles, failingFiles } = await checkLocalFiles(
+    services,
+    storedFiles,
+    task,
+  );
+  const damagedFiles = await findDamagedFiles(failingFiles, onRows =>
+    readUserTables(services.database, onRows),
+  );
+  return { intactFiles, damagedFiles };
 }

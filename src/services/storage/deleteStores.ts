@@ -1,6 +1,7 @@
 import type { FileSystem } from '../../adapters/files';
 import type { SqlExecutor } from '../../database/database';
 import { deleteRows } from '../../database/tables';
+import { recordExternalChange } from '../../repositories/backup/backupRepository';
 import { listReferencedFiles } from '../../repositories/storage/fileRepository';
 import {
   getStoreDirectory,
@@ -25,9 +26,12 @@ async function recoverReferencedFiles(
       fileIds.has(id) &&
       (await files.getFileSize(fileStore.getFilePath(kind, id))) !== sizeBytes
     ) {
-      await fileStore.runExclusive(() =>
+      const isRepaired = await fileStore.runExclusive(() =>
         copyIntactFile(files, file, storeDirectory, fileStore.getDirectory()),
       );
+      if (isRepaired) {
+        await recordExternalChange(sql);
+      }
     }
   }
 }

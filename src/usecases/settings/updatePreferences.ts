@@ -1,4 +1,6 @@
+import isDeepEqual from 'fast-deep-equal';
 import type { Preferences } from '../../domain/settings/preferences';
+import { recordExternalChange } from '../../repositories/backup/backupRepository';
 import {
   loadPreferences,
   writePreferences,
@@ -6,11 +8,14 @@ import {
 import type { AppServices } from '../../services/appServices';
 
 export async function updatePreferences(
-  { adapters }: AppServices,
+  { adapters, database }: AppServices,
   changes: Partial<Preferences>,
 ): Promise<void> {
-  await writePreferences(adapters.preferences, {
-    ...(await loadPreferences(adapters.preferences)),
-    ...changes,
-  });
+  const previousPreferences = await loadPreferences(adapters.preferences);
+  const preferences = { ...previousPreferences, ...changes };
+  if (!isDeepEqual(preferences, previousPreferences)) {
+    await writePreferences(adapters.preferences, preferences);
+    // A damaged database must not keep the user from changing the language.
+    await recordExternalChange(database).catch(() => undefined);
+  }
 }

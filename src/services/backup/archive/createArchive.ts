@@ -17,15 +17,12 @@ import {
   getStoredFilePath,
   type FileWithKind,
 } from '../../../domain/storage/storedFile';
-import {
-  measureLocalData,
-  readUserTables,
-} from '../../../repositories/storage/userRowRepository';
+import { measureLocalData } from '../../../repositories/storage/userRowRepository';
 import type { AppServices } from '../../appServices';
 import { assertFreeSpace } from '../../storage/assertFreeSpace';
 import { removeArchiveRows } from '../../storage/directories';
 import { throwIfCancelled } from '../../tasks/cancellation';
-import { checkLocalFiles, findDamagedFiles } from '../damagedFiles';
+import { inspectLocalFiles } from '../damagedFiles';
 import { inspectArchive } from '../restore/inspectArchive';
 import { writeSnapshot } from './writeSnapshot';
 
@@ -84,7 +81,7 @@ export async function createArchive(
     const { manifest, referencedFiles, ownerName, ...state } =
       await writeSnapshot(services, directory, recordCount, task);
     const newFiles = referencedFiles.filter(({ id }) => !heldFileIds?.has(id));
-    const { intactFiles, failingFiles } = await checkLocalFiles(
+    const { intactFiles, damagedFiles } = await inspectLocalFiles(
       services,
       newFiles,
       task,
@@ -109,9 +106,7 @@ export async function createArchive(
         ownerName,
       },
       storedFileIds: intactFiles.map(({ id }) => id),
-      damagedFiles: await findDamagedFiles(failingFiles, onRows =>
-        readUserTables(database, onRows),
-      ),
+      damagedFiles,
     };
   }
 

@@ -15,6 +15,7 @@ import { listLastBackups } from '../../../repositories/backup/backupRepository';
 import { loadProfile } from '../../../repositories/profile/profileRepository';
 import { loadPreferences } from '../../../repositories/settings/preferencesRepository';
 import { loadLogicalTime } from '../../../repositories/staff/sentRecordRepository';
+import { listReferencedFiles } from '../../../repositories/storage/fileRepository';
 import {
   listDeletedRows,
   readUserTables,
@@ -59,15 +60,18 @@ export async function writeSnapshot(
     onProgress?.({ phase: 'preparing', fraction });
   }
 
-  const { revision, profile } = await database.runTransaction(async sql => {
-    await readUserTables(sql, appendRows);
-    await writer.appendRows('deletedRows', await listDeletedRows(sql));
-    await writer.appendRows('backupMeta', [await loadBackupMeta(sql)]);
-    return {
-      revision: await loadCurrentRevision(sql),
-      profile: await loadProfile(sql),
-    };
-  });
+  const { revision, profile, localFiles } = await database.runTransaction(
+    async sql => {
+      await readUserTables(sql, appendRows);
+      await writer.appendRows('deletedRows', await listDeletedRows(sql));
+      await writer.appendRows('backupMeta', [await loadBackupMeta(sql)]);
+      return {
+        revision: await loadCurrentRevision(sql),
+        profile: await loadProfile(sql),
+        localFiles: await listReferencedFiles(sql),
+      };
+    },
+  );
   const preferences = await loadPreferences(adapters.preferences);
   await writer.appendRows('preferences', [preferences]);
   const manifest: ArchiveManifest = {
@@ -82,11 +86,14 @@ export async function writeSnapshot(
     `${directory}/${MANIFEST_PATH}`,
     JSON.stringify(manifest, null, 2),
   );
+  // A row that can no longer be read keeps its files, which the scanner does not find.
+  const filesById = new Map(
+    [...localFiles, ...scanner.listFiles()].map(file => [file.id, file]),
+  );
   return {
     manifest,
-    referencedFiles: scanner.listFiles(),
+    referencedFiles: [...filesById.values()],
     ownerName: profile?.name,
     revision,
-    preferences,
   };
 }

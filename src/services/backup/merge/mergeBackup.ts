@@ -6,6 +6,7 @@ import {
   getStoredFilePath,
   type FileWithKind,
 } from '../../../domain/storage/storedFile';
+import { recordExternalChange } from '../../../repositories/backup/backupRepository';
 import { listReferencedFiles } from '../../../repositories/storage/fileRepository';
 import { measureLocalData } from '../../../repositories/storage/userRowRepository';
 import { USER_TABLES } from '../../../repositories/storage/userTables';
@@ -20,7 +21,7 @@ import { mergeUserData } from './mergeUserData';
 import { requestMergeChoices } from './requestMergeChoices';
 
 /** Returns the files of the merged data that the backup names. */
-async function listMergedFiles({ database }: AppServices, plan: MergePlan) {
+async function listMergedFiles(plan: MergePlan, localFiles: FileWithKind[]) {
   const { tables, referencedFiles } = plan.backup;
   const backupFileIds = new Set(referencedFiles.map(({ id }) => id));
   const filesById = new Map<string, FileWithKind>();
@@ -33,7 +34,7 @@ async function listMergedFiles({ database }: AppServices, plan: MergePlan) {
     USER_TABLES.filter(({ files }) => files),
   );
   // The phone's own description comes last, so that no backup overwrites an intact file.
-  for (const file of await listReferencedFiles(database)) {
+  for (const file of localFiles) {
     if (backupFileIds.has(file.id)) {
       filesById.set(file.id, file);
     }
@@ -51,7 +52,8 @@ export async function mergeBackup(
   const { files } = adapters;
   const { backup } = plan;
   const choices = await requestMergeChoices(database, plan, task);
-  const mergedFiles = await listMergedFiles(services, plan);
+  const localFiles = await listReferencedFiles(database);
+  const mergedFiles = await listMergedFiles(plan, localFiles);
   const { failingFiles } = await checkLocalFiles(services, mergedFiles, task);
   const { stagedFiles, damagedFiles } = await stageFiles(
     files,
@@ -59,6 +61,13 @@ export async function mergeBackup(
     failingFiles,
     task,
   );
+  plan.usesLocalFiles = failingFiles.length < mergedFiles.length;
+  const stagedIds = new Set(stagedFiles.map(({ id }) => id));
+  // A repair lasts even when the merge fails, and the last backup can lack that file.
+  if (localFiles.some(({ id }) => stagedIds.has(id))) {
+    await recordExternalChange(database);
+    plan.revision++;
+  }
   // Without the commit no row references a new file, so the next start-up deletes it.
   const { recordCount, photoCount } = await fileStore.runExclusive(async () => {
     for (const file of stagedFiles) {

@@ -25,6 +25,8 @@ export interface MergePlan {
   /** The rows of this phone whose present state the backup lacks. */
   localOnlyRows: (RowReference & { revision: number })[];
   returnsDeletedRows?: boolean;
+  /** The phone has some files of the backup, whose own copies were therefore not checked. */
+  usesLocalFiles?: boolean;
 }
 
 /** Returns whether the backup's copy of a row is written. */

@@ -10,7 +10,10 @@ import {
   type Posting,
 } from '../../../domain/profile/profile';
 import { isJsonObject } from '../../../domain/storage/storedRow';
-import { listLastBackups } from '../../../repositories/backup/backupRepository';
+import {
+  listLastBackups,
+  recordExternalChange,
+} from '../../../repositories/backup/backupRepository';
 import {
   loadUserRow,
   markRowsChanged,
@@ -125,6 +128,9 @@ export async function mergeUserData(
   if (!lastBackup?.revision) {
     backedUpRevision = await loadCurrentRevision(sql);
     await markRowsChanged(sql, listDifferingRows(plan));
+    if (plan.usesLocalFiles) {
+      await recordExternalChange(sql);
+    }
   }
   await mergePostings(sql, choices.postingLink, previousPosting);
   const mergedRecords = await loadValidRecords(sql, draftedIds);

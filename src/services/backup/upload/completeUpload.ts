@@ -72,8 +72,7 @@ export async function completeUpload(
 ): Promise<BackupResult> {
   const { services, drive } = job;
   const { database } = services;
-  const { archive, damagedFiles, revision, preferences, storedFileIds } =
-    upload;
+  const { archive, damagedFiles, revision, storedFileIds } = upload;
   // Drive already has the file when the app was killed after the last chunk.
   const uploadedPart =
     job.archives.find(driveArchive => isCopyOf(upload, driveArchive)) ??
@@ -92,7 +91,7 @@ export async function completeUpload(
   }
   await database.runTransaction(async sql => {
     await writeKnownDriveFiles(sql, [
-      { id: fileId, isReplaceable: true, revision, preferences, storedFileIds },
+      { id: fileId, isReplaceable: true, revision, storedFileIds },
     ]);
     await correctDriveStatus(sql, archives);
   });

@@ -1,4 +1,3 @@
-import isDeepEqual from 'fast-deep-equal';
 import { ARCHIVE_SCHEMA_VERSION } from '../../../domain/backup/archiveManifest';
 import { findLastBackup } from '../../../domain/backup/backupStatus';
 import type { BackupResult } from '../../../domain/backup/backupTask';
@@ -11,22 +10,18 @@ import {
   getBaseFileId,
   getSequenceNumber,
   groupDriveBackups,
-  type KnownDriveFile,
 } from '../../../domain/backup/driveBackups';
 import {
   hasChangedSince,
   listLastBackups,
+  recordExternalChange,
 } from '../../../repositories/backup/backupRepository';
 import { loadKnownDriveFiles } from '../../../repositories/backup/driveFileRepository';
-import { loadPreferences } from '../../../repositories/settings/preferencesRepository';
 import { listReferencedFiles } from '../../../repositories/storage/fileRepository';
-import {
-  measureLocalData,
-  readUserTables,
-} from '../../../repositories/storage/userRowRepository';
+import { measureLocalData } from '../../../repositories/storage/userRowRepository';
 import type { AppServices } from '../../appServices';
 import { requestAnswer } from '../backupTask';
-import { checkLocalFiles, findDamagedFiles } from '../damagedFiles';
+import { inspectLocalFiles } from '../damagedFiles';
 import type { DriveJob } from '../drive/driveArchives';
 
 /** A smaller archive costs little to send whole, and is then one file to restore. */
@@ -71,34 +66,6 @@ export async function classifyBackups({ services, archives }: UploadJob) {
   };
 }
 
-/** Compares the phone with the parts that the last Drive backup consists of. */
-async function compareWithChain(
-  { services, task }: UploadJob,
-  chainFiles: readonly (KnownDriveFile | undefined)[],
-) {
-  const { adapters, database } = services;
-  const heldFileIds = new Set(
-    chainFiles.flatMap(file => file?.storedFileIds ?? []),
-  );
-  const newFiles = (await listReferencedFiles(database)).filter(
-    ({ id }) => !heldFileIds.has(id),
-  );
-  const { revision, preferences } = chainFiles[0] ?? {};
-  const localPreferences = await loadPreferences(adapters.preferences);
-  const areTablesCurrent =
-    revision !== undefined &&
-    !(await hasChangedSince(database, revision)) &&
-    isDeepEqual(preferences ?? localPreferences, localPreferences);
-  // A file that was damaged at the last backup is new once it has been repaired.
-  const { intactFiles, failingFiles } = await checkLocalFiles(
-    services,
-    areTablesCurrent ? newFiles : [],
-    task,
-  );
-  const isCurrent = areTablesCurrent && intactFiles.length === 0;
-  return { heldFileIds, failingFiles, isCurrent };
-}
-
 /** Returns what to upload, or the result of the backup when Drive already holds everything. */
 export async function planUpload(
   job: UploadJob,
@@ -109,15 +76,27 @@ export async function planUpload(
   const lastBackup = findLastBackup(await listLastBackups(database), 'drive');
   const chain = findChain(archives, lastBackup?.driveFileId ?? null) ?? [];
   const [head] = chain;
-  const { heldFileIds, failingFiles, isCurrent } = await compareWithChain(
-    job,
-    chain.map(({ fileId }) => knownFiles.get(fileId)),
+  const heldFileIds = new Set(
+    chain.flatMap(({ fileId }) => knownFiles.get(fileId)?.storedFileIds ?? []),
   );
-  if (head && isCurrent) {
-    const damagedFiles = await findDamagedFiles(failingFiles, onRows =>
-      readUserTables(database, onRows),
+  if (
+    head &&
+    lastBackup?.revision &&
+    !(await hasChangedSince(database, lastBackup.revision))
+  ) {
+    const lackingFiles = (await listReferencedFiles(database)).filter(
+      ({ id }) => !heldFileIds.has(id),
     );
-    return { kind: 'unchanged', archive: head.summary, damagedFiles };
+    const { intactFiles, damagedFiles } = await inspectLocalFiles(
+      services,
+      lackingFiles,
+      task,
+    );
+    // A kill can separate the repair of a file from its recordExternalChange.
+    if (intactFiles.length === 0) {
+      return { kind: 'unchanged', archive: head.summary, damagedFiles };
+    }
+    await recordExternalChange(database);
   }
 
   const wholeBytes = (await measureLocalData(database)).sizeBytes;
