@@ -3,7 +3,7 @@ import { writeDraft } from '../../src/repositories/forms/draftRepository';
 import { loadRecordWithPhotos } from '../../src/repositories/records/recordRepository';
 import { createRestoreTarget } from '../../src/services/backup/restore/restoreTarget';
 import { addMapOverlay } from '../../src/services/map/overlayStore';
-import { undoChange } from '../../src/services/storage/undo';
+import { endUndo, undoChange } from '../../src/services/storage/undo';
 import { backUpToFile } from '../../src/usecases/backup/backUpToFile';
 import { restoreFromPath } from '../../src/usecases/backup/restoreFromFile';
 import { saveProfile } from '../../src/usecases/profile/saveProfile';
@@ -18,8 +18,13 @@ import {
   readUserData,
   restoreTestArchive,
 } from '../support/backupFixtures';
+import { damageRow } from '../support/damageRow';
 import { openTestServices } from '../support/openTestServices';
-import { buildTestDraft, saveTestRecord } from '../support/recordFixtures';
+import {
+  addTestPhoto,
+  buildTestDraft,
+  saveTestRecord,
+} from '../support/recordFixtures';
 import { readZipEntries, writeZipEntries } from './archiveFiles';
 
 const VERSION_1_PATH = `${__dirname}/../formats/version1/backup.zip`;
@@ -165,6 +170,47 @@ describe('two phones with the same records', () => {
     const restoreMode = { choice: 'confirm', returnsDeletedRows: true };
     await mergeInto(newPhone, oldPhone, { restoreMode });
     expect(await readUserData(newPhone)).toEqual(expectedData);
+  });
+
+  it('return the photos of a deleted record whose Undo expires during the merge', async () => {
+    const undoId = await deleteRecord(newPhone, tree.id);
+    await saveTestRecord(oldPhone, 'tree', {}, [await addTestPhoto(oldPhone)]);
+    const task = createTestTask({
+      restoreMode: { choice: 'confirm', returnsDeletedRows: true },
+    });
+    let expiry;
+    task.onProgress = ({ phase }) => {
+      expiry ??= phase === 'unpacking' ? endUndo(newPhone, undoId) : undefined;
+    };
+    await restoreTestArchive(newPhone, await createTestArchive(oldPhone), task);
+    await expect(expiry).resolves.toBeUndefined();
+    expect(await readUserData(newPhone)).toEqual(await readUserData(oldPhone));
+  });
+
+  it('ask before a damaged later copy replaces a valid row', async () => {
+    const { records, overlays } = await readUserData(newPhone);
+    await oldPhone.database.execute(
+      "UPDATE records SET data = '{}' WHERE type = 'tree'",
+    );
+    await oldPhone.database.execute("UPDATE map_overlays SET data = '{}'");
+    const questions = await mergeInto(newPhone, oldPhone);
+    expect(await readUserData(newPhone)).toMatchObject({ records, overlays });
+    expect(questions.at(-1)).toMatchObject({ conflictCount: 2 });
+    expect(await mergeInto(newPhone, oldPhone)).toHaveLength(1);
+  });
+
+  it('name before a replacement the record that the backup holds damaged', async () => {
+    await editTree(newPhone, 'edited');
+    await mergeInto(oldPhone, newPhone);
+    await damageRow(
+      oldPhone.database,
+      "UPDATE records SET data = '{' WHERE type = 'tree'",
+    );
+    const task = createTestTask();
+    await restoreTestArchive(newPhone, await createTestArchive(oldPhone), task);
+    expect(task.questions[1].local.erased.namedRows).toMatchObject([
+      { id: tree.id },
+    ]);
   });
 
   it('overwrite no edit that is saved while the question is open', async () => {

@@ -42,26 +42,25 @@ async function listMergedFiles(plan: MergePlan, localFiles: FileWithKind[]) {
   return [...filesById.values()];
 }
 
-/** Asks what plan leaves open, moves the lacking files into the current store, and then merges the rows in one transaction. */
-export async function mergeBackup(
+/** Moves the files that the current store lacks into it, and returns those that the backup lacks too. */
+async function mergeFiles(
   services: AppServices,
   plan: MergePlan,
   task: BackupTask,
-): Promise<BackupResult> {
+) {
   const { adapters, database, fileStore } = services;
   const { files } = adapters;
   const { backup } = plan;
-  const choices = await requestMergeChoices(database, plan, task);
   const localFiles = await listReferencedFiles(database);
   const mergedFiles = await listMergedFiles(plan, localFiles);
   const { failingFiles } = await checkLocalFiles(services, mergedFiles, task);
+  plan.usesLocalFiles = failingFiles.length < mergedFiles.length;
   const { stagedFiles, damagedFiles } = await stageFiles(
     files,
     backup,
     failingFiles,
     task,
   );
-  plan.usesLocalFiles = failingFiles.length < mergedFiles.length;
   const stagedIds = new Set(stagedFiles.map(({ id }) => id));
   // A repair lasts even when the merge fails, and the last backup can lack that file.
   if (localFiles.some(({ id }) => stagedIds.has(id))) {
@@ -69,24 +68,36 @@ export async function mergeBackup(
     plan.revision++;
   }
   // Without the commit no row references a new file, so the next start-up deletes it.
-  const { recordCount, photoCount } = await fileStore.runExclusive(async () => {
-    for (const file of stagedFiles) {
-      throwIfCancelled(task.signal);
-      const stagedPath = getStoredFilePath(backup.tables.directory, file);
-      const path = fileStore.getFilePath(file.kind, file.id);
-      await prepareOutputPath(files, path);
-      await files.moveFile(stagedPath, path);
-    }
+  for (const file of stagedFiles) {
+    throwIfCancelled(task.signal);
+    const stagedPath = getStoredFilePath(backup.tables.directory, file);
+    const path = fileStore.getFilePath(file.kind, file.id);
+    await prepareOutputPath(files, path);
+    await files.moveFile(stagedPath, path);
+  }
+  return damagedFiles;
+}
+
+/** Asks what plan leaves open, merges the files, and then the rows in one transaction. */
+export async function mergeBackup(
+  services: AppServices,
+  plan: MergePlan,
+  task: BackupTask,
+): Promise<BackupResult> {
+  const { database, fileStore } = services;
+  const { backup } = plan;
+  const choices = await requestMergeChoices(database, plan, task);
+  // A file that is found in the store can be unreferenced, so nothing may delete it before the commit.
+  const result = await fileStore.runExclusive(async () => {
+    const damagedFiles = await mergeFiles(services, plan, task);
     return database.runTransaction(async sql => {
       const revision = await mergeUserData(sql, plan, choices, task);
       await backup.recordRestore(sql, revision);
-      return measureLocalData(sql);
+      const { recordCount, photoCount } = await measureLocalData(sql);
+      const archive = { ...backup.summary, recordCount, photoCount };
+      return { archive, damagedFiles };
     });
   });
   await fileStore.deleteUnreferencedFiles();
-  return {
-    kind: 'merged',
-    archive: { ...backup.summary, recordCount, photoCount },
-    damagedFiles,
-  };
+  return { kind: 'merged', ...result };
 }

@@ -49,13 +49,15 @@ function compareCopies(
   // Most rows are unchanged, and then need neither parsing nor validation.
   const isUnchanged = localText === JSON.stringify(backupRow.data);
   const localData = isUnchanged ? backupRow.data : parseJsonObject(localText);
-  const isRepairable =
-    !isUnchanged &&
-    table.recordType &&
-    !table.schema.safeParse(localData).success &&
-    table.schema.safeParse(backupRow.data).success;
-  if (isRepairable) {
-    return 'conflicting';
+  if (!isUnchanged) {
+    const isLocalValid = table.schema.safeParse(localData).success;
+    const isBackupValid = table.schema.safeParse(backupRow.data).success;
+    if (isBackupValid && !isLocalValid && table.recordType) {
+      return 'conflicting';
+    }
+    if (isLocalValid && !isBackupValid && relation !== 'diverged') {
+      return relation === 'ancestor' ? 'conflicting' : 'localWins';
+    }
   }
   if (relation !== 'diverged') {
     return OUTCOMES_BY_RELATION[relation];
