@@ -108,6 +108,25 @@ it.each([
   },
 );
 
+it('asks before a supplement hides the valid copy of a damaged record, and keeps it for a merge', async () => {
+  const { records } = await readUserData(services);
+  await services.database.execute(
+    "UPDATE records SET data = json_remove(data, '$.species') WHERE type = 'tree'",
+  );
+  const task = createTestTask();
+  await sendTestSupplement(services, task);
+  await restoreTestDrive(
+    services,
+    createTestTask({
+      chooseBackup: { choice: 'confirm', backupIndex: 1 },
+      restoreMode: 'confirm',
+      conflict: 'alternative',
+    }),
+  );
+  expect((await readUserData(services)).records).toEqual(records);
+  expect(task.questions).toEqual([{ kind: 'damagedLocalRecords' }]);
+});
+
 it('uploads nothing while nothing has changed, also on a phone that has just restored', async () => {
   await addRecordAndSupplement();
   const newPhone = await drive.openInstall();

@@ -18,6 +18,14 @@ export async function requestAnswer(
   return typeof answer === 'string' ? { choice: answer } : answer;
 }
 
+/** Like requestAnswer, and returns whether the user chose `confirm` and not `alternative`. */
+export async function requestConfirmation(
+  task: BackupTask,
+  question: BackupQuestion,
+): Promise<boolean> {
+  return (await requestAnswer(task, question)).choice === 'confirm';
+}
+
 /** Converts each failure of action to an AppError; each library reports an abort in its own way. */
 export async function runWithErrorCode<Result>(
   fallbackCode: ErrorCode,

@@ -3,7 +3,7 @@ import { hasChangedSince } from '../../repositories/backup/backupRepository';
 import { writeKnownDriveFiles } from '../../repositories/backup/driveFileRepository';
 import type { AppServices } from '../../services/appServices';
 import {
-  requestAnswer,
+  requestConfirmation,
   runWithErrorCode,
 } from '../../services/backup/backupTask';
 import { listDriveArchives } from '../../services/backup/drive/driveArchives';
@@ -34,13 +34,11 @@ async function choosePreviousUpload(job: UploadJob) {
   const isOutdated = await hasChangedSince(services.database, revision);
   const isContinued =
     (isContinuing && !isOutdated) ||
-    (
-      await requestAnswer(task, {
-        kind: 'pendingUpload',
-        archive,
-        isOutdated,
-      })
-    ).choice === 'confirm';
+    (await requestConfirmation(task, {
+      kind: 'pendingUpload',
+      archive,
+      isOutdated,
+    }));
   return isContinued ? upload : null;
 }
 
@@ -49,11 +47,11 @@ async function resolveForeignBackups(job: UploadJob): Promise<void> {
   const { services, task } = job;
   const { foreignBackups, knownFiles } = await classifyBackups(job);
   for (const backup of foreignBackups) {
-    const { choice } = await requestAnswer(task, {
+    const isMerged = await requestConfirmation(task, {
       kind: 'foreignArchive',
       archive: backup.summary,
     });
-    if (choice === 'confirm') {
+    if (isMerged) {
       const target = createRestoreTarget(services);
       await runWithErrorCode('restoreFailed', task, () =>
         restoreDriveBackup(target, job, backup, { canReplace: false }),

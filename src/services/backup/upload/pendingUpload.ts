@@ -1,22 +1,16 @@
 import { v4 as createUuid } from 'uuid';
 import type { PendingUpload } from '../../../domain/backup/pendingOperations';
-import type {
-  BackupQuestion,
-  DamagedFiles,
-} from '../../../domain/backup/backupTask';
 import { findChain } from '../../../domain/backup/driveBackups';
 import {
   deletePendingOperation,
   loadPendingOperation,
   writePendingOperation,
 } from '../../../repositories/backup/backupRepository';
-import { listDamagedRows } from '../../../repositories/storage/userRowRepository';
-import { USER_TABLES } from '../../../repositories/storage/userTables';
 import type { AppServices } from '../../appServices';
 import { discardPath } from '../../storage/directories';
 import { getTransferPaths } from '../../storage/resumableTransfers';
 import { createArchive } from '../archive/createArchive';
-import { requestAnswer } from '../backupTask';
+import { requestConfirmation } from '../backupTask';
 import type { UploadJob, UploadPlan } from './planUpload';
 
 export async function discardPendingUpload({
@@ -50,19 +44,6 @@ export async function loadContinuableUpload({ services, archives }: UploadJob) {
   return isIntact ? upload : null;
 }
 
-/** Returns what to ask before deleting a backup that can hold the only intact copy of a file or record. */
-async function findDamageQuestion(
-  { database }: AppServices,
-  damagedFiles: DamagedFiles,
-): Promise<BackupQuestion | null> {
-  if (damagedFiles.fileCount > 0) {
-    return { kind: 'damagedLocalFiles', damagedFiles };
-  }
-  const recordTables = USER_TABLES.filter(({ recordType }) => recordType);
-  const damagedRows = await listDamagedRows(database, recordTables);
-  return damagedRows.length > 0 ? { kind: 'damagedLocalRecords' } : null;
-}
-
 /** Creates the whole archive or supplement of a plan, and records it. */
 export async function createPendingUpload(
   { services, task }: UploadJob,
@@ -79,11 +60,14 @@ export async function createPendingUpload(
       task,
       supplement?.heldFileIds,
     );
-    const question =
-      replacedFileIds.length > 0 &&
-      (await findDamageQuestion(services, createdArchive.damagedFiles));
+    const { damagedFiles } = createdArchive;
     const keepsPreviousFiles =
-      question && (await requestAnswer(task, question)).choice === 'confirm';
+      replacedFileIds.length > 0 &&
+      damagedFiles.fileCount > 0 &&
+      (await requestConfirmation(task, {
+        kind: 'damagedLocalFiles',
+        damagedFiles,
+      }));
     const upload: PendingUpload = {
       ...createdArchive,
       directoryName,

@@ -18,9 +18,13 @@ import {
 } from '../../../repositories/backup/backupRepository';
 import { loadKnownDriveFiles } from '../../../repositories/backup/driveFileRepository';
 import { listReferencedFiles } from '../../../repositories/storage/fileRepository';
-import { measureLocalData } from '../../../repositories/storage/userRowRepository';
+import {
+  listDamagedRows,
+  measureLocalData,
+} from '../../../repositories/storage/userRowRepository';
+import { USER_TABLES } from '../../../repositories/storage/userTables';
 import type { AppServices } from '../../appServices';
-import { requestAnswer } from '../backupTask';
+import { requestConfirmation } from '../backupTask';
 import { inspectLocalFiles } from '../damagedFiles';
 import type { DriveJob } from '../drive/driveArchives';
 
@@ -99,20 +103,25 @@ export async function planUpload(
     await recordExternalChange(database);
   }
 
+  // A restore reads only the newest tables, so a supplement would also hide a record's valid copy.
+  const recordTables = USER_TABLES.filter(({ recordType }) => recordType);
+  const keepsPreviousBackups =
+    replaceableBackups.length > 0 &&
+    (await listDamagedRows(database, recordTables)).length > 0 &&
+    (await requestConfirmation(task, { kind: 'damagedLocalRecords' }));
   const wholeBytes = (await measureLocalData(database)).sizeBytes;
   const supplementBytes = (await measureLocalData(database, heldFileIds))
     .sizeBytes;
   const isSupplement =
+    !keepsPreviousBackups &&
     head?.storeId === fileStore.getStoreId() &&
     head.schemaVersion === ARCHIVE_SCHEMA_VERSION &&
     wholeBytes > (job.minSupplementedBytes ?? MIN_SUPPLEMENTED_BYTES) &&
-    (
-      await requestAnswer(task, {
-        kind: 'supplement',
-        supplementBytes,
-        wholeBytes,
-      })
-    ).choice === 'confirm';
+    (await requestConfirmation(task, {
+      kind: 'supplement',
+      supplementBytes,
+      wholeBytes,
+    }));
   await drive.confirmMeteredTransfer(
     isSupplement ? supplementBytes : wholeBytes,
   );
@@ -127,7 +136,7 @@ export async function planUpload(
   return {
     replacedFileIds: replaceableBackups
       .flatMap(({ parts }) => parts)
-      .filter(part => !extendedParts.includes(part))
+      .filter(part => !keepsPreviousBackups && !extendedParts.includes(part))
       .map(({ fileId }) => fileId),
     supplement: link ? { link, heldFileIds } : null,
   };
