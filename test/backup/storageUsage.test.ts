@@ -45,13 +45,19 @@ it('leaves one store after three restores with a missing photo', async () => {
   expect(listStores()).toHaveLength(1);
 });
 
-it('repairs from the replaced store a photo that a power cut truncated after a restore', async () => {
-  const expectedHashes = await readFileHashes();
-  await restoreTestArchive(services, await createTestArchive(services));
-  truncateSync(services.fileStore.getFilePath('photo', photos[0].id));
-  services = await restartTestServices(services);
-  expect(await readFileHashes()).toEqual(expectedHashes);
-});
+it.each([
+  ['truncated', path => truncateSync(path)],
+  ['zeroed', path => writeFileSync(path, Buffer.alloc(photos[0].sizeBytes))],
+])(
+  'repairs from the replaced store a photo that a power cut %s after a restore',
+  async (_damage, damageFile) => {
+    const expectedHashes = await readFileHashes();
+    await restoreTestArchive(services, await createTestArchive(services));
+    damageFile(services.fileStore.getFilePath('photo', photos[0].id));
+    services = await restartTestServices(services);
+    expect(await readFileHashes()).toEqual(expectedHashes);
+  },
+);
 
 it('measures base maps, leftover stores and recovery files, and removes the last two apart', async () => {
   const archivePath = await createTestArchive(services);

@@ -8,7 +8,7 @@ import {
   getThumbnailDirectory,
   listStoreFileIds,
 } from './directories';
-import { copyIntactFile } from './durableFiles';
+import { copyIntactFile, isFileIntact } from './durableFiles';
 import type { FileStore } from './fileStore';
 
 /** Copies each referenced file that the current store holds damaged or lacks from storeDirectory. */
@@ -20,18 +20,14 @@ async function recoverReferencedFiles(
 ): Promise<void> {
   const fileIds = new Set(await listStoreFileIds(files, storeDirectory));
   for (const file of fileIds.size > 0 ? await listReferencedFiles(sql) : []) {
-    const { kind, id, sizeBytes } = file;
-    // A power cut after a restore truncates files, so their size is enough to find them.
-    if (
-      fileIds.has(id) &&
-      (await files.getFileSize(fileStore.getFilePath(kind, id))) !== sizeBytes
-    ) {
-      const isRepaired = await fileStore.runExclusive(() =>
+    const isRepaired =
+      fileIds.has(file.id) &&
+      !(await isFileIntact(files, fileStore.getDirectory(), file)) &&
+      (await fileStore.runExclusive(() =>
         copyIntactFile(files, file, storeDirectory, fileStore.getDirectory()),
-      );
-      if (isRepaired) {
-        await recordExternalChange(sql);
-      }
+      ));
+    if (isRepaired) {
+      await recordExternalChange(sql);
     }
   }
 }
