@@ -109,6 +109,17 @@ describe.each([
     expect(await readUserData(restoredServices)).toEqual(backedUpData);
   });
 
+  it('does not claim that nothing changed when it fails after the database was moved', async () => {
+    const readText = jest.spyOn(adapters.files, 'readText');
+    const task = createTestTask();
+    task.onProgress = ({ phase }) =>
+      phase === 'restoring' && readText.mockRejectedValueOnce(new Error('EIO'));
+    await expect(restoreInRecovery(archivePath, task)).rejects.toMatchObject({
+      code: 'recoveryRestoreFailed',
+    });
+    await expectExportedFiles(false);
+  });
+
   it('starts empty without deleting a file', async () => {
     await moveToKeptDatabases(adapters);
     expect(

@@ -128,6 +128,8 @@ export const errors = {
     'The backup could not be restored. Nothing on this phone was changed. Try again.',
   backupNeedsStorage:
     'Not enough phone storage. Nothing was changed. Free {{megabytes}} MB by deleting some videos or apps, then try again.',
+  recoveryRestoreFailed:
+    'The backup could not be restored. Free some storage and try again. Until then the app will open with no records. The files that could not be opened are still on this phone.',
   recoveryExportFailed:
     'The files could not be exported. They are still on this phone. Try again.',
   driveNotConfigured:

@@ -1,5 +1,6 @@
 import type { Adapters } from '../../../adapters';
 import type { SqlExecutor } from '../../../database/database';
+import { AppError } from '../../../domain/errors';
 import { applyPendingPreferences } from '../../../repositories/settings/preferencesRepository';
 import {
   activateStore,
@@ -52,13 +53,16 @@ export function createRecoveryTarget(adapters: Adapters): RestoreTarget {
     registerStore: async () => undefined,
     async commitStore(storeId, writeRows) {
       await moveToKeptDatabases(adapters);
-      const services = await openAppServices(adapters);
+      let services: AppServices | undefined;
       try {
+        services = await openAppServices(adapters);
         const target = createRestoreTarget(services);
         await target.registerStore(storeId);
         await target.commitStore(storeId, writeRows);
+      } catch (error) {
+        throw new AppError('recoveryRestoreFailed', String(error), {}, error);
       } finally {
-        await services.database.close();
+        await services?.database.close();
       }
     },
   };
