@@ -1,4 +1,5 @@
-import { rmSync } from 'node:fs';
+import { readFileSync, rmSync } from 'node:fs';
+import { storeFile } from '../../dev/fakeDrive/uploadRoutes';
 import { SAMPLE_PROFILE } from '../../dev/sampleData/insertSampleRecords';
 import { loadBackupStatus } from '../../src/repositories/backup/backupRepository';
 import { writeUnfiledPhotos } from '../../src/repositories/photos/photoSetRepository';
@@ -114,6 +115,13 @@ describe('the status and the next upload', () => {
       createTestTask({ restoreMode: 'confirm' }),
     );
     await expectChanges(true);
+  });
+
+  it('count no change after a version 1 backup with a map file was restored', async () => {
+    const bytes = readFileSync(`${__dirname}/../formats/version1/backup.zip`);
+    await storeFile(drive.account, writeTestFile(bytes), {});
+    await restoreTestDrive(services);
+    await expectChanges(false);
   });
 
   it('count the photos of an unreadable record only once', async () => {

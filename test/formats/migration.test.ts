@@ -153,6 +153,33 @@ it.each(['{}', '[1]'])('carries over rows whose data is %s', async data => {
   expect(photos).toHaveLength(2);
 });
 
+it('carries over a record whose column `type` is damaged, with its photos', async () => {
+  await executeSql(
+    rootDirectory,
+    "UPDATE records SET type = 'tre?' WHERE type = 'tree'",
+  );
+  const { records, photos } = await readUserData(
+    await openTestServices(rootDirectory),
+  );
+  expect(records).toHaveLength(10);
+  expect(photos).toHaveLength(2);
+});
+
+it('carries over records whose bytes are no longer JSON', async () => {
+  const path = `${rootDirectory}/data/database/${DATABASE_NAME}`;
+  const text = fs.readFileSync(path, 'latin1');
+  fs.writeFileSync(
+    path,
+    text.replaceAll('"createdAt":', '"createdAt"?'),
+    'latin1',
+  );
+  const { records, photos } = await readUserData(
+    await openTestServices(rootDirectory),
+  );
+  expect(records.filter(record => record.unreadableText)).toHaveLength(10);
+  expect(photos).toHaveLength(2);
+});
+
 it('gives a database and its archive the same rows and version ids', async () => {
   const restoredServices = await openTestServices();
   await restoreTestArchive(restoredServices, ARCHIVE_PATH);

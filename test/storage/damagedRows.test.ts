@@ -1,4 +1,4 @@
-import { readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { SAMPLE_PROFILE } from '../../dev/sampleData/insertSampleRecords';
 import { isDamaged } from '../../src/domain/storage/storedRecord';
 import { loadProfile } from '../../src/repositories/profile/profileRepository';
@@ -6,7 +6,7 @@ import { loadRecordPage } from '../../src/repositories/records/recordListReposit
 import { loadRecordWithPhotos } from '../../src/repositories/records/recordRepository';
 import { listDamagedRows } from '../../src/repositories/storage/userRowRepository';
 import { listCompartments } from '../../src/repositories/trees/treeRepository';
-import { undoChange } from '../../src/services/storage/undo';
+import { endUndo, undoChange } from '../../src/services/storage/undo';
 import { backUpToFile } from '../../src/usecases/backup/backUpToFile';
 import { saveProfile } from '../../src/usecases/profile/saveProfile';
 import { deleteRecord } from '../../src/usecases/records/changeRecords';
@@ -111,6 +111,20 @@ it('lists, backs up and deletes a record whose bytes are no longer JSON', async 
   await expectDeletableDamage();
   await restoreTestArchive(services, archivePath);
   await expectDeletableDamage();
+});
+
+it('deletes the photos of a record after a damaged row has named a file that cannot exist', async () => {
+  const { database, fileStore } = services;
+  await database.execute(
+    "UPDATE drafts SET data = json_set(data, '$.photos[0].id', ?)",
+    ['0'.repeat(300)],
+  );
+  await endUndo(
+    services,
+    await deleteDamagedRows(services, await listDamagedRows(database)),
+  );
+  await endUndo(services, await deleteRecord(services, tree.id));
+  expect(existsSync(fileStore.getFilePath('photo', photos[0].id))).toBe(false);
 });
 
 it('backs up and restores a record whose id is damaged, before and after its deletion', async () => {

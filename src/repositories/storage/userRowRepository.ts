@@ -1,4 +1,5 @@
 import type { SqlExecutor } from '../../database/database';
+import { RECORD_TYPE_EXPRESSION } from '../../database/recordTypeExpression';
 import {
   clearTables,
   forEachRowBatch,
@@ -7,7 +8,6 @@ import {
 import { MAX_FILE_BYTES } from '../../domain/backup/archiveLayout';
 import type { DeletedRow } from '../../domain/backup/archiveManifest';
 import type { DataCounts } from '../../domain/backup/backupTask';
-import { RECORD_TYPES } from '../../domain/records/record';
 import { idSchema } from '../../domain/schemas';
 import type { RowLabel, StoredRow } from '../../domain/storage/storedRow';
 import {
@@ -26,14 +26,14 @@ export async function readUserTables(
   onRows: UserRowHandler,
   tables = USER_TABLES,
 ): Promise<void> {
-  // A record whose column `type` is damaged would otherwise be in no table.
-  const typeExpression = `iif(type IN ('${RECORD_TYPES.join("', '")}') OR NOT json_valid(data), type, data ->> 'type')`;
   for (const table of tables) {
     const { tableName, recordType } = table;
     const query = {
       tableName,
       columns: `(SELECT ancestry FROM row_states WHERE table_name = '${tableName}' AND id = source.id) AS ancestry`,
-      condition: recordType ? `${typeExpression} = '${recordType}'` : 'true',
+      condition: recordType
+        ? `${RECORD_TYPE_EXPRESSION} = '${recordType}'`
+        : 'true',
     };
     await forEachRowBatch(sql, query, rows => onRows(table, rows));
   }

@@ -3,6 +3,7 @@ import { v4 as createUuid } from 'uuid';
 import type { FileSystem } from '../../adapters/files';
 import type { Database } from '../../database/database';
 import { deleteRows } from '../../database/tables';
+import { idSchema } from '../../domain/schemas';
 import {
   FILE_KINDS,
   getStoredFilePath,
@@ -51,7 +52,8 @@ export async function openFileStore(database: Database, files: FileSystem) {
     isDeletionQueued = false;
     const fileIds = await listUnreferencedFileIds(database);
     await deleteRows(database, 'unsynced_files', fileIds);
-    for (const fileId of fileIds) {
+    // A damaged row can have named any id, and no file has an invalid one.
+    for (const fileId of fileIds.filter(id => idSchema.safeParse(id).success)) {
       await files.removePath(getThumbnailPath(fileId));
       for (const kind of FILE_KINDS) {
         await files.removePath(getFilePath(kind, fileId));

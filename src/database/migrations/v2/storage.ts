@@ -1,3 +1,4 @@
+import { RECORD_TYPE_EXPRESSION } from '../../recordTypeExpression';
 import { clearTables } from '../../tables';
 import {
   defineUserTable,
@@ -15,6 +16,7 @@ function toExactJson(column: string): string {
  * code, which computes every derived column and table anew.
  */
 const ROW_TRANSFER_STEPS: MigrationStep[] = [
+  `UPDATE records SET type = ${RECORD_TYPE_EXPRESSION} WHERE type <> ${RECORD_TYPE_EXPRESSION}`,
   'CREATE TABLE version1_rows (archive_name TEXT, id TEXT, revision INTEGER, data TEXT) STRICT',
   `INSERT INTO version1_rows
   SELECT iif(type = 'tourDiary', 'tourDiaryEntries', type || 's'), id, revision, data FROM records

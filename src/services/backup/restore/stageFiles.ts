@@ -100,15 +100,18 @@ export async function stageFiles(
         directory,
         task,
       );
-      const { intactFiles } = await checkFiles(heldFiles, task, isStaged);
+      // Version 1 holds geometry in its tables, whose upgrade has written those files.
+      const { intactFiles } = await checkFiles(
+        archive.manifest.schemaVersion === 1 ? missingFiles : heldFiles,
+        task,
+        isStaged,
+      );
       part.verifiedFileIds = intactFiles.map(({ id }) => id);
       part.verifiedFileIds.forEach(id => stagedIds.add(id));
       missingFiles = missingFiles.filter(({ id }) => !stagedIds.has(id));
     }
   }
-  // The upgrade of a version 1 archive writes geometry files, which no part holds.
-  const { failingFiles } = await checkFiles(missingFiles, task, isStaged);
-  const copies = await checkFiles(failingFiles, task, async file =>
+  const copies = await checkFiles(missingFiles, task, async file =>
     localDirectory
       ? copyIntactFile(files, file, localDirectory, directory)
       : false,
