@@ -52,11 +52,17 @@ function compareCopies(
   if (!isUnchanged) {
     const isLocalValid = table.schema.safeParse(localData).success;
     const isBackupValid = table.schema.safeParse(backupRow.data).success;
-    if (isBackupValid && !isLocalValid && table.recordType) {
-      return 'conflicting';
+    const isLocalCurrent = relation === 'same' || relation === 'descendant';
+    // Only a record is still shown when it is damaged, so only then can the user compare the copies.
+    if (
+      isLocalValid &&
+      !isBackupValid &&
+      (isLocalCurrent || !table.recordType)
+    ) {
+      return 'localWins';
     }
-    if (isLocalValid && !isBackupValid && relation !== 'diverged') {
-      return relation === 'ancestor' ? 'conflicting' : 'localWins';
+    if (isLocalValid !== isBackupValid && table.recordType) {
+      return 'conflicting';
     }
   }
   if (relation !== 'diverged') {
