@@ -47,17 +47,7 @@ export function createAppRuntime(adapters: Adapters): AppRuntime {
 
   async function createServices(): Promise<AppServices> {
     try {
-      const services = await openAppServices(
-        adapters,
-        reportDamage,
-        reportUpgrade,
-      );
-      // The sweep deletes what it listed at opening, so a remount must not repeat it.
-      let sweepPromise: Promise<void> | undefined;
-      return {
-        ...services,
-        sweepStorage: () => (sweepPromise ??= services.sweepStorage()),
-      };
+      return await openAppServices(adapters, reportDamage, reportUpgrade);
     } catch (error) {
       resetState();
       throw error;

@@ -27,7 +27,7 @@ export interface AppServices {
   gpsTracker: GpsTracker;
   patrolRecorder: PatrolRecorder;
   baseMapStore: BaseMapStore;
-  /** Deletes the files that earlier launches left behind. */
+  /** Deletes the files that earlier launches left behind. They are listed at opening, so it runs once. */
   sweepStorage(): Promise<void>;
 }
 
@@ -62,6 +62,7 @@ export async function openAppServices(
       prepareStorageSweep(database, adapters.files, fileStore),
       openPatrolRecorder(adapters, database, gpsTracker),
     ]);
+    let sweepPromise: Promise<void> | undefined;
     return {
       adapters,
       database,
@@ -70,7 +71,8 @@ export async function openAppServices(
       gpsTracker,
       patrolRecorder,
       baseMapStore,
-      sweepStorage: () => sweepUserFiles().then(baseMapStore.sweepFiles),
+      sweepStorage: () =>
+        (sweepPromise ??= sweepUserFiles().then(baseMapStore.sweepFiles)),
     };
   } catch (error) {
     await database?.close();

@@ -13,6 +13,7 @@ import { deleteRecord } from '../../src/usecases/records/changeRecords';
 import { updatePreferences } from '../../src/usecases/settings/updatePreferences';
 import { createNodeAdapters } from '../adapters/createNodeAdapters';
 import { createTestTask, readUserData } from '../support/backupFixtures';
+import { listCurrentFileIds } from '../support/listCurrentFileIds';
 import { createRootDirectory } from '../support/openTestServices';
 import { addTestPhoto, saveTestRecord } from '../support/recordFixtures';
 import { readZipEntries } from './archiveFiles';
@@ -120,7 +121,7 @@ async function runWithEachFault(faultKind, runUseCase, checkOutcome) {
         actualData,
       );
       expect(readdirSync(`${rootDirectory}/data/stores`)).toHaveLength(1);
-      expect((await services.fileStore.listFileIds()).allIds).toHaveLength(
+      expect(await listCurrentFileIds(services)).toHaveLength(
         actualData.photos.length,
       );
       await checkOutcome({ services, actualData, isSuccess });

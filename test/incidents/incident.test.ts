@@ -16,6 +16,7 @@ import { updateRecord } from '../../src/usecases/records/saveRecord';
 import { writeZipEntries } from '../backup/archiveFiles';
 import { restoreTestArchive } from '../support/backupFixtures';
 import { saveTestIncident, TEST_CLAIMS } from '../support/followUpFixtures';
+import { listCurrentFileIds } from '../support/listCurrentFileIds';
 import {
   createRootDirectory,
   openTestServices,
@@ -95,9 +96,7 @@ it('keeps the photos when the first claim is removed, and deletes and restores a
     claims: [{ id: 'calf' }],
     photos,
   });
-  expect((await services.fileStore.listFileIds()).allIds).toEqual([
-    photos[0].id,
-  ]);
+  expect(await listCurrentFileIds(services)).toEqual([photos[0].id]);
 });
 
 it('puts a status change in the line of its claim in an unsaved edit', async () => {
@@ -214,6 +213,6 @@ describe('kills of version 1', () => {
     const { photos } = await loadAttack();
     expect(photos).toHaveLength(7);
     await saveTestIncident(services, { photos });
-    expect((await services.fileStore.listFileIds()).allIds).toHaveLength(7);
+    expect(await listCurrentFileIds(services)).toHaveLength(7);
   });
 });

@@ -17,6 +17,7 @@ import {
   readUserData,
   restoreTestArchive,
 } from '../support/backupFixtures';
+import { listCurrentFileIds } from '../support/listCurrentFileIds';
 import {
   openTestServices,
   restartTestServices,
@@ -36,7 +37,6 @@ beforeEach(async () => {
   tree = await saveTestRecord(services, 'tree', {}, [photo]);
 });
 
-const listFileIds = async () => (await services.fileStore.listFileIds()).allIds;
 /** An Undo writes a new version of each row. */
 const readContent = async () => ({
   ...(await readUserData(services)),
@@ -71,7 +71,7 @@ it('returns a deleted record to its position, with its draft and photos, once', 
   expect(await listDeletedRows(services.database)).toEqual([]);
   await endUndo(services, undoId);
   await expectExpiredUndo(undoId);
-  expect(await listFileIds()).toHaveLength(2);
+  expect(await listCurrentFileIds(services)).toHaveLength(2);
 });
 
 it.each([
@@ -91,9 +91,9 @@ it.each([
 ])('holds the photos of a deleted record until %s', async (_event, end) => {
   const undoId = await deleteRecord(services, tree.id);
   await services.fileStore.deleteUnreferencedFiles([photo.id]);
-  expect(await listFileIds()).toEqual([photo.id]);
+  expect(await listCurrentFileIds(services)).toEqual([photo.id]);
   await end(undoId);
-  expect(await listFileIds()).toEqual([]);
+  expect(await listCurrentFileIds(services)).toEqual([]);
   expect(
     await services.database.execute('SELECT id FROM unsynced_files'),
   ).toEqual([]);

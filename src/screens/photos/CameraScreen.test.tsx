@@ -9,6 +9,7 @@ import { AppState } from 'react-native';
 import { App } from '../../../App';
 import { insertSampleRecords } from '../../../dev/sampleData/insertSampleRecords';
 import { loadNodeSkia } from '../../../test/adapters/photos/loadNodeSkia';
+import { listCurrentFileIds } from '../../../test/support/listCurrentFileIds';
 import { openTestServices } from '../../../test/support/openTestServices';
 import {
   addTestPhoto,
@@ -33,7 +34,7 @@ async function openTreeForm(photoCount = 0) {
   render(<App runtime={createAppRuntime(services.adapters)} />);
   await pressControl('open-drafts');
   await screen.findByTestId('photo-camera');
-  return { ...services.adapters, fileStore: services.fileStore };
+  return { ...services.adapters, services };
 }
 
 function changeAppState(state) {
@@ -119,14 +120,14 @@ async function startSlowCapture(files) {
 const findText = text => screen.findByText(text, {}, { timeout: 60000 });
 
 it('takes one photo when the shutter is tapped twice, and stays open', async () => {
-  const { fileStore } = await openTreeForm();
+  const { services } = await openTreeForm();
   await openCamera();
   const shutter = screen.getByTestId('camera-shutter');
   fireEvent.press(shutter);
   fireEvent.press(shutter);
   await findText('1 of 6');
   await waitFor(() => expect(shutter).toBeEnabled());
-  expect((await fileStore.listFileIds()).allIds).toHaveLength(1);
+  expect(await listCurrentFileIds(services)).toHaveLength(1);
 });
 
 it('counts a photo that is still being written, so a form never gets a seventh or saves without it', async () => {

@@ -103,13 +103,10 @@ export async function openFileStore(database: Database, files: FileSystem) {
         }
       }),
 
-    /** Returns the ids of all files, and of those that a previous launch wrote. */
-    async listFileIds() {
-      const allIds = await listStoreFileIds(files, getDirectory());
-      return {
-        allIds,
-        previousIds: allIds.filter(id => !addedFileIds.has(id)),
-      };
+    /** Returns the ids of the files that a previous launch wrote. */
+    async listPreviousFileIds() {
+      const fileIds = await listStoreFileIds(files, getDirectory());
+      return fileIds.filter(id => !addedFileIds.has(id));
     },
 
     /**

@@ -35,7 +35,7 @@ export async function prepareStorageSweep(
     await fileStore.runExclusive(() =>
       removeArchiveRows(files, fileStore.getDirectory()),
     );
-    const { previousIds } = await fileStore.listFileIds();
+    const previousIds = await fileStore.listPreviousFileIds();
     await fileStore.deleteUnreferencedFiles(previousIds);
     await deleteStores(database, files, fileStore, unusedStoreIds);
   };

@@ -1,5 +1,6 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { listCurrentFileIds } from '../../../test/support/listCurrentFileIds';
 import {
   buildBoundaryKml,
   buildCompartmentKml,
@@ -57,7 +58,7 @@ it('renames, hides and removes only the given overlay', async () => {
     { name: 'Sasan beat', isVisible: true },
   ]);
   await endUndo(services, await removeMapOverlay(services, id));
-  expect((await services.fileStore.listFileIds()).allIds).toEqual([
+  expect(await listCurrentFileIds(services)).toEqual([
     otherOverlay.geometry.id,
   ]);
 });
@@ -95,7 +96,7 @@ it('shows and repairs the existing overlay when the same shapes are imported aga
   expect(await loadOverlayGeometry(services, overlay)).toEqual(
     JSON.parse(readOverlayFixture('beat.geojson')),
   );
-  expect((await services.fileStore.listFileIds()).allIds).toHaveLength(1);
+  expect(await listCurrentFileIds(services)).toHaveLength(1);
 });
 
 it.each([

@@ -1,3 +1,4 @@
+import { listCurrentFileIds } from '../../../test/support/listCurrentFileIds';
 import {
   openTestServices,
   restartTestServices,
@@ -19,10 +20,6 @@ let services;
 beforeEach(async () => {
   services = await openTestServices();
 });
-
-async function listPhotoFiles() {
-  return (await services.fileStore.listFileIds()).allIds;
-}
 
 function scheduleDraft(overrides) {
   const draft = buildTestDraft('tree', overrides);
@@ -50,7 +47,7 @@ it('saves nothing, and keeps the pending draft, when a later statement fails', a
   await services.draftWriter.flushWrites();
   expect(await loadRecordWithPhotos(services.database, input.id)).toBeNull();
   expect(await listDrafts(services.database)).toEqual([draft]);
-  expect(await listPhotoFiles()).toEqual([photo.id]);
+  expect(await listCurrentFileIds(services)).toEqual([photo.id]);
 });
 
 it.each([
@@ -109,9 +106,9 @@ it('deletes a replaced photo on save, and the rest on delete', async () => {
     fields: {},
     photos: [newPhoto],
   });
-  expect(await listPhotoFiles()).toEqual([newPhoto.id]);
+  expect(await listCurrentFileIds(services)).toEqual([newPhoto.id]);
   await endUndo(services, await deleteRecord(services, id));
-  expect(await listPhotoFiles()).toEqual([]);
+  expect(await listCurrentFileIds(services)).toEqual([]);
 });
 
 it('keeps the saved photo when an edit that replaced it is discarded', async () => {
@@ -126,7 +123,7 @@ it('keeps the saved photo when an edit that replaced it is discarded', async () 
     record,
     photos: [photo],
   });
-  expect(await listPhotoFiles()).toEqual([photo.id]);
+  expect(await listCurrentFileIds(services)).toEqual([photo.id]);
 });
 
 it("sweeps a previous launch's unreferenced photo, and keeps a draft's", async () => {
@@ -135,7 +132,7 @@ it("sweeps a previous launch's unreferenced photo, and keeps a draft's", async (
   scheduleDraft({ photos: [draftPhoto] });
   await services.draftWriter.flushWrites();
   await services.sweepStorage();
-  expect(await listPhotoFiles()).toHaveLength(2);
+  expect(await listCurrentFileIds(services)).toHaveLength(2);
   services = await restartTestServices(services);
-  expect(await listPhotoFiles()).toEqual([draftPhoto.id]);
+  expect(await listCurrentFileIds(services)).toEqual([draftPhoto.id]);
 });

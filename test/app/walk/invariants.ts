@@ -3,6 +3,7 @@ import { RECORD_TABLES } from '../../../src/domain/backup/archiveLayout';
 import { isCancellation } from '../../../src/services/tasks/cancellation';
 import { throwConsoleError } from '../../setup';
 import { listFileIds } from '../../support/inspectUserTables';
+import { listCurrentFileIds } from '../../support/listCurrentFileIds';
 import { getQueryClient } from '../support/renderApp';
 import { getText } from './readScreen';
 
@@ -90,15 +91,12 @@ export function assertScreenMatchesTables({ findViews }, tables) {
 }
 
 /** Holds after the sweep that follows a launch. */
-export async function assertNoUnreferencedFile(
-  { fileStore, waitUntilIdle },
-  tables,
-) {
-  const [{ allIds }] = await Promise.all([
-    fileStore.listFileIds(),
-    waitUntilIdle(),
+export async function assertNoUnreferencedFile(phone, tables) {
+  const [fileIds] = await Promise.all([
+    listCurrentFileIds(phone),
+    phone.waitUntilIdle(),
   ]);
-  expect(allIds.sort()).toEqual(listFileIds(tables));
+  expect(fileIds.sort()).toEqual(listFileIds(tables));
 }
 
 /** Holds while no form is open: loading the screen's data again changes nothing. */

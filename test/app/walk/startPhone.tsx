@@ -78,7 +78,7 @@ export async function startPhone() {
     };
     runtime
       .openServices(() => undefined)
-      .then(({ fileStore }) => Object.assign(phone, { fileStore }));
+      .then(({ fileStore }) => Object.assign(phone, { adapters, fileStore }));
     setInterval(() => {
       const reading = createReading(northM++, 6);
       if (phone.gpsChanges) {
