@@ -1,5 +1,15 @@
+import { z } from 'zod';
+
+export const storedInputDraftSchema = z.object({
+  rowId: z.string(),
+  draft: z.record(
+    z.string(),
+    z.object({ value: z.unknown(), savedJson: z.string() }),
+  ),
+});
+
 /** The unsaved inputs of a form other than a record's, by name, each with the saved value that it would replace. */
-export type InputDraft = Record<string, { value: unknown; savedJson: string }>;
+export type InputDraft = z.infer<typeof storedInputDraftSchema>['draft'];
 
 export function createInputDraft<Values extends object>(
   savedValues: Values,

@@ -1,15 +1,22 @@
-import { selectJsonRows, type SqlExecutor } from '../../database/database';
-import type { InputDraft } from '../../domain/forms/inputDraft';
+import type { SqlExecutor } from '../../database/database';
+import { selectValidRows } from '../../database/tables';
+import {
+  storedInputDraftSchema,
+  type InputDraft,
+} from '../../domain/forms/inputDraft';
 
 /** Returns the drafts of formName, by the id of the row that each edits. */
-export async function loadInputDrafts(sql: SqlExecutor, formName: string) {
-  return Object.fromEntries(
-    await selectJsonRows<[rowId: string, draft: InputDraft | undefined]>(
-      sql,
-      "SELECT data FROM pending_operations WHERE name = 'input/' || ? || '/' || (data ->> 0)",
-      [formName],
-    ),
+export async function loadInputDrafts(
+  sql: SqlExecutor,
+  formName: string,
+): Promise<Record<string, InputDraft | undefined>> {
+  const rows = await selectValidRows(
+    sql,
+    storedInputDraftSchema,
+    'SELECT data FROM pending_operations WHERE instr(name, ?) = 1',
+    [`input/${formName}/`],
   );
+  return Object.fromEntries(rows.map(({ rowId, draft }) => [rowId, draft]));
 }
 
 /** An undefined draft is deleted. No backup holds `pending_operations`, and a replacing restore clears it. */
@@ -23,7 +30,7 @@ export async function writeInputDraft(
   await (draft
     ? sql.execute('INSERT OR REPLACE INTO pending_operations VALUES (?, ?)', [
         name,
-        JSON.stringify([rowId, draft]),
+        JSON.stringify({ rowId, draft }),
       ])
     : sql.execute('DELETE FROM pending_operations WHERE name = ?', [name]));
 }
@@ -34,7 +41,7 @@ export async function deleteInputDrafts(
 ): Promise<void> {
   if (rowIds.length > 0) {
     await sql.execute(
-      'DELETE FROM pending_operations WHERE data ->> 0 IN (SELECT value FROM json_each(?))',
+      "DELETE FROM pending_operations WHERE data ->> 'rowId' IN (SELECT value FROM json_each(?))",
       [JSON.stringify(rowIds)],
     );
   }
