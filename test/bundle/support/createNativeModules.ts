@@ -38,6 +38,10 @@ export function createNativeModules(errors) {
     NativeMicrotasksCxx: {
       queueMicrotask: callback => queueMicrotask(callback),
     },
+    // The runtime scheduler runs these after its other tasks, without waiting for a frame.
+    NativeIdleCallbacksCxx: {
+      requestIdleCallback: callback => setImmediate(callback),
+    },
     NativeReactNativeFeatureFlagsCxx: NO_OP_MODULE,
     ExceptionsManager: {
       reportException: ({ message }) => errors.push(message),
