@@ -1,9 +1,17 @@
 import { loadBundle } from './loadBundle';
 import { openSharedServices } from './openSharedServices';
 
+/** While another app is in front, Android fires no timer, not even one with a zero delay. */
+const PAUSED_TIMERS = {
+  setTimeout: () => 0,
+  setInterval: () => 0,
+  requestAnimationFrame: () => 0,
+};
+
 /**
  * Returns test services, and a function that runs an export of operations/operations.js on them
- * inside the bundle. Only JSON crosses, so no object brings Node's prototypes with it.
+ * inside the bundle. Only JSON crosses, so no object brings Node's prototypes with it. On Android
+ * the operation runs as if another app were in front.
  */
 export async function openOperations(
   platform,
@@ -28,6 +36,7 @@ export async function openOperations(
 
   const { context, errors } = loadBundle(`${platform}.operations`, {
     globals: {
+      ...(platform === 'android' && PAUSED_TIMERS),
       callAdapter,
       readAdapterConstants: () =>
         JSON.stringify({

@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { generatePDF } from 'react-native-html-to-pdf';
+import { startTimeout } from '../../../domain/tasks/startTimeout';
 import type { FileSystem } from '../../files';
 import { PAGE_SIZE_PT, type PdfPrinter } from '../../reports';
 
@@ -16,14 +17,14 @@ const IOS_OPTIONS = {
 /** Returns the path of the PDF, which the library puts in the system's temporary directory. */
 function convertHtml(html: string): Promise<string> {
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(
+    const cancelTimeout = startTimeout(
       () =>
         reject(new Error(`generatePDF exceeded ${CONVERSION_TIMEOUT_MS} ms`)),
       CONVERSION_TIMEOUT_MS,
     );
     generatePDF({ html, ...PAGE_SIZE_PT, ...IOS_OPTIONS })
       .then(({ filePath }) => resolve(filePath), reject)
-      .finally(() => clearTimeout(timer));
+      .finally(cancelTimeout);
   });
 }
 

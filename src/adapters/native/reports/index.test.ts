@@ -2,6 +2,7 @@ import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { generatePDF } from 'react-native-html-to-pdf';
 import { createNativeReportAdapters } from '.';
 import { createNodeFileSystem } from '../../../../test/adapters/createNodeFileSystem';
+import { installPhoneTimers } from '../../../../test/support/installPhoneTimers';
 import { createRootDirectory } from '../../../../test/support/openTestServices';
 
 jest.mock('react-native-html-to-pdf', () => ({ generatePDF: jest.fn() }));
@@ -33,7 +34,7 @@ beforeEach(() => {
   });
 });
 
-afterEach(() => jest.useRealTimers());
+afterEach(() => jest.restoreAllMocks());
 
 it('prints on white A4, outside external storage, and moves the file to targetPath', async () => {
   await printPdf('first');
@@ -58,13 +59,19 @@ it('rejects when the library resolves without a file, as iOS does after a failed
   await expect(printPdf('first')).rejects.toThrow('without writing');
 });
 
-it('times out a conversion that never settles, and then accepts another', async () => {
-  jest.useFakeTimers();
+it('times out a conversion that never settles, without counting a suspension, and then accepts another', async () => {
+  const { runFrames, suspendApp } = installPhoneTimers();
   generatePDF.mockReturnValueOnce(new Promise(() => {}));
-  const errorPromise = printPdf('first').catch(error => error);
-  await jest.advanceTimersByTimeAsync(60_000);
-  expect((await errorPromise).message).toContain('exceeded 60000 ms');
-  jest.useRealTimers();
+  const onError = jest.fn();
+  printPdf('first').catch(({ message }) => onError(message));
+  await runFrames(0);
+  suspendApp(600_000);
+  await runFrames(50_000);
+  expect(onError).not.toHaveBeenCalled();
+  await runFrames(10_000);
+  expect(onError).toHaveBeenCalledWith('generatePDF exceeded 60000 ms');
+  setTimeout.mockRestore();
+  clearTimeout.mockRestore();
   await printPdf('second');
   expect(existsSync(`${directory}/second.pdf`)).toBe(true);
 });

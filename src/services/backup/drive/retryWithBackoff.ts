@@ -31,13 +31,17 @@ export async function retryWithBackoff<Result>(
       return await operation();
     } catch (error) {
       throwIfCancelled(signal);
-      if (retryCount >= (MAX_RETRY_COUNTS[toAppError(error).code] ?? 0)) {
+      const { code } = toAppError(error);
+      if (retryCount >= (MAX_RETRY_COUNTS[code] ?? 0)) {
         throw error;
       }
-      await waitForDelay(
-        firstDelayMs * (2 ** retryCount + Math.random()),
-        signal,
-      );
+      // Behind another Android app a delay lasts until the return, so the first reconnection has none.
+      if (retryCount > 0 || code === 'driveBusy') {
+        await waitForDelay(
+          firstDelayMs * (2 ** retryCount + Math.random()),
+          signal,
+        );
+      }
     }
   }
 }

@@ -1,4 +1,5 @@
 import { AppError, toAppError } from '../../../domain/errors';
+import { startTimeout } from '../../../domain/tasks/startTimeout';
 import { throwIfCancelled } from '../../tasks/cancellation';
 
 /**
@@ -16,10 +17,10 @@ export async function runWithStallTimeout<Result>(
   throwIfCancelled(signal);
   const controller = new AbortController();
   const abortOperation = () => controller.abort();
-  let timer = setTimeout(abortOperation, timeoutMs);
+  let cancelTimeout = startTimeout(abortOperation, timeoutMs);
   function reportActivity() {
-    clearTimeout(timer);
-    timer = setTimeout(abortOperation, timeoutMs);
+    cancelTimeout();
+    cancelTimeout = startTimeout(abortOperation, timeoutMs);
   }
   signal?.addEventListener('abort', abortOperation);
   try {
@@ -38,7 +39,7 @@ export async function runWithStallTimeout<Result>(
     throwIfCancelled(signal);
     throw toAppError(error, 'driveUnreachable');
   } finally {
-    clearTimeout(timer);
+    cancelTimeout();
     signal?.removeEventListener('abort', abortOperation);
   }
 }
