@@ -1,8 +1,9 @@
 import { sumNumbers } from '../numbers';
 import type { TableBlock, TableCell, TableColumn } from './reportDocument';
 
-// These three repeat the page's CSS.
+/** A4 less the page's margins. */
 export const CONTENT_WIDTH_MM = 186;
+// These two repeat the page's CSS.
 export const CELL_PADDING_MM = 2.7;
 export const FONT_SIZE_MM = 3;
 

@@ -1,4 +1,5 @@
 import type { Device } from '../../adapters/platform';
+import { CONTENT_WIDTH_MM } from '../../domain/reports/columnWidths';
 
 /** This family also covers Latin text and the rupee sign. */
 const FONT_FACES = [
@@ -17,7 +18,8 @@ const PAGE_STYLES = `
 @page { @top-right { font: 8pt Report, sans-serif; vertical-align: bottom; } }
 * { box-sizing: border-box; }
 html { -webkit-print-color-adjust: exact; -webkit-text-size-adjust: none; }
-body { margin: 0; font: 8.5pt/1.4 Report, sans-serif; color: #000; overflow-wrap: break-word; }
+/* A converter lays out for its window first, and Android's has no width. At one width, printing reuses that work. */
+body { width: ${CONTENT_WIDTH_MM}mm; margin: 0 auto; font: 8.5pt/1.4 Report, sans-serif; color: #000; overflow-wrap: break-word; }
 h1, h2, p, figure { margin: 0; }
 table { width: 100%; table-layout: fixed; border-spacing: 0; }
 td, th { padding: 0; text-align: left; vertical-align: top; }
