@@ -1,3 +1,7 @@
+import { loadHomeData } from '../../bench/support/loadHomeData';
+import { getTourPeriod } from '../../src/domain/diary/tourTimes';
+import { listHomeQueries } from '../../src/hooks/home/homeQueries';
+import { listWorkRecords } from '../../src/repositories/diary/diaryRepository';
 import {
   countMatchingRecords,
   loadRecordPage,
@@ -55,7 +59,19 @@ it.each([
       'rescues_by_shift_date (shift_date=?)',
     ],
   ],
-  ['lists tallies', listTallies, ['COVERING INDEX trees_by_tally']],
+  [
+    'lists tallies',
+    listTallies,
+    [
+      'COVERING INDEX trees_by_entry_order (tally_id=?)',
+      'COVERING INDEX trees_by_tally (tally_id=?)',
+    ],
+  ],
+  [
+    'finds the site visits of a tour',
+    sql => listWorkRecords(sql, getTourPeriod({ date: '2026-03-01' })),
+    ['claims_by_visit_date (type=? AND <expr>>? AND <expr><?)'],
+  ],
   [
     'searches by sound',
     sql => loadRecordPage(sql, { type: 'tree', searchText: 'talala' }, PAGE),
@@ -71,4 +87,12 @@ it.each([
   for (const step of expectedSteps) {
     expect(plan).toContain(step);
   }
+});
+
+it('runs the queries of Home in its benchmark', async () => {
+  expect(await explainQueries(loadHomeData)).toBe(
+    await explainQueries(sql =>
+      Promise.all(listHomeQueries(sql).map(({ queryFn }) => queryFn())),
+    ),
+  );
 });

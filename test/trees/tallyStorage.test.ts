@@ -99,6 +99,9 @@ it('lists tallies with the compartments and dates of their trees, and finds them
     },
     { id: 'b', compartments: [], treeCount: 1, village: '' },
   ]);
+  expect(await listTallies(database, 2)).toEqual(tallies.slice(0, 2));
+  await database.execute('DROP INDEX trees_by_entry_order');
+  expect(await listTallies(database)).toEqual(tallies);
   expect(await listTallyVillages(database)).toEqual(['તાલાલા']);
   const findIds = text =>
     searchTallies(tallies, text)

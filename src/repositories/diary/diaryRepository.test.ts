@@ -1,10 +1,13 @@
+import { readFileSync, writeFileSync } from 'node:fs';
 import { openTestServices } from '../../../test/support/openTestServices';
 import { saveTestRecord } from '../../../test/support/recordFixtures';
+import { DATABASE_NAME } from '../../database/openDatabase';
 import { getTourPeriod } from '../../domain/diary/tourTimes';
 import { mergeWorkSummary } from '../../domain/diary/summarizeWork';
 import { MARK_VALUES } from '../../domain/records/tourDiary';
 import { createI18n } from '../../i18n/createI18n';
 import { markDates } from '../../usecases/diary/markDates';
+import { deleteRecord } from '../../usecases/records/changeRecords';
 import {
   summarizeMissingDates,
   listWorkRecords,
@@ -107,3 +110,51 @@ it.each([
     ).toEqual(expectedSummary);
   },
 );
+
+describe('site visits long after the attack', () => {
+  let claims;
+
+  async function listVisitedOwners() {
+    const records = await listWorkRecords(
+      services.database,
+      getTourPeriod({ date: '2026-09-02' }),
+    );
+    return records.map(({ ownerName }) => ownerName);
+  }
+
+  beforeEach(async () => {
+    claims = [];
+    for (const day of ['01', '02', '02', '03']) {
+      claims.push(
+        await saveTestRecord(services, 'livestockKill', {
+          ownerName: `Owner ${claims.length}`,
+          visitedAt: `2026-09-${day}T10:00:00+05:30`,
+        }),
+      );
+    }
+  });
+
+  it('are found with and without their index', async () => {
+    expect(await listVisitedOwners()).toEqual(['Owner 1', 'Owner 2']);
+    await services.database.execute('DROP INDEX claims_by_visit_date');
+    expect(await listVisitedOwners()).toEqual(['Owner 1', 'Owner 2']);
+  });
+
+  it('are found before and after the deletion of one that was damaged on disk', async () => {
+    const path = `${services.adapters.files.dataDirectory}/database/${DATABASE_NAME}`;
+    await services.database.close();
+    const content = readFileSync(path, 'latin1');
+    writeFileSync(
+      path,
+      content.replaceAll(':"Owner 1"', ':{Owner 1"'),
+      'latin1',
+    );
+    services = await openTestServices(services.rootDirectory);
+    expect(await listVisitedOwners()).toEqual(['Owner 2']);
+    await deleteRecord(services, claims[1].id);
+    expect(await listVisitedOwners()).toEqual(['Owner 2']);
+    expect(
+      await services.database.execute('SELECT id FROM records'),
+    ).toHaveLength(3);
+  });
+});

@@ -21,11 +21,8 @@ import { getTourPeriod, type TourPeriod } from '../../domain/diary/tourTimes';
 import type { FieldRecord } from '../../domain/records/record';
 import type { DiaryEntry } from '../../domain/records/tourDiary';
 import type { DateRange } from '../../domain/time/dateRange';
-import { loadRecordPage } from '../records/recordListRepository';
+import { loadRecordPage, NO_LIMIT } from '../records/recordListRepository';
 import { selectRecords } from '../records/recordRepository';
-
-/** SQLite reads a negative LIMIT as none. */
-const NO_LIMIT = -1;
 
 /** Returns the latest tour up to date, or else the first one after it. */
 export async function loadLastTour(
@@ -97,14 +94,15 @@ export async function listWorkRecords(
   sql: SqlExecutor,
   period: TourPeriod,
 ): Promise<FieldRecord[]> {
+  // The expression of the visit's date is that of the index claims_by_visit_date.
   const records = await selectRecords(
     sql,
     `WHERE row_id IN (
       SELECT row_id FROM records
       WHERE type IN (SELECT value FROM json_each(?1)) AND local_date BETWEEN ?2 AND ?3
       UNION ALL
-      SELECT row_id FROM records WHERE type = 'livestockKill' AND local_date < ?2
-        AND substr(iif(json_valid(data), data ->> 'visitedAt', ''), 1, 10) BETWEEN ?2 AND ?3
+      SELECT row_id FROM records WHERE type = 'livestockKill'
+        AND substr(iif(json_valid(data), data ->> 'visitedAt', NULL), 1, 10) BETWEEN ?2 AND ?3
     ) ORDER BY local_date, local_time, row_id`,
     [JSON.stringify(WORK_RECORD_TYPES), period.startDate, period.endDate],
   );

@@ -28,6 +28,9 @@ export interface RecordListItem {
   cursor: RecordCursor;
 }
 
+/** SQLite reads a negative LIMIT as none. */
+export const NO_LIMIT = -1;
+
 export interface PageRequest {
   limit: number;
   after?: RecordCursor;

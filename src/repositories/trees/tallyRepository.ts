@@ -8,6 +8,7 @@ import {
 } from '../../domain/trees/tally';
 import { hasVolumeDifference } from '../../domain/trees/volume';
 import { calculateVolumeTotals } from '../../domain/trees/volumeTotals';
+import { NO_LIMIT } from '../records/recordListRepository';
 import { selectRecords } from '../records/recordRepository';
 import { loadPinnedMethods, loadVolumeMethods } from './volumeRepository';
 
@@ -23,18 +24,16 @@ interface TallyRow {
   endDate: string | null;
 }
 
-/** Returns every tally, or only that of tallyId. Empty ones come first, then the last one added to. */
-export async function listTallies(
+/** Returns a tally for each of ids, in their order. */
+async function loadTallies(
   sql: SqlExecutor,
-  tallyId?: string,
+  ids: readonly string[],
 ): Promise<Tally[]> {
-  const [idTest, parameters] = tallyId
-    ? ['= ?', [tallyId]]
-    : ['IS NOT NULL', []];
+  const parameters = [JSON.stringify(ids)];
   const headings = await selectValidRows(
     sql,
     tallyHeadingSchema,
-    `SELECT data FROM tallies WHERE id ${idTest} ORDER BY rowid DESC`,
+    'SELECT data FROM tallies WHERE id IN (SELECT value FROM json_each(?))',
     parameters,
   );
   const rows = await sql.execute<TallyRow>(
@@ -44,27 +43,56 @@ export async function listTallies(
     FROM (
       SELECT tally_id AS id, count(*) AS tree_count, max(row_id) AS last_row_id,
         min(nullif(local_date, '')) AS start_date, max(nullif(local_date, '')) AS end_date
-      FROM records WHERE tally_id ${idTest} GROUP BY tally_id, compartment_key
+      FROM records WHERE tally_id IN (SELECT value FROM json_each(?)) GROUP BY tally_id, compartment_key
     ) AS tree_groups CROSS JOIN records ON row_id = last_row_id
-    GROUP BY tree_groups.id ORDER BY max(last_row_id) DESC`,
+    GROUP BY tree_groups.id`,
     parameters,
   );
   const headingsById = new Map(headings.map(heading => [heading.id, heading]));
-  const filledIds = new Set(rows.map(({ id }) => id));
-  return [
-    ...headings.filter(({ id }) => !filledIds.has(id)).map(createEmptyTally),
-    ...rows.map(({ id, compartments, treeCount, startDate, endDate }) => ({
-      ...createEmptyTally(headingsById.get(id) ?? { id }),
+  const rowsById = new Map(rows.map(row => [row.id, row]));
+  return ids.map(id => {
+    const emptyTally = createEmptyTally(headingsById.get(id) ?? { id });
+    const row = rowsById.get(id);
+    if (!row) {
+      return emptyTally;
+    }
+    const { compartments, treeCount, startDate, endDate } = row;
+    return {
+      ...emptyTally,
       compartments: JSON.parse(compartments).filter(Boolean),
       treeCount,
       dateRange: startDate && endDate ? { startDate, endDate } : null,
-    })),
-  ];
+    };
+  });
+}
+
+/** Returns all tallies, or the first limit of them. Empty ones come first, then the last one added to. */
+export async function listTallies(
+  sql: SqlExecutor,
+  limit = NO_LIMIT,
+): Promise<Tally[]> {
+  // The recursion seeks once for each tally, where DISTINCT would read each tree.
+  const rows = await sql.execute<{ id: string }>(
+    `WITH RECURSIVE filled (id) AS (
+      SELECT min(tally_id) FROM records WHERE tally_id IS NOT NULL
+      UNION ALL
+      SELECT (SELECT min(tally_id) FROM records WHERE tally_id > filled.id) FROM filled WHERE id IS NOT NULL
+    )
+    SELECT id FROM (SELECT id FROM filled WHERE id IS NOT NULL UNION SELECT id FROM tallies) AS tally
+    ORDER BY (SELECT max(row_id) FROM records WHERE tally_id = tally.id) DESC NULLS FIRST,
+      (SELECT rowid FROM tallies WHERE id = tally.id) DESC
+    LIMIT ?`,
+    [limit],
+  );
+  return loadTallies(
+    sql,
+    rows.map(({ id }) => id),
+  );
 }
 
 export async function loadTally(sql: SqlExecutor, id: string): Promise<Tally> {
-  const [tally] = await listTallies(sql, id);
-  return tally ?? createEmptyTally({ id });
+  const [tally] = await loadTallies(sql, [id]);
+  return tally as Tally;
 }
 
 /** Returns the villages of all headings, the newest first. */

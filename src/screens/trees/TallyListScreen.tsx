@@ -1,3 +1,4 @@
+import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { TallyLink } from '../../components/trees/TallyLinks';
@@ -17,14 +18,20 @@ import type { RouteProps } from '../../navigation/routes';
 import { listTallies } from '../../repositories/trees/tallyRepository';
 import { HeadingSheet } from './HeadingSheet';
 
+/** More than the three screens within which a list reports its end. */
+const INITIAL_TALLY_COUNT = 30;
+
 export function TallyListScreen({ navigation }: RouteProps<'TallyList'>) {
   const { t } = useFormatContext();
   const { database } = useServices();
   const [searchText, setSearchText] = useState('');
   const [newTallyId, setNewTallyId] = useState<string | null>(null);
+  const [tallyCount, setTallyCount] = useState(INITIAL_TALLY_COUNT);
+  const limit = searchText ? undefined : tallyCount;
   const talliesQuery = useFocusedQuery({
-    queryKey: ['tallies'],
-    queryFn: () => listTallies(database),
+    queryKey: ['tallies', limit],
+    queryFn: () => listTallies(database, limit),
+    placeholderData: keepPreviousData,
   });
 
   function renderTallies(tallies: readonly Tally[]) {
@@ -37,13 +44,16 @@ export function TallyListScreen({ navigation }: RouteProps<'TallyList'>) {
         items={matches}
         getKey={({ id }) => id}
         renderCard={tally => <TallyLink tally={tally} testID="tally-row" />}
+        onEndReached={() =>
+          tallies.length === limit && setTallyCount(2 * limit)
+        }
       >
         <SearchBox
           value={searchText}
           onChange={setSearchText}
           testID="tally-search"
         />
-        {matches.length === 0 && (
+        {matches.length === 0 && !talliesQuery.isPlaceholderData && (
           <EmptyState icon="search-outline" message={t('tally.noMatches')} />
         )}
       </CardList>

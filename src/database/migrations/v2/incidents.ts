@@ -5,6 +5,9 @@ import { dateTimeSchema, idSchema } from '../../../domain/schemas';
 import type { JsonObject } from '../../../domain/storage/storedRow';
 import type { FeatureMigration } from '../migration';
 
+const VISIT_DATE =
+  "substr(iif(json_valid(data), data ->> 'visitedAt', NULL), 1, 10)";
+
 const killSchema = z
   .object({
     id: idSchema,
@@ -31,6 +34,9 @@ export const INCIDENT_MIGRATION: FeatureMigration = {
   steps: [
     'ALTER TABLE records ADD COLUMN incident_id TEXT',
     'CREATE INDEX claims_by_incident ON records (incident_id) WHERE incident_id IS NOT NULL',
+    // A row whose JSON has become malformed fails the condition, so its deletion needs no key.
+    `CREATE INDEX claims_by_visit_date ON records (type, ${VISIT_DATE})
+    WHERE type = 'livestockKill' AND ${VISIT_DATE} IS NOT NULL`,
   ],
   async prepareUpgrades({ readTable }) {
     const incidentIds = new Map<string, string>();

@@ -17,6 +17,8 @@ export const TREE_MIGRATION: FeatureMigration = {
     'ALTER TABLE records ADD COLUMN tally_id TEXT',
     `CREATE INDEX trees_by_tally ON records (tally_id, compartment_key, local_date)
     WHERE tally_id IS NOT NULL`,
+    // Unlike trees_by_tally, it keeps the trees of a tally in the order of row_id.
+    'CREATE INDEX trees_by_entry_order ON records (tally_id) WHERE tally_id IS NOT NULL',
   ],
   async prepareUpgrades({ readTable }) {
     const tallyIds = new Map<unknown, string>();
