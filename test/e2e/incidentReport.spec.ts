@@ -11,6 +11,8 @@ import {
 import { expect, test } from './support/app';
 import { readPdfPages } from './support/reports';
 
+const MIN_SIGNATURE_HEIGHT_PT = 25;
+
 test('five owners and all others sign on the page of the facts, and photos follow four to a page', async ({
   browser,
   page,
@@ -58,46 +60,64 @@ test('five owners and all others sign on the page of the facts, and photos follo
     );
     const countMatches = pattern =>
       pages.map(({ text }) => text.match(pattern)?.length ?? 0);
-    expect(countMatches(/Owner \d/g)).toEqual([10, 0, 0]);
+    expect(countMatches(/Owner \d/g)).toEqual([5, 0, 0]);
     expect(countMatches(/Witness \d/g)).toEqual([4, 0, 0]);
     expect(countMatches(captionPattern)).toEqual([0, 4, 2]);
   }
   await services.database.close();
 });
 
-test('every page with signatures states what they sign, for any number of owners', async ({
+test('twelve owners sign on the first page, and every page states what is signed', async ({
   browser,
 }) => {
   const services = await openAppServices(
     createNodeAdapters(test.info().outputPath('app')),
   );
   await insertTestRecords(services, 'livestockKill', []);
-  for (const ownerCount of [1, 7, 8, 9, 12, 20, 40]) {
+  for (const [ownerCount, expectedPageCount] of [
+    [1, 1],
+    [7, 1],
+    [12, 1],
+    [14, 2],
+    [25, 2],
+    [45, 3],
+  ]) {
     const claims = Array.from({ length: ownerCount }, (_, index) => ({
       id: `claim${index}`,
       fields: { ownerName: `Owner ${index}`, livestockType: 'goat', number: 2 },
     }));
     await saveTestIncident(services, { claims });
-    const { files } = await generateTestReport(services, {
-      type: 'livestockKill',
-      recordId: 'claim0',
-    });
-    const pages = await readPdfPages(
-      await printPdfInChromium(browser, readFileSync(files[0].path, 'utf8')),
-    );
-    const signedTexts = pages
-      .map(({ text }) => text)
-      .filter(text => /Signature|Date:/.test(text));
-    for (const text of signedTexts) {
-      expect(text).toMatch(
-        new RegExp(
-          `10 Mar 2026, 09:30 · Village: Talala · Location: 21.*Leopard.*: Goat × ${2 * ownerCount} `,
-        ),
+    for (const [language, predatorPattern] of [
+      ['en', 'Leopard'],
+      ['gu', 'દ.+ડો'],
+    ]) {
+      const { files } = await generateTestReport(
+        services,
+        { type: 'livestockKill', recordId: 'claim0' },
+        { language },
       );
+      const pages = await readPdfPages(
+        await printPdfInChromium(browser, readFileSync(files[0].path, 'utf8')),
+      );
+      expect(pages).toHaveLength(expectedPageCount);
+      expect(pages.flatMap(({ text }) => text.match(/Owner \d+/g))).toEqual(
+        claims.map(({ fields }) => fields.ownerName),
+      );
+      for (const { text, items } of pages) {
+        expect(text).toMatch(
+          new RegExp(
+            `2026, 09:30 Talala · 21.124300.* × ${2 * ownerCount} · .*: ${predatorPattern}.*Owner \\d`,
+          ),
+        );
+        const rowYs = items
+          .filter(item => /^Owner \d/.test(item.text))
+          .map(({ y }) => y);
+        expect(rowYs.length).toBeGreaterThan(0);
+        for (const [index, y] of rowYs.slice(1).entries()) {
+          expect(rowYs[index] - y).toBeGreaterThan(MIN_SIGNATURE_HEIGHT_PT);
+        }
+      }
     }
-    expect(
-      signedTexts.join().match(/Signature of owner Owner \d+ Goat × 2/g),
-    ).toHaveLength(ownerCount);
   }
   await services.database.close();
 });

@@ -36,13 +36,14 @@ it('prints the facts, all owners and every signature of an incident, then its ph
   expect(getRows('The incident').join(' | ')).toMatch(
     /09:30.*21.124300.*Talala.*Leopard.*Witness 1, Witness 2.*Number killed \/ 4$/,
   );
-  expect(getRows('Owners and animals').slice(1)).toEqual([
-    '1 | Owner 1 | Goat | 3 | – | Not applied | –',
-    '2 | Owner 2 | Calf | 1 | – | Not applied | 1,50,000',
+  expect(getRows('Owners and animals')).toEqual([
+    expect.stringMatching(/ \| Signature of owner$/),
+    '1 | Owner 1 | Goat | 3 | – | Not applied | – | ',
+    '2 | Owner 2 | Calf | 1 | – | Not applied | 1,50,000 | ',
     ' | Notes: In the shed',
   ]);
   expect(sections.at(-2).rows.join(' | ')).toMatch(
-    /Owner 1.*Owner 2.*Witness 1.*Witness 2.*staff member.*Checked by.*Countersigned by/,
+    /Witness 1.*Witness 2.*staff member.*Checked by.*Countersigned by/,
   );
   expect(sections.at(-1).title).toBe('Photos');
   expect(html.match(/Photo \d/g)).toEqual(['Photo 1']);

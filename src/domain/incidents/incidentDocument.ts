@@ -1,5 +1,5 @@
-import { groupItems } from '../collections';
-import { sumBy } from '../numbers';
+import { groupItems, joinDetails } from '../collections';
+import { clampNumber, sumBy } from '../numbers';
 import { formatFieldLines, type RecordBody } from '../reports/recordDocument';
 import { createColumnFactory } from '../reports/registers/columnFactory';
 import { createKindColumn } from '../reports/registers/livestockKillRegister';
@@ -14,7 +14,6 @@ import type { ReportContext } from '../reports/reportRequest';
 import {
   FACT_NAMES,
   listClaimDetails,
-  listOwnerNames,
   listWitnessNames,
   mergeFacts,
   type Claim,
@@ -23,7 +22,12 @@ import {
 import { formatKilledAnimals, getLivestockKind } from './livestockKind';
 
 const MIN_WITNESS_COUNT = 2;
-const SIGNED_FACT_NAMES = ['village', 'location', 'suspectedPredator'] as const;
+/** The rows share this height, which leaves the first page room for two rows of other signatures. */
+const CLAIM_ROWS_HEIGHT_MM = 80;
+/** Enough for a thumbprint. */
+const MAX_ROW_HEIGHT_MM = 16;
+/** A ruled line of a register. */
+const MIN_ROW_HEIGHT_MM = 9;
 
 function listFacts(
   names: readonly string[],
@@ -36,25 +40,25 @@ function listFacts(
     .flatMap(name => fields.find(field => field.name === name) ?? [])
     .map(field => ({
       label: field.label,
-      text:
-        formatFieldLines(facts, field, context).join(' · ') ||
-        context.t('reports.notRecorded'),
+      text: formatFieldLines(facts, field, context).join(' · '),
     }));
 }
 
+/** Returns a row for each claim, in which its owner signs. */
 function buildClaimTable(
   claims: ClaimList,
+  signatureHeightMm: number,
   context: ReportContext,
 ): TableBlock {
   const facts = mergeFacts(claims);
   const { createColumn } = createColumnFactory('livestockKill', context);
   const columns = [
     createColumn(['ownerName']),
-    createKindColumn(context, 19),
-    createColumn(['number'], { widthPercent: 11, style: 'number' }),
-    createColumn(['injuredCount'], { widthPercent: 11.5, style: 'number' }),
-    createColumn(['compensationStatus'], { widthPercent: 15 }),
-    createColumn(['claimAmountInr'], { widthPercent: 12, style: 'number' }),
+    createKindColumn(context, 16),
+    createColumn(['number'], { widthPercent: 8, style: 'number' }),
+    createColumn(['injuredCount'], { widthPercent: 8, style: 'number' }),
+    createColumn(['compensationStatus'], { widthPercent: 13.5 }),
+    createColumn(['claimAmountInr'], { widthPercent: 8.5, style: 'number' }),
   ];
   const shownNames = [
     'location',
@@ -65,7 +69,14 @@ function buildClaimTable(
       ({ name }) => !shownNames.includes(name),
     ),
   );
-  return { ...buildTable(claims), title: context.t('incidents.claims') };
+  const table = buildTable(claims);
+  const heading = context.t('incidents.ownerSignature');
+  return {
+    ...table,
+    title: context.t('incidents.claims'),
+    columns: [...table.columns, { heading, widthPercent: 17.5 }],
+    signatureHeightMm,
+  };
 }
 
 /** Returns the number killed of each kind. */
@@ -83,51 +94,61 @@ function formatAnimals(
     .join(', ');
 }
 
-function listSignatories(
-  claims: ClaimList,
-  context: ReportContext,
-): TableCell[] {
-  const { t } = context;
-  const witnessNames = listWitnessNames(claims);
-  const witnessCount = Math.max(MIN_WITNESS_COUNT, witnessNames.length);
+/** Returns what every page repeats, because any page can hold signatures. */
+function listSubtitles(claims: ClaimList, context: ReportContext): string[] {
+  const places = listFacts(['village', 'location'], claims, context);
+  const predators = listFacts(['suspectedPredator'], claims, context);
   return [
-    ...listOwnerNames(claims).map(name => [
-      t('incidents.ownerSignature'),
-      name,
-      formatAnimals(
-        claims.filter(({ ownerName }) => ownerName === name),
-        context,
-      ),
-    ]),
-    ...Array.from({ length: witnessCount }, (_, index) => [
-      t('incidents.witnessSignature', { witnessNumber: index + 1 }),
-      witnessNames[index] ?? `${t('reports.staffName')}:`,
+    joinDetails(places.map(({ text }) => text)),
+    joinDetails([
+      formatAnimals(claims, context),
+      ...predators.map(({ label, text }) => text && `${label}: ${text}`),
     ]),
   ];
 }
 
-/** The facts, a row for each claim, and a signature for each owner and witness below what they sign. */
+function listWitnessSignatories(
+  claims: ClaimList,
+  { t }: ReportContext,
+): TableCell[] {
+  const witnessNames = listWitnessNames(claims);
+  const witnessCount = Math.max(MIN_WITNESS_COUNT, witnessNames.length);
+  return Array.from({ length: witnessCount }, (_, index) => [
+    t('incidents.witnessSignature', { witnessNumber: index + 1 }),
+    witnessNames[index] ?? `${t('reports.staffName')}:`,
+  ]);
+}
+
+/** The spaces for signatures shrink as the claims increase, so that the first page holds more. */
 export function buildIncidentBody(
   claims: ClaimList,
   context: ReportContext,
 ): RecordBody {
   const { t } = context;
-  const label = t('fields.number');
   const facts = [
-    ...listFacts(FACT_NAMES, claims, context),
-    { label, text: String(sumBy(claims, claim => claim.number)) },
+    ...listFacts(FACT_NAMES, claims, context).map(({ label, text }) => ({
+      label,
+      text: text || t('reports.notRecorded'),
+    })),
+    {
+      label: t('fields.number'),
+      text: String(sumBy(claims, claim => claim.number)),
+    },
   ];
+  const rowHeightMm = clampNumber(
+    CLAIM_ROWS_HEIGHT_MM / claims.length,
+    MIN_ROW_HEIGHT_MM,
+    MAX_ROW_HEIGHT_MM,
+  );
   return {
+    subtitles: listSubtitles(claims, context),
     blocks: [
       { kind: 'facts', title: t('incidents.facts'), facts },
-      buildClaimTable(claims, context),
+      buildClaimTable(claims, rowHeightMm, context),
     ],
     signatures: {
-      siteSignatories: listSignatories(claims, context),
-      signedFacts: [
-        ...listFacts(SIGNED_FACT_NAMES, claims, context),
-        { label, text: formatAnimals(claims, context) },
-      ],
+      siteSignatories: listWitnessSignatories(claims, context),
+      isCompact: rowHeightMm < MAX_ROW_HEIGHT_MM,
     },
   };
 }

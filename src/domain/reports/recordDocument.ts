@@ -25,7 +25,9 @@ import {
 /** What the report of one record has between the profile and the staff's signatures. */
 export interface RecordBody {
   blocks: readonly ReportBlock[];
-  signatures?: Pick<SignaturesBlock, 'siteSignatories' | 'signedFacts'>;
+  signatures?: Pick<SignaturesBlock, 'siteSignatories' | 'isCompact'>;
+  /** Follow the record's time. */
+  subtitles?: readonly string[];
 }
 
 /** Returns the value of field, then its details. */
@@ -82,7 +84,7 @@ export function buildRecordDocument(
   };
   return {
     title: t(`reports.${record.type}Report`),
-    subtitles: [formatRecordTime(record, context)],
+    subtitles: [formatRecordTime(record, context), ...(body.subtitles ?? [])],
     blocks: [
       buildProfileBlock(author, posting, context),
       ...body.blocks,

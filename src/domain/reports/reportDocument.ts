@@ -32,6 +32,8 @@ export interface TableBlock extends BlockHeading {
   rows: TableRow[];
   /** A short table of totals moves to the next page whole. */
   isTotals?: boolean;
+  /** Makes the last column a blank space of at least this height in each row, which has no cell for it. */
+  signatureHeightMm?: number;
 }
 
 export interface FactsBlock extends BlockHeading {
@@ -58,15 +60,14 @@ export interface SvgBlock extends BlockHeading {
   svg: string;
 }
 
-/** Repeats the document's title and period, and stays on the page of the preceding block's end. */
+/** Repeats the document's title and subtitles, and stays on the page of the preceding block's end. */
 export interface SignaturesBlock extends BlockHeading {
   kind: 'signatures';
   /** The lines below each blank space. */
   signatories: readonly TableCell[];
-  /** Those who sign first, in narrower spaces and rows of their own. */
+  /** Those who sign first, in rows of their own unless isCompact. */
   siteSignatories?: readonly TableCell[];
-  /** Follow the title and period, because an earlier page can hold them. */
-  signedFacts?: readonly LabeledText[];
+  isCompact?: boolean;
 }
 
 export type ReportBlock =

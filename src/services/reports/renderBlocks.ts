@@ -57,16 +57,14 @@ function renderSignatureGrid(signatories: readonly TableCell[]): string {
 }
 
 function renderSignatures(
-  { signatories, siteSignatories = [], signedFacts = [] }: SignaturesBlock,
+  { signatories, siteSignatories = [], isCompact }: SignaturesBlock,
   { title, subtitles }: ReportDocument,
 ): string {
-  const subject = joinDetails([
-    title,
-    ...subtitles,
-    ...signedFacts.map(({ label, text }) => `${label}: ${text}`),
-  ]);
-  const grids = [siteSignatories, signatories].map(renderSignatureGrid);
-  return `<p class="subject">${escapeMarkup(subject)}</p>${grids.join('')}`;
+  const subject = joinDetails([title, ...subtitles]);
+  const groups = isCompact
+    ? [[...siteSignatories, ...signatories]]
+    : [siteSignatories, signatories];
+  return `<p class="subject">${escapeMarkup(subject)}</p>${groups.map(renderSignatureGrid).join('')}`;
 }
 
 function renderSection(

@@ -31,24 +31,28 @@ function renderRemark({ label, text }: LabeledText): string {
 function renderRow(
   { cells, remarks = [], isTotal }: TableRow,
   classAttributes: readonly string[],
+  signatureHeightMm?: number,
 ): string {
+  const signatureHtml = signatureHeightMm
+    ? `<td rowspan="${remarks.length > 0 ? 2 : 1}" style="height:${signatureHeightMm}mm"></td>`
+    : '';
   const cellsHtml = cells
     .map(
       (cell, index) => `<td${classAttributes[index]}>${renderCell(cell)}</td>`,
     )
     .join('');
   if (remarks.length === 0) {
-    return `<tr${isTotal ? ' class="total"' : ''}>${cellsHtml}</tr>`;
+    return `<tr${isTotal ? ' class="total"' : ''}>${cellsHtml}${signatureHtml}</tr>`;
   }
   return (
-    `<tr class="with-remarks">${cellsHtml}</tr>` +
+    `<tr class="with-remarks">${cellsHtml}${signatureHtml}</tr>` +
     `<tr><td></td><td class="remarks" colspan="${cells.length - 1}">${remarks.map(renderRemark).join(' · ')}</td></tr>`
   );
 }
 
 /** trailerHtml follows the table on the page of its last rows. */
 export function renderTable(table: TableBlock, trailerHtml: string): string {
-  const { columns, rows } = table;
+  const { columns, rows, signatureHeightMm } = table;
   const widths = fitColumnWidths(table);
   const classAttributes = columns.map(({ style }) =>
     style ? ` class="${style}"` : '',
@@ -57,7 +61,9 @@ export function renderTable(table: TableBlock, trailerHtml: string): string {
     ({ heading }, index) =>
       `<th${classAttributes[index]} style="width:${widths[index]?.toFixed(2)}%">${escapeMarkup(heading)}</th>`,
   );
-  const rowsHtml = rows.map(row => renderRow(row, classAttributes));
+  const rowsHtml = rows.map(row =>
+    renderRow(row, classAttributes, signatureHeightMm),
+  );
   const trailerRowHtml =
     trailerHtml &&
     `<tr class="trailer"><td colspan="${columns.length}">${trailerHtml}</td></tr>`;

@@ -53,7 +53,7 @@ h2 { padding: 2mm 0 1mm; font-size: 10.5pt; page-break-after: avoid; }
 .grid .number { text-align: right; }
 .grid .narrative { font-weight: 700; }
 .grid .narrative p { font-weight: 400; color: #000; }
-.grid .with-remarks td { border-bottom-color: #ccc; }
+.grid .with-remarks td:not([rowspan]) { border-bottom-color: #ccc; }
 .grid .with-remarks td:first-child { border-bottom-width: 0; }
 .grid .remarks { font-size: 8pt; }
 .grid .total { font-weight: 700; background: #f3f3f3; }
@@ -65,10 +65,8 @@ h2 { padding: 2mm 0 1mm; font-size: 10.5pt; page-break-after: avoid; }
 .compact .photos img { max-height: 76mm; }
 .unreadable { margin-bottom: 1mm; padding: 18mm 4mm; border: 0.5pt dashed #777; }
 
-.signatures, .signatures .subject, .signatures tr { page-break-inside: avoid; }
-/* As a table's header, the subject repeats when the signatures need more than a page. */
-.signatures { display: table; width: 100%; table-layout: fixed; }
-.signatures .subject { display: table-header-group; font-size: 8pt; color: #333; }
+.signatures, .signatures tr { page-break-inside: avoid; }
+.signatures .subject { padding: 0; font-size: 8pt; color: #333; }
 .signatures td { padding: 12.5mm 8mm 0 0; }
 .signatures div { padding-top: 1.5mm; border-top: 0.5pt solid #000; font-weight: 700; }
 .signatures p { padding-top: 1.2mm; font-weight: 400; }
