@@ -3,12 +3,14 @@ import {
   insertSampleRecords,
   SAMPLE_PROFILE,
 } from '../../dev/sampleData/insertSampleRecords';
+import { countReportEntries } from '../../src/services/reports/planRegisters';
 import { saveProfile } from '../../src/usecases/profile/saveProfile';
 import { openTestServices } from '../support/openTestServices';
 import { buildTestRecord, saveTestRecord } from '../support/recordFixtures';
 import {
   generateTestReport,
   insertTestRecords,
+  MARCH_2026,
   readPrintedHtml,
 } from '../support/reportFixtures';
 
@@ -137,6 +139,32 @@ it('gives each posting its own period, list, totals and signatures', async () =>
     ['Teak / Tectona grandis | 1 | 1 | 0.0796'],
     ['Teak / Tectona grandis | 2 | 2 | 0.1592'],
   ]);
+});
+
+it('prints the dates of a posting that has no diary entry', async () => {
+  await insertTestRecords(services, 'tourDiary', [{ date: '2026-03-10' }]);
+  await saveProfile(services, {
+    details: { ...SAMPLE_PROFILE, range: 'Talala' },
+    transferDate: '2026-03-20',
+  });
+  const [{ html, headers }] = await printParts({ type: 'pack' });
+  expect(headers).toEqual([
+    'Tour Diary / 1 Mar 2026 – 19 Mar 2026',
+    'Tour Diary / 20 Mar 2026 – 31 Mar 2026',
+  ]);
+  expect(new Set(html.match(/\d\d\/03\/2026/g)).size).toBe(31);
+});
+
+it("prints earlier pending claims, and does not count them as the period's kills", async () => {
+  await insertTestRecords(services, 'sighting', [{}]);
+  await insertTestRecords(services, 'livestockKill', [
+    { observedAt: '2026-02-10T10:00:00+05:30' },
+  ]);
+  const selection = { type: 'pack', dateRange: MARCH_2026 };
+  expect(
+    await countReportEntries(services.database, { selection, language: 'en' }),
+  ).toEqual([{ type: 'sighting', count: 1 }]);
+  expect((await printParts(selection))[0].html).toContain('10/02/2026');
 });
 
 it('prints a total basal area that is the sum of its rounded rows', async () => {

@@ -22,10 +22,11 @@ export function updateReportForm(
   form: ReportForm,
   changes: Partial<ReportForm>,
 ): ReportForm {
-  const { type = form.type, source = form.source } = changes;
+  const previousSource = form.source ?? 'own';
+  const { type = form.type, source = previousSource } = changes;
   return {
     ...form,
-    ...((type !== form.type || source !== form.source) && {
+    ...((type !== form.type || source !== previousSource) && {
       statuses: undefined,
       compartment: undefined,
       recordId: undefined,

@@ -20,6 +20,7 @@ async function listFilledRegisters(
   sql: SqlExecutor,
   reportSelection: PeriodSelection | PackSelection,
   context: ReportContext,
+  isDiaryPrinted = false,
 ) {
   const staffMembers =
     reportSelection.source === 'staff' ? await listStaffMembers(sql) : [];
@@ -30,14 +31,17 @@ async function listFilledRegisters(
     const selection = { ...reportSelection, type };
     const register = createRegister(selection, context, staffMembers);
     const { appendix } = register;
-    const periodCount = await countMatchingRecords(sql, selection);
+    const appendixCount = appendix
+      ? await countMatchingRecords(sql, appendix.selection)
+      : 0;
     const count =
-      appendix && (appendix.isPrintedAlone || periodCount === 0)
-        ? periodCount + (await countMatchingRecords(sql, appendix.selection))
-        : periodCount;
-    if (count > 0) {
+      (await countMatchingRecords(sql, selection)) +
+      (appendix?.isPrintedAlone ? appendixCount : 0);
+    const hasRows =
+      count > 0 || (isDiaryPrinted && Boolean(register.hasDueDates));
+    if (hasRows || appendixCount > 0) {
       filledRegisters.push({ type, selection, register, count });
-      isPrinted ||= periodCount > 0 || Boolean(appendix?.isPrintedAlone);
+      isPrinted ||= hasRows;
     }
   }
   return isPrinted ? filledRegisters : [];
@@ -51,9 +55,17 @@ export async function planRegisters(
   const sql = services.database;
   const plans = [];
   const periods = splitAtTransfers(author, selection.dateRange);
+  // A diary has a row for each date, also under a posting without an entry.
+  const isDiaryPrinted =
+    (await countMatchingRecords(sql, { ...selection, type: 'tourDiary' })) > 0;
   for (const { posting, dateRange } of periods) {
     const postingSelection = { ...selection, dateRange };
-    const registers = await listFilledRegisters(sql, postingSelection, context);
+    const registers = await listFilledRegisters(
+      sql,
+      postingSelection,
+      context,
+      isDiaryPrinted,
+    );
     plans.push(...registers.map(register => ({ ...register, posting })));
   }
   return { plans, recordCount: sumBy(plans, ({ count }) => count) };
@@ -75,7 +87,9 @@ export async function countReportEntries(
     (context.format === 'pdf' && hasPeriod(selection))
   ) {
     const registers = await listFilledRegisters(sql, selection, context);
-    return registers.map(({ type, count }) => ({ type, count }));
+    return registers.flatMap(({ type, count }) =>
+      count > 0 ? { type, count } : [],
+    );
   }
   const count = await countMatchingRecords(sql, selection);
   return count > 0 ? [{ type: selection.type, count }] : [];

@@ -32,6 +32,8 @@ export interface Register<Row = FieldRecord> {
   totals: RegisterTotals<Row>;
   /** Returns the rows without a record that precede record, or that end the list. Called in order. */
   takeFillerRows?(record?: Row): TableRow[];
+  /** True when each date up to today needs a row, and the period has any. */
+  hasDueDates?: boolean;
   /** A second list, which follows the totals and is not counted in them. */
   appendix?: {
     title: string;

@@ -123,5 +123,6 @@ export function createTourDiaryRegister(
     ],
     totals: createTourDiaryTotals(context, dueRange),
     takeFillerRows,
+    hasDueDates: dueRange !== null && countDates(dueRange) > 0,
   };
 }
