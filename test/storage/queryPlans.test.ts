@@ -2,16 +2,12 @@ import { loadHomeData } from '../../bench/support/loadHomeData';
 import { getTourPeriod } from '../../src/domain/diary/tourTimes';
 import { listHomeQueries } from '../../src/hooks/home/homeQueries';
 import { listWorkRecords } from '../../src/repositories/diary/diaryRepository';
-import {
-  countMatchingRecords,
-  loadRecordPage,
-} from '../../src/repositories/records/recordListRepository';
+import { loadRecordPage } from '../../src/repositories/records/recordListRepository';
 import { countDayRecords } from '../../src/repositories/sharing/dayRepository';
 import { listTallies } from '../../src/repositories/trees/tallyRepository';
 import { openTestServices } from '../support/openTestServices';
 
 const PAGE = { limit: 50, after: ['2026-03-01', '09:00:00', 1] };
-const TEAK = { type: 'tree', fieldMatch: { name: 'species', value: 'Teak' } };
 
 /** Returns the query plans of the statements that runQueries executes, one step on each line. */
 async function explainQueries(runQueries) {
@@ -31,25 +27,7 @@ async function explainQueries(runQueries) {
   return steps.map(({ detail }) => detail).join('\n');
 }
 
-it.each([undefined, { startDate: '2025-04-01', endDate: '2026-03-31' }])(
-  'seeks a page of one species without sorting, in the range %j',
-  async dateRange => {
-    expect(
-      await explainQueries(sql =>
-        loadRecordPage(sql, { ...TEAK, dateRange }, PAGE),
-      ),
-    ).toMatch(
-      /^SEARCH records USING INDEX records_by_species \(species_key=\? AND type=\? AND .*\)$/,
-    );
-  },
-);
-
 it.each([
-  [
-    'counts one species',
-    sql => countMatchingRecords(sql, TEAK),
-    ['COVERING INDEX records_by_species'],
-  ],
   [
     'counts the records of a day',
     sql => countDayRecords(sql, '2026-03-01'),

@@ -54,9 +54,6 @@ async function loadFieldCondition(
   }
   const field = getInputField(type, name);
   const valueKey = getValueKey(field, value);
-  if (name === 'species') {
-    return { expression: 'species_key = ?', parameters: [valueKey] };
-  }
   const path = `${recordPath}.${name}`;
   const rows = await sql.execute<{ text: string | null }>(
     `SELECT DISTINCT ${FIELD_TEXT} AS text FROM ${tableName} WHERE ${scope.expression}`,

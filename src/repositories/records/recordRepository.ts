@@ -12,7 +12,6 @@ import {
 } from '../../domain/records/record';
 import { listCarePeriods } from '../../domain/rescues/rescueHistory';
 import { createTermLister } from '../../domain/search/searchTerms';
-import { getSpeciesKey } from '../../domain/species/speciesCatalog';
 import {
   isDamaged,
   parseStoredRecord,
@@ -26,15 +25,6 @@ import {
 } from '../../domain/storage/storedRow';
 import { getLocalDate } from '../../domain/time/dateTime';
 import { indexRecords } from '../search/searchIndexRepository';
-
-function getRecordSpeciesKey(record: FieldRecord): string | null {
-  return record.type === 'tourDiary' || record.type === 'livestockKill'
-    ? null
-    : getSpeciesKey(
-        record.species ?? '',
-        record.type === 'tree' ? 'tree' : 'animal',
-      );
-}
 
 /** Returns the indexed columns. A damaged record stays where its valid values put it. */
 export function deriveColumns(source: FieldRecord | DamagedRecord) {
@@ -52,7 +42,6 @@ export function deriveColumns(source: FieldRecord | DamagedRecord) {
     lat: record.location?.lat,
     lng: record.location?.lng,
     status: getRecordStatus(record),
-    species_key: getRecordSpeciesKey(record),
     compartment_key: isTree ? toIdentifierKey(record.compartment) : null,
     tree_number_key: isTree ? toIdentifierKey(record.treeNumber) : null,
     tally_id: isTree ? record.tallyId : null,

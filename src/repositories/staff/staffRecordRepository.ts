@@ -34,7 +34,6 @@ function toTableRow({ id, data, rowId }: StoredRow, shownCopy?: RecordCopy) {
     local_date: columns?.local_date,
     local_time: columns?.local_time,
     status: columns?.status,
-    species_key: columns?.species_key,
     compartment_key: columns?.compartment_key,
     tally_id: columns?.tally_id,
     care_periods: columns?.care_periods,

@@ -7,10 +7,6 @@ export const RECORD_MIGRATION: FeatureMigration = {
     'DROP TRIGGER decrement_record_count',
     'DROP TABLE record_counts',
 
-    'ALTER TABLE records ADD COLUMN species_key TEXT',
-    `CREATE INDEX records_by_species ON records (species_key, type, local_date, local_time)
-    WHERE species_key IS NOT NULL`,
-
     // An index or a delete trigger that parses `data` makes a row with malformed JSON undeletable.
     'DROP INDEX rescues_by_release_date',
     'ALTER TABLE records ADD COLUMN release_date TEXT',

@@ -11,7 +11,6 @@ export const STAFF_MIGRATION: FeatureMigration = {
       local_date TEXT,
       local_time TEXT,
       status TEXT,
-      species_key TEXT,
       compartment_key TEXT,
       tally_id TEXT,
       care_periods TEXT,
