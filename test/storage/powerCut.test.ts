@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { readFileSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
+import { READ_BYTES } from '../../src/services/storage/readFileBytes';
 import { createNodeAdapters } from '../adapters/createNodeAdapters';
 import {
   openTestServices,
@@ -50,6 +51,33 @@ it('keeps the copy over a quick restart, and until the file is surely on the dis
   const { id } = await addTestPhoto(services);
   expect(await listCopies()).toEqual([{ id }]);
 });
+
+it.each([
+  ['several rows', async () => {}],
+  [
+    'one row',
+    async (id, base64) => {
+      const { execute } = services.database;
+      await execute('DELETE FROM unsynced_files WHERE id <> ?', [id]);
+      await execute('UPDATE unsynced_files SET base64 = ?', [base64]);
+    },
+  ],
+])(
+  'repairs a large file from a copy in %s, and later deletes all of it',
+  async (_, changeCopy) => {
+    const largeBytes = randomBytes(2 * READ_BYTES + 1);
+    const largePhoto = await addTestPhoto(services, largeBytes);
+    await saveTestRecord(services, 'tree', {}, [largePhoto]);
+    await changeCopy(largePhoto.id, largeBytes.toString('base64'));
+    const largePath = services.fileStore.getFilePath('photo', largePhoto.id);
+    truncateSync(largePath, 100);
+    services = await restartTestServices(services);
+    expect(readFileSync(largePath).equals(largeBytes)).toBe(true);
+    advanceClock(6);
+    services = await restartTestServices(services);
+    expect(await listCopies()).toEqual([]);
+  },
+);
 
 it('opens when the repair fails, and repairs at the next launch', async () => {
   truncateSync(path, 100);

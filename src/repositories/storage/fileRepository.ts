@@ -49,14 +49,20 @@ export async function loadReferencedFile(
   return file ?? null;
 }
 
-export async function writeUnsyncedFile(
+/** A copy has one row for each part. The first has the file's id, and the others add `/<offset>`. */
+function getPartId(fileId: string, offset: number): string {
+  return offset > 0 ? `${fileId}/${offset}` : fileId;
+}
+
+export async function writeUnsyncedPart(
   sql: SqlExecutor,
   { id, kind, sizeBytes, sha256 }: FileWithKind,
+  offset: number,
   base64: string,
 ): Promise<void> {
   await sql.execute(
     'INSERT OR REPLACE INTO unsynced_files VALUES (?, ?, ?, ?, ?, ?)',
-    [id, kind, sizeBytes, sha256, Date.now(), base64],
+    [getPartId(id, offset), kind, sizeBytes, sha256, Date.now(), base64],
   );
 }
 
@@ -64,20 +70,35 @@ export async function writeUnsyncedFile(
 export function listUnsyncedFiles(sql: SqlExecutor, minAgeMs: number) {
   return sql.execute<FileWithKind & { ageMs: number }>(
     `SELECT id, kind, size_bytes AS sizeBytes, sha256, abs(? - written_at_ms) AS ageMs
-    FROM unsynced_files WHERE ageMs >= ?`,
+    FROM unsynced_files WHERE ageMs >= ? AND instr(id, '/') = 0`,
     [Date.now(), minAgeMs],
   );
 }
 
-export async function loadUnsyncedBase64(
+/** Returns the empty string when no part starts at offset. */
+export async function loadUnsyncedPart(
   sql: SqlExecutor,
   fileId: string,
+  offset: number,
 ): Promise<string> {
   const [row] = await sql.execute<{ base64: string }>(
     'SELECT base64 FROM unsynced_files WHERE id = ?',
-    [fileId],
+    [getPartId(fileId, offset)],
   );
   return row?.base64 ?? '';
+}
+
+export async function deleteUnsyncedFiles(
+  sql: SqlExecutor,
+  fileIds: readonly string[],
+): Promise<void> {
+  if (fileIds.length > 0) {
+    await sql.execute(
+      `DELETE FROM unsynced_files
+      WHERE substr(id, 1, instr(id || '/', '/') - 1) IN (SELECT value FROM json_each(?))`,
+      [JSON.stringify(fileIds)],
+    );
+  }
 }
 
 /** Returns the bytes of the database, and of the referenced files of each kind. */

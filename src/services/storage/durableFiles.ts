@@ -1,6 +1,5 @@
 import type { FileSystem } from '../../adapters/files';
 import type { SqlExecutor } from '../../database/database';
-import { deleteRows } from '../../database/tables';
 import {
   getStoredFilePath,
   type FileKey,
@@ -8,11 +7,13 @@ import {
   type StoredFile,
 } from '../../domain/storage/storedFile';
 import {
+  deleteUnsyncedFiles,
   listUnsyncedFiles,
-  loadUnsyncedBase64,
-  writeUnsyncedFile,
+  loadUnsyncedPart,
+  writeUnsyncedPart,
 } from '../../repositories/storage/fileRepository';
 import { prepareOutputPath } from './directories';
+import { READ_BYTES } from './readFileBytes';
 
 /** Android and iOS write dirty pages to the disk within about a minute. */
 const SYNC_DELAY_MS = 5 * 60_000;
@@ -71,9 +72,31 @@ export async function writeDurableFile(
   writeFile: (path: string) => Promise<void>,
 ): Promise<StoredFile> {
   const file = await writeStoredFile({ files, storeDirectory }, key, writeFile);
-  const base64 = await files.readBase64(getStoredFilePath(storeDirectory, key));
-  await writeUnsyncedFile(sql, { ...key, ...file }, base64);
+  const path = getStoredFilePath(storeDirectory, key);
+  for (let offset = 0; offset < file.sizeBytes; offset += READ_BYTES) {
+    const base64 = await files.readBase64(path, READ_BYTES, offset);
+    await writeUnsyncedPart(sql, { ...key, ...file }, offset, base64);
+  }
   return file;
+}
+
+/** Creates path from the copy of file, and renews the time of that copy. */
+async function writeFromCopy(
+  { sql, files }: StoreAccess,
+  file: FileWithKind,
+  path: string,
+): Promise<void> {
+  let base64: string;
+  for (
+    let offset = 0;
+    (base64 = await loadUnsyncedPart(sql, file.id, offset));
+    offset += (base64.length / 4) * 3
+  ) {
+    await (offset === 0
+      ? files.writeBase64(path, base64)
+      : files.appendToFile(path, base64, 'base64'));
+    await writeUnsyncedPart(sql, file, offset, base64);
+  }
 }
 
 /**
@@ -88,14 +111,12 @@ export async function repairUnsyncedFiles(
   const syncedIds = [];
   for (const file of await listUnsyncedFiles(sql, minAgeMs)) {
     if (!(await isFileIntact(files, storeDirectory, file))) {
-      const base64 = await loadUnsyncedBase64(sql, file.id);
       await writeStoredFile(store, file, path =>
-        files.writeBase64(path, base64),
+        writeFromCopy(store, file, path),
       );
-      await writeUnsyncedFile(sql, file, base64);
     } else if (file.ageMs >= SYNC_DELAY_MS) {
       syncedIds.push(file.id);
     }
   }
-  await deleteRows(sql, 'unsynced_files', syncedIds);
+  await deleteUnsyncedFiles(sql, syncedIds);
 }

@@ -10,6 +10,7 @@ import {
   type FileKind,
 } from '../../domain/storage/storedFile';
 import {
+  deleteUnsyncedFiles,
   insertUnreferencedFiles,
   listUnreferencedFileIds,
   loadReferencedFile,
@@ -51,7 +52,7 @@ export async function openFileStore(database: Database, files: FileSystem) {
   async function removeQueuedFiles(): Promise<void> {
     isDeletionQueued = false;
     const fileIds = await listUnreferencedFileIds(database);
-    await deleteRows(database, 'unsynced_files', fileIds);
+    await deleteUnsyncedFiles(database, fileIds);
     // A damaged row can have named any id, and no file has an invalid one.
     for (const fileId of fileIds.filter(id => idSchema.safeParse(id).success)) {
       await files.removePath(getThumbnailPath(fileId));
