@@ -1,4 +1,7 @@
-import { createOverlayIndex } from '../../src/domain/map/overlayIndex';
+import {
+  appendShape,
+  createOverlayIndex,
+} from '../../src/domain/map/overlayIndex';
 import { parseMapOverlay } from '../../src/services/map/parseMapOverlay';
 import { createStepRunner } from '../../src/services/tasks/createStepRunner';
 
@@ -6,8 +9,10 @@ import { createStepRunner } from '../../src/services/tasks/createStepRunner';
 export async function indexOverlay(content, columns = undefined) {
   const text = Array.isArray(content) ? JSON.stringify(content) : content;
   const { value } = await parseMapOverlay('overlay', Buffer.from(text));
-  return {
-    columns,
-    index: await createStepRunner()(createOverlayIndex(value)),
-  };
+  const runSteps = createStepRunner();
+  const shapes = [];
+  for (const feature of value.features) {
+    await runSteps(appendShape(shapes, feature));
+  }
+  return { columns, index: createOverlayIndex(shapes) };
 }

@@ -75,14 +75,12 @@ export function listLines(geometry: OverlayGeometry): OverlayPosition[][] {
   }
 }
 
-/** Allocates and calls nothing for a vertex, since an overlay can have a million. */
+/** Extends bounds to lines. Allocates and calls nothing for a vertex, since an overlay can have a million. */
 export function calculateLineBounds(
   lines: readonly OverlayPosition[][],
+  bounds: Bounds = { west: 180, south: 90, east: -180, north: -90 },
 ): Bounds {
-  let west = 180;
-  let south = 90;
-  let east = -180;
-  let north = -90;
+  let { west, south, east, north } = bounds;
   for (const line of lines) {
     for (let index = 0; index < line.length; index++) {
       const { 0: lng, 1: lat } = line[index]!;

@@ -60,8 +60,9 @@ export function* summarizeColumns(
   for (const { properties } of features) {
     if (!properties.partIndex) {
       addValue(NAME_COLUMN, properties.name);
-      for (const key in properties.attributes) {
-        addValue(key, properties.attributes[key]);
+      const { attributes } = properties;
+      for (const key in attributes) {
+        addValue(key, attributes[key]);
       }
       yield;
     }
@@ -121,21 +122,22 @@ function selectLabelKey(
 }
 
 export function getColumnValue(
-  { name, attributes }: OverlayFeature['properties'],
+  properties: OverlayFeature['properties'],
   key: string,
 ): string {
-  const value = key === NAME_COLUMN ? name : attributes?.[key];
+  const value =
+    key === NAME_COLUMN ? properties.name : properties.attributes?.[key];
   // A key such as `constructor` finds a member of Object.prototype in a row that lacks it.
   return typeof value === 'string' ? value : '';
 }
 
 /** Sets properties.name of each feature that has no name of its own. */
 export function* assignDefaultLabels(
-  features: readonly OverlayFeature[],
+  features: readonly Pick<OverlayFeature, 'properties'>[],
 ): Steps {
   // An archive can hold layers with different columns, so the remainder gets its own choice.
   let unnamed = features.filter(
-    ({ properties }) => properties.attributes && !properties.name,
+    ({ properties }) => 'attributes' in properties && !properties.name,
   );
   while (unnamed.length > 0) {
     const key = selectLabelKey(
@@ -145,11 +147,12 @@ export function* assignDefaultLabels(
     if (!key) {
       break;
     }
-    unnamed = unnamed.filter(({ properties }) => {
+    for (const { properties } of unnamed) {
       const name = getColumnValue(properties, key);
       Object.assign(properties, name && { name });
-      return !name;
-    });
+      yield;
+    }
+    unnamed = unnamed.filter(({ properties }) => !properties.name);
   }
   yield;
   features.forEach(({ properties }, index) => {

@@ -6,7 +6,6 @@ import {
   listLines,
   NAME_COLUMN,
   type MapOverlay,
-  type OverlayCollection,
   type OverlayFeature,
   type OverlayGeometry,
 } from './mapOverlay';
@@ -25,39 +24,35 @@ export interface OverlayShape {
 }
 
 /** Has only functions, so the query cache never compares or copies the shapes. */
-export type OverlayIndex = ReturnType<typeof createShapeQueries>;
+export type OverlayIndex = ReturnType<typeof createOverlayIndex>;
 
 export interface IndexedOverlay extends MapOverlay {
   index: OverlayIndex;
 }
 
-export function* createOverlayIndex({
-  features,
-}: OverlayCollection): Steps<OverlayIndex> {
-  const shapes: OverlayShape[] = [];
-  for (const { geometry, properties } of features) {
-    const lines = listLines(geometry);
-    const paths: OverlayPath[] = [];
-    for (const line of geometry.type === 'Point' ? [] : lines) {
-      paths.push(yield* createPath(line));
-    }
-    shapes.push({
-      type: geometry.type,
-      properties:
-        shapes[shapes.length - (properties.partIndex ?? 0)]?.properties ??
-        properties,
-      bounds: paths[0]
-        ? mergeBounds(paths[0].map(({ bounds }) => bounds))
-        : calculateLineBounds(lines),
-      paths,
-    });
-    yield;
+/** Adds the next feature of a collection to shapes. */
+export function* appendShape(
+  shapes: OverlayShape[],
+  { geometry, properties }: OverlayFeature,
+): Steps {
+  const lines = listLines(geometry);
+  const paths: OverlayPath[] = [];
+  for (const line of geometry.type === 'Point' ? [] : lines) {
+    paths.push(yield* createPath(line));
   }
-  return createShapeQueries(shapes);
+  shapes.push({
+    type: geometry.type,
+    properties:
+      shapes[shapes.length - (properties.partIndex ?? 0)]?.properties ??
+      properties,
+    bounds: paths[0]
+      ? mergeBounds(paths[0].map(({ bounds }) => bounds))
+      : calculateLineBounds(lines),
+    paths,
+  });
 }
 
-/** Apart from createOverlayIndex, so that these closures do not keep its features in memory. */
-function createShapeQueries(shapes: readonly OverlayShape[]) {
+export function createOverlayIndex(shapes: readonly OverlayShape[]) {
   return {
     listShapes: (bounds: Bounds) =>
       shapes.filter(shape => hasIntersection(shape.bounds, bounds)),

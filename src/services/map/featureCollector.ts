@@ -2,12 +2,17 @@ import { AppError } from '../../domain/errors';
 import { swapIntoGujarat } from '../../domain/location/location';
 import {
   convertPosition,
-  type OverlayCollection,
   type OverlayFeature,
 } from '../../domain/map/mapOverlay';
 import { assignDefaultLabels } from '../../domain/map/overlayColumns';
+import { createAttributePacker } from '../../domain/map/packAttributes';
 import type { Steps } from '../../domain/tasks/task';
 import { normalizeGeometry, type PositionConverter } from './normalizeGeometry';
+import {
+  appendFeature,
+  createSerializedOverlay,
+  type SerializedOverlay,
+} from './overlayJson';
 import { assertOverlayLimit } from './overlayLimits';
 
 const MAX_TEXT_LENGTH = 1000;
@@ -26,9 +31,9 @@ export interface SourceFeature {
   isHidden?: boolean;
 }
 
-export interface ParsedOverlay extends OverlayCollection {
+export interface ParsedOverlay extends SerializedOverlay {
   /** The number of features that the file hides, and that were left out. */
-  hiddenCount?: number;
+  hiddenCount: number;
 }
 
 export type FeatureCollector = ReturnType<typeof createFeatureCollector>;
@@ -67,8 +72,9 @@ function cleanProperties(source: SourceFeature): OverlayFeature['properties'] {
 
 /** Validates and counts the features that the format readers add. */
 export function createFeatureCollector() {
-  const visibleFeatures: OverlayFeature[] = [];
-  const hiddenFeatures: OverlayFeature[] = [];
+  const visibleOverlay = createSerializedOverlay();
+  const hiddenOverlay = createSerializedOverlay();
+  const packAttributes = createAttributePacker();
   let featureCount = 0;
   let hiddenCount = 0;
   let vertexCount = 0;
@@ -90,19 +96,18 @@ export function createFeatureCollector() {
       return position;
     });
     assertOverlayLimit('vertexCount', vertexCount);
-    const properties = cleanProperties(source);
+    const properties = packAttributes(cleanProperties(source));
     hiddenCount += isHidden && geometries.length > 0 ? 1 : 0;
-    geometries.forEach((geometry, partIndex) => {
+    for (const [partIndex, geometry] of geometries.entries()) {
       // A point costs as much as a feature, also inside a MultiPoint.
       if (partIndex === 0 || geometry.type === 'Point') {
         assertOverlayLimit('featureCount', ++featureCount);
       }
-      (isHidden ? hiddenFeatures : visibleFeatures).push({
-        type: 'Feature',
+      yield* appendFeature(isHidden ? hiddenOverlay : visibleOverlay, {
         properties: partIndex === 0 ? properties : { partIndex },
         geometry,
       });
-    });
+    }
   }
 
   function* buildOverlay(): Steps<ParsedOverlay> {
@@ -113,19 +118,16 @@ export function createFeatureCollector() {
       );
     }
     // Google Earth hides everything in a file that is saved from an unticked folder.
-    const isAllHidden = visibleFeatures.length === 0;
-    const features = isAllHidden ? hiddenFeatures : visibleFeatures;
+    const isAllHidden = visibleOverlay.features.length === 0;
+    const overlay = isAllHidden ? hiddenOverlay : visibleOverlay;
+    const { features } = overlay;
     yield* assignDefaultLabels(features);
     if (
       features.some(({ properties }) => properties.name?.includes('\uFFFD'))
     ) {
       throw new AppError('overlayNotUtf8', 'A label could not be decoded');
     }
-    return {
-      type: 'FeatureCollection',
-      features,
-      ...(hiddenCount > 0 && !isAllHidden && { hiddenCount }),
-    };
+    return { ...overlay, hiddenCount: isAllHidden ? 0 : hiddenCount };
   }
 
   return { addFeature, buildOverlay };

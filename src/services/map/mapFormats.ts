@@ -20,17 +20,14 @@ const KML_ROOT_NAMES = ['kml', 'Document', 'Folder', 'Placemark'];
 const GEOJSON_PATTERN =
   /"type"\s*:\s*"(Feature|GeometryCollection|(Multi)?(Point|LineString|Polygon))/i;
 
-/** The bytes of a file, or its decoded text. */
-export type FileContent = Uint8Array | string;
-
-export function decodeHeader(content: FileContent): string {
+export function decodeHeader(content: Uint8Array | string): string {
   return typeof content === 'string'
     ? content.slice(0, MAP_HEADER_BYTES)
     : legacyHookDecode(content.subarray(0, MAP_HEADER_BYTES), 'utf-8');
 }
 
 /** The content selects the parser, because chat apps change or drop a file's extension. */
-export function detectDocumentFormat(content: FileContent) {
+export function detectDocumentFormat(content: Uint8Array | string) {
   const header = decodeHeader(content);
   if (header.startsWith(SHAPEFILE_SIGNATURE)) {
     return 'shapefile';

@@ -1,63 +1,75 @@
 import {
+  calculateLineBounds,
   listLines,
-  type OverlayCollection,
+  type MapOverlay,
   type OverlayFeature,
 } from '../../domain/map/mapOverlay';
-import { sumBy } from '../../domain/numbers';
 import type { Steps } from '../../domain/tasks/task';
 import { PIECE_VERTEX_COUNT } from './writeTextPieces';
 
-const COLLECTION_START = '{"type":"FeatureCollection","features":[';
-const COLLECTION_END = ']}';
-/** JSON.stringify writes no line break, so this occurs only between two batches of features. */
-const BATCH_SEPARATOR = ',\n';
-const BATCH_VERTEX_COUNT = 5000;
+/** A repeated import is recognised by the hash of its text, so the line breaks must not move. */
+const TEXT_LINE_VERTEX_COUNT = 5000;
 
-/** Yields the JSON text of a collection in short pieces, however long one of its lines is. */
-export function* serializeCollection({ features }: OverlayCollection) {
-  let batchVertexCount = 0;
-  yield COLLECTION_START;
-  for (const [featureIndex, feature] of features.entries()) {
-    const { properties, geometry } = feature;
-    const lines = listLines(geometry);
-    let separator = featureIndex > 0 ? ',' : '';
-    if (batchVertexCount >= BATCH_VERTEX_COUNT) {
-      separator = BATCH_SEPARATOR;
-      batchVertexCount = 0;
-    }
-    batchVertexCount += sumBy(lines, line => line.length);
-    if (geometry.type === 'Point') {
-      yield separator + JSON.stringify(feature);
-      continue;
-    }
-    const depth = geometry.type === 'Polygon' ? 2 : 1;
-    yield `${separator}{"type":"Feature","properties":${JSON.stringify(properties)},"geometry":{"type":"${geometry.type}","coordinates":${'['.repeat(depth)}`;
-    for (const [lineIndex, line] of lines.entries()) {
-      for (let start = 0; start < line.length; start += PIECE_VERTEX_COUNT) {
-        const positions = line.slice(start, start + PIECE_VERTEX_COUNT);
-        const lineSeparator = lineIndex > 0 ? '],[' : '';
-        yield (
-          (start > 0 ? ',' : lineSeparator) +
-          JSON.stringify(positions).slice(1, -1)
-        );
-      }
-    }
-    yield `${']'.repeat(depth)}}}`;
-  }
-  yield COLLECTION_END;
+/** Holds each geometry as JSON text, which takes a third of the memory of its positions. */
+export interface SerializedOverlay extends Pick<
+  MapOverlay,
+  'bounds' | 'vertexCount'
+> {
+  features: {
+    properties: OverlayFeature['properties'];
+    vertexCount: number;
+    geometryPieces: string[];
+  }[];
 }
 
-/** Parses a stored collection, one batch in each step. A migrated file is a single batch. */
-export function* parseCollection(text: string): Steps<OverlayCollection> {
-  const batches = text.startsWith(COLLECTION_START)
-    ? text.split(BATCH_SEPARATOR)
-    : [text];
-  const featureBatches: OverlayFeature[][] = [];
-  for (const [index, batch] of batches.entries()) {
-    const start = index > 0 ? COLLECTION_START : '';
-    const end = index < batches.length - 1 ? COLLECTION_END : '';
-    featureBatches.push(JSON.parse(start + batch + end).features);
-    yield;
+export function createSerializedOverlay(): SerializedOverlay {
+  return { features: [], bounds: calculateLineBounds([]), vertexCount: 0 };
+}
+
+/** Adds a feature to overlay in short pieces, however long one of its lines is. */
+export function* appendFeature(
+  overlay: SerializedOverlay,
+  { properties, geometry }: Omit<OverlayFeature, 'type'>,
+): Steps {
+  const depth = ['Point', 'LineString', 'Polygon'].indexOf(geometry.type);
+  const lines = listLines(geometry);
+  const geometryPieces: string[] = [];
+  let prefix = `{"type":"${geometry.type}","coordinates":${'['.repeat(depth)}`;
+  let vertexCount = 0;
+  for (const [index, line] of lines.entries()) {
+    const lineEnd = index < lines.length - 1 ? '],[' : `${']'.repeat(depth)}}`;
+    for (let start = 0, end; start < line.length; start = end) {
+      end = start + PIECE_VERTEX_COUNT;
+      const positions = line.slice(start, end);
+      const json = JSON.stringify(positions).slice(1, -1);
+      // Unlike concatenation, join allocates no spare capacity.
+      geometryPieces.push(
+        [prefix, json, end < line.length ? ',' : lineEnd].join(''),
+      );
+      prefix = '';
+      overlay.bounds = calculateLineBounds([positions], overlay.bounds);
+      yield;
+    }
+    vertexCount += line.length;
   }
-  return { type: 'FeatureCollection', features: featureBatches.flat() };
+  overlay.vertexCount += vertexCount;
+  overlay.features.push({ properties, vertexCount, geometryPieces });
+}
+
+/** Yields the text of a GeoJSON FeatureCollection in short pieces. */
+export function* serializeCollection({ features }: SerializedOverlay) {
+  let lineVertexCount = 0;
+  yield '{"type":"FeatureCollection","features":[';
+  for (const [index, feature] of features.entries()) {
+    let separator = index > 0 ? ',' : '';
+    if (lineVertexCount >= TEXT_LINE_VERTEX_COUNT) {
+      separator = ',\n';
+      lineVertexCount = 0;
+    }
+    lineVertexCount += feature.vertexCount;
+    yield `${separator}{"type":"Feature","properties":${JSON.stringify(feature.properties)},"geometry":`;
+    yield* feature.geometryPieces;
+    yield '}';
+  }
+  yield ']}';
 }

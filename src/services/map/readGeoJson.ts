@@ -1,37 +1,28 @@
-import type { Steps } from '../../domain/tasks/task';
+import { scaleProgress, type Steps } from '../../domain/tasks/task';
 import { resolveCrsName } from './coordinateSystems';
 import type { FeatureCollector } from './featureCollector';
+import { createJsonReader } from './jsonReader';
 import {
   readArray,
   readGeoJsonObject,
   type PositionConverter,
 } from './normalizeGeometry';
 import { assertOverlayLimit } from './overlayLimits';
+import type { TextCursor } from './textCursor';
 
-const STEP_ARRAY_COUNT = 20_000;
-const RECORD_SEPARATOR = '\u001E';
+/** The share of the work that finds the features of a collection. */
+const SCANNING_SHARE = 0.2;
+/** A geometry has one of these for each vertex after its first. */
+const ARRAY_SEPARATOR_PATTERN = /\]\s*,\s*\[/g;
 
-/** Refuses text before JSON.parse exhausts memory. At least every second array is a position. */
-function* assertArrayCount(text: string): Steps {
-  let offset = text.indexOf('[');
-  for (let arrayCount = 1; offset >= 0; arrayCount++) {
-    offset = text.indexOf('[', offset + 1);
-    if (arrayCount % STEP_ARRAY_COUNT === 0) {
-      assertOverlayLimit('vertexCount', arrayCount / 2);
-      yield;
-    }
-  }
-}
-
+/** value is a GeoJSON object, or a function that parses one. Frees each feature once it is read. */
 function* readObject(
   value: unknown,
   collector: FeatureCollector,
   parentReproject?: PositionConverter,
 ): Steps {
   const object = readGeoJsonObject(
-    Array.isArray(value)
-      ? { type: 'FeatureCollection', features: value }
-      : value,
+    typeof value === 'function' ? value() : value,
   );
   const crs = Object(object.crs).properties ?? { name: object.crs };
   const reproject = object.crs
@@ -41,7 +32,8 @@ function* readObject(
     const features = readArray(object.features);
     for (let index = 0; index < features.length; index++) {
       yield* readObject(features[index], collector, reproject);
-      yield index / features.length;
+      features[index] = null;
+      yield SCANNING_SHARE + ((1 - SCANNING_SHARE) * index) / features.length;
     }
     return;
   }
@@ -57,20 +49,30 @@ function* readObject(
   }
 }
 
-/** Reads one GeoJSON object, or a sequence with one on each line. */
-export function* readGeoJson(text: string, collector: FeatureCollector): Steps {
-  yield* assertArrayCount(text);
-  // In a single JSON value, `}` is never followed by `{`.
-  const lineEnd = text.indexOf('\n', text.indexOf('{'));
-  const isSequence = /\}[\s\p{Cc}]+\{/u.test(
-    text.substring(lineEnd - 4, lineEnd + 8),
-  );
-  const documents = isSequence ? text.split('\n') : [text];
-  for (const [index, document] of documents.entries()) {
-    const json = document.replace(RECORD_SEPARATOR, '').trim();
-    yield index / documents.length;
-    if (json) {
-      yield* readObject(JSON.parse(json), collector);
-    }
+/** Reads one GeoJSON object, an array of features, or a sequence of objects. */
+export function* readGeoJson(
+  cursor: TextCursor,
+  collector: FeatureCollector,
+): Steps {
+  let vertexCount = 0;
+  const reader = createJsonReader(cursor, {
+    // The features wait as text, because GeoServer writes `crs` after them.
+    *reviveFeature(parseFeature) {
+      return parseFeature;
+    },
+    // Refuses a long geometry before its positions exhaust memory.
+    parsePiece(json) {
+      vertexCount += json.match(ARRAY_SEPARATOR_PATTERN)?.length ?? 0;
+      assertOverlayLimit('vertexCount', vertexCount);
+      return JSON.parse(json);
+    },
+  });
+  while (reader.hasValue()) {
+    const value = yield* scaleProgress(reader.readRoot(), SCANNING_SHARE);
+    const root = Array.isArray(value)
+      ? { type: 'FeatureCollection', features: value }
+      : value;
+    yield* readObject(root, collector);
+    yield cursor.getFraction();
   }
 }

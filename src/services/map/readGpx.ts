@@ -4,6 +4,7 @@ import type { Steps } from '../../domain/tasks/task';
 import type { FeatureCollector, SourceFeature } from './featureCollector';
 import { readNumber } from './normalizeGeometry';
 import { assertOverlayLimit } from './overlayLimits';
+import type { TextCursor } from './textCursor';
 import {
   createXmlReader,
   getChildText,
@@ -20,7 +21,7 @@ const ATTRIBUTE_KEYS = new Map([
   ['time', 'Time'],
 ]);
 
-function readPosition({ attributes }: TNode): OverlayPosition {
+function readPosition(attributes: TNode['attributes']): OverlayPosition {
   return [readNumber(attributes.lon), readNumber(attributes.lat)];
 }
 
@@ -47,14 +48,14 @@ function* readRouteOrTrack(reader: XmlReader): Steps<SourceFeature> {
       name = reader.readText();
     } else if (childName === 'rtept') {
       for (const point of listRoutePoints(reader.parseElement(false))) {
-        route.push(readPosition(point));
+        route.push(readPosition(point.attributes));
       }
     } else if (childName === 'trkseg') {
       const segment: OverlayPosition[] = [];
       lines.push(segment);
       for (const pointName of reader.enterElement()) {
         if (pointName === 'trkpt') {
-          segment.push(readPosition(reader.parseElement(false)));
+          segment.push(readPosition(reader.readAttributes()));
           assertOverlayLimit('vertexCount', segment.length);
         }
         yield reader.getFraction();
@@ -67,8 +68,11 @@ function* readRouteOrTrack(reader: XmlReader): Steps<SourceFeature> {
 }
 
 /** Adds the routes and tracks of a GPX document, and then its waypoints. */
-export function* readGpx(text: string, collector: FeatureCollector): Steps {
-  const reader = createXmlReader(text);
+export function* readGpx(
+  cursor: TextCursor,
+  collector: FeatureCollector,
+): Steps {
+  const reader = createXmlReader(cursor);
   const waypoints: SourceFeature[] = [];
   for (const name of reader.enterElement()) {
     if (name === 'rte' || name === 'trk') {
@@ -81,7 +85,10 @@ export function* readGpx(text: string, collector: FeatureCollector): Steps {
           key,
           getChildText(element, childName),
         ]),
-        geometry: { type: 'Point', coordinates: readPosition(element) },
+        geometry: {
+          type: 'Point',
+          coordinates: readPosition(element.attributes),
+        },
       });
       assertOverlayLimit('featureCount', waypoints.length);
     }

@@ -2,6 +2,7 @@ import { strToU8 } from 'fflate';
 import { createFeatureCollector } from './featureCollector';
 import { parseMapOverlay } from './parseMapOverlay';
 import { readKml } from './readKml';
+import { createTextCursor } from './textCursor';
 
 const HIDDEN = '<visibility>0</visibility>';
 const createPlacemark = markup =>
@@ -67,7 +68,7 @@ it('skips the empty fixes of a gx:Track, and can pause after each', async () => 
       [70.1, 21.1],
     ],
   ]);
-  expect([...readKml(kml, createFeatureCollector())].length).toBeGreaterThan(
-    5000,
-  );
+  expect(
+    [...readKml(createTextCursor([kml]), createFeatureCollector())].length,
+  ).toBeGreaterThan(5000);
 });

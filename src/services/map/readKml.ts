@@ -2,6 +2,7 @@ import { parse, toContentString } from 'txml/txml';
 import type { Steps } from '../../domain/tasks/task';
 import type { FeatureCollector, SourceFeature } from './featureCollector';
 import { readKmlGeometries } from './readKmlGeometries';
+import type { TextCursor } from './textCursor';
 import { createXmlReader, type XmlReader } from './xmlReader';
 
 type Attribute = [key: string, value: string];
@@ -79,8 +80,11 @@ function* readPlacemark(
 }
 
 /** Adds the placemarks of a KML document. Nothing that it links to is read. */
-export function* readKml(text: string, collector: FeatureCollector): Steps {
-  const reader = createXmlReader(text);
+export function* readKml(
+  cursor: TextCursor,
+  collector: FeatureCollector,
+): Steps {
+  const reader = createXmlReader(cursor);
 
   function* readElement(name: string, isHidden: boolean): Steps {
     if (name === 'Placemark') {

@@ -4,6 +4,7 @@ import { assertOverlayLimit } from './overlayLimits';
 import type { XmlReader } from './xmlReader';
 
 const STEP_TEXT_LENGTH = 32 * 1024;
+const TUPLE_BOUNDARY_PATTERN = /[^\s,]\s+[^\s,]/g;
 
 /** The values of a position. The feature collector checks the first two, and drops the altitude. */
 type Tuple = unknown[];
@@ -27,12 +28,10 @@ function parseTuples(text: string): Tuple[] {
   return tuples;
 }
 
-function* readCoordinates(reader: XmlReader, line: Tuple[]): Steps {
-  const text = reader.readText();
-  const boundaryPattern = /[^\s,]\s+[^\s,]/g;
+function* readTuples(text: string, line: Tuple[]): Steps {
   for (let start = 0, end; start < text.length; start = end) {
-    boundaryPattern.lastIndex = start + STEP_TEXT_LENGTH;
-    end = (boundaryPattern.exec(text)?.index ?? text.length) + 1;
+    TUPLE_BOUNDARY_PATTERN.lastIndex = start + STEP_TEXT_LENGTH;
+    end = (TUPLE_BOUNDARY_PATTERN.exec(text)?.index ?? text.length) + 1;
     // Without a JIT, these calls are several times faster than one regular expression.
     const tuples = text
       .slice(start, end)
@@ -47,7 +46,7 @@ function* readCoordinates(reader: XmlReader, line: Tuple[]): Steps {
       .replaceAll(', ', ',');
     line.push(...(tuples ? parseTuples(tuples) : []));
     assertOverlayLimit('vertexCount', line.length);
-    yield reader.getFraction(text.length - end);
+    yield;
   }
 }
 
@@ -57,7 +56,10 @@ function* readLines(reader: XmlReader): Steps<Tuple[][]> {
   const nestedLines: Tuple[][] = [];
   for (const name of reader.enterElement()) {
     if (name === 'coordinates') {
-      yield* readCoordinates(reader, line);
+      for (const text of reader.readTextPieces(TUPLE_BOUNDARY_PATTERN)) {
+        yield* readTuples(text, line);
+        yield reader.getFraction();
+      }
     } else if (name === 'coord') {
       // An empty element marks a time at which the track had no fix.
       const text = reader.readText();

@@ -1,5 +1,5 @@
-import { AppError, toAppError, type ErrorValues } from '../../domain/errors';
-import type { ParseResult } from '../../domain/parsing/parseResult';
+import { joinChunks } from '../../domain/collections';
+import { AppError, toAppError } from '../../domain/errors';
 import type { TaskControls } from '../../domain/tasks/task';
 import {
   createStepRunner,
@@ -11,18 +11,18 @@ import {
   type FeatureCollector,
   type ParsedOverlay,
 } from './featureCollector';
+import { splitContent, type FileContent } from './fileContent';
 import {
-  decodeDocument,
   detectDocumentFormat,
   OVERLAY_EXTENSION_PATTERN,
   selectMapPaths,
-  type FileContent,
 } from './mapFormats';
 import { assertOverlayLimit } from './overlayLimits';
 import { readGeoJson } from './readGeoJson';
 import { readGpx } from './readGpx';
 import { readKml } from './readKml';
 import { readShapefile, type ShapefileParts } from './readShapefile';
+import { createTextCursor } from './textCursor';
 import { isZip, listPackedEntries, unpackEntry } from './zipEntries';
 
 const TEXT_READERS = { json: readGeoJson, kml: readKml, gpx: readGpx };
@@ -41,7 +41,7 @@ async function readDocument(
   content: FileContent,
   range: ProgressRange,
 ): Promise<void> {
-  const format = detectDocumentFormat(content);
+  const format = detectDocumentFormat(content[0] ?? '');
   if (format === 'shapefile') {
     throw new AppError('overlayNeedsZip', 'A .shp file came without its .dbf');
   }
@@ -53,11 +53,12 @@ async function readDocument(
       `format must be a map format, received ${format}`,
     );
   }
-  const text =
-    typeof content === 'string'
-      ? content
-      : await runSteps(decodeDocument(content));
-  await runSteps(TEXT_READERS[format](text, collector), range);
+  const cursor = createTextCursor(content);
+  await runSteps(TEXT_READERS[format](cursor, collector), range);
+}
+
+function isArchive(content: FileContent): content is Uint8Array[] {
+  return typeof content[0] === 'object' && isZip(content[0]);
 }
 
 async function readArchive(context: ParseContext, bytes: Uint8Array) {
@@ -77,18 +78,24 @@ async function readArchive(context: ParseContext, bytes: Uint8Array) {
     return entry && runSteps(unpackEntry(entry), range);
   }
 
+  // A function of its own, so that no variable of the loop holds the whole entry.
+  async function unpackChunks(path: string, range: ProgressRange) {
+    return splitContent((await unpackPath(path, range)) ?? new Uint8Array());
+  }
+
   for (const [index, path] of paths.entries()) {
     const scaleFraction = (fraction: number) =>
       (READING_SHARE * (index + fraction)) / paths.length;
-    const content =
-      (await unpackPath(path, [scaleFraction(0), scaleFraction(0.5)])) ??
-      new Uint8Array();
-    if (detectDocumentFormat(content) !== 'shapefile') {
+    const content = await unpackChunks(path, [
+      scaleFraction(0),
+      scaleFraction(0.5),
+    ]);
+    if (detectDocumentFormat(content[0] ?? '') !== 'shapefile') {
       const range = [scaleFraction(0.5), scaleFraction(1)] as const;
       await readDocument(context, path, content, range);
       continue;
     }
-    const parts: ShapefileParts = { shp: content };
+    const parts: ShapefileParts = { shp: joinChunks(content.splice(0)) };
     for (const extension of SIDECAR_EXTENSIONS) {
       parts[extension] = await unpackPath(path.replace(/\w+$/, extension));
     }
@@ -103,28 +110,21 @@ async function readArchive(context: ParseContext, bytes: Uint8Array) {
  * Reads KML, KMZ, GPX, GeoJSON or a zipped shapefile. properties.name of each feature is its
  * default label. A valid file without geometry gives no features.
  */
-export async function parseMapOverlay(
+export async function readMapOverlay(
   fileName: string,
   content: FileContent,
-  controls: TaskControls = {},
-): Promise<ParseResult<ParsedOverlay> & { errorValues?: ErrorValues }> {
+  controls: TaskControls,
+): Promise<ParsedOverlay> {
   const collector = createFeatureCollector();
   const context = { collector, runSteps: createStepRunner(controls) };
   try {
-    assertOverlayLimit('sizeBytes', content.length);
-    await (typeof content !== 'string' && isZip(content)
-      ? readArchive(context, content)
+    await (isArchive(content)
+      ? readArchive(context, joinChunks(content.splice(0)))
       : readDocument(context, fileName, content, [0, READING_SHARE]));
-    const value = await context.runSteps(collector.buildOverlay());
+    const overlay = await context.runSteps(collector.buildOverlay());
     controls.onProgress?.(1);
-    return { ok: true, value };
+    return overlay;
   } catch (error) {
-    const { code, values } = toAppError(error, 'overlayDamaged');
-    const hasValues = Object.keys(values).length > 0;
-    return {
-      ok: false,
-      errorCode: code,
-      ...(hasValues && { errorValues: values }),
-    };
+    throw toAppError(error, 'overlayDamaged');
   }
 }

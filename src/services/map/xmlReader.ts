@@ -1,6 +1,6 @@
 import { parse, toContentString, type TNode } from 'txml/txml';
 import { cacheResults } from '../../domain/collections';
-import { AppError } from '../../domain/errors';
+import { assertWellFormed, type TextCursor } from './textCursor';
 
 /**
  * A tag, or the start of a comment or CDATA section. It does not match their ends, because Hermes
@@ -8,8 +8,11 @@ import { AppError } from '../../domain/errors';
  */
 const TAG_PATTERN =
   /<(?:(\/?)(?:[\w.-]+:)?([^\s<>/!?]+)((?:"[^"<]*"|'[^'<]*'|[^"'<>])*>)?|!--|!\[CDATA\[)/g;
+const CDATA_START = '<![CDATA[';
 /** txml never returns from one of these elements when its end tag is missing. */
 const END_TAG_GUARD = '</script></style>';
+/** A piece of a long text ends within this many characters of the loaded text's end. */
+const BOUNDARY_SEARCH_LENGTH = 1024;
 
 export type XmlReader = ReturnType<typeof createXmlReader>;
 
@@ -26,76 +29,108 @@ export function getChildText(element: TNode, name: string): string {
   return toContentString(listChildren(element, name));
 }
 
+function parseAttributes(attributeText: string, decodeEntities = true) {
+  const [element] = parse(`<a${attributeText}`, { decodeEntities });
+  return (element as TNode).attributes;
+}
+
 /**
- * Returns a cursor at the root element of text. The caller enters large elements and hands small
- * ones to txml, so no tree of the document is built and the caller can pause anywhere.
+ * Returns a reader at the root element. The caller enters large elements and hands small ones to
+ * txml, so no tree of the document is built and the caller can pause anywhere.
  */
-export function createXmlReader(text: string) {
-  const source = text + END_TAG_GUARD;
+export function createXmlReader(cursor: TextCursor) {
   const tagPattern = new RegExp(TAG_PATTERN);
   // Each placemark repeats the same few start tags.
-  const parseNameAttribute = cacheResults((attributeText: string) => {
-    const [element] = parse(`<a${attributeText}`, { decodeEntities: true });
-    return (element as TNode).attributes.name ?? '';
-  });
-  let offset = 0;
-
-  function assertWellFormed(condition: unknown): asserts condition {
-    if (!condition) {
-      throw new AppError('overlayDamaged', `Malformed XML at offset ${offset}`);
-    }
-  }
+  const parseRepeatedAttributes = cacheResults(parseAttributes);
 
   function readTag() {
-    let match: RegExpExecArray | null;
-    tagPattern.lastIndex = offset;
-    while ((match = tagPattern.exec(source)) && !match[2]) {
-      const endText = match[0] === '<!--' ? '-->' : ']]>';
-      tagPattern.lastIndex = source.indexOf(endText, tagPattern.lastIndex);
-      assertWellFormed(tagPattern.lastIndex >= 0);
+    for (;;) {
+      const { text } = cursor;
+      tagPattern.lastIndex = cursor.offset;
+      const match = tagPattern.exec(text);
+      if (match?.[3]) {
+        cursor.offset = tagPattern.lastIndex;
+        return {
+          name: match[2]!,
+          text: match[0],
+          isEnd: match[1] === '/',
+          isEmpty: match[3].endsWith('/>'),
+          attributeText: match[3],
+          isRead: false,
+        };
+      }
+      if (!match) {
+        cursor.offset = Math.max(
+          cursor.offset,
+          text.length - CDATA_START.length,
+        );
+      } else if (match[2]) {
+        // Only the last tag of the loaded text can be incomplete.
+        assertWellFormed(!text.includes('<', tagPattern.lastIndex));
+      } else {
+        const endText = match[0] === CDATA_START ? ']]>' : '-->';
+        const end = text.indexOf(endText, tagPattern.lastIndex);
+        if (end >= 0) {
+          cursor.offset = end;
+          continue;
+        }
+      }
+      assertWellFormed(cursor.loadText());
     }
-    assertWellFormed(match?.[2] && match[3]);
-    offset = tagPattern.lastIndex;
-    return {
-      name: match[2],
-      start: match.index,
-      isEnd: match[1] === '/',
-      isEmpty: match[3].endsWith('/>'),
-      attributeText: match[3],
-      isRead: false,
-    };
   }
 
   let tag = readTag();
 
+  function skipElement(parent: typeof tag): void {
+    parent.isRead = true;
+    while (!parent.isEmpty) {
+      const child = readTag();
+      if (child.isEnd) {
+        return assertWellFormed(child.name === parent.name);
+      }
+      skipElement(child);
+    }
+  }
+
   function parseElement(decodeEntities = true): TNode {
-    const element = parse(source, {
-      pos: tag.start,
+    const content = cursor.captureText(() => skipElement(tag));
+    return parse(tag.text + content + END_TAG_GUARD, {
       parseNode: true,
-      setPos: true,
       selfClosingTags: [],
       decodeEntities,
-    }) as unknown as TNode & { pos: number };
-    assertWellFormed(element.pos > tag.start);
-    tag.isRead = true;
-    offset = element.pos;
-    return element;
+    }) as unknown as TNode;
   }
 
   function readText(): string {
-    const end = source.indexOf('<', offset);
-    const content = source.slice(offset, end);
+    const { text, offset } = cursor;
+    const end = text.indexOf('<', offset);
+    const content = text.slice(offset, end);
     // Most elements hold plain text, which needs no parser.
     if (
       tag.isEmpty ||
+      end < 0 ||
       content.includes('&') ||
-      !source.startsWith(`</${tag.name}>`, end)
+      !text.startsWith(`</${tag.name}>`, end)
     ) {
       return toContentString(parseElement());
     }
     tag.isRead = true;
-    offset = source.indexOf('>', end);
+    cursor.offset = text.indexOf('>', end);
     return content.trim();
+  }
+
+  /** Like readText, but cuts a long text after the first character of a match of boundaryPattern. */
+  function* readTextPieces(boundaryPattern: RegExp): Generator<string> {
+    while (!tag.isEmpty && !cursor.text.includes('<', cursor.offset)) {
+      const { text, offset } = cursor;
+      const start = Math.max(offset, text.length - BOUNDARY_SEARCH_LENGTH);
+      const index = text.slice(start).search(boundaryPattern);
+      if (index >= 0 && !text.includes('&', offset)) {
+        yield text.slice(offset, (cursor.offset = start + index + 1));
+      }
+      assertWellFormed(cursor.loadText());
+    }
+    yield readText();
   }
 
   /** Yields the unprefixed name of each child, with the cursor on it. Unread ones are skipped. */
@@ -108,8 +143,8 @@ export function createXmlReader(text: string) {
         return assertWellFormed(child.name === parent.name);
       }
       yield child.name;
-      if (!child.isRead && !child.isEmpty) {
-        parseElement(false);
+      if (!child.isRead) {
+        skipElement(child);
       }
     }
   }
@@ -119,7 +154,11 @@ export function createXmlReader(text: string) {
     enterElement,
     parseElement,
     readText,
-    getNameAttribute: () => parseNameAttribute(tag.attributeText),
-    getFraction: (unreadLength = 0) => (offset - unreadLength) / source.length,
+    readTextPieces,
+    /** Leaves entities as they are. */
+    readAttributes: () => parseAttributes(tag.attributeText, false),
+    getNameAttribute: () =>
+      parseRepeatedAttributes(tag.attributeText).name ?? '',
+    getFraction: cursor.getFraction,
   };
 }

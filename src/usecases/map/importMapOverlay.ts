@@ -1,7 +1,5 @@
-import { fromBase64 } from '@exodus/bytes/base64.js';
 import type { TFunction } from 'i18next';
 import { v4 as createUuid } from 'uuid';
-import type { FileSystem } from '../../adapters/files';
 import { upsertRows } from '../../database/tables';
 import { AppError } from '../../domain/errors';
 import type { MapOverlay } from '../../domain/map/mapOverlay';
@@ -9,17 +7,11 @@ import type { TaskControls } from '../../domain/tasks/task';
 import { toDateTime } from '../../domain/time/dateTime';
 import { listMapOverlays } from '../../repositories/map/mapOverlayRepository';
 import type { AppServices } from '../../services/appServices';
-import {
-  getDocumentEncoding,
-  MAP_HEADER_BYTES,
-  OVERLAY_EXTENSION_PATTERN,
-  type FileContent,
-} from '../../services/map/mapFormats';
+import { readFileContent } from '../../services/map/fileContent';
+import { OVERLAY_EXTENSION_PATTERN } from '../../services/map/mapFormats';
 import { assertOverlayLimit } from '../../services/map/overlayLimits';
 import { writeOverlayGeometry } from '../../services/map/overlayStore';
-import { parseMapOverlay } from '../../services/map/parseMapOverlay';
-import { isZip } from '../../services/map/zipEntries';
-import { readFileBytes } from '../../services/storage/readFileBytes';
+import { readMapOverlay } from '../../services/map/readMapOverlay';
 import { yieldToUi } from '../../services/tasks/cancellation';
 import { createStepRunner } from '../../services/tasks/createStepRunner';
 import { runWithPickedFile } from '../../services/tasks/runWithPickedFile';
@@ -29,20 +21,6 @@ export interface ImportedOverlay extends MapOverlay {
   isDuplicate: boolean;
   hasNames: boolean;
   hiddenCount: number;
-}
-
-/** Returns a UTF-8 document as text, which the file system decodes off the JavaScript thread. */
-async function readMapFile(
-  files: FileSystem,
-  path: string,
-  controls: TaskControls,
-): Promise<FileContent> {
-  const sizeBytes = (await files.getFileSize(path)) ?? 0;
-  assertOverlayLimit('sizeBytes', sizeBytes);
-  const header = fromBase64(await files.readBase64(path, MAP_HEADER_BYTES));
-  return !isZip(header) && getDocumentEncoding(header) === 'utf-8'
-    ? files.readText(path)
-    : readFileBytes(files, path, createStepRunner(controls));
 }
 
 /** Returns what the user must be told about an import, or the empty string. */
@@ -67,24 +45,25 @@ export async function importMapOverlayFile(
   { fileName, path }: { fileName: string; path: string },
   controls: TaskControls,
 ): Promise<ImportedOverlay> {
-  const { adapters, database, fileStore } = services;
+  const {
+    adapters: { files },
+    database,
+    fileStore,
+  } = services;
   controls.onProgress?.(0);
-  const result = await parseMapOverlay(
+  assertOverlayLimit('sizeBytes', (await files.getFileSize(path)) ?? 0);
+  const parsed = await readMapOverlay(
     fileName,
-    await readMapFile(adapters.files, path, controls),
+    await readFileContent(files, path, createStepRunner(controls)),
     controls,
   );
-  if (!result.ok) {
-    const { errorCode, errorValues } = result;
-    throw new AppError(errorCode, 'The map file was rejected', errorValues);
-  }
-  const { features, hiddenCount = 0 } = result.value;
+  const { features, hiddenCount } = parsed;
   if (features.length === 0) {
     throw new AppError('overlayEmpty', 'The map file has no geometry');
   }
   const { signal } = controls;
   await yieldToUi(signal);
-  const stored = await writeOverlayGeometry(services, result.value, signal);
+  const stored = await writeOverlayGeometry(services, parsed, signal);
   const duplicate = (await listMapOverlays(database)).find(
     ({ geometry }) => geometry.sha256 === stored.geometry.sha256,
   );

@@ -1,0 +1,35 @@
+import { fromBase64 } from '@exodus/bytes/base64.js';
+import type { FileSystem } from '../../adapters/files';
+import { CHUNK_BYTES, readFileChunks } from '../storage/readFileBytes';
+import type { StepRunner } from '../tasks/createStepRunner';
+import { getDocumentEncoding, MAP_HEADER_BYTES } from './mapFormats';
+import { isZip } from './zipEntries';
+
+/** Reading text takes several times its size: one Gujarati letter makes all of it UTF-16. */
+const MAX_WHOLE_TEXT_BYTES = 12 * 1024 * 1024;
+
+/** The chunks of a file, as bytes or as text. A reader removes each one that it takes, to free it. */
+export type FileContent = Uint8Array[] | string[];
+
+export function splitContent<Whole extends Uint8Array | string>(whole: Whole) {
+  return Array.from(
+    { length: Math.ceil(whole.length / CHUNK_BYTES) },
+    (_, index) =>
+      whole.slice(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES) as Whole,
+  );
+}
+
+/** Returns a UTF-8 document of the usual size as text, which the file system decodes off the JavaScript thread. */
+export async function readFileContent(
+  files: FileSystem,
+  path: string,
+  runSteps: StepRunner,
+): Promise<FileContent> {
+  const sizeBytes = (await files.getFileSize(path)) ?? 0;
+  const header = fromBase64(await files.readBase64(path, MAP_HEADER_BYTES));
+  return sizeBytes <= MAX_WHOLE_TEXT_BYTES &&
+    !isZip(header) &&
+    getDocumentEncoding(header) === 'utf-8'
+    ? splitContent(await files.readText(path))
+    : readFileChunks(files, path, runSteps);
+}
