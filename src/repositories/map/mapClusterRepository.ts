@@ -80,12 +80,27 @@ const TYPE_CONDITION = 'type IN (SELECT value FROM json_each(?5))';
 const SELECT_CLUSTERS = `SELECT *,
   (SELECT id FROM records WHERE total_count = 1 AND row_id = row_id_sum) AS record_id FROM clusters`;
 
+/** Reads at most two index entries for each record type. */
+async function hasRecordOutsidePeriod(
+  sql: SqlExecutor,
+  { recordTypes, dateRange }: MapFilter,
+): Promise<boolean> {
+  const query = `SELECT 1 FROM records INDEXED BY records_by_time
+    WHERE type IN (SELECT value FROM json_each(?1)) AND local_date`;
+  const rows = await sql.execute(
+    `${query} < ?2 UNION ALL ${query} > ?3 LIMIT 1`,
+    [JSON.stringify(recordTypes), ...listDateLimits(dateRange)],
+  );
+  return rows.length > 0;
+}
+
 async function loadCells(
   sql: SqlExecutor,
   bounds: Bounds,
   level: number,
-  { recordTypes, dateRange }: MapFilter,
+  filter: MapFilter,
 ): Promise<CellGroup[]> {
+  const { recordTypes, dateRange } = filter;
   const { minX, maxX, minY, maxY } = getCellRange(bounds, level);
   const sharedParameters = [
     minX,
@@ -99,9 +114,10 @@ async function loadCells(
     getCellSizeDeg(level),
     ...listDateLimits(dateRange),
   ];
-  // The stored cells hold no dates.
+  // The stored cells hold no dates, so they serve only a period that hides no record.
   const storedLevel =
-    !dateRange && STORED_CELL_LEVELS.find(candidate => candidate >= level);
+    !(dateRange && (await hasRecordOutsidePeriod(sql, filter))) &&
+    STORED_CELL_LEVELS.find(candidate => candidate >= level);
   // Queued together, so that no other query of the map runs between them.
   const [rows, releaseRows] = await Promise.all([
     sql.execute<ClusterRow>(

@@ -57,7 +57,13 @@ it('gives a release its own pin, dated by the release', async () => {
   expect(await loadPins(13)).toMatchObject([rescuePin]);
 });
 
-it.each([undefined, { startDate: '2025-12-01', endDate: '2026-02-15' }])(
+it.each([
+  undefined,
+  { startDate: '2025-12-01', endDate: '2026-02-15' },
+  { startDate: '0001-01-01', endDate: '2026-02-15' },
+  { startDate: '2025-12-01', endDate: '9999-12-31' },
+  { startDate: '0001-01-01', endDate: '9999-12-31' },
+])(
   'lists what each marker counts, and omits no point of the period %j',
   async dateRange => {
     const records = generateRecords(600, 2, new Date(TEST_DATE_TIME)).map(
