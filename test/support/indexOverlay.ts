@@ -1,7 +1,4 @@
-import {
-  appendShape,
-  createOverlayIndex,
-} from '../../src/domain/map/overlayIndex';
+import { createIndexBuilder } from '../../src/domain/map/overlayIndex';
 import { parseMapOverlay } from '../../src/services/map/parseMapOverlay';
 import { createStepRunner } from '../../src/services/tasks/createStepRunner';
 
@@ -10,9 +7,9 @@ export async function indexOverlay(content, columns = undefined) {
   const text = Array.isArray(content) ? JSON.stringify(content) : content;
   const { value } = await parseMapOverlay('overlay', Buffer.from(text));
   const runSteps = createStepRunner();
-  const shapes = [];
+  const { addFeature, index } = createIndexBuilder();
   for (const feature of value.features) {
-    await runSteps(appendShape(shapes, feature));
+    await runSteps(addFeature(feature));
   }
-  return { columns, index: createOverlayIndex(shapes) };
+  return { columns, index };
 }

@@ -10,7 +10,7 @@ import {
   type OverlayGeometry,
 } from './mapOverlay';
 import { getColumnValue, summarizeColumns } from './overlayColumns';
-import { createPath, type OverlayPath } from './overlayPaths';
+import { createPathFactory, type OverlayPath } from './overlayPaths';
 
 export interface OverlayShape {
   type: OverlayGeometry['type'];
@@ -24,35 +24,42 @@ export interface OverlayShape {
 }
 
 /** Has only functions, so the query cache never compares or copies the shapes. */
-export type OverlayIndex = ReturnType<typeof createOverlayIndex>;
+export type OverlayIndex = ReturnType<typeof createShapeQueries>;
 
 export interface IndexedOverlay extends MapOverlay {
   index: OverlayIndex;
 }
 
-/** Adds the next feature of a collection to shapes. */
-export function* appendShape(
-  shapes: OverlayShape[],
-  { geometry, properties }: OverlayFeature,
-): Steps {
-  const lines = listLines(geometry);
-  const paths: OverlayPath[] = [];
-  for (const line of geometry.type === 'Point' ? [] : lines) {
-    paths.push(yield* createPath(line));
+/** Takes the features of a collection one at a time, so that they are never all in memory. */
+export function createIndexBuilder() {
+  const shapes: OverlayShape[] = [];
+  const createPath = createPathFactory();
+
+  function* addFeature({ geometry, properties }: OverlayFeature): Steps {
+    const lines = listLines(geometry);
+    const paths: OverlayPath[] = [];
+    for (const line of geometry.type === 'Point' ? [] : lines) {
+      paths.push(yield* createPath(line));
+    }
+    shapes.push({
+      type: geometry.type,
+      properties:
+        shapes[shapes.length - (properties.partIndex ?? 0)]?.properties ??
+        properties,
+      // A shape of one section shares its bounds.
+      bounds: paths[0]
+        ? paths[0]
+            .map(({ bounds }) => bounds)
+            .reduce((first, second) => mergeBounds([first, second]))
+        : calculateLineBounds(lines),
+      paths: paths.slice(),
+    });
   }
-  shapes.push({
-    type: geometry.type,
-    properties:
-      shapes[shapes.length - (properties.partIndex ?? 0)]?.properties ??
-      properties,
-    bounds: paths[0]
-      ? mergeBounds(paths[0].map(({ bounds }) => bounds))
-      : calculateLineBounds(lines),
-    paths,
-  });
+
+  return { addFeature, index: createShapeQueries(shapes) };
 }
 
-export function createOverlayIndex(shapes: readonly OverlayShape[]) {
+function createShapeQueries(shapes: readonly OverlayShape[]) {
   return {
     listShapes: (bounds: Bounds) =>
       shapes.filter(shape => hasIntersection(shape.bounds, bounds)),

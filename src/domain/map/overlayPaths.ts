@@ -11,6 +11,8 @@ export const FULL_DETAIL_ZOOM = 24;
 /** Two splits leave a ring four corners at any zoom. */
 const ALWAYS_KEPT_DEPTH = 2;
 const STRIDE = 4;
+/** Room for eight full sections. Sections share blocks, because a typed array outweighs a short ring. */
+const BLOCK_LENGTH = 8 * (SECTION_SEGMENT_COUNT + 2) * STRIDE;
 
 /** Consecutive vertices of a line. It starts with the last vertex of the previous section. */
 interface PathSection {
@@ -20,11 +22,19 @@ interface PathSection {
    * that a lower zoom may need.
    */
   values: Float64Array;
-  /** The number of inner vertices, at most 255, that each zoom adds. */
-  countsByZoom: Uint8Array;
+  /** The offsets in values of the first and the last vertex. */
+  start: number;
+  end: number;
+  /** At getCountOffset, the number of inner vertices, at most 255, that a zoom adds. */
+  counts: Uint8Array;
 }
 
 export type OverlayPath = PathSection[];
+
+/** The counts are the bytes of the STRIDE values that follow the last vertex. */
+function getCountOffset({ end }: PathSection, zoom: number): number {
+  return (end + STRIDE) * Float64Array.BYTES_PER_ELEMENT + zoom;
+}
 
 /** Returns the zoom at which spanDeg of longitude is sizePx wide. */
 export function calculateFitZoom(spanDeg: number, sizePx: number): number {
@@ -81,7 +91,7 @@ function assignMinZooms(
   minZoom = depth < ALWAYS_KEPT_DEPTH ? 0 : minZoom;
   values[farthest + 2] = minZoom;
   values[farthest + 3] = end;
-  section.countsByZoom[minZoom]!++;
+  section.counts[getCountOffset(section, minZoom)]!++;
   if (farthest - start > STRIDE) {
     assignMinZooms(section, aspectRatio, start, farthest, depth + 1);
   }
@@ -90,32 +100,59 @@ function assignMinZooms(
   }
 }
 
-export function* createPath(line: OverlayPosition[]): Steps<OverlayPath> {
-  const path: OverlayPath = [];
-  for (let start = 0; start < line.length - 1; start += SECTION_SEGMENT_COUNT) {
-    const positions = line.slice(start, start + SECTION_SEGMENT_COUNT + 1);
-    const values = new Float64Array(positions.length * STRIDE);
+/** Returns a function that creates the paths of one overlay. */
+export function createPathFactory() {
+  let values = new Float64Array();
+  let counts = new Uint8Array();
+  let freeOffset = 0;
+
+  function createSection(positions: OverlayPosition[]): PathSection {
+    const length = (positions.length + 1) * STRIDE;
+    if (freeOffset + length > values.length) {
+      values = new Float64Array(BLOCK_LENGTH);
+      counts = new Uint8Array(values.buffer);
+      freeOffset = 0;
+    }
+    const start = freeOffset;
+    const end = start + (positions.length - 1) * STRIDE;
+    freeOffset += length;
     for (let index = 0; index < positions.length; index++) {
-      const offset = index * STRIDE;
+      const offset = start + index * STRIDE;
       values[offset] = positions[index]![0];
       values[offset + 1] = positions[index]![1];
       values[offset + 2] = FULL_DETAIL_ZOOM;
       values[offset + 3] = offset + STRIDE;
     }
-    values[2] = 0;
-    values[values.length - STRIDE + 2] = 0;
-    const aspectRatio = 1 / Math.cos((values[1]! * Math.PI) / 180);
-    const section = {
+    values[start + 2] = 0;
+    values[end + 2] = 0;
+    return {
       bounds: calculateLineBounds([positions]),
       values,
-      countsByZoom: new Uint8Array(FULL_DETAIL_ZOOM + 1),
+      start,
+      end,
+      counts,
     };
-    const depth = start === 0 ? 0 : ALWAYS_KEPT_DEPTH;
-    assignMinZooms(section, aspectRatio, 0, values.length - STRIDE, depth);
-    path.push(section);
-    yield;
   }
-  return path;
+
+  return function* createPath(line: OverlayPosition[]): Steps<OverlayPath> {
+    const path: OverlayPath = [];
+    for (
+      let index = 0;
+      index < line.length - 1;
+      index += SECTION_SEGMENT_COUNT
+    ) {
+      const section = createSection(
+        line.slice(index, index + SECTION_SEGMENT_COUNT + 1),
+      );
+      const aspectRatio = 1 / Math.cos((line[index]![1] * Math.PI) / 180);
+      const depth = index === 0 ? 0 : ALWAYS_KEPT_DEPTH;
+      assignMinZooms(section, aspectRatio, section.start, section.end, depth);
+      path.push(section);
+      yield;
+    }
+    // A copy has no spare capacity.
+    return path.slice();
+  };
 }
 
 /**
@@ -129,11 +166,11 @@ export function listPathPositions(
 ): OverlayPosition[] {
   const positions: OverlayPosition[] = [];
   for (const section of path) {
-    const { values } = section;
+    const { values, start, end } = section;
     const isNeeded = !bounds || hasIntersection(section.bounds, bounds);
-    const step = isNeeded ? STRIDE : values.length - STRIDE;
-    let offset = positions.length === 0 ? 0 : step;
-    while (offset < values.length) {
+    const step = isNeeded ? STRIDE : end - start;
+    let offset = positions.length === 0 ? start : start + step;
+    while (offset <= end) {
       if (values[offset + 2]! <= zoom) {
         positions.push([values[offset]!, values[offset + 1]!]);
         offset += step;
@@ -157,8 +194,8 @@ export function selectDetailZoom(
     .filter(section => hasIntersection(section.bounds, bounds));
   let vertexCount = 0;
   for (let zoom = 1; zoom <= maxZoom; zoom++) {
-    for (const { countsByZoom } of sections) {
-      vertexCount += countsByZoom[zoom]!;
+    for (const section of sections) {
+      vertexCount += section.counts[getCountOffset(section, zoom)]!;
     }
     if (vertexCount > vertexLimit) {
       return zoom - 1;

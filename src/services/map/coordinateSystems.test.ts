@@ -41,10 +41,11 @@ const parsePoint = (code, coordinates) =>
     strToU8(
       JSON.stringify({
         type: 'FeatureCollection',
-        crs: { properties: { name: `urn:ogc:def:crs:EPSG::${code}` } },
         features: [
           { type: 'Feature', geometry: { type: 'Point', coordinates } },
         ],
+        // GeoServer writes it last.
+        crs: { properties: { name: `urn:ogc:def:crs:EPSG::${code}` } },
       }),
     ),
   );

@@ -6,10 +6,8 @@ import type {
   OverlayFeature,
 } from '../../domain/map/mapOverlay';
 import {
-  appendShape,
-  createOverlayIndex,
+  createIndexBuilder,
   type OverlayIndex,
-  type OverlayShape,
 } from '../../domain/map/overlayIndex';
 import { createAttributePacker } from '../../domain/map/packAttributes';
 import type { Steps } from '../../domain/tasks/task';
@@ -103,9 +101,7 @@ export async function loadOverlayIndex(
   services: AppServices,
   overlay: MapOverlay,
 ): Promise<OverlayIndex> {
-  const shapes: OverlayShape[] = [];
-  await readStoredFeatures(services, overlay, feature =>
-    appendShape(shapes, feature),
-  );
-  return createOverlayIndex(shapes);
+  const { addFeature, index } = createIndexBuilder();
+  await readStoredFeatures(services, overlay, addFeature);
+  return index;
 }
