@@ -1,4 +1,5 @@
 import { useRoute } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { MapGroup } from '../../adapters/map';
 import { useFormatContext } from '../../context/PreferencesContext';
@@ -16,7 +17,6 @@ import { splitSegments } from '../../domain/patrol/track';
 import { usePatrol } from '../../hooks/patrol/usePatrol';
 import { useRoutes } from '../../hooks/patrol/useRoutes';
 import { useIsScreenActive } from '../../hooks/ui/useIsScreenActive';
-import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import type { RouteProps } from '../../navigation/routes';
 import { listTracks } from '../../repositories/patrol/patrolRepository';
 import type { MapColors } from '../../theme/mapColors';
@@ -67,17 +67,18 @@ export function useRouteGroups(
   { recordTypes, dateRange }: MapFilter,
 ): MapGroup[] {
   const { t } = useFormatContext();
-  const { patrolRecorder } = useServices();
+  const { database, patrolRecorder } = useServices();
   const selectedTrack = useRoute<RouteProps<'Map'>['route']>().params?.track;
   const isActive = useIsScreenActive();
   const patrol = usePatrol();
   // A map in a pocket must not redraw the route every ten seconds.
   const visiblePatrol = isActive ? patrol : null;
-  const { data: tracks = NO_TRACKS } = useDatabaseQuery(
-    'tracks',
-    listTracks,
-    dateRange,
-  );
+  const { data: tracks = NO_TRACKS } = useQuery({
+    queryKey: ['tracks', dateRange],
+    queryFn: () => listTracks(database, dateRange),
+    // An empty result then does not render the map again.
+    select: result => (result.length > 0 ? result : undefined),
+  });
   const pastRoutes = useRoutes(
     recordTypes.includes('tourDiary') ? tracks : NO_TRACKS,
     viewport,

@@ -36,26 +36,27 @@ interface ClusterRow {
   mean_lng: number;
   types: string;
   record_id: string | null;
-}
-
-interface ReleaseRow extends ClusterRow {
-  /** Null when the rescues are outside the period. */
+  is_release: number;
+  /** The cell of the rescues of release points. Null when they are outside the period. */
   origin_x: number | null;
   origin_y: number;
   lat: number;
   lng: number;
 }
 
-// In each query ?1 to ?4 are the cell range and ?5 the record types.
-// Here ?6 is the number of stored cells along one side of a requested cell.
-const STORED_CELL_QUERY = `SELECT CAST(x / ?6 AS INTEGER), CAST(y / ?6 AS INTEGER), sum(record_count),
+// In each query ?1 to ?4 are the cell range, ?5 the record types, ?6 the size of a cell in degrees,
+// and ?7 and ?8 the first and last date.
+function buildStoredCellQuery(storedLevel: number, level: number): string {
+  const sideCount = 2 ** (storedLevel - level);
+  return `SELECT x / ${sideCount}, y / ${sideCount}, sum(record_count),
     total(lat_sum) / sum(record_count) / ${UNITS_PER_DEGREE},
     total(lng_sum) / sum(record_count) / ${UNITS_PER_DEGREE},
     group_concat(DISTINCT type), sum(row_id_sum)
   FROM map_cells
-  WHERE level = ?7 AND x >= ?1 * ?6 AND x < (?2 + 1) * ?6 AND y >= ?3 * ?6 AND y < (?4 + 1) * ?6`;
+  WHERE level = ${storedLevel} AND x >= ?1 * ${sideCount} AND x < (?2 + 1) * ${sideCount}
+    AND y >= ?3 * ${sideCount} AND y < (?4 + 1) * ${sideCount}`;
+}
 
-// From here ?6 is the size of a cell in degrees, and ?7 and ?8 are the first and last date.
 function buildRecordQuery(dateRange: DateRange | undefined): string {
   const isShortPeriod =
     dateRange && countDates(dateRange) <= MAX_SHORT_PERIOD_DAYS;
@@ -66,19 +67,16 @@ function buildRecordQuery(dateRange: DateRange | undefined): string {
     AND lat >= ?3 * ?6 - 90 AND lat < (?4 + 1) * ?6 - 90 AND local_date BETWEEN ?7 AND ?8`;
 }
 
-const RELEASE_QUERY = `SELECT CAST((release_lng + 180) / ?6 AS INTEGER) AS cell_x,
-    CAST((release_lat + 90) / ?6 AS INTEGER) AS cell_y,
+const RELEASE_QUERY = `SELECT CAST((release_lng + 180) / ?6 AS INTEGER), CAST((release_lat + 90) / ?6 AS INTEGER),
+    count(*), avg(release_lat), avg(release_lng), type, sum(row_id), true,
     iif(local_date BETWEEN ?7 AND ?8, CAST((lng + 180) / ?6 AS INTEGER), NULL) AS origin_x,
-    CAST((lat + 90) / ?6 AS INTEGER) AS origin_y, lat, lng, type AS types, count(*) AS total_count,
-    avg(release_lat) AS mean_lat, avg(release_lng) AS mean_lng, sum(row_id) AS row_id_sum
+    CAST((lat + 90) / ?6 AS INTEGER) AS origin_y, lat, lng
   FROM records INDEXED BY releases_by_latitude
   WHERE release_lng >= ?1 * ?6 - 180 AND release_lng < (?2 + 1) * ?6 - 180
     AND release_lat >= ?3 * ?6 - 90 AND release_lat < (?4 + 1) * ?6 - 90
     AND ${RELEASE_DATE} BETWEEN ?7 AND ?8`;
 
 const TYPE_CONDITION = 'type IN (SELECT value FROM json_each(?5))';
-const SELECT_CLUSTERS = `SELECT *,
-  (SELECT id FROM records WHERE total_count = 1 AND row_id = row_id_sum) AS record_id FROM clusters`;
 
 /** Reads at most two index entries for each record type. */
 async function hasRecordOutsidePeriod(
@@ -102,61 +100,50 @@ async function loadCells(
 ): Promise<CellGroup[]> {
   const { recordTypes, dateRange } = filter;
   const { minX, maxX, minY, maxY } = getCellRange(bounds, level);
-  const sharedParameters = [
-    minX,
-    maxX,
-    minY,
-    maxY,
-    JSON.stringify(recordTypes),
-  ];
-  const pointParameters = [
-    ...sharedParameters,
-    getCellSizeDeg(level),
-    ...listDateLimits(dateRange),
-  ];
   // The stored cells hold no dates, so they serve only a period that hides no record.
   const storedLevel =
     !(dateRange && (await hasRecordOutsidePeriod(sql, filter))) &&
     STORED_CELL_LEVELS.find(candidate => candidate >= level);
-  // Queued together, so that no other query of the map runs between them.
-  const [rows, releaseRows] = await Promise.all([
-    sql.execute<ClusterRow>(
-      `WITH clusters (cell_x, cell_y, total_count, mean_lat, mean_lng, types, row_id_sum) AS (
-      ${storedLevel ? STORED_CELL_QUERY : buildRecordQuery(dateRange)} AND ${TYPE_CONDITION} GROUP BY 2, 1
-    ) ${SELECT_CLUSTERS}`,
-      storedLevel
-        ? [...sharedParameters, 2 ** (storedLevel - level), storedLevel]
-        : pointParameters,
-    ),
-    sql.execute<ReleaseRow>(
-      `WITH clusters AS (${RELEASE_QUERY} AND ${TYPE_CONDITION} GROUP BY 1, 2, 3, 4) ${SELECT_CLUSTERS}`,
-      pointParameters,
-    ),
-  ]);
-
-  const createCluster = (row: ClusterRow, isRelease: boolean) => ({
-    coordinates: { lat: row.mean_lat, lng: row.mean_lng },
-    recordCount: row.total_count,
-    recordTypes: RECORD_TYPES.filter(type =>
-      row.types.split(',').includes(type),
-    ),
-    dateRange,
-    recordId: row.record_id,
-    isRelease,
-    cells: [getCellBounds(row.cell_x, row.cell_y, level)],
-  });
-  return [
-    ...rows.map(row => ({ cluster: createCluster(row, false) })),
-    ...releaseRows.map(row => ({
-      cluster: createCluster(row, true),
-      ...(row.origin_x !== null && {
-        origin: {
-          cell: getCellBounds(row.origin_x, row.origin_y, level),
-          coordinates: { lat: row.lat, lng: row.lng },
-        },
-      }),
-    })),
-  ];
+  // One statement, because the pins would wait for a render between two.
+  const rows = await sql.execute<ClusterRow>(
+    `WITH clusters (cell_x, cell_y, total_count, mean_lat, mean_lng, types, row_id_sum,
+      is_release, origin_x, origin_y, lat, lng) AS (
+      SELECT *, false, NULL, NULL, NULL, NULL FROM (
+        ${storedLevel ? buildStoredCellQuery(storedLevel, level) : buildRecordQuery(dateRange)}
+        AND ${TYPE_CONDITION} GROUP BY 2, 1
+      ) UNION ALL ${RELEASE_QUERY} AND ${TYPE_CONDITION} GROUP BY 1, 2, origin_x, origin_y
+    )
+    SELECT *, (SELECT id FROM records WHERE total_count = 1 AND row_id = row_id_sum) AS record_id
+    FROM clusters`,
+    [
+      minX,
+      maxX,
+      minY,
+      maxY,
+      JSON.stringify(recordTypes),
+      getCellSizeDeg(level),
+      ...listDateLimits(dateRange),
+    ],
+  );
+  return rows.map(row => ({
+    cluster: {
+      coordinates: { lat: row.mean_lat, lng: row.mean_lng },
+      recordCount: row.total_count,
+      recordTypes: RECORD_TYPES.filter(type =>
+        row.types.split(',').includes(type),
+      ),
+      dateRange,
+      recordId: row.record_id,
+      isRelease: Boolean(row.is_release),
+      cells: [getCellBounds(row.cell_x, row.cell_y, level)],
+    },
+    ...(row.origin_x !== null && {
+      origin: {
+        cell: getCellBounds(row.origin_x, row.origin_y, level),
+        coordinates: { lat: row.lat, lng: row.lng },
+      },
+    }),
+  }));
 }
 
 /** Returns at most MAX_CLUSTER_COUNT clusters that hold every point of filter in viewport. */
