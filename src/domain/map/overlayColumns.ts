@@ -35,25 +35,45 @@ const PERSON_VALUE_PATTERN =
 
 export interface OverlayColumn {
   key: string;
-  filledCount: number;
+  /** At most SAMPLE_COUNT, unless the key suggests a label. */
   distinctCount: number;
   /** The first distinct values. */
   samples: string[];
+}
+
+function describeKey(key: string) {
+  const letters = key.toLowerCase().replace(/[^\p{L}\p{M}]/gu, '');
+  return {
+    letters,
+    rank: PLACE_KEY_PATTERNS.findIndex(pattern => pattern.test(letters)),
+    isOtherName: OTHER_NAME_KEY_PATTERN.test(letters),
+  };
+}
+
+/** The distinct values of all columns would not fit the heap. */
+function createColumn(key: string) {
+  const { rank, isOtherName } = describeKey(key);
+  return {
+    maxCount: rank >= 0 || isOtherName ? Infinity : SAMPLE_COUNT,
+    values: new Set<string>(),
+  };
 }
 
 /** Lists the columns that have a value, with NAME_COLUMN first. */
 export function* summarizeColumns(
   features: readonly Pick<OverlayFeature, 'properties'>[],
 ): Steps<OverlayColumn[]> {
-  const createColumn = () => ({ filledCount: 0, values: new Set<string>() });
-  const columns = new Map([[NAME_COLUMN, createColumn()]]);
+  const columns = new Map([[NAME_COLUMN, createColumn(NAME_COLUMN)]]);
 
   function addValue(key: string, value: string | undefined) {
     if (value) {
-      const column = columns.get(key) ?? createColumn();
-      columns.set(key, column);
-      column.filledCount++;
-      column.values.add(value);
+      let column = columns.get(key);
+      if (!column) {
+        columns.set(key, (column = createColumn(key)));
+      }
+      if (column.values.size < column.maxCount) {
+        column.values.add(value);
+      }
     }
   }
 
@@ -67,24 +87,23 @@ export function* summarizeColumns(
       yield;
     }
   }
-  return Array.from(columns, ([key, { filledCount, values }]) => ({
+  return Array.from(columns, ([key, { values }]) => ({
     key,
-    filledCount,
     distinctCount: values.size,
     samples: Array.from(values).slice(0, SAMPLE_COUNT),
-  })).filter(({ filledCount }) => filledCount > 0);
+  })).filter(({ distinctCount }) => distinctCount > 0);
 }
 
 function describeCandidate(column: OverlayColumn) {
-  const letters = column.key.toLowerCase().replace(/[^\p{L}\p{M}]/gu, '');
+  const { letters, rank, isOtherName } = describeKey(column.key);
   const hasMostly = (pattern: RegExp) =>
     column.samples.filter(sample => pattern.test(sample)).length * 2 >
     column.samples.length;
   return {
     ...column,
-    rank: PLACE_KEY_PATTERNS.findIndex(pattern => pattern.test(letters)),
+    rank,
     isNumeric: /(no|num|number)$/.test(letters) || hasMostly(/^[\d.]+$/),
-    isOtherName: OTHER_NAME_KEY_PATTERN.test(letters),
+    isOtherName,
     isPersonal:
       PERSON_KEY_PATTERN.test(letters) || hasMostly(PERSON_VALUE_PATTERN),
   };

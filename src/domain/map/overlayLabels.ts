@@ -99,7 +99,7 @@ function listCandidates(overlays: readonly IndexedOverlay[], view: Viewport) {
       const { lat, lng } = getShapeCenter(shape);
       return {
         shape,
-        name: getShapeLabel(overlay, shape),
+        overlay,
         distanceDeg: Math.hypot(lat - view.center.lat, lng - view.center.lng),
       };
     });
@@ -124,7 +124,7 @@ export function selectVisibleLabels(
   const dotBoxes: (Point & Size)[] = [];
   const nameBoxes: (Point & Size)[] = [];
   let searchCount = 0;
-  for (const { shape, name } of candidates) {
+  for (const { shape, overlay } of candidates) {
     if (labels.length >= maxCount) {
       break;
     }
@@ -136,6 +136,7 @@ export function selectVisibleLabels(
     if (!coordinates || !isInBounds(coordinates, bounds)) {
       continue;
     }
+    const name = getShapeLabel(overlay, shape);
     const dotBox = { ...toPoint(coordinates), ...DOT_SIZE };
     const height = splitLabel(name).length * LINE_HEIGHT_PX;
     const nameBox = {
