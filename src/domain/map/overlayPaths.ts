@@ -116,11 +116,13 @@ export function createPathFactory() {
     const start = freeOffset;
     const end = start + (positions.length - 1) * STRIDE;
     freeOffset += length;
+    // Sets the zoom of each vertex; the loop overwrites the rest.
+    values.fill(FULL_DETAIL_ZOOM, start, end);
     for (let index = 0; index < positions.length; index++) {
       const offset = start + index * STRIDE;
-      values[offset] = positions[index]![0];
-      values[offset + 1] = positions[index]![1];
-      values[offset + 2] = FULL_DETAIL_ZOOM;
+      const position = positions[index]!;
+      values[offset] = position[0];
+      values[offset + 1] = position[1];
       values[offset + 3] = offset + STRIDE;
     }
     values[start + 2] = 0;

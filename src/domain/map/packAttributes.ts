@@ -1,6 +1,8 @@
 import { cacheResults } from '../collections';
 import type { OverlayFeature } from './mapOverlay';
 
+/** These take under 10 MB, and cover the usual layer, which then pays nothing for packing. */
+const MAX_UNPACKED_CELL_COUNT = 100_000;
 const NON_ASCII_PATTERN = /[^ -~]/;
 
 type Properties = OverlayFeature['properties'];
@@ -25,14 +27,18 @@ function createAttributeGetter(
 }
 
 /**
- * Returns a function that copies the properties of a feature with its attributes as JSON, since a
- * layer can have millions of cells. Each read of `attributes` parses them.
+ * Returns a function that takes the properties of each feature of a layer, which can have millions
+ * of cells. It returns the later ones with their attributes as JSON, which each read parses.
  */
 export function createAttributePacker() {
   const internText = cacheResults((text: string) => text);
-  return ({ attributes, ...properties }: Properties): Properties => {
-    if (!attributes) {
-      return properties;
+  let cellCount = 0;
+  return (source: Properties): Properties => {
+    const { attributes = {}, ...properties } = source;
+    const keys = Object.keys(attributes);
+    cellCount += keys.length;
+    if (keys.length === 0 || cellCount <= MAX_UNPACKED_CELL_COUNT) {
+      return source;
     }
     // These are kept apart, because one Gujarati letter doubles the size of a string.
     const nonAsciiValues: string[] = [];
@@ -42,7 +48,7 @@ export function createAttributePacker() {
     return Object.defineProperty(properties, 'attributes', {
       enumerable: true,
       get: createAttributeGetter(
-        internText(JSON.stringify(Object.keys(attributes))),
+        internText(JSON.stringify(keys)),
         JSON.stringify(values),
         JSON.stringify(nonAsciiValues),
       ),

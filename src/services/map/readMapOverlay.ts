@@ -27,6 +27,7 @@ import { isZip, listPackedEntries, unpackEntry } from './zipEntries';
 
 const TEXT_READERS = { json: readGeoJson, kml: readKml, gpx: readGpx };
 const SIDECAR_EXTENSIONS = ['dbf', 'prj', 'cpg'] as const;
+const UNPACKING_SHARE = 0.45;
 /** The rest is for the labels. */
 const READING_SHARE = 0.95;
 
@@ -61,10 +62,13 @@ function isArchive(content: FileContent): content is Uint8Array[] {
   return typeof content[0] === 'object' && isZip(content[0]);
 }
 
-async function readArchive(context: ParseContext, bytes: Uint8Array) {
-  const { collector, runSteps } = context;
+/** Returns each map document of an archive with its sidecar files, after which the archive is freed. */
+async function unpackLayers(content: Uint8Array[], runSteps: StepRunner) {
   const entries = new Map(
-    listPackedEntries(bytes).map(entry => [entry.path.toLowerCase(), entry]),
+    listPackedEntries(joinChunks(content.splice(0))).map(entry => [
+      entry.path.toLowerCase(),
+      entry,
+    ]),
   );
   const paths = selectMapPaths([...entries.keys()]);
   if (paths.length === 0) {
@@ -78,29 +82,43 @@ async function readArchive(context: ParseContext, bytes: Uint8Array) {
     return entry && runSteps(unpackEntry(entry), range);
   }
 
-  // A function of its own, so that no variable of the loop holds the whole entry.
-  async function unpackChunks(path: string, range: ProgressRange) {
-    return splitContent((await unpackPath(path, range)) ?? new Uint8Array());
-  }
-
+  const layers = [];
   for (const [index, path] of paths.entries()) {
+    const share = UNPACKING_SHARE / paths.length;
+    const range = [index * share, (index + 1) * share] as const;
+    const chunks = splitContent(
+      (await unpackPath(path, range)) ?? new Uint8Array(),
+    );
+    const isShapefile = detectDocumentFormat(chunks[0] ?? '') === 'shapefile';
+    const sidecars: Omit<ShapefileParts, 'shp'> = {};
+    for (const extension of isShapefile ? SIDECAR_EXTENSIONS : []) {
+      sidecars[extension] = await unpackPath(path.replace(/\w+$/, extension));
+    }
+    layers.push({ path, chunks, isShapefile, sidecars });
+  }
+  return layers;
+}
+
+async function readArchive(context: ParseContext, content: Uint8Array[]) {
+  const { collector, runSteps } = context;
+  const layers = await unpackLayers(content, runSteps);
+  for (const [
+    index,
+    { path, chunks, isShapefile, sidecars },
+  ] of layers.entries()) {
     const scaleFraction = (fraction: number) =>
-      (READING_SHARE * (index + fraction)) / paths.length;
-    const content = await unpackChunks(path, [
-      scaleFraction(0),
-      scaleFraction(0.5),
-    ]);
-    if (detectDocumentFormat(content[0] ?? '') !== 'shapefile') {
-      const range = [scaleFraction(0.5), scaleFraction(1)] as const;
-      await readDocument(context, path, content, range);
+      UNPACKING_SHARE +
+      ((READING_SHARE - UNPACKING_SHARE) * (index + fraction)) / layers.length;
+    if (!isShapefile) {
+      await readDocument(context, path, chunks, [
+        scaleFraction(0),
+        scaleFraction(1),
+      ]);
       continue;
     }
-    const parts: ShapefileParts = { shp: joinChunks(content.splice(0)) };
-    for (const extension of SIDECAR_EXTENSIONS) {
-      parts[extension] = await unpackPath(path.replace(/\w+$/, extension));
-    }
+    const parts = { shp: joinChunks(chunks.splice(0)), ...sidecars };
     await readShapefile(parts, (feature, rowFraction) => {
-      const fraction = scaleFraction((1 + rowFraction) / 2);
+      const fraction = scaleFraction(rowFraction);
       return runSteps(collector.addFeature(feature), [fraction, fraction]);
     });
   }
@@ -119,7 +137,7 @@ export async function readMapOverlay(
   const context = { collector, runSteps: createStepRunner(controls) };
   try {
     await (isArchive(content)
-      ? readArchive(context, joinChunks(content.splice(0)))
+      ? readArchive(context, content)
       : readDocument(context, fileName, content, [0, READING_SHARE]));
     const overlay = await context.runSteps(collector.buildOverlay());
     controls.onProgress?.(1);
