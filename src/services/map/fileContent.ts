@@ -6,7 +6,7 @@ import { getDocumentEncoding, MAP_HEADER_BYTES } from './mapFormats';
 import { isZip } from './zipEntries';
 
 /** Reading text takes several times its size: one Gujarati letter makes all of it UTF-16. */
-const MAX_WHOLE_TEXT_BYTES = 12 * 1024 * 1024;
+const MAX_WHOLE_TEXT_BYTES = 16 * 1024 * 1024;
 
 /** The chunks of a file, as bytes or as text. A reader removes each one that it takes, to free it. */
 export type FileContent = Uint8Array[] | string[];

@@ -15,14 +15,15 @@ const SCANNING_SHARE = 0.2;
 /** A geometry has one of these for each vertex after its first. */
 const ARRAY_SEPARATOR_PATTERN = /\]\s*,\s*\[/g;
 
-/** value is a GeoJSON object, or a function that parses one. Frees each feature once it is read. */
+/** value is parsed JSON, or a function that parses it. Frees each feature once it is read. */
 function* readObject(
   value: unknown,
   collector: FeatureCollector,
   parentReproject?: PositionConverter,
 ): Steps {
+  const json = typeof value === 'function' ? value() : value;
   const object = readGeoJsonObject(
-    typeof value === 'function' ? value() : value,
+    Array.isArray(json) ? { type: 'FeatureCollection', features: json } : json,
   );
   const crs = Object(object.crs).properties ?? { name: object.crs };
   const reproject = object.crs
@@ -68,10 +69,7 @@ export function* readGeoJson(
     },
   });
   while (reader.hasValue()) {
-    const value = yield* scaleProgress(reader.readRoot(), SCANNING_SHARE);
-    const root = Array.isArray(value)
-      ? { type: 'FeatureCollection', features: value }
-      : value;
+    const root = yield* scaleProgress(reader.readRoot(), SCANNING_SHARE);
     yield* readObject(root, collector);
     yield cursor.getFraction();
   }
