@@ -1,9 +1,6 @@
-import { fromBase64 } from '@exodus/bytes/base64.js';
 import type { FileSystem } from '../../adapters/files';
 import { CHUNK_BYTES, readFileChunks } from '../storage/readFileBytes';
 import type { StepRunner } from '../tasks/createStepRunner';
-import { getDocumentEncoding, MAP_HEADER_BYTES } from './mapFormats';
-import { isZip } from './zipEntries';
 
 /** Reading text takes several times its size: one Gujarati letter makes all of it UTF-16. */
 const MAX_WHOLE_TEXT_BYTES = 16 * 1024 * 1024;
@@ -24,12 +21,10 @@ export async function readFileContent(
   files: FileSystem,
   path: string,
   runSteps: StepRunner,
+  isUtf8 = true,
 ): Promise<FileContent> {
   const sizeBytes = (await files.getFileSize(path)) ?? 0;
-  const header = fromBase64(await files.readBase64(path, MAP_HEADER_BYTES));
-  return sizeBytes <= MAX_WHOLE_TEXT_BYTES &&
-    !isZip(header) &&
-    getDocumentEncoding(header) === 'utf-8'
+  return isUtf8 && sizeBytes <= MAX_WHOLE_TEXT_BYTES
     ? splitContent(await files.readText(path))
     : readFileChunks(files, path, runSteps);
 }

@@ -101,7 +101,7 @@ it('shows and repairs the existing overlay when the same shapes are imported aga
 
 it.each([
   ['a long ring', buildBoundaryKml(50_000)],
-  ['several batches of features', buildCompartmentKml(30, 400)],
+  ['many features', buildCompartmentKml(30, 400)],
 ])('stores %s unchanged', async (_, text) => {
   const services = await openTestServices();
   expect(

@@ -1,3 +1,4 @@
+import { fromBase64 } from '@exodus/bytes/base64.js';
 import type { TFunction } from 'i18next';
 import { v4 as createUuid } from 'uuid';
 import { upsertRows } from '../../database/tables';
@@ -8,10 +9,15 @@ import { toDateTime } from '../../domain/time/dateTime';
 import { listMapOverlays } from '../../repositories/map/mapOverlayRepository';
 import type { AppServices } from '../../services/appServices';
 import { readFileContent } from '../../services/map/fileContent';
-import { OVERLAY_EXTENSION_PATTERN } from '../../services/map/mapFormats';
+import {
+  getDocumentEncoding,
+  MAP_HEADER_BYTES,
+  OVERLAY_EXTENSION_PATTERN,
+} from '../../services/map/mapFormats';
 import { assertOverlayLimit } from '../../services/map/overlayLimits';
 import { writeOverlayGeometry } from '../../services/map/overlayStore';
 import { readMapOverlay } from '../../services/map/readMapOverlay';
+import { isZip } from '../../services/map/zipEntries';
 import { yieldToUi } from '../../services/tasks/cancellation';
 import { createStepRunner } from '../../services/tasks/createStepRunner';
 import { runWithPickedFile } from '../../services/tasks/runWithPickedFile';
@@ -52,9 +58,11 @@ export async function importMapOverlayFile(
   } = services;
   controls.onProgress?.(0);
   assertOverlayLimit('sizeBytes', (await files.getFileSize(path)) ?? 0);
+  const header = fromBase64(await files.readBase64(path, MAP_HEADER_BYTES));
+  const isUtf8 = !isZip(header) && getDocumentEncoding(header) === 'utf-8';
   const parsed = await readMapOverlay(
     fileName,
-    await readFileContent(files, path, createStepRunner(controls)),
+    await readFileContent(files, path, createStepRunner(controls), isUtf8),
     controls,
   );
   const { features, hiddenCount } = parsed;
