@@ -25,16 +25,12 @@ interface PathSection {
   /** The offsets in values of the first and the last vertex. */
   start: number;
   end: number;
-  /** At getCountOffset, the number of inner vertices, at most 255, that a zoom adds. */
+  /** At countOffset + zoom, the number of inner vertices, at most 255, that the zoom adds. */
   counts: Uint8Array;
+  countOffset: number;
 }
 
 export type OverlayPath = PathSection[];
-
-/** The counts are the bytes of the STRIDE values that follow the last vertex. */
-function getCountOffset({ end }: PathSection, zoom: number): number {
-  return (end + STRIDE) * Float64Array.BYTES_PER_ELEMENT + zoom;
-}
 
 /** Returns the zoom at which spanDeg of longitude is sizePx wide. */
 export function calculateFitZoom(spanDeg: number, sizePx: number): number {
@@ -91,7 +87,7 @@ function assignMinZooms(
   minZoom = depth < ALWAYS_KEPT_DEPTH ? 0 : minZoom;
   values[farthest + 2] = minZoom;
   values[farthest + 3] = end;
-  section.counts[getCountOffset(section, minZoom)]!++;
+  section.counts[section.countOffset + minZoom]!++;
   if (farthest - start > STRIDE) {
     assignMinZooms(section, aspectRatio, start, farthest, depth + 1);
   }
@@ -133,6 +129,8 @@ export function createPathFactory() {
       start,
       end,
       counts,
+      // The counts are the bytes of the STRIDE values after the last vertex.
+      countOffset: (end + STRIDE) * values.BYTES_PER_ELEMENT,
     };
   }
 
@@ -197,7 +195,7 @@ export function selectDetailZoom(
   let vertexCount = 0;
   for (let zoom = 1; zoom <= maxZoom; zoom++) {
     for (const section of sections) {
-      vertexCount += section.counts[getCountOffset(section, zoom)]!;
+      vertexCount += section.counts[section.countOffset + zoom]!;
     }
     if (vertexCount > vertexLimit) {
       return zoom - 1;
