@@ -15,6 +15,7 @@ export interface FileSystem {
   listDirectory(path: string): Promise<string[]>;
   /** Returns the size in bytes, or null when the file is missing. */
   getFileSize(path: string): Promise<number | null>;
+  /** Invalid UTF-8 gives replacement characters, or on iOS the empty string. */
   readText(path: string): Promise<string>;
   writeText(path: string, text: string): Promise<void>;
   /** Reads the whole file, or at most maxBytes from startOffset, which defaults to 0. */

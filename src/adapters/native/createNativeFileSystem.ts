@@ -86,7 +86,8 @@ export function createNativeFileSystem(): FileSystem {
       (await RNFS.exists(path)) ? BlobUtil.fs.ls(path) : [],
     getFileSize: async path =>
       (await RNFS.exists(path)) ? (await RNFS.stat(path)).size : null,
-    readText: path => BlobUtil.fs.readFile(path, 'utf8'),
+    // iOS resolves no value for invalid UTF-8.
+    readText: async path => (await BlobUtil.fs.readFile(path, 'utf8')) ?? '',
     writeText: (path, text) =>
       createFile(path, () => BlobUtil.fs.writeFile(path, text, 'utf8')),
     readBase64: async (path, maxBytes, startOffset = 0) =>

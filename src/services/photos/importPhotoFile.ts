@@ -1,4 +1,4 @@
-import { toByteArray } from 'base64-js';
+import { fromBase64 } from '@exodus/bytes/base64.js';
 import type { FileSystem } from '../../adapters/files';
 import type { PickedFile } from '../../adapters/platform';
 import { AppError } from '../../domain/errors';
@@ -27,7 +27,7 @@ const MAX_METADATA_READ_BYTES = 12 * BYTES_PER_MEGABYTE;
 /** A JPEG has its metadata at the start. WebP, PNG and HEIC can have it after the pixels. */
 async function readMetadataBytes(files: FileSystem, path: string) {
   const headerBase64 = await files.readBase64(path, JPEG_HEADER_BYTES);
-  return toByteArray(
+  return fromBase64(
     headerBase64.startsWith(JPEG_BASE64_PREFIX)
       ? headerBase64
       : await files.readBase64(path, MAX_METADATA_READ_BYTES),

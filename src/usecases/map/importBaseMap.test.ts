@@ -17,7 +17,10 @@ import {
 } from '../../../test/support/writeTileFile';
 import { getBaseMapCamera } from '../../domain/map/baseMap';
 import { formatTile, getTileFrame, listTiles } from '../../domain/map/tiles';
-import { getBaseMapRoot } from '../../services/map/baseMaps/tileReader';
+import {
+  createTileReader,
+  getBaseMapRoot,
+} from '../../services/map/baseMaps/tileReader';
 import { importBaseMap } from './importBaseMap';
 
 const center = { lat: 21.1243, lng: 70.8242 };
@@ -203,4 +206,16 @@ it('stays out of a backup, and stays on the phone through a restore', async () =
   await restoreTestArchive(services, archivePath);
   await services.sweepStorage();
   expect(await services.baseMapStore.listBaseMaps()).toEqual([baseMap]);
+});
+
+it('draws a base map after its file has failed to open once', async () => {
+  const { services, baseMap } = await openWithTiles([centerTile]);
+  const openTileDatabase = jest
+    .fn(services.adapters.openTileDatabase)
+    .mockRejectedValueOnce(new Error('EMFILE'));
+  const reader = createTileReader({ ...services.adapters, openTileDatabase });
+  const viewport = { ...size, center, zoom: 14 };
+  await reader.loadTileImages(baseMap, viewport);
+  expect(await reader.loadTileImages(baseMap, viewport)).toHaveLength(1);
+  await reader.closeBaseMap(baseMap.id);
 });

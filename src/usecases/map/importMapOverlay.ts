@@ -10,6 +10,7 @@ import { listMapOverlays } from '../../repositories/map/mapOverlayRepository';
 import type { AppServices } from '../../services/appServices';
 import { readFileContent } from '../../services/map/fileContent';
 import {
+  detectDocumentFormat,
   getDocumentEncoding,
   MAP_HEADER_BYTES,
   OVERLAY_EXTENSION_PATTERN,
@@ -59,7 +60,10 @@ export async function importMapOverlayFile(
   controls.onProgress?.(0);
   assertOverlayLimit('sizeBytes', (await files.getFileSize(path)) ?? 0);
   const header = fromBase64(await files.readBase64(path, MAP_HEADER_BYTES));
-  const isUtf8 = !isZip(header) && getDocumentEncoding(header) === 'utf-8';
+  const isUtf8 =
+    !isZip(header) &&
+    detectDocumentFormat(header) !== 'shapefile' &&
+    getDocumentEncoding(header) === 'utf-8';
   const parsed = await readMapOverlay(
     fileName,
     await readFileContent(files, path, createStepRunner(controls), isUtf8),

@@ -1,4 +1,4 @@
-import { toByteArray } from 'base64-js';
+import { fromBase64 } from '@exodus/bytes/base64.js';
 import { strFromU8 } from 'fflate';
 import type { FileSystem } from '../../../adapters/files';
 import { DATA_DIRECTORY_PATH } from '../../../domain/backup/archiveLayout';
@@ -48,7 +48,7 @@ async function readDataFile(
   }
   const pendingChunks: Uint8Array[] = [];
   for (let offset = 1; offset < sizeBytes; offset += MAX_BATCH_BYTES) {
-    const chunk = toByteArray(
+    const chunk = fromBase64(
       await files.readBase64(path, MAX_BATCH_BYTES, offset),
     );
     const isLastChunk = offset + MAX_BATCH_BYTES >= sizeBytes;

@@ -1,4 +1,4 @@
-import { fromByteArray } from 'base64-js';
+import { toBase64 } from '@exodus/bytes/base64.js';
 import type { Adapters } from '../../../adapters';
 import { createDatabase, type SqlExecutor } from '../../../database/database';
 import { AppError, toAppError } from '../../../domain/errors';
@@ -19,7 +19,7 @@ type TileFileDetails = Pick<BaseMap, 'attribution' | 'scheme' | 'levels'>;
 
 /** Returns tileData as a data URI, or null when it is no image. */
 export function encodeTileImage(tileData: Uint8Array): string | null {
-  const base64 = fromByteArray(tileData);
+  const base64 = toBase64(tileData);
   const [format] =
     Object.entries(IMAGE_SIGNATURES).find(([, signature]) =>
       base64.startsWith(signature),

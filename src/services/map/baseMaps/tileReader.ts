@@ -1,7 +1,6 @@
 import type { Adapters } from '../../../adapters';
 import type { FileSystem } from '../../../adapters/files';
-import { createDatabase } from '../../../database/database';
-import { cacheResults } from '../../../domain/collections';
+import { createDatabase, type Database } from '../../../database/database';
 import { listTileCandidates, type BaseMap } from '../../../domain/map/baseMap';
 import { formatTile, type Tile } from '../../../domain/map/tiles';
 import type { Viewport } from '../../../domain/map/viewport';
@@ -34,14 +33,23 @@ export function createTileReader({ files, openTileDatabase }: Adapters) {
   const images = new Map<string, Promise<TileImage | null>>();
 
   // A closed connection stays cached, so that a late read cannot create a removed file again.
-  const getDatabase = cacheResults(async (baseMapId: string) => {
+  const databases = new Map<string, Promise<Database>>();
+
+  async function openDatabase(baseMapId: string) {
     const database = createDatabase(
       await openTileDatabase(getBaseMapPath(files, baseMapId)),
     );
     await disableTrustedSchema(database);
     await disableWrites(database);
     return database;
-  });
+  }
+
+  function getDatabase(baseMapId: string) {
+    const database = databases.get(baseMapId) ?? openDatabase(baseMapId);
+    databases.set(baseMapId, database);
+    database.catch(() => databases.delete(baseMapId));
+    return database;
+  }
 
   async function readImage({ id, scheme }: BaseMap, tile: Tile, key: string) {
     const tileData = await loadTileData(await getDatabase(id), scheme, tile);
@@ -52,7 +60,11 @@ export function createTileReader({ files, openTileDatabase }: Adapters) {
   function loadImage(baseMap: BaseMap, tile: Tile): Promise<TileImage | null> {
     const key = `${baseMap.id}/${formatTile(tile)}`;
     const image =
-      images.get(key) ?? readImage(baseMap, tile, key).catch(() => null);
+      images.get(key) ??
+      readImage(baseMap, tile, key).catch(() => {
+        images.delete(key);
+        return null;
+      });
     images.delete(key);
     images.set(key, image);
     if (images.size > MAX_CACHED_TILE_COUNT) {
