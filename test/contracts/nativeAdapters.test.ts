@@ -67,6 +67,13 @@ describe.each(['android', 'ios'])('native adapters on %s', platform => {
     expect(await files.getFreeBytes()).toBe(0);
   });
 
+  test('returns a string for invalid UTF-8', async ({ files, directory }) => {
+    await files.writeBase64(`${directory}/a`, 'MjGw');
+    expect(await files.readText(`${directory}/a`)).toBe(
+      platform === 'ios' ? '' : '21\uFFFD',
+    );
+  });
+
   test('leaves no temporary file after a truncated read', async ({
     files,
     directory,

@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import { dirname } from 'node:path';
@@ -100,7 +101,12 @@ export const fakeReactNativeFs = Object.assign(
 export const fakeBlobUtil = {
   fs: createNativeMethods({
     ls: fs.readdirSync,
-    readFile: fs.readFileSync,
+    readFile: (path, encoding) =>
+      Platform.OS === 'ios' &&
+      encoding === 'utf8' &&
+      !isUtf8(fs.readFileSync(path))
+        ? undefined
+        : fs.readFileSync(path, encoding),
     writeFile,
     cp: (source, targetPath) =>
       writeFile(targetPath, fs.readFileSync(resolveContentUri(source))),
