@@ -6,6 +6,7 @@ import {
   advanceClock,
   endTestPatrol,
   NOTIFICATION,
+  savePatrolDraft,
   startTestPatrol,
   travelRoute,
   waitForReceiver,
@@ -93,13 +94,16 @@ it.each([
 );
 
 it.each([
-  ['silence, pause', 1],
+  ['walk, silence, pause', 1],
+  ['walk, silence, pause, resume, walk', 1],
+  ['walk, pause, resume, silence, walk', 1],
+  ['walk, pause, resume', 0],
+  ['walk, pause, resume, pause, resume, walk', 0],
+  ['pause, resume, walk', 0],
   ['silence, pause, resume, walk', 1],
   ['pause, resume, silence, walk', 1],
-  ['pause, resume', 0],
-  ['pause, resume, pause, resume, walk', 0],
 ])(
-  'counts only a silence outside a pause as a gap: walk, %s',
+  'counts only a silence outside a pause as a gap: %s',
   async (stepNames, expectedGapCount) => {
     let services = await startTestPatrol();
     const steps = {
@@ -112,12 +116,12 @@ it.each([
         services = await restartTestServices(services);
       },
     };
-    for (const stepName of ['walk', ...stepNames.split(', ')]) {
+    for (const stepName of stepNames.split(', ')) {
       await steps[stepName]();
     }
-    expect((await endTestPatrol(services)).track.gapCount).toBe(
-      expectedGapCount,
-    );
+    const draft = await endTestPatrol(services);
+    expect(draft.track.gapCount).toBe(expectedGapCount);
+    expect((await savePatrolDraft(services, draft)).track).toEqual(draft.track);
   },
 );
 
@@ -181,6 +185,43 @@ it("marks mock fixes, and times the route by the phone's clock when the receiver
   expect(track).toMatchObject({ isMocked: true, gapCount: 0 });
   expect(values.endTime).toBe('08:20');
   expect(Math.abs(values.distanceKm * 1000 - distanceM)).toBeLessThan(100);
+});
+
+describe("after the phone's clock changes", () => {
+  /** Walks for 10 minutes, changes the clock, awaits runInterval, and walks for 10 more. */
+  async function recordPatrol(clockChangeMin, runInterval) {
+    const services = await startTestPatrol();
+    let distanceM = await travelRoute(services, 'foot', 10);
+    advanceClock(clockChangeMin);
+    await runInterval(services);
+    distanceM += await travelRoute(services, 'foot', 10, reading => ({
+      ...reading,
+      timestampMs: reading.timestampMs - clockChangeMin * 60000,
+    }));
+    const draft = await endTestPatrol(services);
+    return { distanceM, ...(await savePatrolDraft(services, draft)) };
+  }
+
+  it.each([-60, 14 * 24 * 60])(
+    'by %d min, keeps the whole route and the length of a gap',
+    async clockChangeMin => {
+      const { track, distanceM } = await recordPatrol(clockChangeMin, () =>
+        jest.advanceTimersByTime(20 * 60000),
+      );
+      expect(Math.abs(track.distanceM - distanceM)).toBeLessThan(100);
+      expect(track.gapDurationMs / 60000).toBeCloseTo(20, 0);
+    },
+  );
+
+  it('states no gap for a pause', async () => {
+    const { track } = await recordPatrol(-60, async services => {
+      await services.patrolRecorder.pausePatrol();
+      jest.advanceTimersByTime(20 * 60000);
+      await resumeTestPatrol(services);
+    });
+    expect(track.gapCount).toBe(0);
+    expect((track.endMs - track.startMs) / 60000).toBeCloseTo(40, 0);
+  });
 });
 
 it('reports a full disk, keeps the patrol when End fails, and later stores every point', async () => {

@@ -16,7 +16,7 @@ export type BreakKind = 'gap' | 'pause';
 
 export interface TrackPoint extends Coordinates {
   timestampMs: number;
-  /** Present when the way from the previous point was not recorded. */
+  /** Present when the way from the previous point, or from the start, was not recorded. */
   breakKind?: BreakKind;
 }
 

@@ -45,7 +45,7 @@ export function createTrackFilter(
   let hasFinalPoints = false;
   /** What separates the current segment from the previous one. */
   let breakKind: BreakKind | undefined =
-    lastPoint && resumedAtMs !== undefined ? 'pause' : undefined;
+    resumedAtMs === undefined ? undefined : 'pause';
 
   function markBreak(points: TrackPoint[]): TrackPoint[] {
     if (points[0] && breakKind && !hasFinalPoints) {
@@ -61,7 +61,8 @@ export function createTrackFilter(
 
   function addFilteredFix({ fix, isRelocated }: FilteredFix): TrackPoint[] {
     const isBroken =
-      isRelocated || (previousPoint !== undefined && isGap(previousPoint, fix));
+      isRelocated ||
+      (previousPoint ? isGap(previousPoint, fix) : breakKind === 'pause');
     previousPoint = fix;
     if (smoother && !isBroken) {
       const points = markBreak(smoother.addFix(fix));

@@ -12,8 +12,12 @@ import {
 } from '../../domain/patrol/track';
 import { createTrackFilter } from '../../domain/patrol/trackFilter';
 import { writePatrol } from '../../repositories/patrol/patrolRepository';
+import { getMonotonicTimeMs } from '../location/clock';
 
-/** After a larger step in the receiver's time, its offset from the phone's clock is measured again. */
+/**
+ * After a larger step in the receiver's time that the monotonic clock does not confirm, its offset
+ * from the phone's clock is measured again.
+ */
 const MAX_CLOCK_STEP_MS = 60000;
 
 function countGaps(points: readonly TrackPoint[]): number {
@@ -29,6 +33,7 @@ export function createPatrolRecording(
   storedPoints: readonly TrackPoint[],
 ) {
   const patrol = { ...initialPatrol };
+  const startMs = Date.parse(patrol.startedAt);
   const finalPoints: TrackPoint[] = [];
   let storedCount = storedPoints.length;
   let finalDistanceM = 0;
@@ -56,27 +61,42 @@ export function createPatrolRecording(
 
   appendPoints(storedPoints);
   let filter = restartFilter(patrol.tailPoints);
-  let lastFixMs =
-    finalPoints.at(-1)?.timestampMs ?? Date.parse(patrol.startedAt);
+  let lastFixMs = finalPoints.at(-1)?.timestampMs ?? startMs;
+  let lastReceivedAtMs = getMonotonicTimeMs();
+
+  /** Returns the phone's time, or the track's own after the phone's clock was set back. */
+  function getTrackTimeMs(): number {
+    const elapsedMs = Math.round(getMonotonicTimeMs() - lastReceivedAtMs);
+    return Math.max(Date.now(), lastFixMs + Math.max(elapsedMs, 1));
+  }
 
   /** Records and the diary use the phone's clock, and only the receiver's gives exact intervals. */
-  function toPhoneTimeMs(receiverMs: number): number {
+  function toTrackTimeMs({ timestampMs, receivedAtMs }: GpsFix): number {
+    const expectedStepsMs = [0, receivedAtMs - lastReceivedAtMs];
+    const isContinuous = (timeMs: number) =>
+      expectedStepsMs.some(
+        stepMs => Math.abs(timeMs - lastFixMs - stepMs) <= MAX_CLOCK_STEP_MS,
+      );
     if (
       clockOffsetMs === undefined ||
-      Math.abs(receiverMs + clockOffsetMs - lastFixMs) > MAX_CLOCK_STEP_MS
+      !isContinuous(timestampMs + clockOffsetMs)
     ) {
-      clockOffsetMs = Math.max(Date.now(), lastFixMs + 1) - receiverMs;
+      clockOffsetMs = getTrackTimeMs() - timestampMs;
     }
-    lastFixMs = receiverMs + clockOffsetMs;
+    lastFixMs = timestampMs + clockOffsetMs;
+    lastReceivedAtMs = receivedAtMs;
     return lastFixMs;
   }
 
   function calculateSilenceMs(lastPoint: TrackPoint | undefined): number {
-    if (patrol.status === 'paused' || !lastPoint) {
+    if (patrol.status === 'paused') {
       return patrol.silenceMs;
     }
-    const startMs = Math.max(lastPoint.timestampMs, resumedAtMs ?? 0);
-    return Math.max(Date.now() - startMs, 0);
+    const silenceStartMs = Math.max(
+      lastPoint?.timestampMs ?? startMs,
+      resumedAtMs ?? 0,
+    );
+    return Math.max(getTrackTimeMs() - silenceStartMs, 0);
   }
 
   return {
@@ -104,7 +124,7 @@ export function createPatrolRecording(
         filter = restartFilter(filter.listTailPoints());
         patrol.silenceMs = calculateSilenceMs(finalPoints.at(-1));
       } else if (patrol.status === 'paused') {
-        resumedAtMs = Date.now() - patrol.silenceMs;
+        resumedAtMs = getTrackTimeMs() - patrol.silenceMs;
         filter = restartFilter([]);
       }
       patrol.status = status;
@@ -112,7 +132,7 @@ export function createPatrolRecording(
 
     addFix(fix: GpsFix): void {
       patrol.isMocked ||= fix.isMocked;
-      const timestampMs = toPhoneTimeMs(fix.timestampMs);
+      const timestampMs = toTrackTimeMs(fix);
       const points = filter.addFix({ ...fix, timestampMs });
       if (points.length > 0) {
         appendPoints(points);

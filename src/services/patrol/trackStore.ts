@@ -24,7 +24,8 @@ export async function addTrack(
   const file = await fileStore.addFile('geometry', path =>
     adapters.files.writeText(path, encodeTrackFile(track)),
   );
-  return { ...file, startedAt, ...summarizeTrack(track) };
+  // The trim leaves out a pause before the first point.
+  return { ...file, startedAt, ...summarizeTrack(trimTrack(track, track)) };
 }
 
 /** Returns the whole recording, or null when its file is missing or damaged. */
