@@ -1,5 +1,6 @@
 import { readFileSync, rmSync } from 'node:fs';
 import { insertSampleRecords } from '../../dev/sampleData/insertSampleRecords';
+import { mergeWorkSummary } from '../../src/domain/diary/summarizeWork';
 import { listTrackWarnings } from '../../src/domain/patrol/describeTrack';
 import { derivePatrolInputs } from '../../src/domain/patrol/patrolEntry';
 import { listTourRecords } from '../../src/repositories/diary/diaryRepository';
@@ -84,6 +85,19 @@ it('fills the entry, and trims its km, mode and records to an earlier end', asyn
   expect(changeEndTime({ ...values, ...corrections }, '08:25')).toMatchObject(
     corrections,
   );
+});
+
+it("keeps the day's added records when a time is corrected, but not on another date", async () => {
+  const { services, records, draft } = await recordTestPatrol();
+  const track = await loadWholeTrack(services, draft.track);
+  const patrol = { ...draft.track, records, track };
+  const workDone = mergeWorkSummary('', records, FORMAT_CONTEXT);
+  const values = { ...draft.values, workDone };
+  const deriveWorkDone = changes =>
+    derivePatrolInputs(patrol, changes, values, FORMAT_CONTEXT).workDone;
+  expect(workDone).toMatch(/^Sightings \(3\)/);
+  expect(deriveWorkDone({ endTime: '08:38' })).toBe(workDone);
+  expect(deriveWorkDone({ date: '2027-02-01' })).toBe('');
 });
 
 it('gives a kill to the patrol that visited its site, not to the day of the attack', async () => {

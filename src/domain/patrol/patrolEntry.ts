@@ -1,5 +1,9 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
-import { listSummarizedTypes, mergeWorkSummary } from '../diary/summarizeWork';
+import {
+  listSummarizedTypes,
+  mergeWorkSummary,
+  WORK_RECORD_TYPES,
+} from '../diary/summarizeWork';
 import { getWorkDateTime } from '../diary/tourRecords';
 import { TIME_NAMES, type TourTimes } from '../diary/tourTimes';
 import type { FormatContext } from '../formatContext';
@@ -62,24 +66,68 @@ export function fitTrackToEntry(track: Track, span: TimeSpan): Track {
   };
 }
 
-/** Returns the inputs that the patrol gives an entry with these times and this workDone. */
-export function createPatrolInputs(
-  { startedAt, track, records }: PatrolData,
+function listPatrolRecords(
+  { startedAt, records }: PatrolData,
   times: TourTimes,
-  context: FormatContext,
-  workDone = '',
+): FieldRecord[] {
+  const { startMs, endMs } = getEntrySpan(times, startedAt);
+  return records.filter(record => {
+    const timeMs = Date.parse(getWorkDateTime(record));
+    return timeMs >= startMs && timeMs <= endMs;
+  });
+}
+
+function createTravelInputs(
+  { startedAt, track }: PatrolData,
+  times: TourTimes,
 ) {
   const span = getEntrySpan(times, startedAt);
   const points = track && fitTrackToEntry(track, span).points;
-  const patrolRecords = records.filter(record => {
-    const timeMs = Date.parse(getWorkDateTime(record));
-    return timeMs >= span.startMs && timeMs <= span.endMs;
-  });
   return {
     distanceKm: points ? String(toDiaryKm(calculatePathDistanceM(points))) : '',
     mode: points ? inferTravelMode(points) : '',
-    workDone: mergeWorkSummary(workDone, patrolRecords, context),
   };
+}
+
+/** Returns the inputs that the patrol gives an entry with these times. */
+export function createPatrolInputs(
+  patrol: PatrolData,
+  times: TourTimes,
+  context: FormatContext,
+) {
+  return {
+    ...createTravelInputs(patrol, times),
+    workDone: mergeWorkSummary('', listPatrolRecords(patrol, times), context),
+  };
+}
+
+/**
+ * Returns the workDone of values for new times. On the same date a line changes only when one of its
+ * records enters or leaves the patrol, because the user can have added the day's other records to it.
+ */
+function deriveWorkDone(
+  patrol: PatrolData,
+  values: FormValues,
+  times: TourTimes,
+  context: FormatContext,
+): string {
+  const workDone = String(values.workDone);
+  const previousRecords = new Set(listPatrolRecords(patrol, values));
+  const records = new Set(listPatrolRecords(patrol, times));
+  const changedTypes = WORK_RECORD_TYPES.filter(
+    type =>
+      times.date !== values.date ||
+      patrol.records.some(
+        record =>
+          record.type === type &&
+          previousRecords.has(record) !== records.has(record),
+      ),
+  );
+  const isSummaryDeleted =
+    previousRecords.size > 0 && listSummarizedTypes(workDone).length === 0;
+  return isSummaryDeleted
+    ? workDone
+    : mergeWorkSummary(workDone, [...records], context, changedTypes);
 }
 
 /** An end that moves back from after midnight to the evening is no longer on the next day. */
@@ -107,23 +155,16 @@ export function derivePatrolInputs(
     return {};
   }
   const inputs = correctEndDate(patrol, changes, { ...values, ...changes });
-  const workDone = String(values.workDone);
-  const previous = createPatrolInputs(patrol, values, context);
-  const next = createPatrolInputs(
-    patrol,
-    { ...values, ...inputs, ...changes },
-    context,
-    workDone,
-  );
+  const times = { ...values, ...inputs, ...changes };
+  const previous = createTravelInputs(patrol, values);
+  const next = createTravelInputs(patrol, times);
   for (const name of ['distanceKm', 'mode'] as const) {
     if (values[name] === previous[name]) {
       inputs[name] = next[name];
     }
   }
-  const isSummaryDeleted =
-    previous.workDone !== '' && listSummarizedTypes(workDone).length === 0;
-  if (!isSummaryDeleted) {
-    inputs.workDone = next.workDone;
-  }
-  return inputs;
+  return {
+    ...inputs,
+    workDone: deriveWorkDone(patrol, values, times, context),
+  };
 }
