@@ -1,17 +1,22 @@
 import { waitFor } from '@testing-library/react-native';
 import { insertSampleRecords } from '../../dev/sampleData/insertSampleRecords';
 import { createI18n } from '../../src/i18n/createI18n';
+import { loadPatrol } from '../../src/repositories/patrol/patrolRepository';
+import { createAppRuntime } from '../../src/services/appRuntime';
 import { endPatrol } from '../../src/usecases/patrol/endPatrol';
 import { setClock } from '../support/followUpFixtures';
+import { openTestServices } from '../support/openTestServices';
 import { saveTestRecord } from '../support/recordFixtures';
 import {
   expectNoView,
   expectView,
   findView,
+  mountApp,
   pressViews,
   renderApp,
   restartApp,
 } from './support/renderApp';
+import { changeAppState } from './support/systemEvents';
 
 it('keeps only the times on request, and does not ask at the next start', async () => {
   const { gps, backgroundLocation } = await renderApp();
@@ -41,6 +46,25 @@ it('stops the service during a pause, also after a restart, until Resume', async
   await pressViews('patrol-end');
   await expectView('field-distanceKm');
   expect(backgroundLocation.notification).toBeNull();
+});
+
+it('stores a patrol that began on a full disk when the user returns from freeing space', async () => {
+  const runtime = createAppRuntime((await openTestServices()).adapters);
+  const services = await runtime.openServices(jest.fn());
+  await insertSampleRecords(services, []);
+  mountApp(runtime);
+  await pressViews('patrol-start');
+  const spy = jest
+    .spyOn(services.database, 'runTransaction')
+    .mockRejectedValue(new Error('SQLITE_FULL'));
+  await pressViews('dialog-alternative');
+  await expectView('error-banner');
+
+  await changeAppState('background');
+  spy.mockRestore();
+  await changeAppState('active');
+  await expectNoView('error-banner');
+  expect((await loadPatrol(services.database)).patrol.status).toBe('timesOnly');
 });
 
 it('takes the next day’s records out of a forgotten patrol without a route', async () => {

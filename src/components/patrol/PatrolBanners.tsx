@@ -1,14 +1,27 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { useFormatContext } from '../../context/PreferencesContext';
-import { useAdapters } from '../../context/ServicesContext';
+import { useAdapters, useServices } from '../../context/ServicesContext';
 import { isPoorAccuracy } from '../../domain/location/location';
 import type { PatrolState } from '../../domain/patrol/patrol';
 import { useGpsSelector } from '../../hooks/location/useGps';
+import { useIsScreenActive } from '../../hooks/ui/useIsScreenActive';
 import { useNotices } from '../../hooks/ui/useNotices';
 import { GpsBanner } from '../location/GpsBanner';
 import { Banner, ErrorBanner } from '../ui/Banner';
 import { Button } from '../ui/Button';
+
+/** Retries the write whenever the user returns, because a patrol without fixes has no next write. */
+function WriteErrorBanner({ error }: { error: unknown }) {
+  const { patrolRecorder } = useServices();
+  const isActive = useIsScreenActive();
+  useEffect(() => {
+    if (isActive) {
+      patrolRecorder.storePatrol();
+    }
+  }, [patrolRecorder, isActive]);
+  return <ErrorBanner error={error} />;
+}
 
 /** The route takes no poor fix, so that counts as none. */
 function ReceiverBanner() {
@@ -59,7 +72,7 @@ export function PatrolBanners({ patrol }: { patrol: PatrolState }) {
   const { status, gapCount, isMocked, writeError } = patrol;
   return (
     <>
-      {writeError ? <ErrorBanner error={writeError} /> : null}
+      {writeError ? <WriteErrorBanner error={writeError} /> : null}
       {status === 'recording' && <ReceiverBanner />}
       {status === 'denied' && (
         <Banner tone="warning" message={t('patrol.noPermission')} />
