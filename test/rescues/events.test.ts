@@ -7,7 +7,10 @@ import {
   correctEvent,
   removeLastEvent,
 } from '../../src/domain/rescues/correctEvents';
-import { createReleaseInputs } from '../../src/domain/rescues/rescueForm';
+import {
+  createReleaseInputs,
+  deriveActionInputs,
+} from '../../src/domain/rescues/rescueForm';
 import {
   getRescueAsOf,
   listRescueHistory,
@@ -105,6 +108,43 @@ it('dates a later death, and takes it back as a correction', async () => {
   expect(formatHistory()).toBe('shifted 03-11, released 03-20, died 04-05');
   await updateRescue('2026-04-06', { status: 'released' });
   expect(rescue).toMatchObject({ ...RELEASE, diedAt: null, events: null });
+});
+
+describe('a death that the form corrects to a release', () => {
+  function chooseRelease() {
+    const values = convertRecordToValues(rescue, 'cm');
+    const changes = { action: 'treated_released' };
+    return {
+      ...values,
+      ...deriveActionInputs(rescue, changes, values),
+      ...changes,
+    };
+  }
+
+  it('keeps the date and the centre of the shift', async () => {
+    const shift = { shiftedAt: rescue.shiftedAt, careCentre: 'Sasan' };
+    rescue = await saveTestRecord(services, 'rescue', {
+      ...shift,
+      action: 'shifted_to_centre',
+    });
+    await updateRescue('2026-04-05', { action: 'died' });
+    expect(chooseRelease()).toMatchObject({
+      ...shift,
+      releasedAt: '',
+      diedAt: '',
+    });
+  });
+
+  it('shows an earlier release, and saves a change to its time', async () => {
+    const expectedValues = convertRecordToValues(rescue, 'cm');
+    await updateRescue('2026-04-05', { action: 'died' });
+    expect(chooseRelease()).toEqual(expectedValues);
+    await updateRescue('2026-04-06', {
+      ...RELEASE,
+      releasedAt: '2026-04-02T09:00:00+05:30',
+    });
+    expect(formatHistory()).toBe('shifted 03-11, released 04-02');
+  });
 });
 
 it('takes an edited time as a correction, and a cleared action as no event', async () => {

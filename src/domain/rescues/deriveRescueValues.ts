@@ -73,7 +73,10 @@ function updateCareEvents(
     ({ kind }) => kind !== 'died' || careStatus === 'died',
   );
   const nextKind = getCareStatus(keptEvents) === careStatus ? null : stage.kind;
-  const currentEvents = findCurrentEvents(previousEvents);
+  // A release before a removed death is current again, and is edited once the fields hold it.
+  const currentEvents = findCurrentEvents(
+    edited.releasedAt ? keptEvents : previousEvents,
+  );
   const editedKinds = ['shifted', stage.kind].filter(kind => kind !== nextKind);
   const events = keptEvents.map(event =>
     event === currentEvents[event.kind] && editedKinds.includes(event.kind)

@@ -12,7 +12,11 @@ import type { FieldRecord } from '../records/record';
 import { rescueDefinition } from '../records/rescue';
 import { toDateTime } from '../time/dateTime';
 import { eventsCodec } from './eventsCodec';
-import { listCareEvents, listRescueEvents } from './rescueEvents';
+import {
+  listCareEvents,
+  listRescueEvents,
+  replaceEvents,
+} from './rescueEvents';
 
 type Rescue = FieldRecord<'rescue'>;
 
@@ -42,6 +46,17 @@ function previewRescue(savedRescue: Rescue, changes: object): Rescue {
   return deriveRecord(edited, savedRescue, toDateTime(new Date())).record;
 }
 
+/** A release that replaces a death has no time yet, and keeps the events before that death once it has. */
+function previewAction(savedRescue: Rescue, action: unknown): Rescue {
+  const events = listRescueEvents(savedRescue);
+  const keptEvents = events.filter(({ kind }) => kind !== 'died');
+  const rescue =
+    action === 'treated_released' && keptEvents.length < events.length
+      ? replaceEvents(savedRescue, keptEvents)
+      : savedRescue;
+  return previewRescue(rescue, { action });
+}
+
 /** Returns the inputs of a release that happens now. */
 export function createReleaseInputs(savedRescue: Rescue): FormValues {
   const rescue = previewRescue(savedRescue, { status: 'released' });
@@ -59,10 +74,7 @@ export function deriveActionInputs(
   }
   const previewInputs = ({ action }: FormValues) =>
     savedRescue
-      ? convertRecordToValues(
-          previewRescue(savedRescue, { action: action || null }),
-          'cm',
-        )
+      ? convertRecordToValues(previewAction(savedRescue, action || null), 'cm')
       : createFormValues(rescueDefinition);
   const previousInputs = previewInputs(values);
   return Object.fromEntries(
