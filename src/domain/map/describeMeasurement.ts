@@ -26,7 +26,10 @@ export function formatMeasuredValue(
     case 'LineString':
       return formatDistance(calculateLengthM(measurement.points), t);
     case 'Polygon':
-      return formatArea(calculateAreaM2(measurement.points), t);
+      return formatArea(
+        calculateAreaM2(geometry.coordinates.flat().map(convertPosition)),
+        t,
+      );
     default:
       return null;
   }

@@ -7,7 +7,11 @@ import {
   type Coordinates,
   type Location,
 } from '../location/location';
-import type { OverlayGeometry, OverlayPosition } from './mapOverlay';
+import {
+  convertPosition,
+  type OverlayGeometry,
+  type OverlayPosition,
+} from './mapOverlay';
 
 export const MEASUREMENT_KINDS = ['area', 'length', 'point'] as const;
 /** Nearer than this, a new point is an earlier one again. */
@@ -31,9 +35,35 @@ function createPolygon(points: readonly Coordinates[]) {
   return { type: 'Polygon' as const, coordinates: [ring] };
 }
 
+function listCrossings(points: readonly Coordinates[]): Coordinates[] {
+  return kinks(createPolygon(points)).features.map(({ geometry }) =>
+    convertPosition(geometry.coordinates as OverlayPosition),
+  );
+}
+
+/** Two fixes of one corner can cross its sides within their accuracy. The second is then left out. */
+function listCorners(points: readonly Location[]): Location[] {
+  const crossings = listCrossings(points);
+  return points.filter(
+    (point, index) =>
+      !crossings.some(crossing =>
+        [points[index - 1], point].every(
+          fix =>
+            fix?.accuracyM &&
+            calculateDistanceM(fix, crossing) <= fix.accuracyM,
+        ),
+      ),
+  );
+}
+
 /** The lobes of such an outline cancel each other, so it has no meaningful area. */
-export function isSelfIntersecting({ kind, points }: Measurement): boolean {
-  return kind === 'area' && kinks(createPolygon(points)).features.length > 0;
+export function isSelfIntersecting(measurement: Measurement): boolean {
+  const { kind, points } = measurement;
+  return (
+    kind === 'area' &&
+    points.length >= 3 &&
+    !createMeasuredGeometry(measurement)
+  );
 }
 
 /** Returns null when point repeats the last point, or only closes the outline of an area. */
@@ -72,9 +102,11 @@ export function createMeasuredGeometry(
       return points.length >= 2
         ? { type: 'LineString', coordinates: points.map(toPosition) }
         : null;
-    case 'area':
-      return points.length >= 3 && !isSelfIntersecting(measurement)
-        ? createPolygon(points)
+    case 'area': {
+      const corners = listCorners(points);
+      return corners.length >= 3 && listCrossings(corners).length === 0
+        ? createPolygon(corners)
         : null;
+    }
   }
 }

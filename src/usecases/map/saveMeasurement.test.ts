@@ -91,6 +91,32 @@ it('ignores a repeated corner and the return to the first one, but lets a line r
 });
 
 it.each([
+  [0, createPoint(-2, 1)],
+  [1, createPoint(198, -1)],
+  [3, createPoint(1, 152)],
+])(
+  'leaves out a second fix of corner %d that makes the outline cross itself',
+  (cornerIndex, secondFix) => {
+    const measurement = createMeasurement(
+      'area',
+      corners.toSpliced(cornerIndex + 1, 0, secondFix),
+    );
+    expect(formatMeasuredValue(measurement, context)).toBe('3\u00A0ha');
+    expect(createMeasuredGeometry(measurement)).toEqual(
+      createMeasuredGeometry(rectangle),
+    );
+  },
+);
+
+it.each([
+  ['a fix beyond its accuracy', createPoint(190, -5)],
+  ['a picked point', createPoint(198, -1, { source: 'map', accuracyM: null })],
+])('gives no area when %s makes the outline cross itself', (_name, point) => {
+  const measurement = createMeasurement('area', corners.toSpliced(2, 0, point));
+  expect(formatMeasuredValue(measurement, context)).toBeNull();
+});
+
+it.each([
   [[{ accuracyM: 4 }, { accuracyM: 18 }], 'GPS · ±18 m'],
   [[{}, { accuracyM: null }], 'GPS · accuracy unknown'],
   [
