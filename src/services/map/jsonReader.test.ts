@@ -37,6 +37,20 @@ it('parses a long line in short pieces', () => {
   expect(Math.max(...pieceLengths)).toBeLessThan(50_000);
 });
 
+it('reads a string with more escapes than a regular expression can backtrack over', () => {
+  const text = '\n'.repeat(12e6);
+  const { value } = readJson(JSON.stringify([{ text }]));
+  expect(value[0].text === text).toBe(true);
+});
+
+it('reads an object with more strings than one match takes', () => {
+  const root = [{ list: Array(5000).fill('}"{'), point: { lat: 21.5 } }];
+  expect(readJson(JSON.stringify(root))).toEqual({
+    value: root,
+    pieceLengths: [],
+  });
+});
+
 it.each([
   '{"features":[{"a":1}',
   '{"features":[{"a":1},]}',
@@ -45,6 +59,7 @@ it.each([
   '{"a" 1}',
   '{1:1}',
   '{"a":"b}',
+  '{"a":"b\\',
   '{"a":[[1,2],[3 4]]}',
   '{"a":[1}}',
 ])('rejects %s', text => {

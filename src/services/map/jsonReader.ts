@@ -1,11 +1,16 @@
 import type { Steps } from '../../domain/tasks/task';
 import { assertWellFormed, type TextCursor } from './textCursor';
 
-/** An object up to this length always goes to JSON.parse whole. */
+/** An object or number up to this length is always whole in the loaded text. */
 const LOOKAHEAD_LENGTH = 32 * 1024;
-const STRING = /"[^"\\]*(?:\\.[^"\\]*)*"/.source;
-const SCALAR_PATTERN = new RegExp(`${STRING}|[^"\\s,:\\]}]+`, 'y');
-const NEXT_BRACE_PATTERN = new RegExp(`[^{}"]*(?:${STRING}[^{}"]*)*[{}]`, 'y');
+/** Each repetition of a group takes an entry of the backtracking stack, so each group has a bound. */
+const STRING_PART_PATTERN = /[^"\\]*(?:\\.[^"\\]*){0,999}/y;
+/** Ends after the next brace, or earlier outside a string when it reaches a bound. */
+const OBJECT_PART_PATTERN = new RegExp(
+  `[^{}"]*(?:"${STRING_PART_PATTERN.source}"[^{}"]*){0,999}[{}]?`,
+  'y',
+);
+const LITERAL_PATTERN = /[^"\s,:\]}]+/y;
 const POSITIONS_PATTERN = /\[[^[\]"]*\](?:\s*,\s*\[[^[\]"]*\]){0,999}/y;
 // eslint-disable-next-line no-control-regex -- U+001E starts each value of a JSON text sequence.
 const SPACE_PATTERN = /[\s\u001E]*/y;
@@ -47,22 +52,35 @@ export function createJsonReader(
     return peekCharacter() === character && ++cursor.offset > 0;
   }
 
-  /** Returns the empty string unless an object starts at the cursor and ends in the loaded text. */
+  /** Returns the object at the cursor, or the empty string when OBJECT_PART_PATTERN cannot reach its end. */
   function takeShortObject(): string {
     let end = peekCharacter() === '{' ? cursor.offset + 1 : 0;
     for (let depth = 1; end > 0 && depth > 0;) {
-      end = findMatchEnd(NEXT_BRACE_PATTERN, end);
-      depth += cursor.text[end - 1] === '{' ? 1 : -1;
+      const partEnd = findMatchEnd(OBJECT_PART_PATTERN, end);
+      const character = cursor.text[partEnd - 1];
+      depth += character === '{' ? 1 : character === '}' ? -1 : 0;
+      end = partEnd > end ? partEnd : 0;
     }
     return takeText(end);
   }
 
-  function readScalar(): unknown {
-    let end: number;
-    while (!(end = findMatchEnd(SCALAR_PATTERN))) {
-      assertWellFormed(cursor.text[cursor.offset] === '"' && cursor.loadText());
+  function skipString(): void {
+    cursor.offset++;
+    while (cursor.text[cursor.offset] !== '"') {
+      assertWellFormed(
+        takeText(findMatchEnd(STRING_PART_PATTERN)) || cursor.loadText(),
+      );
     }
-    return JSON.parse(takeText(end));
+    cursor.offset++;
+  }
+
+  function readScalar(): unknown {
+    const json =
+      cursor.text[cursor.offset] === '"'
+        ? cursor.captureText(skipString)
+        : takeText(findMatchEnd(LITERAL_PATTERN));
+    assertWellFormed(json);
+    return JSON.parse(json);
   }
 
   /** Moves to the next member of an array or object, or past closingBracket. */
