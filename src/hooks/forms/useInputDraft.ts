@@ -57,6 +57,7 @@ export function useInputDraft<Values extends FieldValues, Output = Values>(
     control,
     formState: { errors, isSubmitted },
     getValues,
+    register,
     setValue,
     setError,
     handleSubmit,
@@ -99,6 +100,8 @@ export function useInputDraft<Values extends FieldValues, Output = Values>(
     isResumed: resumed.isDirty,
     changeValues(changes: Partial<Values>) {
       for (const [name, value] of Object.entries(changes)) {
+        // keepDirtyValues would merge the parts of an unregistered list or location with the saved one.
+        register(name as Path<Values>);
         setValue(name as Path<Values>, value, {
           shouldDirty: true,
           shouldValidate: isSubmitted || options.mode === 'onChange',
