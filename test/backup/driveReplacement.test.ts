@@ -1,5 +1,7 @@
-import { truncateSync } from 'node:fs';
+import { appendFileSync, truncateSync } from 'node:fs';
 import { SAMPLE_PROFILE } from '../../dev/sampleData/insertSampleRecords';
+import { describeError } from '../../src/domain/errors';
+import { createI18n } from '../../src/i18n/createI18n';
 import { loadBackupStatus } from '../../src/repositories/backup/backupRepository';
 import { backUpToDrive } from '../../src/usecases/backup/backUpToDrive';
 import {
@@ -51,6 +53,35 @@ describe('a backup of another phone', () => {
     expect(backedUpData.records).toHaveLength(6);
     expect(backedUpData.fileHashes).toEqual(previousData.fileHashes);
   });
+
+  it.each([
+    [
+      'backupNeedsStorage',
+      'restoring',
+      () => (newPhone.adapters.files.getFreeBytes = async () => 0),
+    ],
+    ['driveRefused', 'packing', () => (drive.account.mode = 'refuse')],
+    [
+      'driveTransferCorrupted',
+      'uploading',
+      () =>
+        appendFileSync([...drive.account.sessions.values()].at(-1).path, 'x'),
+    ],
+  ])(
+    'stays merged after %s, whose text does not deny that change',
+    async (code, failingPhase, injectFault) => {
+      const task = createTestTask({ restoreMode: 'confirm' });
+      task.onProgress = ({ phase }) => phase === failingPhase && injectFault();
+      const error = await backUpToDrive(newPhone, task).catch(cause => cause);
+      expect(error).toMatchObject({ code });
+      expect((await readUserData(newPhone)).records).toHaveLength(6);
+      for (const language of ['en', 'gu']) {
+        expect(describeError(error, createI18n(language).t)).not.toMatch(
+          /was changed|બદલાયું નથી/,
+        );
+      }
+    },
+  );
 
   it('stays through a cancelled, a continued and a later upload when the user keeps both', async () => {
     const task = createTestTask({ foreignArchive: 'alternative' });

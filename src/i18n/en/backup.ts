@@ -127,7 +127,7 @@ export const errors = {
   restoreFailed:
     'The backup could not be restored. Nothing on this phone was changed. Try again.',
   backupNeedsStorage:
-    'Not enough phone storage. Nothing was changed. Free {{megabytes}} MB by deleting some videos or apps, then try again.',
+    'Not enough phone storage. Nothing was lost. Free {{megabytes}} MB by deleting some videos or apps, then try again.',
   recoveryRestoreFailed:
     'The backup could not be restored. Free some storage and try again. Until then the app will open with no records. The files that could not be opened are still on this phone.',
   recoveryExportFailed:
@@ -143,7 +143,7 @@ export const errors = {
   driveBusy:
     'Google Drive is busy. Nothing was lost. Try again in a few minutes.',
   driveRefused:
-    'Google Drive did not allow access. Nothing was changed. Try again to sign in, and allow Van Nondh to keep its backup there.',
+    'Google Drive did not allow access. Nothing was lost. Try again to sign in, and allow Van Nondh to keep its backup there.',
   driveSignInFailed:
     'Could not sign in to Google. Check the signal and the phone’s date and time, then try again.',
   driveRejectedRequest:
@@ -155,7 +155,7 @@ export const errors = {
   driveBackupChanged:
     'Your earlier backup was removed from Google Drive meanwhile. Your records are safe on this phone. Try again to make a whole backup.',
   driveTransferCorrupted:
-    'The backup was damaged on the way, so it was not used. Nothing was changed. Try again.',
+    'The backup was damaged on the way, so it was not used. Nothing was lost. Try again.',
   archiveUnreadable:
     'The file could not be read. Check that it is on this phone and that there is enough free storage, then try again.',
   archiveNotRecognized:
