@@ -6,6 +6,8 @@ import {
 } from '../../hooks/ui/useDestructiveQuestions';
 import type { ColorName } from '../../theme/palettes';
 import { Icon, type IconName } from './Icon';
+import { InputBlocker } from './Layout';
+import { useSheetSetter } from './SheetHost';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface IconButtonProps extends TouchableProps {
@@ -37,13 +39,31 @@ export function DeleteButton({
 }: Deletion & Partial<IconButtonProps>) {
   const { t } = useFormatContext();
   const confirmAndDelete = useDeleteQuestion();
+  const setSheets = useSheetSetter();
+
+  /** The screen's other controls would act on what is being deleted. */
+  function blockAndDelete() {
+    const blocker = <InputBlocker key="deletion" />;
+    setSheets(sheets => [...sheets, blocker]);
+    return Promise.resolve()
+      .then(onDelete)
+      .finally(() =>
+        setSheets(sheets => sheets.filter(sheet => sheet !== blocker)),
+      );
+  }
+
   return (
     <IconButton
       icon="trash-outline"
       color="danger"
       accessibilityLabel={confirmLabel ?? t('common.delete')}
       onPress={() =>
-        confirmAndDelete({ title, message, confirmLabel, onDelete })
+        confirmAndDelete({
+          title,
+          message,
+          confirmLabel,
+          onDelete: blockAndDelete,
+        })
       }
       {...buttonProps}
     />

@@ -34,6 +34,13 @@ export function CoverableContent({
   );
 }
 
+/** Takes the touches of its preceding siblings. */
+export function InputBlocker() {
+  return (
+    <View aria-modal collapsable={false} style={StyleSheet.absoluteFill} />
+  );
+}
+
 const gaps = StyleSheet.create(
   Object.fromEntries(
     Object.entries(spacing).map(([name, gap]) => [name, { gap }]),

@@ -15,7 +15,7 @@ export interface FormStatus {
   hasDraft: boolean;
   /** True from the first tap on Save. */
   isSubmitted: boolean;
-  /** True during the write, and after it has succeeded. */
+  /** True from a tap on Save until it fails, except while it asks a question. */
   isSaving: boolean;
   /** Keeps its identity while no message changes. */
   errorMessages: Partial<Record<FieldName, string>>;

@@ -102,6 +102,7 @@ export function useFormSubmission(
       return {};
     }
     const { title, message, correction } = question;
+    updateStatus({ isSaving: false });
     const answer = await showDialog({
       title,
       message,
@@ -165,15 +166,16 @@ export function useFormSubmission(
       return;
     }
     isSubmittingRef.current = true;
-    updateStatus({ isSubmitted: true, saveError: null });
+    updateStatus({ isSubmitted: true, isSaving: true, saveError: null });
     let record: FieldRecord | null | undefined;
     await handleSubmit(async fields => {
       record = await saveFields(fields);
-    })().catch(saveError => updateStatus({ isSaving: false, saveError }));
+    })().catch(saveError => updateStatus({ saveError }));
     if (record) {
       onSaved(record);
     } else {
       isSubmittingRef.current = false;
+      updateStatus({ isSaving: false });
     }
   };
 }

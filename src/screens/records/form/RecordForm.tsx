@@ -4,6 +4,7 @@ import { PhotoField } from '../../../components/photos/PhotoField';
 import { ErrorBanner } from '../../../components/ui/Banner';
 import { FooterButton, type ButtonProps } from '../../../components/ui/Button';
 import { IconButton } from '../../../components/ui/IconButton';
+import { InputBlocker } from '../../../components/ui/Layout';
 import { Screen, ScrollBody } from '../../../components/ui/Screen';
 import { useFormatContext } from '../../../context/PreferencesContext';
 import { useDraftDiscarder } from '../../../hooks/forms/useDrafts';
@@ -89,12 +90,10 @@ function FormFooter({ form, children }: FormProps) {
   );
 }
 
-/** Takes the touches during a save, when a change would be in neither the record nor a draft. */
+/** A change during a save would be in neither the record nor a draft. */
 function SaveOverlay({ form }: FormProps) {
   const isSaving = useFormStatus(form, 'isSaving');
-  return (
-    isSaving && <View collapsable={false} style={StyleSheet.absoluteFill} />
-  );
+  return isSaving && <InputBlocker />;
 }
 
 interface RecordFormProps extends FormLayout {
