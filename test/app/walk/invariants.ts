@@ -7,12 +7,13 @@ import { listCurrentFileIds } from '../../support/listCurrentFileIds';
 import { getQueryClient } from '../support/renderApp';
 import { getText } from './readScreen';
 
-/** Refusals of the walk's own input. Any other logged error is a fault. */
+/** Answers to the walk's own input and interruptions. Any other logged error is a fault. */
 const EXPECTED_ERROR_CODES = [
   'archiveNotRecognized',
   'baseMapUnsupported',
   'driveNotConfigured',
   'overlayUnsupported',
+  'photoImportInterrupted',
   'photoUnreadable',
   'registerUnsupported',
   'reportEmpty',
