@@ -22,6 +22,7 @@ export async function loadPendingOperation<Name extends OperationName>(
     'SELECT data FROM pending_operations WHERE name = ?',
     [name],
   );
+  // Unlike selectValidRows, this evaluates no schema at a launch that has no pending operation.
   const result =
     row && PENDING_OPERATION_SCHEMAS[name].safeParse(parseJsonObject(row.data));
   return (result?.data ?? null) as PendingOperation<Name> | null;
