@@ -114,7 +114,8 @@ export function createStamp(
       lng: fix?.lng ?? null,
       accuracyM: fix?.accuracyM ?? null,
       ...(fix?.isMocked && { isMocked: true }),
-      ...(containsLocation(caption) && { hasCaptionLocation: true }),
+      ...(caption !== '' &&
+        containsLocation(caption) && { hasCaptionLocation: true }),
       fixAgeS,
       takenAt,
       timeSource: 'capture',

@@ -57,6 +57,7 @@ export async function planRegisters(
   const periods = splitAtTransfers(author, selection.dateRange);
   // A diary has a row for each date, also under a posting without an entry.
   const isDiaryPrinted =
+    periods.length > 1 &&
     (await countMatchingRecords(sql, { ...selection, type: 'tourDiary' })) > 0;
   for (const { posting, dateRange } of periods) {
     const postingSelection = { ...selection, dateRange };

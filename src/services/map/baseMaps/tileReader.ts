@@ -45,9 +45,13 @@ export function createTileReader({ files, openTileDatabase }: Adapters) {
   }
 
   function getDatabase(baseMapId: string) {
-    const database = databases.get(baseMapId) ?? openDatabase(baseMapId);
+    const database =
+      databases.get(baseMapId) ??
+      openDatabase(baseMapId).catch(error => {
+        databases.delete(baseMapId);
+        throw error;
+      });
     databases.set(baseMapId, database);
-    database.catch(() => databases.delete(baseMapId));
     return database;
   }
 
