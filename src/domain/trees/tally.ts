@@ -52,6 +52,12 @@ export function createEmptyTally({
   };
 }
 
+export function convertTallyToValues(tally: Tally) {
+  const { compartments, village, surveyNumber, applicant } = tally;
+  const compartment = compartments.length === 1 ? compartments.join() : '';
+  return { compartment, village, surveyNumber, applicant };
+}
+
 /** Returns the filled fields of the heading. */
 export function listHeadingFacts(tally: Tally, t: TFunction) {
   const texts = { ...tally, compartment: tally.compartments.join(', ') };

@@ -7,10 +7,14 @@ import { Fill } from '../../components/ui/Layout';
 import { useFormatContext } from '../../context/PreferencesContext';
 import { applyInputDraft } from '../../domain/forms/inputDraft';
 import type { Location } from '../../domain/location/location';
-import { formatTallyHeading, type Tally } from '../../domain/trees/tally';
+import {
+  convertTallyToValues,
+  formatTallyHeading,
+  type Tally,
+} from '../../domain/trees/tally';
 import { useStoredInputDrafts } from '../../hooks/forms/useInputDraft';
 import { sizes, spacing } from '../../theme/tokens';
-import { convertTallyToValues, HeadingSheet } from './HeadingSheet';
+import { HeadingSheet } from './HeadingSheet';
 
 interface HeadingButtonProps {
   tally: Tally;

@@ -11,6 +11,7 @@ import { parseTextInput } from '../../domain/fields/textCodecs';
 import type { Location } from '../../domain/location/location';
 import { MAX_TEXT_LENGTH } from '../../domain/schemas';
 import {
+  convertTallyToValues,
   HEADING_FIELD_NAMES,
   type HeadingFieldName,
   type Tally,
@@ -33,12 +34,6 @@ interface HeadingSheetProps {
   /** Given for a tally that is not stored yet, and called once it is. */
   onCreated?(): void;
   onClose(): void;
-}
-
-export function convertTallyToValues(tally: Tally) {
-  const { compartments, village, surveyNumber, applicant } = tally;
-  const compartment = compartments.length === 1 ? compartments.join() : '';
-  return { compartment, village, surveyNumber, applicant };
 }
 
 /** Edits what a tally's statement prints above its trees. */
