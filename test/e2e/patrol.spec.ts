@@ -28,6 +28,14 @@ function getRoutePath(page, groupKey) {
   return getControl(page, `map-shapes-${groupKey}`).locator('path').last();
 }
 
+/** Starts a patrol shortly before its first reading, at startMs. */
+async function startPatrol(page, startMs) {
+  await openHome(page, { gpsMode: 'noFix', tileMode: 'noKey' });
+  await tapControls(page, 'patrol-start');
+  await page.clock.setSystemTime(startMs - 20000);
+  await tapControls(page, 'dialog-confirm');
+}
+
 test('a patrol is saved in five taps across a restart, a GPS gap and midnight', async ({
   page,
 }) => {
@@ -102,10 +110,7 @@ test('the map marks a route from mock fixes, while it runs and when it is saved'
   page,
 }) => {
   const startMs = Date.parse('2026-03-10T08:00:20+05:30');
-  await openHome(page, { gpsMode: 'noFix', tileMode: 'noKey' });
-  await tapControls(page, 'patrol-start');
-  await page.clock.setSystemTime(startMs - 20000);
-  await tapControls(page, 'dialog-confirm');
+  await startPatrol(page, startMs);
   const { readings } = simulateRoute({
     seed: 7702,
     startMs,
@@ -186,10 +191,7 @@ test('a later end after an interruption is a gap in the entry, on Detail and in 
   page,
 }) => {
   const startMs = Date.parse('2026-03-10T08:00:20+05:30');
-  await openHome(page, { gpsMode: 'noFix', tileMode: 'noKey' });
-  await tapControls(page, 'patrol-start');
-  await page.clock.setSystemTime(startMs - 20000);
-  await tapControls(page, 'dialog-confirm');
+  await startPatrol(page, startMs);
   const legs = [{ travel: 'foot', durationS: 1200 }];
   await replayReadings(
     page,
